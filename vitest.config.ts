@@ -1,0 +1,30 @@
+import { defineConfig, type TestProjectInlineConfiguration } from 'vitest/config';
+
+const buildServer = './apps/api/test/global-setup.ts';
+const neverRun = ['**/node_modules/**', '**/*.phone.test.*'];
+const clusterTests = '**/*.cluster.test.ts';
+
+function project(test: TestProjectInlineConfiguration['test']): TestProjectInlineConfiguration {
+  return {
+    test: {
+      exclude: [...neverRun, clusterTests],
+      testTimeout: 120_000,
+      hookTimeout: 180_000,
+      expect: { poll: { timeout: 30_000, interval: 25 } },
+      ...test,
+    },
+  };
+}
+
+export default defineConfig({
+  test: {
+    globalSetup: buildServer,
+    projects: [
+      project({ name: 'shared', include: ['packages/*/src/**/*.test.ts'] }),
+      project({ name: 'api', include: ['apps/api/{src,test}/**/*.test.ts'] }),
+      project({ name: 'app', include: ['apps/mobile/{src,test}/**/*.test.ts'] }),
+      project({ name: 'browser', include: ['e2e/**/*.test.ts'] }),
+      project({ name: 'cluster', include: [`apps/${clusterTests}`], exclude: neverRun }),
+    ],
+  },
+});
