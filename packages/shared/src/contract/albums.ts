@@ -1,0 +1,81 @@
+import { z } from 'zod';
+import { limits } from '../limits';
+import type { Endpoints } from './endpoint';
+import { byId, distinctIds, id, instant, pageOf, pageQuery, requiredText } from './fields';
+import { Attachment } from './media';
+
+export const Album = z.object({
+  id,
+  group_id: id,
+  author_id: id,
+  title: z.string(),
+  /** The newest photo. */
+  cover: Attachment.nullable(),
+  photo_count: z.int(),
+});
+export type Album = z.infer<typeof Album>;
+
+export const AlbumPhoto = z.object({ id, photo: Attachment, uploader_id: id, created_at: instant });
+export type AlbumPhoto = z.infer<typeof AlbumPhoto>;
+
+export const AlbumForm = z.object({ title: requiredText('The title', limits.albumTitle) });
+
+const topics = ['albums'] as const;
+
+export const albumEndpoints = {
+  createAlbum: {
+    method: 'POST',
+    path: '/groups/:id/albums',
+    summary: 'Create an album',
+    params: byId,
+    body: AlbumForm,
+    response: Album,
+  },
+  listAlbums: {
+    method: 'GET',
+    path: '/groups/:id/albums',
+    summary: 'Albums, newest first',
+    params: byId,
+    query: pageQuery,
+    response: pageOf(Album),
+    topics,
+  },
+  getAlbum: {
+    method: 'GET',
+    path: '/albums/:id',
+    summary: 'One album',
+    params: byId,
+    response: Album,
+    topics,
+  },
+  deleteAlbum: {
+    method: 'DELETE',
+    path: '/albums/:id',
+    summary: "Delete an album (admins, or its author while it holds nobody else's photos)",
+    params: byId,
+  },
+  listAlbumPhotos: {
+    method: 'GET',
+    path: '/albums/:id/photos',
+    summary: "An album's photos, newest first",
+    params: byId,
+    query: pageQuery,
+    response: pageOf(AlbumPhoto),
+    topics,
+  },
+  addAlbumPhotos: {
+    method: 'POST',
+    path: '/albums/:id/photos',
+    summary: "Add the caller's uploads, or photos from this group's chat",
+    params: byId,
+    body: z.object({
+      photo_ids: distinctIds('photos', limits.photosPerAlbumRequest).min(1, 'Choose a photo'),
+    }),
+  },
+  deleteAlbumPhoto: {
+    method: 'DELETE',
+    path: '/album-photos/:id',
+    summary: 'Take a photo out of its album (who added it, or admins)',
+    params: byId,
+  },
+} as const satisfies Endpoints;

@@ -1,0 +1,63 @@
+import { z } from 'zod';
+import type { Endpoints } from './endpoint';
+import { byId, id, instant, pageOf, pageQuery, trimmedText } from './fields';
+import { limits } from '../limits';
+import { Role } from './groups';
+import { Message } from './messages';
+import { GroupLabel, Person } from './people';
+
+export const Conversation = z.object({
+  id,
+  kind: z.enum(['group', 'direct']),
+  /** With the caller's role; null in a direct thread. */
+  group: GroupLabel.extend({ role: Role }).nullable(),
+  /** The other person in a direct thread. */
+  peer: Person.nullable(),
+  /** The rest of this object reflects exactly the changes up to this stamp. */
+  stamp: z.int(),
+  read_seq: z.int(),
+  /** Undeleted messages above `read_seq` from others who are not blocked, up to 100. */
+  unread_count: z.int(),
+  last_message: Message.nullable(),
+  created_at: instant,
+});
+export type Conversation = z.infer<typeof Conversation>;
+
+export const conversationEndpoints = {
+  listConversations: {
+    method: 'GET',
+    path: '/conversations',
+    summary: "The caller's chats, in id order so that paging misses none",
+    query: pageQuery,
+    response: pageOf(Conversation),
+  },
+  getConversation: {
+    method: 'GET',
+    path: '/conversations/:id',
+    summary: 'One chat',
+    params: byId,
+    response: Conversation,
+  },
+  listContacts: {
+    method: 'GET',
+    path: '/contacts',
+    summary: 'People the caller may start a direct thread with',
+    query: pageQuery.extend({ q: trimmedText('The search', limits.displayName).optional() }),
+    response: pageOf(Person),
+    topics: ['members', 'people', 'blocks', 'conversations'],
+  },
+  openDirect: {
+    method: 'POST',
+    path: '/conversations/direct',
+    summary: 'The one direct thread with someone, created if need be',
+    body: z.object({ user_id: id }),
+    response: Conversation,
+  },
+  markRead: {
+    method: 'PUT',
+    path: '/conversations/:id/read',
+    summary: "Move the caller's read marker forward",
+    params: byId,
+    body: z.object({ seq: z.int().nonnegative() }),
+  },
+} as const satisfies Endpoints;

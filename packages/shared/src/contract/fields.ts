@@ -1,0 +1,54 @@
+import { z } from 'zod';
+
+export const id = z.guid('That id is not valid').toLowerCase();
+export const byId = z.object({ id });
+
+export const instant = z.iso
+  .datetime({ offset: true, error: 'Give the time in ISO 8601, with its time zone' })
+  .regex(/^(19|2\d)\d\d-/, 'Choose a year from 1900 to 2999');
+
+/** A place or stamp in a conversation, as written in a query string. */
+export const counterParam = z.coerce.number<number>().int().nonnegative();
+
+// PostgreSQL text cannot hold NUL or half of a surrogate pair.
+const isStorable = (value: string) => !value.includes('\0') && !/\p{Cs}/u.test(value);
+
+const fitsIn = (max: number) => (value: string) =>
+  value.length <= max || (value.length <= 2 * max && Array.from(value).length <= max);
+
+/** Text kept exactly as typed. */
+export function verbatimText(label: string, max: number) {
+  return z
+    .string(`${label} must be text`)
+    .refine(fitsIn(max), `${label} can have at most ${max.toLocaleString('en')} characters`)
+    .refine(isStorable, `${label} contains a character that can't be stored`)
+    .meta({ maxLength: max });
+}
+
+export function trimmedText(label: string, max: number) {
+  return z.string(`${label} must be text`).trim().pipe(verbatimText(label, max));
+}
+
+export function requiredText(label: string, max: number) {
+  const missing = `${label} is required`;
+  return z.string(missing).trim().min(1, missing).pipe(verbatimText(label, max));
+}
+
+export function distinctIds(label: string, max: number) {
+  return z
+    .array(id)
+    .max(max, `Choose at most ${max} ${label}`)
+    .refine((ids) => new Set(ids).size === ids.length, `The ${label} must all be different`);
+}
+
+/** `cursor` is the `next_cursor` of the page before. */
+export const pageQuery = z.object({ cursor: verbatimText('The cursor', 200).optional() });
+
+export function pageOf<Item extends z.ZodType>(item: Item) {
+  return z.object({ items: z.array(item), next_cursor: z.string().nullable() });
+}
+
+export interface Page<Item> {
+  items: Item[];
+  next_cursor: string | null;
+}

@@ -1,0 +1,73 @@
+import { z } from 'zod';
+import { limits } from '../limits';
+import { ErrorDetail, Topic } from './endpoint';
+import { distinctIds, id, verbatimText } from './fields';
+import { Message, Reaction } from './messages';
+import { NotificationPayload } from './notifications';
+
+export const SOCKET_PATH = '/ws';
+
+/** A browser cannot set headers on a socket, so it offers `[SOCKET_PROTOCOL, token]`. */
+export const SOCKET_PROTOCOL = 'bearer';
+
+export const SendFrame = z
+  .object({
+    type: z.literal('message.send'),
+    client_id: id,
+    conversation_id: id,
+    body: verbatimText('A message', limits.messageBody),
+    attachment_ids: distinctIds('attachments', limits.attachmentsPerMessage).optional(),
+    mention_ids: distinctIds('mentions', limits.mentionsPerMessage).optional(),
+    reply_to: id.nullish(),
+    /** False when the sender wants no preview fetched. */
+    link_preview: z.boolean().optional(),
+  })
+  .refine((send) => send.body.trim() !== '' || Boolean(send.attachment_ids?.length), {
+    path: ['body'],
+    error: 'A message needs text or an attachment',
+  });
+export type SendFrame = z.infer<typeof SendFrame>;
+
+export const ClientFrame = z.discriminatedUnion(
+  'type',
+  [SendFrame, z.object({ type: z.literal('ping') })],
+  'Unknown frame type',
+);
+export type ClientFrame = z.infer<typeof ClientFrame>;
+
+function frame<Type extends string, Shape extends z.ZodRawShape>(type: Type, shape: Shape) {
+  return z.object({ type: z.literal(type), ...shape });
+}
+
+const stamp = z.int();
+
+export const ServerFrame = z.discriminatedUnion('type', [
+  frame('message.ack', { client_id: id, message_id: id, seq: z.int() }),
+  frame('message.rejected', { client_id: z.string(), error: ErrorDetail }),
+  frame('message.new', { stamp, message: Message }),
+  frame('message.updated', { stamp, message: Message }),
+  frame('message.deleted', { stamp, conversation_id: id, message_id: id }),
+  frame('reaction.changed', {
+    stamp,
+    conversation_id: id,
+    message_id: id,
+    reactions: z.array(Reaction),
+  }),
+  frame('read.changed', { conversation_id: id, read_seq: z.int() }),
+  frame('member.removed', { group_id: id, user_id: id }),
+  frame('changed', { topics: z.array(Topic), group_id: id.optional(), user_id: id.optional() }),
+  frame('notification', { notification: NotificationPayload }),
+  frame('pong', {}),
+  frame('error', { error: ErrorDetail }),
+]);
+export type ServerFrame = z.infer<typeof ServerFrame>;
+
+/** Rejections that a later try can overcome. Any other code is final. */
+export const retryableSendCodes = {
+  /** Wait `retry_after_ms`; this is not a failed attempt. */
+  rateLimited: 'rate_limited',
+  /** The server could not store it just now. */
+  unavailable: 'unavailable',
+  /** An attachment was swept, or was never the sender's: upload it again. */
+  attachmentMissing: 'attachment_missing',
+} as const;

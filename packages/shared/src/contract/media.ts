@@ -1,0 +1,52 @@
+import { z } from 'zod';
+import type { Endpoints } from './endpoint';
+import { byId, id } from './fields';
+
+export const AttachmentKind = z.enum(['photo', 'document']);
+export type AttachmentKind = z.infer<typeof AttachmentKind>;
+
+export const Attachment = z.object({
+  id,
+  kind: AttachmentKind,
+  url: z.string(),
+  mime: z.string(),
+  size: z.int(),
+  name: z.string(),
+  width: z.int().nullable(),
+  height: z.int().nullable(),
+  thumbnail_url: z.string().nullable(),
+  /** Base64 ThumbHash, shown until the thumbnail arrives. */
+  thumbhash: z.string().nullable(),
+  page_count: z.int().nullable(),
+});
+export type Attachment = z.infer<typeof Attachment>;
+
+export const UPLOAD_PATH = '/media';
+
+const byteCount = z.coerce.number<number>().int().nonnegative();
+
+/**
+ * The text fields of multipart `POST /media`, which come before `file`. `upload_id` is chosen by
+ * the client and makes a repeat harmless. With `offset` and `total_size`, `file` is one piece:
+ * the answer is 202 `UploadStatus` until the last piece, and 409 `wrong_offset` after a gap.
+ */
+export const UploadFields = z.object({
+  name: z.string().optional(),
+  upload_id: id.optional(),
+  offset: byteCount.optional(),
+  total_size: byteCount.optional(),
+});
+export type UploadFields = z.infer<typeof UploadFields>;
+
+export const UploadStatus = z.object({ received: z.int(), attachment: Attachment.nullable() });
+export type UploadStatus = z.infer<typeof UploadStatus>;
+
+export const mediaEndpoints = {
+  getUploadStatus: {
+    method: 'GET',
+    path: '/uploads/:id',
+    summary: "How much of the caller's upload is stored; 0 bytes when it is unknown or was swept",
+    params: byId,
+    response: UploadStatus,
+  },
+} as const satisfies Endpoints;

@@ -1,0 +1,33 @@
+import { z } from 'zod';
+import type { Endpoints } from './endpoint';
+import { byId, id, instant, pageOf, pageQuery, trimmedText } from './fields';
+import { LinkPreview } from './links';
+import { Attachment, AttachmentKind } from './media';
+
+const origin = z.object({ message_id: id, seq: z.int(), sender_id: id, created_at: instant });
+const searchQuery = pageQuery.extend({ q: trimmedText('The search', 200).optional() });
+
+export const SharedFile = origin.extend({ attachment: Attachment });
+export type SharedFile = z.infer<typeof SharedFile>;
+
+export const SharedLink = origin.extend({ link: LinkPreview });
+export type SharedLink = z.infer<typeof SharedLink>;
+
+export const sharedItemEndpoints = {
+  listSharedFiles: {
+    method: 'GET',
+    path: '/conversations/:id/attachments',
+    summary: "A chat's photos or documents, newest first, searched by name",
+    params: byId,
+    query: searchQuery.extend({ kind: AttachmentKind }),
+    response: pageOf(SharedFile),
+  },
+  listSharedLinks: {
+    method: 'GET',
+    path: '/conversations/:id/links',
+    summary: "A chat's links, newest first, searched by title and domain",
+    params: byId,
+    query: searchQuery,
+    response: pageOf(SharedLink),
+  },
+} as const satisfies Endpoints;

@@ -1,0 +1,13 @@
+import { limits } from '../limits';
+
+export const UNDER_AGE_MESSAGE = `You must be ${limits.adultAge} or older`;
+
+/**
+ * `birthDate` is YYYY-MM-DD. Comparing dates as text puts a 29 February birthday between
+ * 28 February and 1 March in years that lack it.
+ */
+export function isAdult(birthDate: string, now: Date): boolean {
+  const year = Number(birthDate.slice(0, 4)) + limits.adultAge;
+  if (year !== now.getUTCFullYear()) return year < now.getUTCFullYear();
+  return birthDate.slice(5) <= now.toISOString().slice(5, 10);
+}
