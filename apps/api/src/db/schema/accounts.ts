@@ -1,0 +1,101 @@
+import { boolean, date, index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { cascade, instant, primaryId } from './columns';
+import { fileReference } from './files';
+
+/** What others may see of a person. Erasure blanks the row, so their messages keep a sender. */
+export const users = pgTable(
+  'users',
+  {
+    id: primaryId(),
+    displayName: text().notNull(),
+    bio: text().notNull().default(''),
+    avatarId: fileReference(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [index().on(table.avatarId)],
+);
+
+export const userReference = () =>
+  uuid()
+    .notNull()
+    .references(() => users.id);
+
+/** What only its owner may see. Erasure deletes the row. */
+export const accounts = pgTable('accounts', {
+  userId: userReference().primaryKey(),
+  email: text().notNull().unique(),
+  passwordHash: text().notNull(),
+  birthDate: date().notNull(),
+  deletionRequestedAt: instant(),
+});
+
+export const accountReference = () =>
+  uuid()
+    .notNull()
+    .references(() => accounts.userId, cascade);
+
+/** No account exists until one of an address's links is used, and then with that link's details. */
+export const pendingSignUps = pgTable(
+  'pending_sign_ups',
+  {
+    tokenHash: text().primaryKey(),
+    email: text().notNull(),
+    passwordHash: text().notNull(),
+    displayName: text().notNull(),
+    birthDate: date().notNull(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [index().on(table.email)],
+);
+
+export const passwordResets = pgTable('password_resets', {
+  tokenHash: text().primaryKey(),
+  userId: accountReference(),
+  createdAt: instant().notNull(),
+});
+
+export const sessions = pgTable(
+  'sessions',
+  {
+    id: primaryId(),
+    userId: accountReference(),
+    tokenHash: text().notNull().unique('sessions_token'),
+    createdAt: instant().notNull(),
+  },
+  (table) => [index().on(table.userId)],
+);
+
+export const devices = pgTable(
+  'devices',
+  {
+    sessionId: uuid()
+      .primaryKey()
+      .references(() => sessions.id, cascade),
+    userId: accountReference(),
+    pushToken: text().notNull(),
+    platform: text().notNull(),
+  },
+  (table) => [index().on(table.userId)],
+);
+
+const onByDefault = () => boolean().notNull().default(true);
+
+/** Created with the account. */
+export const notificationPrefs = pgTable('notification_prefs', {
+  userId: accountReference().primaryKey(),
+  enabled: onByDefault(),
+  messages: onByDefault(),
+  mentions: onByDefault(),
+  moments: onByDefault(),
+  plans: onByDefault(),
+  polls: onByDefault(),
+});
+
+export const blocks = pgTable(
+  'blocks',
+  { blockerId: accountReference(), blockedId: accountReference(), createdAt: instant().notNull() },
+  (table) => [
+    primaryKey({ columns: [table.blockerId, table.blockedId] }),
+    index().on(table.blockedId),
+  ],
+);

@@ -1,0 +1,36 @@
+import type { ActivityKind } from '@pgc/shared';
+import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { accountReference } from './accounts';
+import { cascade, instant, primaryId } from './columns';
+import { planReference, pollReference, postReference, postReplies } from './content';
+import { groupReference } from './groups';
+import { messageReference } from './messages';
+
+/** Holds references only, so that deleted text cannot live on here. */
+export const activity = pgTable(
+  'activity',
+  {
+    id: primaryId(),
+    userId: accountReference(),
+    actorId: accountReference(),
+    kind: text().$type<ActivityKind>().notNull(),
+    groupId: groupReference(),
+    messageId: messageReference(),
+    postId: postReference(),
+    replyId: uuid().references(() => postReplies.id, cascade),
+    planId: planReference(),
+    pollId: pollReference(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [
+    index().on(table.userId, table.createdAt, table.id),
+    ...[
+      table.groupId,
+      table.messageId,
+      table.postId,
+      table.replyId,
+      table.planId,
+      table.pollId,
+    ].map((reference) => index().on(reference)),
+  ],
+);

@@ -1,0 +1,63 @@
+import { sql } from 'drizzle-orm';
+import {
+  boolean,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { userReference } from './accounts';
+import { cascade, instant, primaryId } from './columns';
+import { fileReference } from './files';
+
+export const groups = pgTable(
+  'groups',
+  {
+    id: primaryId(),
+    name: text().notNull(),
+    description: text().notNull().default(''),
+    photoId: fileReference(),
+    joinMode: text({ enum: ['invite', 'request'] }).notNull(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [index().on(table.photoId)],
+);
+
+export const groupReference = () => uuid().references(() => groups.id, cascade);
+
+export const memberships = pgTable(
+  'memberships',
+  {
+    groupId: groupReference().notNull(),
+    userId: userReference(),
+    role: text({ enum: ['owner', 'admin', 'member'] }).notNull(),
+    state: text({ enum: ['requested', 'active', 'removed', 'left'] }).notNull(),
+    muted: boolean().notNull().default(false),
+    joinedAt: instant().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.groupId, table.userId] }),
+    index().on(table.userId),
+    uniqueIndex('memberships_one_owner')
+      .on(table.groupId)
+      .where(sql`role = 'owner'`),
+  ],
+);
+
+export const invites = pgTable(
+  'invites',
+  {
+    id: primaryId(),
+    groupId: groupReference().notNull(),
+    code: text().notNull().unique(),
+    createdBy: userReference(),
+    expiresAt: instant().notNull(),
+    maxUses: integer().notNull(),
+    uses: integer().notNull().default(0),
+    createdAt: instant().notNull(),
+  },
+  (table) => [index().on(table.groupId), index().on(table.createdBy)],
+);

@@ -1,0 +1,7 @@
+export * from './accounts';
+export * from './activity';
+export * from './content';
+export * from './files';
+export * from './groups';
+export * from './links';
+export * from './messages';

@@ -1,0 +1,26 @@
+import { sql } from 'drizzle-orm';
+import { boolean, index, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import { fileReference } from './files';
+import { messagePartColumns } from './messages';
+
+/** Every link of a message. The one at position 0 carries the preview. */
+export const messageLinks = pgTable(
+  'message_links',
+  {
+    ...messagePartColumns(),
+    url: text().notNull(),
+    /** Stored with the message, so that a restart cannot lose a preview still to be fetched. */
+    pending: boolean().notNull(),
+    title: text(),
+    description: text(),
+    imageId: fileReference(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.messageId, table.position] }),
+    index().on(table.imageId),
+    index().on(table.conversationId, table.seq, table.position),
+    index('message_links_pending')
+      .on(table.messageId)
+      .where(sql`pending`),
+  ],
+);
