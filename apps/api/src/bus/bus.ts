@@ -1,0 +1,15 @@
+/** `frames` are serialised already, so that each is encoded once however many receive it. */
+export type BusEvent =
+  | { kind: 'to-users'; userIds: readonly string[]; frames: readonly string[] }
+  | { kind: 'to-sessions'; sessionIds: readonly string[]; frames: readonly string[] }
+  | { kind: 'sessions-ended'; sessionIds: readonly string[] }
+  /** Raised by the bus itself when this server may have missed events. */
+  | { kind: 'interrupted' };
+
+/** Carries events to every server, this one included. It makes things prompt, never correct. */
+export interface Bus {
+  /** Reaches this server's listeners before it returns. */
+  publish(event: BusEvent): void;
+  subscribe(listener: (event: BusEvent) => void): void;
+  close(): Promise<void>;
+}

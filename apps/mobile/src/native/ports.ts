@@ -1,0 +1,77 @@
+import type { UploadFields } from '@pgc/shared';
+
+export type Unsubscribe = () => void;
+
+export interface KeyValueStorage {
+  getAllKeys(): Promise<string[]>;
+  getMany(keys: string[]): Promise<Record<string, string | null>>;
+  setMany(entries: Record<string, string>): Promise<void>;
+  removeMany(keys: string[]): Promise<void>;
+}
+
+/** The keystore. It holds one value: the session. */
+export interface SecretStorage {
+  read(): Promise<string | null>;
+  write(secret: string): Promise<void>;
+  clear(): Promise<void>;
+}
+
+/** A yes-or-no fact about the device, such as being online or in the foreground. */
+export interface DeviceSignal {
+  current(): boolean;
+  subscribe(listener: (value: boolean) => void): Unsubscribe;
+}
+
+/** The other tabs of a browser, which share its storage. A phone has none. */
+export interface Siblings {
+  exclusively<Result>(lockName: string, work: () => Promise<Result>): Promise<Result>;
+  broadcast(message: string): void;
+  subscribe(listener: (message: string) => void): Unsubscribe;
+}
+
+export interface Transfer {
+  url: string;
+  headers: Record<string, string>;
+  signal: AbortSignal;
+  onProgress(bytes: number): void;
+}
+
+export interface HttpAnswer {
+  status: number;
+  body: unknown;
+}
+
+/** The app's own files. A key is a relative path, since iOS moves the app's folder on update. */
+export interface FileStorage {
+  /** Copies a picked file in and returns its size. */
+  keep(sourceUri: string, key: string): Promise<number>;
+  /** Null when there is no such file. */
+  sizeOf(key: string): Promise<number | null>;
+  readStart(key: string, length: number): Promise<Uint8Array>;
+  /** An address that an image view or the system viewer can open. */
+  uriOf(key: string): Promise<string>;
+  list(folder: string): Promise<{ key: string; size: number }[]>;
+  /** Removes a file, or a folder with all that is in it. */
+  remove(key: string): Promise<void>;
+  /** Posts bytes `start` to `end` (exclusive) as multipart. Rejects only when no answer came. */
+  upload(
+    key: string,
+    piece: { start: number; end: number; fields: UploadFields },
+    transfer: Transfer,
+  ): Promise<HttpAnswer>;
+  /** The file appears under `key` only when the answer was 200 and arrived whole. */
+  download(key: string, transfer: Transfer): Promise<{ status: number }>;
+}
+
+/** What the app's logic needs from the device that it runs on. */
+export interface Device {
+  storage: KeyValueStorage;
+  secrets: SecretStorage;
+  files: FileStorage;
+  /** Only a hint: it can be wrong after a resume. */
+  online: DeviceSignal;
+  foreground: DeviceSignal;
+  siblings: Siblings;
+  newId(): string;
+  openSocket(url: string, token: string): WebSocket;
+}
