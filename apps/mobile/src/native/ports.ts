@@ -1,4 +1,4 @@
-import type { UploadFields } from '@pgc/shared';
+import type { NotificationPayload, Target, UploadFields } from '@pgc/shared';
 
 export type Unsubscribe = () => void;
 
@@ -45,6 +45,8 @@ export interface HttpAnswer {
 export interface FileStorage {
   /** Copies a picked file in and returns its size. */
   keep(sourceUri: string, key: string): Promise<number>;
+  /** Renames a file, replacing what was under `toKey`. */
+  move(fromKey: string, toKey: string): Promise<void>;
   /** Null when there is no such file. */
   sizeOf(key: string): Promise<number | null>;
   readStart(key: string, length: number): Promise<Uint8Array>;
@@ -63,11 +65,52 @@ export interface FileStorage {
   download(key: string, transfer: Transfer): Promise<{ status: number }>;
 }
 
+/** A file as a picker, a paste or a drop hands it over: in temporary storage, facts optional. */
+export interface PickedFile {
+  uri: string;
+  name: string | null;
+  size: number | null;
+}
+
+export interface ResizeRequest {
+  /** The longest side allowed. A smaller photo is never enlarged. */
+  edge: number;
+  format: 'jpeg' | 'png';
+  /** From 0 to 1. PNG ignores it. */
+  quality: number;
+}
+
+export interface PhotoResizer {
+  /** Stores an upright copy under `targetKey`. Null when the device cannot decode the photo. */
+  resize(
+    sourceKey: string,
+    targetKey: string,
+    request: ResizeRequest,
+  ): Promise<{ width: number; height: number } | null>;
+}
+
+export type NotificationPermission = 'granted' | 'denied' | 'undecided';
+
+/** The system's notifications. */
+export interface Notifier {
+  platform: string;
+  permission(): Promise<NotificationPermission>;
+  requestPermission(): Promise<NotificationPermission>;
+  /** A repeat of one `id` replaces the earlier notification. */
+  show(payload: NotificationPayload): Promise<void>;
+  /** Withdraws the notifications whose target matches. */
+  dismiss(matches: (target: Target) => boolean): Promise<void>;
+  /** The tap that started the app is delivered too, once. */
+  onTap(listener: (target: Target) => void): Unsubscribe;
+}
+
 /** What the app's logic needs from the device that it runs on. */
 export interface Device {
   storage: KeyValueStorage;
   secrets: SecretStorage;
   files: FileStorage;
+  photos: PhotoResizer;
+  notifier: Notifier;
   /** Only a hint: it can be wrong after a resume. */
   online: DeviceSignal;
   foreground: DeviceSignal;
