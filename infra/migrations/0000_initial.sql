@@ -249,6 +249,7 @@ CREATE TABLE "conversations" (
 	"user_a" uuid,
 	"user_b" uuid,
 	"stamp" bigint DEFAULT 0 NOT NULL,
+	"roster_version" bigint DEFAULT 0 NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "conversations_group" UNIQUE("group_id"),
 	CONSTRAINT "conversations_pair" UNIQUE("user_a","user_b")

@@ -24,6 +24,8 @@ export const conversations = pgTable(
     userA: uuid().references(() => users.id),
     userB: uuid().references(() => users.id),
     stamp: counter().notNull().default(0),
+    /** Rises with every change that could alter the verdict on a send; see `lockConversation`. */
+    rosterVersion: counter().notNull().default(0),
     createdAt: instant().notNull(),
   },
   (table) => [unique('conversations_pair').on(table.userA, table.userB), index().on(table.userB)],
