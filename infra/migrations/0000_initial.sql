@@ -7,6 +7,14 @@ CREATE TABLE "accounts" (
 	CONSTRAINT "accounts_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "address_guards" (
+	"email_hash" text PRIMARY KEY NOT NULL,
+	"failures" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"locked_until" timestamp (3) with time zone,
+	"verification_sent_at" timestamp (3) with time zone,
+	"touched_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "blocks" (
 	"blocker_id" uuid NOT NULL,
 	"blocked_id" uuid NOT NULL,
@@ -219,6 +227,7 @@ CREATE TABLE "memberships" (
 	"user_id" uuid NOT NULL,
 	"role" text NOT NULL,
 	"state" text NOT NULL,
+	"former_state" text,
 	"muted" boolean DEFAULT false NOT NULL,
 	"joined_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "memberships_group_id_user_id_pk" PRIMARY KEY("group_id","user_id")

@@ -1,4 +1,4 @@
-import { boolean, date, index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, date, index, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { cascade, instant, primaryId } from './columns';
 import { fileReference } from './files';
 
@@ -52,6 +52,16 @@ export const passwordResets = pgTable('password_resets', {
   tokenHash: text().primaryKey(),
   userId: accountReference(),
   createdAt: instant().notNull(),
+});
+
+/** Kept for any address that is tried, so that the limits say nothing about who has an account. */
+export const addressGuards = pgTable('address_guards', {
+  emailHash: text().primaryKey(),
+  /** Recent failed sign-ins, in milliseconds since 1970. */
+  failures: jsonb().$type<number[]>().notNull().default([]),
+  lockedUntil: instant(),
+  verificationSentAt: instant(),
+  touchedAt: instant().notNull(),
 });
 
 export const sessions = pgTable(

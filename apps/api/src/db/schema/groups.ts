@@ -35,6 +35,8 @@ export const memberships = pgTable(
     userId: userReference(),
     role: text({ enum: ['owner', 'admin', 'member'] }).notNull(),
     state: text({ enum: ['requested', 'active', 'removed', 'left'] }).notNull(),
+    /** What a request falls back to, so that withdrawing one cannot wipe out a removal. */
+    formerState: text({ enum: ['removed', 'left'] }),
     muted: boolean().notNull().default(false),
     joinedAt: instant().notNull(),
   },
