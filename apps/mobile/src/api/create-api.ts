@@ -1,0 +1,72 @@
+import { SECOND, type Endpoint, type EndpointInput, type EndpointResponse } from '@pgc/shared';
+import axios, { isAxiosError } from 'axios';
+import { errorFromAnswer, noAnswerError, serverAnswered, timeoutError } from './request-error';
+
+export interface Api {
+  call<E extends Endpoint>(
+    endpoint: E,
+    input?: EndpointInput<E>,
+    signal?: AbortSignal,
+  ): Promise<EndpointResponse<E>>;
+}
+
+export interface RequestParts {
+  params?: Record<string, string>;
+  query?: Record<string, unknown>;
+  body?: unknown;
+}
+
+interface ApiOptions {
+  token?: string;
+  timeoutMs?: number;
+  onUnauthorized?: () => void;
+}
+
+function fillPath(path: string, params: RequestParts['params']): string {
+  return path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(params?.[name] ?? ''));
+}
+
+/** Callers name an endpoint and never a URL, so the token can reach no other server. */
+export function createApi(serverUrl: string, options: ApiOptions = {}): Api {
+  const { token, timeoutMs = 20 * SECOND, onUnauthorized } = options;
+  const http = axios.create({
+    baseURL: serverUrl,
+    allowAbsoluteUrls: false,
+    timeout: timeoutMs,
+    transitional: { clarifyTimeoutError: true },
+    validateStatus: null,
+  });
+  http.interceptors.request.use((request) => {
+    if (token) request.headers.setAuthorization(`Bearer ${token}`);
+    return request;
+  });
+
+  return {
+    async call<E extends Endpoint>(endpoint: E, input?: EndpointInput<E>, signal?: AbortSignal) {
+      const { params, query, body } = (input ?? {}) as RequestParts;
+      const answer = await http
+        .request<unknown>({
+          method: endpoint.method,
+          url: fillPath(endpoint.path, params),
+          params: query,
+          data: body,
+          // Left alone, axios labels an empty body as a form.
+          headers: { 'Content-Type': body === undefined ? false : 'application/json' },
+          signal,
+        })
+        .catch((cause: unknown) => {
+          throw isAxiosError(cause) && cause.code === 'ETIMEDOUT'
+            ? timeoutError()
+            : noAnswerError();
+        });
+
+      if (answer.status === (endpoint.status ?? (endpoint.response ? 200 : 204))) {
+        const parsed = endpoint.response?.safeParse(answer.data);
+        if (!parsed || parsed.success) return parsed?.data as EndpointResponse<E>;
+      }
+      const error = errorFromAnswer(answer.status, answer.data);
+      if (!endpoint.public && serverAnswered(error, 401)) onUnauthorized?.();
+      throw error;
+    },
+  };
+}

@@ -1,0 +1,60 @@
+import { ErrorBody, type ErrorDetail } from '@pgc/shared';
+
+export const OFFLINE_MESSAGE = "You're offline";
+
+/** The code of an answer that did not come from our server, such as a proxy's error page. */
+const FOREIGN_ANSWER = 'foreign_answer';
+
+export class RequestError extends Error {
+  /** 0 when no answer came. */
+  readonly status: number;
+  readonly code: string;
+  readonly field?: string;
+  readonly retryAfterMs?: number;
+
+  constructor(status: number, detail: ErrorDetail) {
+    super(detail.message);
+    this.name = 'RequestError';
+    this.status = status;
+    this.code = detail.code;
+    this.field = detail.field;
+    this.retryAfterMs = detail.retry_after_ms;
+  }
+}
+
+export function noAnswerError(): RequestError {
+  return new RequestError(0, { code: 'offline', message: OFFLINE_MESSAGE });
+}
+
+export function timeoutError(): RequestError {
+  return new RequestError(0, { code: 'timeout', message: 'The server took too long to answer' });
+}
+
+function explainForeignAnswer(status: number): string {
+  if (status === 413) return 'This is larger than the server accepts';
+  if (status === 429) return 'The server is busy. Try again in a moment';
+  if (status >= 500) return "The server isn't available right now";
+  return "The server's answer couldn't be read";
+}
+
+export function errorFromAnswer(status: number, body: unknown): RequestError {
+  const detail = ErrorBody.safeParse(body).data?.error;
+  return new RequestError(
+    status,
+    detail ?? { code: FOREIGN_ANSWER, message: explainForeignAnswer(status) },
+  );
+}
+
+/** A proxy's 401 or 404 must not end a session or purge a cache, so only our server's counts. */
+export function serverAnswered(error: unknown, status: number): boolean {
+  return error instanceof RequestError && error.status === status && error.code !== FOREIGN_ANSWER;
+}
+
+export function describeError(error: unknown): string {
+  return error instanceof Error && error.message ? error.message : 'Something went wrong';
+}
+
+export function toRequestError(error: unknown): RequestError {
+  if (error instanceof RequestError) return error;
+  return new RequestError(0, { code: 'unexpected', message: describeError(error) });
+}
