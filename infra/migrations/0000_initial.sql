@@ -188,8 +188,14 @@ CREATE TABLE "files" (
 	"page_count" integer,
 	"has_thumbnail" boolean NOT NULL,
 	"thumbhash" text,
+	"backdrop" text,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "files_upload" UNIQUE("uploader_id","upload_id")
+);
+--> statement-breakpoint
+CREATE TABLE "loose_blobs" (
+	"key" text PRIMARY KEY NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "upload_pieces" (
@@ -197,6 +203,8 @@ CREATE TABLE "upload_pieces" (
 	"upload_id" uuid NOT NULL,
 	"start" integer NOT NULL,
 	"size" integer NOT NULL,
+	"total_size" integer NOT NULL,
+	"blob_key" text NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "upload_pieces_uploader_id_upload_id_start_pk" PRIMARY KEY("uploader_id","upload_id","start")
 );
@@ -231,6 +239,11 @@ CREATE TABLE "memberships" (
 	"muted" boolean DEFAULT false NOT NULL,
 	"joined_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "memberships_group_id_user_id_pk" PRIMARY KEY("group_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "job_turns" (
+	"name" text PRIMARY KEY NOT NULL,
+	"due_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "message_links" (

@@ -14,7 +14,7 @@ export const files = pgTable(
   'files',
   {
     id: primaryId(),
-    /** Null for a link preview's image. */
+    /** Null for the image on a message's link card. */
     uploaderId: uuid(),
     uploadId: uuid(),
     kind: text({ enum: ['photo', 'document'] }).notNull(),
@@ -26,6 +26,7 @@ export const files = pgTable(
     pageCount: integer(),
     hasThumbnail: boolean().notNull(),
     thumbhash: text(),
+    backdrop: text(),
     createdAt: instant().notNull(),
   },
   (table) => [
@@ -44,7 +45,15 @@ export const uploadPieces = pgTable(
     uploadId: uuid().notNull(),
     start: integer().notNull(),
     size: integer().notNull(),
+    totalSize: integer().notNull(),
+    blobKey: text().notNull(),
     createdAt: instant().notNull(),
   },
   (table) => [primaryKey({ columns: [table.uploaderId, table.uploadId, table.start] })],
 );
+
+/** Blobs that no row owns: about to be stored, or about to be erased. */
+export const looseBlobs = pgTable('loose_blobs', {
+  key: text().primaryKey(),
+  createdAt: instant().notNull(),
+});
