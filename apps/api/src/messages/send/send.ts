@@ -1,0 +1,30 @@
+import type { Message, SendFrame } from '@pgc/shared';
+import type { Roster } from '../../access/conversations';
+import type { ApiError } from '../../errors';
+import type { linkRows } from '../../links/message-links';
+
+export interface Send {
+  senderId: string;
+  frame: SendFrame;
+}
+
+/** A send that passed every check. Its message gets its `seq` and `stamp` when it is stored. */
+export interface Accepted {
+  message: Message;
+  links: ReturnType<typeof linkRows>;
+  roster: Roster;
+}
+
+/** The message that a send became, now or earlier, or why it was refused. */
+export type Verdict = Pick<Message, 'id' | 'seq'> | ApiError;
+
+/** Keeps the order within each conversation. */
+export function byConversation(accepted: Accepted[]): Map<Roster, Message[]> {
+  const runs = new Map<Roster, Message[]>();
+  for (const { roster, message } of accepted) {
+    const run = runs.get(roster);
+    if (run) run.push(message);
+    else runs.set(roster, [message]);
+  }
+  return runs;
+}
