@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { makeStyles } from '../theme';
+import { AppBar } from './AppBar';
+import { Screen } from './Screen';
+
+interface ActionScreenProps {
+  /** Without a title there is no bar. */
+  title?: string;
+  actions: ReactNode;
+  children: ReactNode;
+}
+
+/** A scrolling body over buttons that stay in reach, above the keyboard too. */
+export function ActionScreen({ title, actions, children }: ActionScreenProps) {
+  const styles = useStyles();
+  return (
+    <Screen>
+      {title !== undefined && <AppBar title={title} />}
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+        {children}
+      </ScrollView>
+      <View style={styles.actions}>{actions}</View>
+    </Screen>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  body: { flexGrow: 1, gap: space.xl, padding: space.xxl },
+  actions: {
+    gap: space.sm,
+    paddingHorizontal: space.xxl,
+    paddingTop: space.sm,
+    paddingBottom: space.lg,
+  },
+}));

@@ -1,0 +1,83 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { makeStyles } from '../theme';
+import { Heading } from './Heading';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface AppBarProps {
+  title: string;
+  subtitle?: string;
+  /** The bar of a Home tab: a large title and no way back. */
+  home?: boolean;
+  avatar?: ReactNode;
+  titleAction?: { label: string; onPress: () => void };
+  /** Icon buttons at the far end. */
+  children?: ReactNode;
+}
+
+export function AppBar({ title, subtitle, home, avatar, titleAction, children }: AppBarProps) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const identity = (
+    <>
+      {avatar}
+      <View style={styles.words}>
+        <Text role={title ? 'heading' : undefined} variant="title" align="left" numberOfLines={1}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="label" color="muted" align="left" numberOfLines={1}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+    </>
+  );
+
+  if (home) {
+    return (
+      <View style={styles.bar}>
+        <View style={styles.homeTitle}>
+          <Heading>{title}</Heading>
+        </View>
+        {children}
+      </View>
+    );
+  }
+  return (
+    <View style={styles.bar}>
+      <IconButton icon="back" label="Back" color="accentText" onPress={() => navigation.goBack()} />
+      {titleAction ? (
+        <Touchable {...titleAction} style={styles.identity}>
+          {identity}
+        </Touchable>
+      ) : (
+        <View style={styles.identity}>{identity}</View>
+      )}
+      {children}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, line, size, space }) => ({
+  bar: {
+    minHeight: size.bar,
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: space.xs,
+    borderBottomWidth: line.hair,
+    borderColor: colors.rule,
+  },
+  homeTitle: { flex: 1, paddingHorizontal: space.md },
+  identity: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.xs,
+  },
+  words: { flex: 1 },
+}));

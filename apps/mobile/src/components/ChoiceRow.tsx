@@ -1,0 +1,68 @@
+import { View } from 'react-native';
+import { makeStyles } from '../theme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface ChoiceRowProps {
+  title: string;
+  subtitle?: string;
+  role?: 'radio' | 'checkbox';
+  selected: boolean;
+  onPress: () => void;
+  disabled?: boolean;
+}
+
+export function ChoiceRow({ title, subtitle, role = 'radio', selected, ...touch }: ChoiceRowProps) {
+  const styles = useStyles();
+  return (
+    <Touchable
+      {...touch}
+      role={role}
+      label={title}
+      accessibilityHint={subtitle}
+      aria-checked={selected}
+      style={[styles.row, selected && styles.rowSelected]}
+    >
+      <View
+        style={[styles.mark, role === 'radio' && styles.round, selected && styles.markSelected]}
+      >
+        {selected && <Icon name="check" color="onAccent" size="small" />}
+      </View>
+      <View style={styles.words}>
+        <Text variant="strong" align="left">
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" color="muted">
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles(({ colors, line, size, space }) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    padding: space.md,
+    backgroundColor: colors.raised,
+    borderWidth: line.hair,
+    borderColor: colors.rule,
+  },
+  rowSelected: { borderColor: colors.accentText },
+  mark: {
+    width: size.checkbox,
+    height: size.checkbox,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: line.hair,
+    borderColor: colors.outline,
+  },
+  round: { borderRadius: size.checkbox / 2 },
+  markSelected: { backgroundColor: colors.accent, borderColor: colors.accent },
+  words: { flex: 1, gap: space.xxs },
+}));

@@ -1,0 +1,29 @@
+import { View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { useTheme, type ColorName, type Theme } from '../theme';
+import { iconPaths, type IconName } from './icon-paths';
+
+interface IconProps {
+  name: IconName;
+  color?: ColorName;
+  size?: keyof Theme['size']['icon'];
+  filled?: boolean;
+}
+
+export function Icon({ name, color = 'text', size = 'regular', filled }: IconProps) {
+  const theme = useTheme();
+  const side = theme.size.icon[size];
+  return (
+    <View aria-hidden>
+      <Svg width={side} height={side} viewBox="0 0 24 24">
+        <Path
+          d={iconPaths[name]}
+          fill={filled ? theme.colors[color] : 'none'}
+          stroke={theme.colors[color]}
+          strokeWidth={side < theme.size.icon.medium ? theme.line.bold : theme.line.icon}
+          strokeLinecap="square"
+        />
+      </Svg>
+    </View>
+  );
+}

@@ -1,0 +1,80 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { makeStyles } from '../theme';
+import { Icon } from './Icon';
+import type { IconName } from './icon-paths';
+import { Text } from './Text';
+import { Touchable, type TouchableProps } from './Touchable';
+
+interface ListRowProps extends Omit<TouchableProps, 'children' | 'style'> {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  leading?: ReactNode;
+  /** Shown at the far end, as part of the row's own target. */
+  trailing?: ReactNode;
+  /** Buttons at the far end, beside the row's own target. */
+  actions?: ReactNode;
+  chevron?: boolean;
+  destructive?: boolean;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  leading,
+  trailing,
+  actions,
+  chevron,
+  destructive,
+  ...touch
+}: ListRowProps) {
+  const styles = useStyles();
+  const ink = destructive ? 'accentText' : 'text';
+  const content = (
+    <>
+      {icon ? <Icon name={icon} color={ink} size="medium" /> : leading}
+      <View style={styles.words}>
+        <Text color={ink} align="left" numberOfLines={2} style={styles.title}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" color="muted" align="left" numberOfLines={3}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {trailing}
+      {chevron && <Icon name="forward" color="muted" size="small" />}
+    </>
+  );
+  return (
+    <View style={styles.row}>
+      {touch.onPress ? (
+        <Touchable {...touch} style={styles.main}>
+          {content}
+        </Touchable>
+      ) : (
+        <View style={styles.main}>{content}</View>
+      )}
+      {actions ? <View style={styles.actions}>{actions}</View> : null}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, fonts, line, size, space }) => ({
+  row: { flexDirection: 'row', borderBottomWidth: line.hair, borderColor: colors.rule },
+  main: {
+    flex: 1,
+    minHeight: size.settingsRow,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+  },
+  words: { flex: 1, gap: space.xxs },
+  title: { fontFamily: fonts.medium },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingRight: space.sm },
+}));

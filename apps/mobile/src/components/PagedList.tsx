@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { FlatList, type StyleProp, type ViewStyle } from 'react-native';
+import { makeStyles } from '../theme';
+import { Pending } from './Pending';
+
+export interface Paged<Item> {
+  items: readonly Item[];
+  status: 'pending' | 'error' | 'success';
+  error: unknown;
+  retry: () => unknown;
+  loadMore: () => unknown;
+  loadingMore: boolean;
+}
+
+interface PagedListProps<Item> {
+  list: Paged<Item>;
+  renderItem: (item: Item, index: number) => ReactElement | null;
+  empty: ReactElement | null;
+  header?: ReactElement | null;
+  numColumns?: number;
+  /** Leaves room to scroll the last row clear of a floating button. */
+  underFloatingButton?: boolean;
+  contentStyle?: StyleProp<ViewStyle>;
+}
+
+export function PagedList<Item extends { id: string }>({ list, ...props }: PagedListProps<Item>) {
+  const styles = useStyles();
+  const hasItems = list.items.length > 0;
+  return (
+    <FlatList
+      data={list.items}
+      keyExtractor={(item) => item.id}
+      renderItem={({ item, index }) => props.renderItem(item, index)}
+      numColumns={props.numColumns}
+      onEndReached={() => void list.loadMore()}
+      keyboardShouldPersistTaps="handled"
+      ListHeaderComponent={props.header}
+      ListEmptyComponent={
+        list.status === 'success' ? (
+          props.empty
+        ) : (
+          <Pending error={list.error} onRetry={list.retry} />
+        )
+      }
+      ListFooterComponent={list.loadingMore ? <Pending /> : null}
+      contentContainerStyle={[
+        styles.content,
+        props.contentStyle,
+        props.underFloatingButton && hasItems && styles.clearOfButton,
+      ]}
+    />
+  );
+}
+
+const useStyles = makeStyles(({ size, space }) => ({
+  content: { flexGrow: 1 },
+  clearOfButton: { paddingBottom: size.floatingButton + 2 * space.lg },
+}));

@@ -1,0 +1,32 @@
+import { View } from 'react-native';
+import { makeStyles } from '../theme';
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
+import { errorMessage } from './error-message';
+import { Spinner } from './Spinner';
+
+interface PendingProps {
+  error?: unknown;
+  onRetry?: () => unknown;
+}
+
+/** Stands in for content that has not arrived: a spinner, or the reason and a way to try again. */
+export function Pending({ error, onRetry }: PendingProps) {
+  const styles = useStyles();
+  if (!error) {
+    return (
+      <View style={styles.waiting}>
+        <Spinner />
+      </View>
+    );
+  }
+  return (
+    <EmptyState icon="alert" title="Couldn't load this" message={errorMessage(error)}>
+      {onRetry && <Button label="Try again" variant="outline" onPress={onRetry} />}
+    </EmptyState>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  waiting: { flexGrow: 1, justifyContent: 'center', padding: space.xxl },
+}));

@@ -1,0 +1,118 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { Portal } from '@gorhom/portal';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect, useEffectEvent, useMemo, type ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
+import { holdFocus, onDismissKey } from '../native/overlay';
+import { makeStyles, useTheme } from '../theme';
+import { Heading } from './Heading';
+import { IconButton } from './IconButton';
+
+const useOpenSheets = create(() => ({ count: 0 }));
+const countSheets = (change: number) =>
+  useOpenSheets.setState(({ count }) => ({ count: count + change }));
+
+export const useSheetIsOpen = () => useOpenSheets(({ count }) => count > 0);
+
+interface SheetProps {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** Open for as long as it is rendered. It is drawn in the app's own tree, never in a `Modal`. */
+export function Sheet(props: SheetProps) {
+  const navigation = useContext(NavigationContext);
+  const close = useEffectEvent(props.onClose);
+  useEffect(() => navigation?.addListener('blur', () => close()), [navigation]);
+  return (
+    <Portal>
+      <NavigationContext value={navigation}>
+        <Overlay {...props} />
+      </NavigationContext>
+    </Portal>
+  );
+}
+
+function Overlay({ title, onClose, children }: SheetProps) {
+  const styles = useStyles();
+  const { duration, space } = useTheme();
+  const insets = useSafeAreaInsets();
+  const motion = useMemo(() => ({ duration: duration.sheet }), [duration]);
+  const close = useEffectEvent(onClose);
+
+  useEffect(() => onDismissKey(() => close()), []);
+  useEffect(() => {
+    countSheets(1);
+    return () => countSheets(-1);
+  }, []);
+
+  return (
+    <View
+      ref={holdFocus}
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      tabIndex={-1}
+      onAccessibilityEscape={onClose}
+      style={[StyleSheet.absoluteFill, styles.overlay]}
+    >
+      <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+      <BottomSheet
+        enablePanDownToClose
+        onClose={onClose}
+        topInset={insets.top + space.xxl}
+        animationConfigs={motion}
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        backgroundComponent={null}
+        handleComponent={Handle}
+        style={styles.sheet}
+      >
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <View style={styles.header}>
+            <View style={styles.title}>
+              <Heading>{title}</Heading>
+            </View>
+            <IconButton icon="close" label="Close" color="muted" onPress={onClose} />
+          </View>
+          <View style={[styles.body, { paddingBottom: insets.bottom + space.xxl }]}>
+            {children}
+          </View>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </View>
+  );
+}
+
+function Handle() {
+  const styles = useStyles();
+  return (
+    <View style={styles.edge}>
+      <View style={styles.handle} />
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, line, size, space }) => ({
+  overlay: { backgroundColor: colors.scrim, outlineStyle: 'solid', outlineWidth: 0 },
+  sheet: { backgroundColor: colors.page },
+  edge: {
+    alignItems: 'center',
+    padding: space.sm,
+    borderTopWidth: line.hair,
+    borderColor: colors.rule,
+  },
+  handle: { ...size.sheetHandle, backgroundColor: colors.outline },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    paddingLeft: space.xxl,
+    paddingRight: space.md,
+  },
+  title: { flex: 1, paddingVertical: space.sm },
+  body: { gap: space.sm, paddingHorizontal: space.xxl, paddingTop: space.sm },
+}));

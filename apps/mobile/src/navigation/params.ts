@@ -1,0 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+
+export type GroupTab = 'Chat' | 'Moments' | 'Plans' | 'Polls' | 'Albums';
+
+type InGroup = { groupId: string };
+
+/** Every screen of the app. Params appear in the address of the browser build. */
+export type StackParams = {
+  Welcome: undefined;
+  SignUp: undefined;
+  SignIn: undefined;
+  Verify: undefined;
+  Forgot: undefined;
+  VerifyLink: { token?: string };
+  ResetLink: { token?: string };
+  JoinLink: { code?: string };
+
+  Home: undefined;
+  CreateGroup: undefined;
+  JoinGroup: { code?: string } | undefined;
+  NewDirect: undefined;
+  Direct: { conversationId: string; seq?: number };
+
+  Group: InGroup & { tab?: GroupTab; seq?: number };
+  GroupSettings: InGroup;
+  EditGroup: InGroup;
+  GroupInvites: InGroup;
+  Members: InGroup;
+  JoinRequests: InGroup;
+  TransferGroup: InGroup;
+  DeleteGroup: InGroup;
+
+  Person: { userId: string };
+  EditProfile: undefined;
+  Invitations: undefined;
+  Settings: undefined;
+  Notifications: undefined;
+  ChangePassword: undefined;
+  BlockedUsers: undefined;
+  DeleteAccount: undefined;
+
+  Shared: { conversationId: string };
+  Outbox: undefined;
+  Viewer: undefined;
+
+  Moment: { postId: string };
+  NewPost: InGroup & { kind: 'update' | 'story' };
+  Stories: InGroup & { postId: string };
+  Plan: { planId: string };
+  NewPlan: InGroup;
+  Poll: { pollId: string };
+  NewPoll: InGroup;
+  Album: { albumId: string };
+};
+
+export type ScreenName = keyof StackParams;
+export type ScreenProps<Name extends ScreenName> = NativeStackScreenProps<StackParams, Name>;
+
+export const useAppNavigation = () => useNavigation<NativeStackNavigationProp<StackParams>>();
