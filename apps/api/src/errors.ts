@@ -23,3 +23,6 @@ export const forbidden = (message: string) => new ApiError(403, 'forbidden', mes
 
 export const invalid = (message: string, field?: string) =>
   new ApiError(400, 'invalid', message, { field });
+
+export const unavailable = () =>
+  new ApiError(503, 'unavailable', "The server can't do that just now. Try again shortly.");

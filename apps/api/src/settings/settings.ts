@@ -1,0 +1,98 @@
+import { isIP, isIPv6 } from 'node:net';
+import { resolve } from 'node:path';
+import { MB, PRODUCT_NAME } from '@pgc/shared';
+import envPaths from 'env-paths';
+import { z } from 'zod';
+import { SetupError } from './setup-error';
+
+function urlWith(protocol: RegExp, example: string) {
+  const isValid = (value: string) => protocol.test(URL.parse(value)?.protocol ?? '');
+  return z.string().refine(isValid, { error: `must look like ${example}`, abort: true });
+}
+
+function listOf(isValid: (item: string) => boolean, what: string) {
+  return z
+    .string()
+    .transform((value) => value.split(/[\s,]+/).filter(Boolean))
+    .refine((items) => items.every(isValid), `must list ${what}, separated by commas`)
+    .default([]);
+}
+
+const isAddress = (value: string) => isIP(value) !== 0;
+const isRange = (value: string) => z.union([z.cidrv4(), z.cidrv6()]).safeParse(value).success;
+const positiveNumber = z.coerce.number('must be a number above 0').positive();
+
+const Environment = z.object({
+  HOST: z.string().default('127.0.0.1'),
+  PORT: z.coerce.number('must be a number from 0 to 65535').int().min(0).max(65535).default(8080),
+  PUBLIC_URL: urlWith(/^https?:$/, 'https://chat.example.org')
+    .transform((value) => new URL(value))
+    .refine((url) => url.href === `${url.origin}/`, 'must be an address with no path')
+    .optional(),
+  DATA_DIR: z.string().default(envPaths('private-group-chat', { suffix: '' }).data),
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, 'must look like postgres://user:password@host/database')
+    .optional(),
+  REDIS_URL: urlWith(/^rediss?:$/, 'redis://host:6379').optional(),
+  S3_URL: urlWith(/^https?:$/, 'https://key:secret@host/bucket')
+    .refine((value) => /^\/[^/]+\/?$/.test(new URL(value).pathname), 'must end in a bucket name')
+    .optional(),
+  SMTP_URL: urlWith(/^smtps?:$/, 'smtps://user:password@host').optional(),
+  MAIL_FROM: z.string().includes('@', 'must hold an email address').optional(),
+  TLS_CERT: z.string().optional(),
+  TLS_KEY: z.string().optional(),
+  TLS_PROXY: listOf((item) => isAddress(item) || isRange(item), 'IP addresses or ranges'),
+  INSECURE_DEV_NETWORK: z.stringbool('must be 1 or 0').default(false),
+  METRICS_TOKEN: z.string().min(16, 'must have at least 16 characters').optional(),
+  LOG_LEVEL: z
+    .enum(
+      ['debug', 'info', 'warn', 'error', 'silent'],
+      'must be debug, info, warn, error or silent',
+    )
+    .default('info'),
+  RATE_LIMIT_FACTOR: positiveNumber.default(1),
+  LINK_PREVIEW_ALLOW: listOf(isAddress, 'IP addresses'),
+  ACCOUNT_QUOTA_MB: positiveNumber.default(10_240),
+});
+
+export type Settings = ReturnType<typeof readSettings>;
+
+export function readSettings(environment: Record<string, string | undefined>) {
+  const given = Object.entries(environment).map(([name, value]) => [
+    name,
+    value?.trim() || undefined,
+  ]);
+  const { data: env, error } = Environment.safeParse(Object.fromEntries(given));
+  if (error) {
+    const faults = error.issues.map(({ path, message }) => `${path.join('.')} ${message}`);
+    throw new SetupError('These settings are not valid:', faults);
+  }
+
+  const host = isIPv6(env.HOST) ? `[${env.HOST}]` : env.HOST;
+  const ownUrl = URL.parse(`${env.TLS_CERT ? 'https' : 'http'}://${host}:${env.PORT}`);
+  if (!ownUrl) throw new SetupError('HOST must be an IP address or a host name, with no port.');
+  const publicUrl = env.PUBLIC_URL ?? ownUrl;
+
+  return {
+    host: env.HOST,
+    port: env.PORT,
+    /** An origin, with no slash at the end. */
+    publicUrl: publicUrl.origin,
+    dataDir: resolve(env.DATA_DIR),
+    databaseUrl: env.DATABASE_URL,
+    redisUrl: env.REDIS_URL,
+    s3Url: env.S3_URL,
+    smtpUrl: env.SMTP_URL,
+    mailFrom: env.MAIL_FROM ?? `${PRODUCT_NAME} <no-reply@${publicUrl.hostname}>`,
+    tlsCert: env.TLS_CERT,
+    tlsKey: env.TLS_KEY,
+    tlsProxy: env.TLS_PROXY,
+    insecureDevNetwork: env.INSECURE_DEV_NETWORK,
+    metricsToken: env.METRICS_TOKEN,
+    logLevel: env.LOG_LEVEL,
+    rateLimitFactor: env.RATE_LIMIT_FACTOR,
+    linkPreviewAllow: env.LINK_PREVIEW_ALLOW,
+    accountQuotaBytes: Math.round(env.ACCOUNT_QUOTA_MB * MB),
+  };
+}

@@ -1,0 +1,17 @@
+import { join } from 'node:path';
+import type { FastifyBaseLogger } from 'fastify';
+import { openFolderStore } from '../blobs/folder-store';
+import type { Closers } from '../closers';
+import { openDatabase } from '../db/open-database';
+import type { Settings } from '../settings/settings';
+import { claimWorkFolder } from './work-folder';
+
+export type Storage = Awaited<ReturnType<typeof openStorage>>;
+
+export async function openStorage(settings: Settings, log: FastifyBaseLogger, closers: Closers) {
+  const { workDir, scratchDir, release } = await claimWorkFolder(settings.dataDir);
+  closers.add(release);
+  const db = await openDatabase(settings, log, closers);
+  const blobs = await openFolderStore(join(settings.dataDir, 'files'));
+  return { db, blobs, workDir, scratchDir };
+}

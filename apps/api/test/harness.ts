@@ -1,0 +1,5 @@
+export * from './client';
+export * from './place';
+export * from './socket';
+export * from './spawn-server';
+export * from './start-server';

@@ -1,0 +1,50 @@
+import { jobs } from '../src/jobs';
+import { buildServer } from '../src/server';
+import { readSettings } from '../src/settings/settings';
+import { visitorOf } from './client';
+import { newPlace, type Env } from './place';
+
+export type TestServer = Awaited<ReturnType<typeof startServer>>;
+
+/** The real server in this process. Jobs run only through `runJob`, unless `options` lists some. */
+export async function startServer(
+  env: Env = {},
+  options: Partial<Parameters<typeof buildServer>[0]> = {},
+) {
+  const place = await newPlace(env);
+  let aheadMs = 0;
+  const clock = {
+    now: () => new Date(Date.now() + aheadMs),
+    advance: (ms: number) => void (aheadMs += ms),
+  };
+
+  async function listen() {
+    const settings = readSettings(place.env);
+    const built = await buildServer({ settings, clock, jobs: [], print() {}, ...options });
+    await built.listen();
+    return built;
+  }
+  let server = await listen();
+
+  return {
+    ...visitorOf(place.url, place.dataDir),
+    env: place.env,
+    clock,
+    get ctx() {
+      return server.ctx;
+    },
+    get app() {
+      return server.app;
+    },
+    runJob: (name: string) => jobs.find((job) => job.name === name).run(server.ctx),
+    async restart(whileStopped?: () => unknown) {
+      await server.close();
+      await whileStopped?.();
+      server = await listen();
+    },
+    async stop() {
+      await server.close();
+      await place.remove();
+    },
+  };
+}
