@@ -1,16 +1,8 @@
 import type { ReactElement } from 'react';
 import { FlatList, type StyleProp, type ViewStyle } from 'react-native';
+import type { Paged } from '../store';
 import { makeStyles } from '../theme';
 import { Pending } from './Pending';
-
-export interface Paged<Item> {
-  items: readonly Item[];
-  status: 'pending' | 'error' | 'success';
-  error: unknown;
-  retry: () => unknown;
-  loadMore: () => unknown;
-  loadingMore: boolean;
-}
 
 interface PagedListProps<Item> {
   list: Paged<Item>;
@@ -36,11 +28,7 @@ export function PagedList<Item extends { id: string }>({ list, ...props }: Paged
       keyboardShouldPersistTaps="handled"
       ListHeaderComponent={props.header}
       ListEmptyComponent={
-        list.status === 'success' ? (
-          props.empty
-        ) : (
-          <Pending error={list.error} onRetry={list.retry} />
-        )
+        list.status === 'ready' ? props.empty : <Pending error={list.error} onRetry={list.retry} />
       }
       ListFooterComponent={list.loadingMore ? <Pending /> : null}
       contentContainerStyle={[

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { makeStyles } from '../theme';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
-import { errorMessage } from './error-message';
+import { describeError } from '../api/request-error';
 import { Spinner } from './Spinner';
 
 interface PendingProps {
@@ -21,7 +21,7 @@ export function Pending({ error, onRetry }: PendingProps) {
     );
   }
   return (
-    <EmptyState icon="alert" title="Couldn't load this" message={errorMessage(error)}>
+    <EmptyState icon="alert" title="Couldn't load this" message={describeError(error)}>
       {onRetry && <Button label="Try again" variant="outline" onPress={onRetry} />}
     </EmptyState>
   );

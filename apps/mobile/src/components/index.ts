@@ -7,7 +7,6 @@ export { ChoiceRow } from './ChoiceRow';
 export { confirm } from './confirm';
 export { DateTimeField } from './DateTimeField';
 export { EmptyState } from './EmptyState';
-export { errorMessage } from './error-message';
 export { Field } from './Field';
 export { FloatingButton } from './FloatingButton';
 export { FormScreen } from './FormScreen';

@@ -3,7 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { makeStyles, useTheme } from '../theme';
 import { duration } from '../theme/metrics';
-import { errorMessage } from './error-message';
+import { describeError } from '../api/request-error';
 import { Text } from './Text';
 
 function show(message: string, visibilityTime: number) {
@@ -14,7 +14,8 @@ function show(message: string, visibilityTime: number) {
 export const toast = (message: string) => show(message, duration.toast);
 
 /** Says why something failed: `save().catch(toastError)`. */
-export const toastError = (error: unknown) => show(errorMessage(error), duration.errorToast);
+export const toastError = (error: unknown) =>
+  show(typeof error === 'string' ? error : describeError(error), duration.errorToast);
 
 const config: ToastConfig = {
   plain: ({ text1, isVisible }) => isVisible && <Slip message={text1} />,

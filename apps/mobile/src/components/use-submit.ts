@@ -1,7 +1,6 @@
 import { createContext, useRef } from 'react';
 import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
-import { RequestError } from '../api/request-error';
-import { errorMessage } from './error-message';
+import { describeError, RequestError } from '../api/request-error';
 
 /** Submits the enclosing form, for the Enter key of its last field. */
 export const SubmitContext = createContext<(() => void) | undefined>(undefined);
@@ -21,7 +20,7 @@ export function useSubmit<Input extends FieldValues, Output>(
       await save(values);
     } catch (error) {
       const field = error instanceof RequestError ? error.field : undefined;
-      const problem = { message: errorMessage(error) };
+      const problem = { message: describeError(error) };
       const typed: unknown = field && form.getValues()[field];
       if (field && typeof typed === 'string') {
         form.setError(field as Path<Input>, problem, { shouldFocus: true });

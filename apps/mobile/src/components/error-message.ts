@@ -1,4 +1,0 @@
-export function errorMessage(error: unknown): string {
-  if (typeof error === 'string') return error;
-  return error instanceof Error ? error.message : 'Something went wrong. Try again.';
-}
