@@ -91,14 +91,17 @@ export interface PhotoResizer {
 
 export type NotificationPermission = 'granted' | 'denied' | 'undecided';
 
+/** A test notification has no target. */
+export type Notice = Omit<NotificationPayload, 'target'> & { target: Target | null };
+
 /** The system's notifications. */
 export interface Notifier {
   platform: string;
   permission(): Promise<NotificationPermission>;
   requestPermission(): Promise<NotificationPermission>;
   /** A repeat of one `id` replaces the earlier notification. */
-  show(payload: NotificationPayload): Promise<void>;
-  /** Withdraws the notifications whose target matches. */
+  show(notice: Notice): Promise<void>;
+  /** Withdraws the notifications whose target matches, and those without one. */
   dismiss(matches: (target: Target) => boolean): Promise<void>;
   /** The tap that started the app is delivered too, once. */
   onTap(listener: (target: Target) => void): Unsubscribe;

@@ -1,0 +1,48 @@
+import { format } from 'date-fns/format';
+import { isValid } from 'date-fns/isValid';
+import { parseISO } from 'date-fns/parseISO';
+import { StyleSheet, Text } from 'react-native';
+import type { DateTimeInputProps } from './DateTimeInput';
+
+const kinds = {
+  date: { type: 'date', pattern: 'yyyy-MM-dd' },
+  datetime: { type: 'datetime-local', pattern: "yyyy-MM-dd'T'HH:mm" },
+};
+
+/** Without a maximum, Chromium lets the year run to six digits. */
+const LAST_DAY = new Date(9999, 11, 31);
+
+/** The browser's own picker, in local time. */
+export function DateTimeInput(props: DateTimeInputProps) {
+  const { value, onChange, colorScheme } = props;
+  const { type, pattern } = kinds[props.mode];
+  return (
+    <Text style={[props.textStyle, styles.frame]}>
+      <input
+        type={type}
+        aria-label={props.label}
+        value={value ? format(value, pattern) : ''}
+        min={props.minimum && format(props.minimum, pattern)}
+        max={format(props.maximum ?? LAST_DAY, pattern)}
+        onChange={({ target }) => {
+          const chosen = parseISO(target.value);
+          onChange(isValid(chosen) ? chosen : null);
+        }}
+        onBlur={props.onBlur}
+        style={{ ...bareInput, colorScheme, color: value ? 'inherit' : props.placeholderColor }}
+      />
+    </Text>
+  );
+}
+
+const bareInput = {
+  flex: 1,
+  minWidth: 0,
+  padding: 0,
+  border: 0,
+  outline: 0,
+  background: 'none',
+  font: 'inherit',
+};
+
+const styles = StyleSheet.create({ frame: { display: 'flex' } });

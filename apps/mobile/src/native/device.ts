@@ -1,0 +1,23 @@
+import { files } from './file-storage';
+import { newId } from './new-id';
+import { notifier } from './notifications';
+import { openSocket } from './open-socket';
+import { photos } from './photo-resizer';
+import type { Device } from './ports';
+import { secrets } from './secrets';
+import { siblings } from './siblings';
+import { foreground, online } from './signals';
+import { storage } from './storage';
+
+export const device: Device = {
+  storage,
+  secrets,
+  files,
+  photos,
+  notifier,
+  online,
+  foreground,
+  siblings,
+  newId,
+  openSocket,
+};

@@ -1,0 +1,65 @@
+import * as fs from '@dr.pogodin/react-native-fs';
+import { downloadTo } from './phone/download';
+import {
+  makeRoomFor,
+  pathOfKey,
+  pathOfUri,
+  removePath,
+  uriOfPath,
+  withScratchFile,
+} from './phone/paths';
+import type { FileStorage } from './ports';
+import { postFile } from './post-file';
+
+const sizeAt = async (path: string) => (await fs.stat(path)).size;
+
+export const files: FileStorage = {
+  async keep(sourceUri, key) {
+    const path = await makeRoomFor(key);
+    await fs.copyFile(pathOfUri(sourceUri), path);
+    return sizeAt(path);
+  },
+  async move(fromKey, toKey) {
+    await fs.moveFile(pathOfKey(fromKey), await makeRoomFor(toKey));
+  },
+  async sizeOf(key) {
+    const path = pathOfKey(key);
+    return (await fs.exists(path)) ? sizeAt(path) : null;
+  },
+  async readStart(key, length) {
+    const binary = atob(await fs.read(pathOfKey(key), length, 0, 'base64'));
+    return Uint8Array.from(binary, (character) => character.charCodeAt(0));
+  },
+  uriOf: (key) => Promise.resolve(uriOfPath(pathOfKey(key))),
+  async list(folder) {
+    if (!(await fs.exists(pathOfKey(folder)))) return [];
+    const found = [];
+    for (const entry of await fs.readDir(pathOfKey(folder))) {
+      const key = `${folder}/${entry.name}`;
+      found.push(...(entry.isDirectory() ? await files.list(key) : [{ key, size: entry.size }]));
+    }
+    return found;
+  },
+  remove: (key) => removePath(pathOfKey(key)),
+  async upload(key, { start, end, fields }, transfer) {
+    const post = (path: string) =>
+      postFile(
+        { uri: uriOfPath(path), name: 'file', type: 'application/octet-stream' },
+        fields,
+        transfer,
+      );
+    const whole = pathOfKey(key);
+    if (end - start === (await sizeAt(whole))) return post(whole);
+    // A form part is always a whole file, so a piece has to become one.
+    return withScratchFile(async (piece) => {
+      await fs.writeFile(piece, await fs.read(whole, end - start, start, 'base64'), 'base64');
+      return post(piece);
+    });
+  },
+  download: (key, transfer) =>
+    withScratchFile(async (partial) => {
+      const status = await downloadTo(partial, transfer);
+      if (status === 200) await fs.moveFile(partial, await makeRoomFor(key));
+      return { status };
+    }),
+};

@@ -1,0 +1,51 @@
+import { createHash } from 'node:crypto';
+import { readFile, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
+import { brotliCompress, constants, gzip } from 'node:zlib';
+import type { Plugin } from 'vite';
+
+/** These files of Expo's hold only types, yet import them as if they were values. */
+export function withoutExpoDeclarations(): Plugin {
+  return {
+    name: 'without-expo-declarations',
+    load: { filter: { id: /expo-modules-core[\\/]src[\\/]ts-declarations/ }, handler: () => '' },
+  };
+}
+
+export function serviceWorker(): Plugin {
+  return {
+    name: 'service-worker',
+    async writeBundle({ dir = '' }, bundle) {
+      const assets = Object.keys(bundle)
+        .filter((name) => name.startsWith('assets/'))
+        .map((name) => `/${name}`)
+        .sort();
+      const version = createHash('sha256')
+        .update(assets.join())
+        .update(await readFile(join(dir, 'index.html')))
+        .digest('hex');
+      const worker = await readFile(join(import.meta.dirname, 'service-worker.js'), 'utf8');
+      await writeFile(
+        join(dir, 'sw.js'),
+        `const SHELL = ${JSON.stringify({ version, assets })};\n${worker}`,
+      );
+    },
+  };
+}
+
+export function precompress(): Plugin {
+  const quickBrotli = { params: { [constants.BROTLI_PARAM_QUALITY]: 6 } };
+  async function compress(path: string) {
+    const bytes = await readFile(path);
+    await writeFile(`${path}.br`, await promisify(brotliCompress)(bytes, quickBrotli));
+    await writeFile(`${path}.gz`, await promisify(gzip)(bytes));
+  }
+  return {
+    name: 'precompress',
+    async writeBundle({ dir = '' }, bundle) {
+      const names = Object.keys(bundle).filter((name) => /\.(js|css|ttf)$/.test(name));
+      await Promise.all(names.map((name) => compress(join(dir, name))));
+    },
+  };
+}
