@@ -17,6 +17,8 @@ export const Attachment = z.object({
   thumbnail_url: z.string().nullable(),
   /** Base64 ThumbHash, shown until the thumbnail arrives. */
   thumbhash: z.string().nullable(),
+  /** For a photo with transparency: the colour to draw behind it, so that its lines show. */
+  backdrop: z.string().nullish(),
   page_count: z.int().nullable(),
 });
 export type Attachment = z.infer<typeof Attachment>;
