@@ -1,3 +1,5 @@
 import type { Job } from './job';
+import { finishPreviews } from '../links/pending';
+import { sweepFiles } from '../media/sweep';
 
-export const jobs: Job[] = [];
+export const jobs: Job[] = [finishPreviews, sweepFiles];

@@ -1,0 +1,58 @@
+import multipart from '@fastify/multipart';
+import { Attachment, byId, endpoints, ErrorBody, UPLOAD_PATH, UploadStatus } from '@pgc/shared';
+import type { Routes } from '../http/router';
+import { openFile, openThumbnail } from '../media/download';
+import { receiveUpload } from '../media/receive';
+import { withScratch } from '../media/scratch';
+import { sendDownload } from '../media/send-download';
+import { listSharedFiles } from '../media/shared-files';
+import { acceptUpload, getUploadStatus } from '../media/upload';
+
+const downloads = [
+  {
+    path: `${UPLOAD_PATH}/:id`,
+    summary: "A file's bytes; takes Range and If-None-Match",
+    open: openFile,
+  },
+  {
+    path: `${UPLOAD_PATH}/:id/thumbnail`,
+    summary: "A small JPEG of a photo or of a PDF's first page",
+    open: openThumbnail,
+  },
+];
+
+export const mediaRoutes: Routes = async (router, ctx) => {
+  await router.app.register(multipart);
+
+  router.app.post(UPLOAD_PATH, {
+    config: { rate: 'upload' },
+    schema: {
+      summary: 'Upload a photo or a document, whole or in pieces',
+      description:
+        'A multipart form: the optional text fields `name`, `upload_id`, `offset` and `total_size`, then `file`.',
+      response: { 200: Attachment, 202: UploadStatus, default: ErrorBody },
+    },
+    async handler(request, reply) {
+      const status = await withScratch(ctx, async (folder) =>
+        acceptUpload(ctx, request.caller.userId, await receiveUpload(request, folder)),
+      );
+      return reply.code(status.attachment ? 200 : 202).send(status.attachment ?? status);
+    },
+  });
+
+  for (const { path, summary, open } of downloads) {
+    router.app.get<{ Params: { id: string } }>(path, {
+      config: { rate: 'download' },
+      schema: { summary, params: byId },
+      handler: async (request, reply) =>
+        sendDownload(request, reply, await open(ctx, request.caller.userId, request.params.id)),
+    });
+  }
+
+  router.serve(endpoints.getUploadStatus, ({ params, caller }) =>
+    getUploadStatus(ctx, { uploaderId: caller.userId, uploadId: params.id }),
+  );
+  router.serve(endpoints.listSharedFiles, ({ params, query, caller }) =>
+    listSharedFiles(ctx, caller.userId, { ...params, ...query }),
+  );
+};
