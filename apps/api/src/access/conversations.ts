@@ -1,27 +1,19 @@
-import { and, eq, exists, inArray, ne, not, or, sql, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, inArray, ne, not, sql, type SQLWrapper } from 'drizzle-orm';
 import { alias, QueryBuilder } from 'drizzle-orm/pg-core';
 import type { Db } from '../db/database';
-import { accounts, blocks, conversations, memberships, participants, users } from '../db/schema';
+import { accounts, conversations, memberships, participants, users } from '../db/schema';
 import { ApiError, forbidden, notFound } from '../errors';
 import { requireAdmin } from './groups';
+import { hasNotBlocked } from './people';
 
 type UserRef = string | SQLWrapper;
 
 const subquery = new QueryBuilder();
-const anyRow = { found: sql`1` };
 
 const cannotMessage = () => new ApiError(403, 'blocked', "You can't message this person");
 
-function eitherBlocks(one: UserRef, other: UserRef) {
-  const blocking = (blocker: UserRef, blocked: UserRef) =>
-    and(eq(blocks.blockerId, blocker), eq(blocks.blockedId, blocked));
-  return exists(
-    subquery
-      .select(anyRow)
-      .from(blocks)
-      .where(or(blocking(one, other), blocking(other, one))),
-  );
-}
+const eitherBlocks = (one: UserRef, other: UserRef) =>
+  sql<boolean>`not (${hasNotBlocked(one, other)} and ${hasNotBlocked(other, one)})`;
 
 export async function requireParticipant(db: Db, userId: string, conversationId: string) {
   const [conversation] = await db

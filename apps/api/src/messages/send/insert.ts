@@ -8,7 +8,8 @@ import {
   messageLinks,
   messages,
 } from '../../db/schema';
-import { byConversation, type Accepted } from './send';
+import { groupBy } from '../../group-by';
+import type { Accepted } from './send';
 
 const rows = (name: string) => sql`json_to_recordset(${sql.placeholder(name)}::text::json)`;
 
@@ -81,8 +82,8 @@ export function prepareInsert(db: Db): (accepted: Accepted[]) => Promise<boolean
 
   return async (accepted) => {
     if (accepted.length === 0) return true;
-    const runs = [...byConversation(accepted)];
-    for (const [, run] of runs) run.forEach((message, index) => (message.seq = index + 1));
+    const runs = [...groupBy(accepted, ({ roster }) => roster)];
+    for (const [, run] of runs) run.forEach(({ message }, index) => (message.seq = index + 1));
     const advanced = await statement({
       runs: JSON.stringify(
         runs.map(([{ conversationId, version }, { length }]) => ({

@@ -1,18 +1,16 @@
 import { setImmediate } from 'node:timers/promises';
-import { retryableSendCodes, type ServerFrame } from '@pgc/shared';
+import type { ServerFrame } from '@pgc/shared';
 import type { Context } from '../../context';
-import { ApiError } from '../../errors';
+import { unavailable } from '../../errors';
+import { groupBy } from '../../group-by';
 import { BatchStore } from './batch-store';
-import { byConversation, type Accepted, type Send, type Verdict } from './send';
+import type { Accepted, Send, Verdict } from './send';
 
 const LARGEST_BATCH = 256;
 
 interface Waiting extends Send {
   settle(verdict: Verdict): void;
 }
-
-export const unavailable = () =>
-  new ApiError(503, retryableSendCodes.unavailable, "The server couldn't take this just now");
 
 /** Stores sends in the order given. Those that arrive during one commit share the next. */
 export class SendQueue {
@@ -62,8 +60,8 @@ export class SendQueue {
   }
 
   private publish(stored: Accepted[]): void {
-    for (const [{ userIds }, run] of byConversation(stored)) {
-      const frames = run.map((message) =>
+    for (const [{ userIds }, run] of groupBy(stored, ({ roster }) => roster)) {
+      const frames = run.map(({ message }) =>
         JSON.stringify({
           type: 'message.new',
           stamp: message.stamp,

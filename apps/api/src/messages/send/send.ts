@@ -17,14 +17,3 @@ export interface Accepted {
 
 /** The message that a send became, now or earlier, or why it was refused. */
 export type Verdict = Pick<Message, 'id' | 'seq'> | ApiError;
-
-/** Keeps the order within each conversation. */
-export function byConversation(accepted: Accepted[]): Map<Roster, Message[]> {
-  const runs = new Map<Roster, Message[]>();
-  for (const { roster, message } of accepted) {
-    const run = runs.get(roster);
-    if (run) run.push(message);
-    else runs.set(roster, [message]);
-  }
-  return runs;
-}

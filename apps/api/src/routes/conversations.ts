@@ -1,0 +1,23 @@
+import { endpoints } from '@pgc/shared';
+import { listContacts, openDirect } from '../conversations/direct';
+import { getConversation, listConversations } from '../conversations/list';
+import { markRead } from '../conversations/read-markers';
+import type { Routes } from '../http/router';
+
+export const conversationRoutes: Routes = (router, ctx) => {
+  router.serve(endpoints.listConversations, ({ caller, query }) =>
+    listConversations(ctx, caller.userId, query.cursor),
+  );
+  router.serve(endpoints.getConversation, ({ caller, params }) =>
+    getConversation(ctx, caller.userId, params.id),
+  );
+  router.serve(endpoints.listContacts, ({ caller, query }) =>
+    listContacts(ctx, caller.userId, query),
+  );
+  router.serve(endpoints.openDirect, ({ caller, body }) =>
+    openDirect(ctx, caller.userId, body.user_id),
+  );
+  router.serve(endpoints.markRead, ({ caller, params, body }) =>
+    markRead(ctx, caller.userId, params.id, body.seq),
+  );
+};

@@ -1,0 +1,26 @@
+import { endpoints } from '@pgc/shared';
+import type { Routes } from '../http/router';
+import { cancelSend, deleteMessage } from '../messages/delete';
+import { listChanges, listMessages } from '../messages/history';
+import { addReaction, removeReaction } from '../messages/reactions';
+
+export const messageRoutes: Routes = (router, ctx) => {
+  router.serve(endpoints.listMessages, ({ caller, params, query }) =>
+    listMessages(ctx, caller.userId, params.id, query),
+  );
+  router.serve(endpoints.listChanges, ({ caller, params, query }) =>
+    listChanges(ctx, caller.userId, params.id, query.after),
+  );
+  router.serve(endpoints.cancelSend, ({ caller, params }) =>
+    cancelSend(ctx, caller.userId, params.id, params.client_id),
+  );
+  router.serve(endpoints.deleteMessage, ({ caller, params }) =>
+    deleteMessage(ctx, caller.userId, params.id),
+  );
+  router.serve(endpoints.addReaction, ({ caller, params }) =>
+    addReaction(ctx, caller.userId, params),
+  );
+  router.serve(endpoints.removeReaction, ({ caller, params }) =>
+    removeReaction(ctx, caller.userId, params),
+  );
+};

@@ -1,0 +1,68 @@
+import type { Writable } from 'node:stream';
+import { MB, type ServerFrame } from '@pgc/shared';
+import type { WebSocket } from 'ws';
+import type { Caller } from '../context';
+import { encodeFrames } from './encode-frames';
+
+/** A reader further behind than this is dropped, and catches up from the database instead. */
+const LARGEST_BACKLOG = 8 * MB;
+
+export const closings = {
+  signedOut: { code: 4401, reason: 'Signed out' },
+  stopping: { code: 1001, reason: 'The server is stopping' },
+  interrupted: { code: 1012, reason: 'Connect again and catch up' },
+} as const;
+export type Closing = (typeof closings)[keyof typeof closings];
+
+const corked: Writable[] = [];
+
+function uncorkAll(): void {
+  for (const stream of corked.splice(0)) stream.uncork();
+}
+
+/** Everything written in one turn of the event loop then leaves in one system call. */
+function corkForThisTurn(stream: Writable): void {
+  if (stream.writableCorked > 0) return;
+  stream.cork();
+  if (corked.push(stream) === 1) setImmediate(uncorkAll);
+}
+
+/** The writing side of one signed-in socket. */
+export class Connection {
+  private answeredPing = true;
+
+  constructor(
+    readonly caller: Caller,
+    readonly socket: WebSocket,
+    private readonly stream: Writable,
+  ) {
+    socket.on('pong', () => (this.answeredPing = true));
+    socket.on('ping', () => this.dropIfBehind());
+  }
+
+  send(frame: ServerFrame): void {
+    this.write(encodeFrames([JSON.stringify(frame)]));
+  }
+
+  write(encodedFrames: Buffer): void {
+    this.dropIfBehind();
+    if (this.socket.readyState !== this.socket.OPEN) return;
+    corkForThisTurn(this.stream);
+    this.stream.write(encodedFrames);
+  }
+
+  /** Drops the socket if the ping before this one went unanswered. */
+  heartbeat(): void {
+    if (!this.answeredPing) return this.socket.terminate();
+    this.answeredPing = false;
+    this.socket.ping();
+  }
+
+  close({ code, reason }: Closing): void {
+    this.socket.close(code, reason);
+  }
+
+  private dropIfBehind(): void {
+    if (this.stream.writableLength > LARGEST_BACKLOG) this.socket.terminate();
+  }
+}

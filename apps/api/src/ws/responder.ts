@@ -1,0 +1,64 @@
+import type { ServerFrame } from '@pgc/shared';
+import type { Context } from '../context';
+import { ApiError, unavailable } from '../errors';
+import type { SendQueue } from '../messages/send/send-queue';
+import type { Connection } from './connection';
+import { createFrameAllowance } from './frame-allowance';
+import { readFrame, type ReadFrame } from './read-frame';
+
+/** A socket with this many frames unanswered is not read, so the rest wait at the sender's end. */
+const MOST_UNANSWERED = 256;
+
+/** Gives each frame from a client its one answer. */
+export class Responder {
+  private readonly answering = new Set<Promise<void>>();
+  private readonly countFrame;
+  private stopped = false;
+
+  constructor(
+    private readonly ctx: Context,
+    private readonly sends: SendQueue,
+  ) {
+    this.countFrame = createFrameAllowance(ctx);
+  }
+
+  listenTo(connection: Connection): void {
+    const { socket, caller } = connection;
+    let unanswered = 0;
+
+    socket.on('message', (bytes: Buffer) => {
+      if (this.stopped || socket.readyState !== socket.OPEN) return;
+      if (++unanswered === MOST_UNANSWERED) socket.pause();
+      const work = this.answer(caller.userId, readFrame(bytes.toString())).then((answer) => {
+        this.answering.delete(work);
+        connection.send(answer);
+        if (unanswered-- === MOST_UNANSWERED) socket.resume();
+      });
+      this.answering.add(work);
+    });
+  }
+
+  /** Takes no more frames, and resolves once those taken are answered. */
+  async stop(): Promise<void> {
+    this.stopped = true;
+    await Promise.all(this.answering);
+  }
+
+  private async answer(senderId: string, { frame, clientId }: ReadFrame): Promise<ServerFrame> {
+    try {
+      this.countFrame(senderId);
+      if (frame instanceof ApiError) throw frame;
+      if (frame.type === 'ping') return { type: 'pong' };
+      const verdict = await this.sends.submit({ senderId, frame });
+      if (verdict instanceof ApiError) throw verdict;
+      const { id, seq } = verdict;
+      return { type: 'message.ack', client_id: clientId ?? frame.client_id, message_id: id, seq };
+    } catch (err) {
+      if (!(err instanceof ApiError)) this.ctx.log.error({ err }, 'Could not answer a frame');
+      const error = (err instanceof ApiError ? err : unavailable()).detail;
+      return clientId === undefined
+        ? { type: 'error', error }
+        : { type: 'message.rejected', client_id: clientId, error };
+    }
+  }
+}
