@@ -88,6 +88,7 @@ CREATE TABLE "album_photos" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"album_id" uuid NOT NULL,
 	"file_id" uuid NOT NULL,
+	"position" integer NOT NULL,
 	"uploader_id" uuid NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "album_photos_once" UNIQUE("file_id","album_id")
@@ -387,7 +388,7 @@ CREATE INDEX "activity_post_id_index" ON "activity" USING btree ("post_id");--> 
 CREATE INDEX "activity_reply_id_index" ON "activity" USING btree ("reply_id");--> statement-breakpoint
 CREATE INDEX "activity_plan_id_index" ON "activity" USING btree ("plan_id");--> statement-breakpoint
 CREATE INDEX "activity_poll_id_index" ON "activity" USING btree ("poll_id");--> statement-breakpoint
-CREATE INDEX "album_photos_album_id_created_at_id_index" ON "album_photos" USING btree ("album_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "album_photos_album_id_position_index" ON "album_photos" USING btree ("album_id","position");--> statement-breakpoint
 CREATE INDEX "albums_group_id_created_at_id_index" ON "albums" USING btree ("group_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "plans_group_id_starts_at_id_index" ON "plans" USING btree ("group_id","starts_at","id");--> statement-breakpoint
 CREATE INDEX "poll_options_poll_id_index" ON "poll_options" USING btree ("poll_id");--> statement-breakpoint

@@ -142,11 +142,13 @@ export const albumPhotos = pgTable(
       .notNull()
       .references(() => albums.id, cascade),
     fileId: fileReference().notNull(),
+    /** Rises as photos are added, so that those added together keep their order. */
+    position: integer().notNull(),
     uploaderId: userReference(),
     createdAt: instant().notNull(),
   },
   (table) => [
     unique('album_photos_once').on(table.fileId, table.albumId),
-    index().on(table.albumId, table.createdAt, table.id),
+    index().on(table.albumId, table.position),
   ],
 );
