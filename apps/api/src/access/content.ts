@@ -1,0 +1,51 @@
+import { and, eq, gt, inArray, isNull, or } from 'drizzle-orm';
+import type { Db } from '../db/database';
+import { albums, files, memberships, messageAttachments, plans, polls, posts } from '../db/schema';
+import { notFound } from '../errors';
+import { requireOwnPhotos } from './files';
+import { isActive, membershipOf, type Membership } from './groups';
+
+const tables = { post: posts, plan: plans, poll: polls, album: albums };
+
+/** Something that a member made in a group. */
+export interface Item {
+  kind: keyof typeof tables;
+  id: string;
+  /** The part of it that was asked for, which a refusal then names instead. */
+  part?: string;
+}
+
+export interface ItemAccess {
+  authorId: string;
+  /** The caller's membership of the item's group. */
+  member: Membership;
+}
+
+export const isUnexpired = (now: Date) => or(isNull(posts.expiresAt), gt(posts.expiresAt, now));
+
+export async function requireItem(db: Db, userId: string, { kind, id, part }: Item, now: Date) {
+  const table = tables[kind];
+  const [access]: ItemAccess[] = await db
+    .select({ authorId: table.authorId, member: memberships })
+    .from(table)
+    .innerJoin(memberships, and(membershipOf(userId, table.groupId), isActive))
+    .where(and(eq(table.id, id), kind === 'post' ? isUnexpired(now) : undefined));
+  if (!access) throw notFound(part ?? kind);
+  return access;
+}
+
+/** Each must be a photo from this chat or an upload of the caller's own. */
+export async function requireAlbumPhotos(
+  db: Db,
+  userId: string,
+  conversationId: string,
+  photoIds: string[],
+) {
+  const inChat = await db
+    .selectDistinct({ id: files.id })
+    .from(messageAttachments)
+    .innerJoin(files, and(eq(files.id, messageAttachments.fileId), eq(files.kind, 'photo')))
+    .where(and(eq(messageAttachments.conversationId, conversationId), inArray(files.id, photoIds)));
+  const rest = photoIds.filter((id) => !inChat.some((photo) => photo.id === id));
+  await requireOwnPhotos(db, userId, rest);
+}

@@ -1,0 +1,23 @@
+import { endpoints } from '@pgc/shared';
+import { listActivity } from '../activity/list';
+import type { Routes } from '../http/router';
+import {
+  getPreferences,
+  muteGroup,
+  registerDevice,
+  updatePreferences,
+} from '../notifications/preferences';
+
+export const notificationRoutes: Routes = (router, ctx) => {
+  router.serve(endpoints.listActivity, ({ caller, query }) =>
+    listActivity(ctx, caller.userId, query.cursor),
+  );
+  router.serve(endpoints.getNotificationPrefs, ({ caller }) => getPreferences(ctx, caller.userId));
+  router.serve(endpoints.updateNotificationPrefs, ({ caller, body }) =>
+    updatePreferences(ctx, caller.userId, body),
+  );
+  router.serve(endpoints.muteGroup, ({ caller, params, body }) =>
+    muteGroup(ctx, caller.userId, params.id, body.muted),
+  );
+  router.serve(endpoints.registerDevice, ({ caller, body }) => registerDevice(ctx, caller, body));
+};

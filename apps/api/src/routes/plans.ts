@@ -1,0 +1,20 @@
+import { endpoints } from '@pgc/shared';
+import type { Routes } from '../http/router';
+import { answerPlan, createPlan, deletePlan } from '../plans/plans';
+import { getPlan, listPlans } from '../plans/read-plans';
+
+export const planRoutes: Routes = (router, ctx) => {
+  router.serve(endpoints.createPlan, ({ caller, params, body }) =>
+    createPlan(ctx, caller.userId, params.id, body),
+  );
+  router.serve(endpoints.listPlans, ({ caller, params, query }) =>
+    listPlans(ctx, caller.userId, params.id, query),
+  );
+  router.serve(endpoints.getPlan, ({ caller, params }) => getPlan(ctx, caller.userId, params.id));
+  router.serve(endpoints.answerPlan, ({ caller, params, body }) =>
+    answerPlan(ctx, caller.userId, params.id, body.answer),
+  );
+  router.serve(endpoints.deletePlan, ({ caller, params }) =>
+    deletePlan(ctx, caller.userId, params.id),
+  );
+};

@@ -1,0 +1,20 @@
+import { endpoints } from '@pgc/shared';
+import type { Routes } from '../http/router';
+import { createPoll, deletePoll, vote } from '../polls/polls';
+import { getPoll, listPolls } from '../polls/read-polls';
+
+export const pollRoutes: Routes = (router, ctx) => {
+  router.serve(endpoints.createPoll, ({ caller, params, body }) =>
+    createPoll(ctx, caller.userId, params.id, body),
+  );
+  router.serve(endpoints.listPolls, ({ caller, params, query }) =>
+    listPolls(ctx, caller.userId, params.id, query.cursor),
+  );
+  router.serve(endpoints.getPoll, ({ caller, params }) => getPoll(ctx, caller.userId, params.id));
+  router.serve(endpoints.vote, ({ caller, params, body }) =>
+    vote(ctx, caller.userId, params.id, body.option_ids),
+  );
+  router.serve(endpoints.deletePoll, ({ caller, params }) =>
+    deletePoll(ctx, caller.userId, params.id),
+  );
+};
