@@ -45,8 +45,12 @@ export const size = {
 
 export const chat = {
   bubbleMaxWidth: '78%' as const,
-  mediaWidth: 220,
-  photoCell: 108,
-  photoGap: 4,
+  mediaWidth: 252,
+  photoGap: 2,
+  pagePreviewHeight: 120,
+  trayTile: 72,
+  trayDocumentWidth: 176,
+  reactionChip: 28,
+  panelMaxHeight: 156,
   composerMaxHeight: 120,
 };

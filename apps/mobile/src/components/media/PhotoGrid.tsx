@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { makeStyles } from '../../theme';
+import { Touchable } from '../Touchable';
+import { layOutGrid } from './grid-layout';
+import type { CacheOwner } from './RemoteImage';
+import { Thumbnail, type ShownFile } from './Thumbnail';
+
+interface PhotoGridProps extends CacheOwner {
+  photos: readonly ShownFile[];
+  onPress: (index: number) => void;
+  onLongPress?: () => void;
+  renderOverlay?: (photo: ShownFile) => ReactNode;
+}
+
+/** Up to ten photos, as wide as their parent. */
+export function PhotoGrid({
+  photos,
+  onPress,
+  onLongPress,
+  renderOverlay,
+  ...owner
+}: PhotoGridProps) {
+  const styles = useStyles();
+  if (photos.length === 0) return null;
+  return (
+    <View style={styles.grid}>
+      {layOutGrid(photos).map(({ tiles, aspectRatio }, row) => (
+        <View key={row} style={[styles.row, { aspectRatio }]}>
+          {tiles.map(({ photo, index }) => (
+            <View key={index} style={styles.tile}>
+              <Touchable
+                label={`Photo ${photo.name}`}
+                feedback="fade"
+                onPress={() => onPress(index)}
+                onLongPress={onLongPress}
+                style={styles.tile}
+              >
+                <Thumbnail photo={photo} {...owner} />
+              </Touchable>
+              {renderOverlay?.(photo)}
+            </View>
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ chat, colors, radius }) => ({
+  grid: { gap: chat.photoGap, borderRadius: radius.card, overflow: 'hidden' },
+  row: { width: '100%', flexDirection: 'row', gap: chat.photoGap },
+  tile: { flex: 1, backgroundColor: colors.pressed },
+}));

@@ -1,0 +1,47 @@
+import type { Attachment } from '@pgc/shared';
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { LocalFile } from '../../attachments/local-file';
+import { useAccount } from '../../store';
+import { makeStyles } from '../../theme';
+import { Icon } from '../Icon';
+import { Picture } from './Picture';
+import { RemoteImage, type CacheOwner } from './RemoteImage';
+
+/** A file on the server, or one that is still only on this device. */
+export type ShownFile = Attachment | LocalFile;
+
+export const isUploaded = (file: ShownFile): file is Attachment => 'url' in file;
+
+/** The small copy of a photo, filling its parent. */
+export function Thumbnail({ photo, ...owner }: CacheOwner & { photo: ShownFile }) {
+  if (!isUploaded(photo)) return <LocalThumbnail key={photo.id} photo={photo} />;
+  return (
+    <RemoteImage
+      {...owner}
+      url={photo.thumbnail_url ?? photo.url}
+      thumbhash={photo.thumbhash}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}
+
+function LocalThumbnail({ photo }: { photo: LocalFile }) {
+  const styles = useStyles();
+  const { localFiles } = useAccount();
+  const [uri, setUri] = useState<string | null>(null);
+  useEffect(() => {
+    localFiles.thumbnailUri(photo).then(setUri, () => setUri(null));
+  }, [localFiles, photo]);
+
+  if (photo.thumbnailKey) return <Picture uri={uri} style={StyleSheet.absoluteFill} />;
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.undecoded]}>
+      <Icon name="photo" color="muted" />
+    </View>
+  );
+}
+
+const useStyles = makeStyles(() => ({
+  undecoded: { alignItems: 'center', justifyContent: 'center' },
+}));

@@ -1,0 +1,111 @@
+import type { Attachment } from '@pgc/shared';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { Spinner, Text } from '../../components';
+import { aspectRatioOf } from '../../components/media/grid-layout';
+import { Picture } from '../../components/media/Picture';
+import { Thumbnail } from '../../components/media/Thumbnail';
+import { useCachedImage } from '../../components/media/use-cached-image';
+import { makeStyles } from '../../theme';
+import { usePagerGestures, type PagerMotion } from './use-pager-gestures';
+import type { ViewerSource } from './use-viewer';
+import { fitInside, type Size } from './zoom';
+
+interface PlacedPhoto {
+  source: ViewerSource;
+  photo: Attachment;
+  index: number;
+  frame: Size;
+}
+
+interface PagerProps extends PlacedPhoto {
+  onTurn: (step: number) => void;
+  onClose: () => void;
+}
+
+/** Draws the current photo and its two neighbours, however long the list is. */
+export function Pager({ source, photo, index, frame, onTurn, onClose }: PagerProps) {
+  const { gesture, motion } = usePagerGestures({
+    photoId: photo.id,
+    index,
+    count: source.photos.length,
+    frame,
+    fitted: fitInside(aspectRatioOf(photo), frame),
+    onTurn,
+    onClose,
+  });
+  const first = Math.max(0, index - 1);
+  return (
+    <GestureDetector gesture={gesture}>
+      <View collapsable={false} style={StyleSheet.absoluteFill}>
+        {source.photos.slice(first, index + 2).map((shown, offset) => (
+          <Page
+            key={shown.id}
+            source={source}
+            photo={shown}
+            index={first + offset}
+            frame={frame}
+            current={shown === photo}
+            motion={motion}
+          />
+        ))}
+      </View>
+    </GestureDetector>
+  );
+}
+
+function Page({
+  source,
+  photo,
+  index,
+  frame,
+  current,
+  motion,
+}: PlacedPhoto & { current: boolean; motion: PagerMotion }) {
+  const styles = useStyles();
+  const owner = { scope: source.scope, expiresAt: source.expiresAt };
+  const { uri, problem } = useCachedImage({ url: photo.url, name: photo.name, ...owner });
+  const { position, scale, x, y } = motion;
+  const { width } = frame;
+  const placed = useAnimatedStyle(
+    () => ({
+      transform: [
+        { translateX: (index - position.get()) * width + (current ? x.get() : 0) },
+        { translateY: current ? y.get() : 0 },
+        { scale: current ? scale.get() : 1 },
+      ],
+    }),
+    [index, width, current, position, scale, x, y],
+  );
+  return (
+    <View aria-hidden={!current} style={[StyleSheet.absoluteFill, styles.page]}>
+      <Animated.View style={[fitInside(aspectRatioOf(photo), frame), placed]}>
+        <Thumbnail photo={photo} {...owner} />
+        {uri && <Picture uri={uri} label={photo.name} zoomable style={StyleSheet.absoluteFill} />}
+      </Animated.View>
+      {current && !uri && (
+        <View style={styles.status}>
+          {problem ? (
+            <Text variant="caption" color="onPhoto" align="center" role="alert">
+              {problem}
+            </Text>
+          ) : (
+            <Spinner color="onPhoto" />
+          )}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, size, space }) => ({
+  page: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
+  status: {
+    position: 'absolute',
+    bottom: space.lg,
+    maxWidth: size.prose,
+    padding: space.sm,
+    backgroundColor: colors.photoScrim,
+  },
+}));

@@ -1,0 +1,85 @@
+import type { Attachment } from '@pgc/shared';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Icon, Text, toast, toastError, Touchable } from '../../components';
+import { offerFile } from '../../components/media/offer-file';
+import { PermissionSheet } from '../../components/media/PermissionSheet';
+import type { DeviceFile } from '../../native/outcomes';
+import { savePhoto } from '../../native/save-photo';
+import { useAccount } from '../../store';
+import { makeStyles } from '../../theme';
+import { AddToAlbumSheet } from '../albums/AddToAlbumSheet';
+import type { ViewerAction, ViewerSource } from './use-viewer';
+
+interface PhotoActionsProps {
+  source: ViewerSource;
+  photo: Attachment;
+  index: number;
+}
+
+export function PhotoActions({ source, photo, index }: PhotoActionsProps) {
+  const styles = useStyles();
+  const { fileCache } = useAccount();
+  const [denial, setDenial] = useState<string | null>(null);
+  const [forAlbum, setForAlbum] = useState<string | null>(null);
+  const { scope, expiresAt, albumGroupId } = source;
+
+  async function withFullSize(act: (file: DeviceFile) => Promise<void>) {
+    const { url, name, mime } = photo;
+    const loaded = await fileCache.load({ url, name, scope, expiresAt });
+    if (loaded.status === 'ready') await act({ uri: loaded.uri, name, mime });
+    if (loaded.status === 'failed') toast(loaded.message);
+  }
+
+  async function save(file: DeviceFile) {
+    const outcome = await savePhoto(file);
+    if (outcome.status === 'denied') setDenial(outcome.message);
+    else toast(outcome.status === 'saved' ? 'Photo saved' : outcome.message);
+  }
+
+  return (
+    <View style={styles.bar}>
+      <Action
+        icon="download"
+        label="Save"
+        onPress={() => void withFullSize(save).catch(toastError)}
+      />
+      <Action
+        icon="share"
+        label="Share"
+        onPress={() => void withFullSize(offerFile).catch(toastError)}
+      />
+      {albumGroupId && (
+        <Action icon="album" label="Add to album" onPress={() => setForAlbum(photo.id)} />
+      )}
+      {source.actionsFor?.(index).map((action) => (
+        <Action key={action.label} {...action} />
+      ))}
+      {denial && <PermissionSheet message={denial} onClose={() => setDenial(null)} />}
+      {albumGroupId && forAlbum && (
+        <AddToAlbumSheet
+          groupId={albumGroupId}
+          photoIds={[forAlbum]}
+          onClose={() => setForAlbum(null)}
+        />
+      )}
+    </View>
+  );
+}
+
+function Action({ icon, label, onPress }: ViewerAction) {
+  const styles = useStyles();
+  return (
+    <Touchable label={label} onPress={onPress} style={styles.action}>
+      <Icon name={icon} />
+      <Text variant="micro" color="muted" align="center">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  bar: { flexDirection: 'row', padding: space.sm },
+  action: { flex: 1, alignItems: 'center', gap: space.xs, paddingVertical: space.sm },
+}));
