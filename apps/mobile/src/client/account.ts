@@ -1,0 +1,148 @@
+import { endpoints } from '@pgc/shared';
+import { createApi } from '../api/create-api';
+import { createFileCache } from '../attachments/file-cache';
+import { createLocalFiles } from '../attachments/local-files';
+import { createUploader } from '../attachments/uploader';
+import type { Device, Unsubscribe } from '../native/ports';
+import { createDrafts } from '../outbox/drafts';
+import { createOutbox } from '../outbox/outbox';
+import { openUnsentWork } from '../outbox/unsent-work';
+import { createPushService } from '../push/push-service';
+import { openCache } from '../storage/cache';
+import { accountPrefix } from '../storage/keys';
+import { createChats } from '../sync/chats';
+import { createLists } from '../sync/lists';
+import { createPeople } from '../sync/people';
+import { createSocket } from '../ws/socket';
+import type { Timings } from '../ws/timings';
+import {
+  conversationLost,
+  dropExpiredStories,
+  frameArrived,
+  messageChanged,
+  refreshEverything,
+  type AccountParts,
+} from './consequences';
+import type { Session } from './keyring';
+
+interface AccountOptions {
+  device: Device;
+  session: Session;
+  timings: Timings;
+  wantsLinkPreviews: () => boolean;
+  onUnauthorized: () => void;
+}
+
+async function assemble(options: AccountOptions): Promise<AccountParts> {
+  const { device, timings, onUnauthorized } = options;
+  const { serverUrl, token, user } = options.session;
+  const prefix = accountPrefix(serverUrl, user.id);
+  const cache = await openCache(device.storage, prefix, timings.cacheSaveMs);
+  const work = await openUnsentWork(device, prefix);
+
+  const api = createApi(serverUrl, { token, timeoutMs: timings.requestTimeoutMs, onUnauthorized });
+  const onHandshakeFailed = (): void => void people.refreshMe();
+  const socket = createSocket({ device, serverUrl, token, timings, onHandshakeFailed });
+  const sync = { api, socket, cache, timings };
+  const people = createPeople(sync, user);
+  const files = { device, serverUrl, userId: user.id, token };
+  const sending = {
+    ...sync,
+    device,
+    prefix,
+    work,
+    localFiles: createLocalFiles(files),
+    uploader: createUploader(files, { stallMs: timings.uploadStallMs }),
+    fileCache: createFileCache(files),
+    chats: createChats(sync, {
+      me: people.me,
+      onChange: (change, previous) => messageChanged(parts, change, previous),
+      onLost: (conversation) => conversationLost(parts, conversation),
+    }),
+  };
+  const parts: AccountParts = {
+    ...sending,
+    people,
+    lists: createLists(sync),
+    outbox: createOutbox(sending),
+    drafts: createDrafts(sending, options.wantsLinkPreviews),
+    push: createPushService({
+      device,
+      register: (body) => api.call(endpoints.registerDevice, { body }),
+    }),
+  };
+  return parts;
+}
+
+function keepInSync(parts: AccountParts): Unsubscribe {
+  const { device, socket, cache, work, chats, people, push, timings } = parts;
+
+  /** Covers what no event announces: a lost last event, an expiry, a tab closed in mid-write. */
+  function compare() {
+    dropExpiredStories(parts);
+    work.readAll().catch(() => undefined);
+    if (socket.isOnline()) void chats.refresh();
+  }
+
+  const timer = setInterval(compare, timings.compareMs);
+  const subscriptions = [
+    socket.onFrame((frame) => frameArrived(parts, frame)),
+    socket.state.subscribe(({ status }) => {
+      if (status === 'online') {
+        push.connected();
+        people.refresh();
+        void refreshEverything(parts);
+      } else if (!chats.list.getState().loaded) {
+        // With nothing cached, the list needs an answer or an error to show.
+        void chats.refresh();
+      }
+    }),
+    device.foreground.subscribe((visible) => (visible ? compare() : void cache.flush())),
+  ];
+  dropExpiredStories(parts);
+  socket.start();
+
+  return () => {
+    clearInterval(timer);
+    for (const unsubscribe of subscriptions) unsubscribe();
+    socket.stop();
+  };
+}
+
+export type Account = Awaited<ReturnType<typeof openAccount>>;
+
+/** Everything that runs while someone is signed in. Rejects if storage cannot be read. */
+export async function openAccount(options: AccountOptions) {
+  const parts = await assemble(options);
+  const { api, socket, cache, work, chats, outbox, drafts, people, lists, push } = parts;
+  const { localFiles, uploader, fileCache } = parts;
+  const stopSyncing = keepInSync(parts);
+
+  return {
+    /** Differs each time an account is opened, also for the same person. */
+    instanceId: options.device.newId(),
+    userId: options.session.user.id,
+    serverUrl: options.session.serverUrl,
+    queryClient: lists.client,
+    api,
+    socket,
+    chats,
+    outbox,
+    drafts,
+    people,
+    localFiles,
+    uploader,
+    fileCache,
+    push,
+    refresh: () => refreshEverything(parts),
+    async close(erase: 'nothing' | 'cache' | 'everything') {
+      stopSyncing();
+      for (const part of [outbox, drafts, lists, push]) part.stop();
+      await Promise.all([cache.close(), work.close()]);
+      if (erase === 'nothing') return;
+      // One part that cannot be erased must not keep the others, or keep anyone signed in.
+      await Promise.allSettled([cache.erase(), fileCache.clear(), push.dismiss()]);
+      if (erase === 'everything') await Promise.allSettled([work.erase(), localFiles.clear()]);
+    },
+  };
+}

@@ -1,0 +1,156 @@
+import { endpoints, PRODUCT_NAME } from '@pgc/shared';
+import { createStore } from 'zustand/vanilla';
+import { createApi } from '../api/create-api';
+import { RequestError, toRequestError } from '../api/request-error';
+import type { Device } from '../native/ports';
+import { tabChannel } from '../storage/tab-channel';
+import { defaultTimings } from '../ws/timings';
+import { openAccount, type Account } from './account';
+import { createKeyring, type Session } from './keyring';
+import { createPreferences } from './preferences';
+
+interface SessionState {
+  /** `unreadable`: storage could not be read, and nothing is written until it can. */
+  status: 'starting' | 'unreadable' | 'signed-out' | 'signed-in';
+  /** Empty until a phone has been told its server. */
+  serverUrl: string;
+  account: Account | null;
+  /** The server ended the last session. */
+  expired: boolean;
+}
+
+type Erasure = Parameters<Account['close']>[0];
+
+export type Client = ReturnType<typeof createClient>;
+
+export function createClient(
+  device: Device,
+  defaultServerUrl: string | null,
+  timings = defaultTimings,
+) {
+  const session = createStore<SessionState>(() => ({
+    status: 'starting',
+    serverUrl: defaultServerUrl ?? '',
+    account: null,
+    expired: false,
+  }));
+  const preferences = createPreferences(device);
+  const keyring = createKeyring(device);
+  const otherTabs = tabChannel<Erasure>(device.siblings, 'session');
+  let openToken: string | undefined;
+  let stopped = false;
+
+  const currentServer = () => session.getState().serverUrl;
+  const publicApi = (serverUrl = currentServer()) =>
+    createApi(serverUrl, { timeoutMs: timings.requestTimeoutMs });
+  const inTurn = (work: () => Promise<void>) => device.siblings.exclusively('session', work);
+
+  async function closeAccount(erase: Erasure) {
+    if (openToken === undefined) return;
+    openToken = undefined;
+    await session.getState().account?.close(erase);
+  }
+
+  const open = (stored: Session) =>
+    openAccount({
+      device,
+      session: stored,
+      timings,
+      wantsLinkPreviews: () => preferences.state.getState().linkPreviews,
+      onUnauthorized: () => void expire(stored.token),
+    });
+
+  /** Makes this tab show the session that the keystore holds. */
+  async function followKeyring(erase: Erasure) {
+    if (stopped) return;
+    try {
+      const [keys] = await Promise.all([keyring.read(), preferences.load()]);
+      if (keys.session && keys.session.token === openToken) return;
+      await closeAccount(erase);
+      const account = keys.session && (await open(keys.session));
+      openToken = keys.session?.token;
+      session.setState({
+        status: account ? 'signed-in' : 'signed-out',
+        serverUrl: keys.serverUrl ?? currentServer(),
+        account,
+        expired: !account && erase === 'cache' && keys.serverUrl === currentServer(),
+      });
+    } catch {
+      await closeAccount('nothing');
+      session.setState({ status: 'unreadable', account: null });
+    }
+  }
+
+  /** Erases first: a crash half-way then leaves a session without data, not the other way round. */
+  async function changeSession(erase: Erasure, changeKeys: () => Promise<void>) {
+    await closeAccount(erase);
+    try {
+      await changeKeys();
+      otherTabs.tell(erase);
+    } finally {
+      await followKeyring(erase);
+    }
+    void keyring.revokeEnded();
+  }
+
+  /** The phone may have been lost, so the cache goes. Unsent work waits for the same account. */
+  async function expire(token: string): Promise<void> {
+    await inTurn(async () => {
+      if (token === openToken) await changeSession('cache', () => keyring.forget(token));
+    }).catch(() => undefined);
+  }
+
+  const replaceSession = (erase: Erasure, serverUrl: string, next: Session | null) =>
+    inTurn(() => changeSession(erase, () => keyring.replace(serverUrl, next)));
+
+  const revokeIf = (possible: boolean) => possible && void keyring.revokeEnded();
+  const subscriptions = [
+    preferences.stop,
+    otherTabs.listen((erase) => void inTurn(() => followKeyring(erase))),
+    device.online.subscribe(revokeIf),
+    device.foreground.subscribe(revokeIf),
+  ];
+
+  return {
+    session,
+    preferences,
+    online: device.online,
+    publicApi,
+    start: async () => {
+      await inTurn(() => followKeyring('nothing'));
+      void keyring.revokeEnded();
+    },
+    chooseServer: async (serverUrl: string) => {
+      await publicApi(serverUrl)
+        .call(endpoints.getServerInfo)
+        .catch((error: unknown) => {
+          const message = `No ${PRODUCT_NAME} server answered at that address`;
+          throw new RequestError(toRequestError(error).status, { code: 'no_server', message });
+        });
+      if (serverUrl !== currentServer()) await replaceSession('cache', serverUrl, null);
+    },
+    signIn: async (body: { email: string; password: string }) => {
+      const serverUrl = currentServer();
+      const answer = await publicApi(serverUrl).call(endpoints.signIn, { body });
+      await replaceSession('cache', serverUrl, {
+        serverUrl,
+        token: answer.token,
+        user: answer.user,
+      });
+      return { deletionCancelled: answer.deletion_cancelled };
+    },
+    signOut: () => {
+      const { account } = session.getState();
+      return inTurn(async () => {
+        // "Sign out everywhere" also brings a 401, which may get its turn first and keep the Outbox.
+        if (account !== session.getState().account) await account?.close('everything');
+        await changeSession('everything', () => keyring.replace(currentServer(), null));
+      });
+    },
+    stop: () => {
+      stopped = true;
+      for (const unsubscribe of subscriptions) unsubscribe();
+      return inTurn(() => closeAccount('nothing'));
+    },
+  };
+}

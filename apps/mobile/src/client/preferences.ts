@@ -1,0 +1,35 @@
+import { z } from 'zod';
+import { createStore } from 'zustand/vanilla';
+import type { Device } from '../native/ports';
+import { parseJson } from '../storage/json';
+import { tabChannel } from '../storage/tab-channel';
+
+const KEY = 'preferences';
+
+const Preferences = z.object({
+  version: z.literal(1).catch(1),
+  linkPreviews: z.boolean().catch(true),
+  theme: z.enum(['system', 'light', 'dark']).catch('system'),
+});
+type PreferenceChanges = Partial<Omit<z.infer<typeof Preferences>, 'version'>>;
+
+/** Choices that belong to this device, whoever is signed in. */
+export function createPreferences({ storage, siblings }: Device) {
+  const state = createStore(() => Preferences.parse({}));
+  const otherTabs = tabChannel<PreferenceChanges>(siblings, KEY);
+
+  return {
+    state,
+    async load() {
+      const stored = Preferences.safeParse(parseJson((await storage.getMany([KEY]))[KEY]));
+      if (stored.success) state.setState(stored.data);
+    },
+    update: (changes: PreferenceChanges) => {
+      state.setState(changes);
+      otherTabs.tell(changes);
+      // When storage is full the choice still holds for this run.
+      storage.setMany({ [KEY]: JSON.stringify(state.getState()) }).catch(() => undefined);
+    },
+    stop: otherTabs.listen((changes) => state.setState(changes)),
+  };
+}

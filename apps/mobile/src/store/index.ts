@@ -1,0 +1,20 @@
+export type { Account } from '../client/account';
+export type { Client } from '../client/create-client';
+export type { OutboxEntry } from '../outbox/entry';
+export {
+  useChatListStatus,
+  useConversation,
+  useConversations,
+  useGroupConversation,
+  useTimeline,
+} from './chats';
+export { useEndpoint, useEndpointMutation, usePagedEndpoint, type Paged } from './endpoints';
+export {
+  useCanSendNow,
+  useDraft,
+  useOutbox,
+  useOverallProgress,
+  useUploadProgress,
+} from './outbox';
+export { AccountProvider, ClientProvider, useAccount, useClient } from './providers';
+export { useConnection, useMe, usePerson, usePreferences, useSession } from './session';

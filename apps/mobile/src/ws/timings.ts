@@ -1,0 +1,23 @@
+import { MINUTE, SECOND } from '@pgc/shared';
+
+export const defaultTimings = {
+  requestTimeoutMs: 20 * SECOND,
+  heartbeatMs: 20 * SECOND,
+  /** For a handshake, a pong or an ack. */
+  answerDeadlineMs: 10 * SECOND,
+  uploadStallMs: 30 * SECOND,
+  firstRetryMs: SECOND,
+  longestRetryMs: 20 * SECOND,
+  /** How long a missing event may take to turn up before the server is asked. */
+  gapGraceMs: 300,
+  compareMs: MINUTE,
+  cacheSaveMs: 500,
+};
+
+export type Timings = typeof defaultTimings;
+
+/** Doubles with each failure. The jitter keeps a restarted server's clients from arriving together. */
+export function retryDelay(failures: number, timings: Timings): number {
+  const ceiling = Math.min(timings.firstRetryMs * 2 ** failures, timings.longestRetryMs);
+  return (ceiling * (1 + Math.random())) / 2;
+}
