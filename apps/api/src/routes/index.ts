@@ -16,6 +16,15 @@ import { linkRoutes } from './links';
 import { mediaRoutes } from './media';
 
 export const routes: Routes[] = [
+  accountRoutes,
+  peopleRoutes,
+  groupRoutes,
+  invitationRoutes,
+  momentRoutes,
+  planRoutes,
+  pollRoutes,
+  albumRoutes,
+  notificationRoutes,
   conversationRoutes,
   messageRoutes,
   socketRoutes,
