@@ -1,7 +1,7 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 import type { FastifyBaseLogger, FastifyRequest } from 'fastify';
 import pg from 'pg';
-import { pino, type DestinationStream } from 'pino';
+import { pino } from 'pino';
 import { errorCode } from './storage/disk';
 
 const DATA_EXCEPTION = '22';
@@ -16,7 +16,7 @@ function quotesInput(error: Error): boolean {
 }
 
 /** Names what may be logged, so that a field which a library adds cannot leak. */
-function describeError(error: unknown): object | undefined {
+export function describeError(error: unknown): object | undefined {
   if (!(error instanceof Error)) return undefined;
   return {
     type: error.constructor.name,
@@ -33,6 +33,6 @@ const describeRequest = (request: FastifyRequest) => ({
   route: request.routeOptions.url,
 });
 
-export function createLog(level: string, destination?: DestinationStream): FastifyBaseLogger {
-  return pino({ level, serializers: { err: describeError, req: describeRequest } }, destination);
+export function createLog(level: string): FastifyBaseLogger {
+  return pino({ level, serializers: { err: describeError, req: describeRequest } });
 }

@@ -1,51 +1,74 @@
 import { join } from 'node:path';
-import type { FastifyBaseLogger } from 'fastify';
 import { createLocalBus } from './bus/local-bus';
+import { connectRedis } from './bus/redis';
+import { openRedisBus } from './bus/redis-bus';
 import type { Closers } from './closers';
 import type { Clock, Context } from './context';
 import { migrateDatabase } from './db/migrate';
 import { createLog } from './log';
 import { openFileMailer } from './mail/file-mailer';
+import { openSmtpMailer } from './mail/smtp-mailer';
 import { createRateLimiter } from './ratelimit/rate-limiter';
 import type { Settings } from './settings/settings';
-import { openStorage } from './storage/open-storage';
+import { openStorage, refuseForeignFiles } from './storage/open-storage';
 
 export interface ContextOptions {
   settings: Settings;
   clock?: Clock;
-  log?: FastifyBaseLogger;
   /** Writes to the terminal of whoever runs the server. */
   print?: (line: string) => void;
 }
 
 /** Chooses each part from the settings. */
-export async function openContext(options: ContextOptions, closers: Closers): Promise<Context> {
+export async function openContext(options: ContextOptions, closers: Closers) {
   const { settings, clock = { now: () => new Date() }, print = console.log } = options;
-  const log = options.log ?? createLog(settings.logLevel);
+  const { dataDir, redisUrl, smtpUrl, mailFrom: from } = settings;
+  const log = createLog(settings.logLevel);
 
-  const { db, blobs, scratchDir } = await openStorage(settings, log, closers);
+  const storage = await openStorage(settings, log, closers);
+  const { db, blobs, workDir, scratchDir } = storage;
   await migrateDatabase(db.$client);
-  const bus = closers.use(createLocalBus());
-  const limiter = createRateLimiter(settings.rateLimitFactor);
-  const mailer = closers.use(
-    await openFileMailer({
-      folder: join(settings.dataDir, 'mail'),
-      scratchDir,
-      from: settings.mailFrom,
-      print,
-    }),
-  );
+  await refuseForeignFiles(storage);
+
+  const redis = redisUrl ? await connectRedis(redisUrl, log, closers) : undefined;
+  const bus = redis ? await openRedisBus(redis, log) : createLocalBus();
+  closers.use(bus);
+  const limiter = createRateLimiter(settings.rateLimitFactor, redis?.commands);
+  const mailer = smtpUrl
+    ? await openSmtpMailer({
+        folder: join(workDir, 'unsent-mail'),
+        scratchDir,
+        from,
+        smtpUrl,
+        clock,
+        log,
+      })
+    : await openFileMailer({ folder: join(dataDir, 'mail'), scratchDir, from, print });
+  closers.use(mailer);
 
   const running = new Set<Promise<unknown>>();
-  closers.add(async () => {
-    while (running.size > 0) await Promise.all(running);
-  });
   function inBackground(work: Promise<unknown>): void {
     const watched = work
       .catch((err: unknown) => log.error({ err }, 'Background work failed'))
       .finally(() => running.delete(watched));
     running.add(watched);
   }
+  async function finishBackgroundWork(): Promise<void> {
+    while (running.size > 0) await Promise.all(running);
+  }
+  closers.add(finishBackgroundWork);
 
-  return { settings, clock, log, db, blobs, bus, mailer, limiter, scratchDir, inBackground };
+  const ctx: Context = {
+    settings,
+    clock,
+    log,
+    db,
+    blobs,
+    bus,
+    mailer,
+    limiter,
+    scratchDir,
+    inBackground,
+  };
+  return { ctx, finishBackgroundWork };
 }

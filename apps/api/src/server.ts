@@ -1,32 +1,51 @@
 import type { AddressInfo } from 'node:net';
 import { Closers } from './closers';
 import { createApp } from './http/create-app';
+import { createRouter } from './http/router';
 import type { Job } from './jobs/job';
 import { scheduleJobs } from './jobs/scheduler';
 import { openContext, type ContextOptions } from './open-context';
+import { browserBuildDir } from './paths';
 import { routes } from './routes';
+import { blame, SetupError } from './settings/setup-error';
+import { unsafeSettings } from './settings/unsafe-settings';
 
 interface ServerOptions extends ContextOptions {
   jobs: readonly Job[];
   browserBuildDir?: string;
 }
 
+async function assemble(options: ServerOptions, closers: Closers) {
+  const { ctx, finishBackgroundWork } = await openContext(options, closers);
+  const app = closers.use(await createApp(ctx, options.browserBuildDir ?? browserBuildDir));
+  const router = createRouter(app);
+  for (const addRoutes of routes) await addRoutes(router, ctx);
+  // After the routes' own hooks, which stop new work, and before they close their worker pools.
+  app.addHook('preClose', finishBackgroundWork);
+  return { app, ctx };
+}
+
 export async function buildServer(options: ServerOptions) {
   const { settings } = options;
+  const faults = unsafeSettings(settings);
+  if (faults.length > 0) throw new SetupError('These settings are not safe:', faults);
+
   const closers = new Closers();
   async function closeAndRethrow(error: unknown): Promise<never> {
     await closers.close();
     throw error;
   }
-
-  const ctx = await openContext(options, closers).catch(closeAndRethrow);
-  const app = closers.use(await createApp(ctx, routes).catch(closeAndRethrow));
+  const { app, ctx } = await assemble(options, closers).catch(closeAndRethrow);
 
   return {
     app,
     ctx,
     async listen(): Promise<void> {
-      await app.listen({ host: settings.host, port: settings.port }).catch(closeAndRethrow);
+      await app.ready();
+      await app
+        .listen({ host: settings.host, port: settings.port })
+        .catch(blame('HOST and PORT'))
+        .catch(closeAndRethrow);
       // With PORT=0 the system has only now chosen the port.
       const { port } = app.server.address() as AddressInfo;
       settings.publicUrl = settings.publicUrl.replace(/:0$/, `:${port}`);

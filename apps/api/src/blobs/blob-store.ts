@@ -7,11 +7,13 @@ export interface ByteRange {
 }
 
 /** Keys are made by the server from letters, digits, dots and dashes. */
+export const isBlobKey = (key: string) => /^\w[\w.-]*$/.test(key);
+
 export interface BlobStore {
   /** Takes over a file in the scratch folder, and resolves once it would survive a power cut. */
   put(key: string, scratchPath: string): Promise<void>;
   /** Null when there is no such blob. */
   read(key: string, range?: ByteRange): Promise<Readable | null>;
   remove(keys: readonly string[]): Promise<void>;
-  list(): AsyncIterable<{ key: string; storedAt: Date }>;
+  list(): AsyncIterable<{ key: string; size: number; storedAt: Date }>;
 }

@@ -1,7 +1,7 @@
 import { mkdir, open, opendir, rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { errorCode, moveFileDurably } from '../storage/disk';
-import type { BlobStore } from './blob-store';
+import { isBlobKey, type BlobStore } from './blob-store';
 
 function nullIfMissing(error: unknown): null {
   if (errorCode(error) === 'ENOENT') return null;
@@ -12,7 +12,7 @@ export async function openFolderStore(folder: string): Promise<BlobStore> {
   await mkdir(folder, { recursive: true });
 
   function pathOf(key: string): string {
-    if (!/^\w[\w.-]*$/.test(key)) throw new Error('Not a blob key');
+    if (!isBlobKey(key)) throw new Error('Not a blob key');
     return join(folder, key);
   }
 
@@ -28,9 +28,9 @@ export async function openFolderStore(folder: string): Promise<BlobStore> {
     async *list() {
       for await (const { name } of await opendir(folder)) {
         // A file manager may leave hidden files of its own here.
-        if (name.startsWith('.')) continue;
+        if (!isBlobKey(name)) continue;
         const file = await stat(join(folder, name)).catch(nullIfMissing);
-        if (file?.isFile()) yield { key: name, storedAt: file.mtime };
+        if (file?.isFile()) yield { key: name, size: file.size, storedAt: file.mtime };
       }
     },
   };

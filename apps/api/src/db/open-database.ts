@@ -1,26 +1,56 @@
-import { SECOND } from '@pgc/shared';
+import { MINUTE, SECOND } from '@pgc/shared';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import type { FastifyBaseLogger } from 'fastify';
 import pg from 'pg';
 import type { Closers } from '../closers';
+import { repeat } from '../repeat';
 import type { Settings } from '../settings/settings';
+import { blame } from '../settings/setup-error';
 import { startEmbedded } from './embedded/start-embedded';
+import { keepUp } from './embedded/upkeep';
+
+const UPKEEP_EVERY_MS = 2 * SECOND;
+
+const serverConnection = (connectionString: string): pg.PoolConfig => ({
+  connectionString,
+  max: 10,
+  keepAlive: true,
+  keepAliveInitialDelayMillis: 10 * SECOND,
+  // Frees the locks of a server whose machine vanished in the middle of a transaction.
+  idle_in_transaction_session_timeout: MINUTE,
+});
+
+/** Drizzle never gives back a connection on which `begin` failed, so outages would drain the pool. */
+function dropBrokenConnections(pool: pg.Pool): void {
+  const lent = new WeakSet<pg.PoolClient>();
+  pool.on('acquire', (client) => lent.add(client));
+  pool.on('release', (_error, client) => lent.delete(client));
+  pool.on('connect', (client) =>
+    client.on('error', (error) => {
+      if (!lent.has(client)) return;
+      client.release(error);
+      client.release = () => {};
+    }),
+  );
+}
 
 export async function openDatabase(settings: Settings, log: FastifyBaseLogger, closers: Closers) {
-  const connection = settings.databaseUrl
-    ? { connectionString: settings.databaseUrl, max: 10, keepAlive: true }
-    : (await startEmbedded(settings.dataDir, closers)).connection;
-
+  const { databaseUrl, dataDir } = settings;
   const pool = new pg.Pool({
-    ...connection,
+    ...(databaseUrl ? serverConnection(databaseUrl) : await startEmbedded(dataDir, closers)),
     // Connections are kept, because they hold the prepared statements.
     idleTimeoutMillis: 0,
     connectionTimeoutMillis: 30 * SECOND,
   });
   closers.add(() => pool.end());
   pool.on('error', (err) => log.warn({ err }, 'Lost a database connection'));
-  // The query in progress reports this error; with no listener it would also end the process.
-  pool.on('connect', (client) => client.on('error', () => {}));
+  dropBrokenConnections(pool);
 
+  if (databaseUrl) {
+    await pool.query('select 1').catch(blame('DATABASE_URL'));
+  } else {
+    const report = (err: unknown) => log.error({ err }, 'Database upkeep failed');
+    closers.add(repeat(UPKEEP_EVERY_MS, () => keepUp(pool), report));
+  }
   return drizzle({ client: pool, casing: 'snake_case' });
 }

@@ -44,7 +44,8 @@ function toApiError(error: unknown): ApiError {
 
 export function answerFailure(error: unknown, request: FastifyRequest, reply: FastifyReply): void {
   const { status, detail } = toApiError(error);
-  if (status >= 500) request.log.error({ err: error, req: request }, 'A request failed');
+  if (status >= 500 && (status !== 503 || !(error instanceof ApiError)))
+    request.log.error({ err: error, req: request }, 'A request failed');
   if (status === 401) reply.header('www-authenticate', 'Bearer');
   if (detail.retry_after_ms) reply.header('retry-after', Math.ceil(detail.retry_after_ms / SECOND));
   reply

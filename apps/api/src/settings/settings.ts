@@ -50,7 +50,7 @@ const Environment = z.object({
       ['debug', 'info', 'warn', 'error', 'silent'],
       'must be debug, info, warn, error or silent',
     )
-    .default('info'),
+    .default('warn'),
   RATE_LIMIT_FACTOR: positiveNumber.default(1),
   LINK_PREVIEW_ALLOW: listOf(isAddress, 'IP addresses'),
   ACCOUNT_QUOTA_MB: positiveNumber.default(10_240),

@@ -4,3 +4,10 @@ export class SetupError extends Error {
     super([summary, ...faults.map((fault) => `  - ${fault}`)].join('\n'));
   }
 }
+
+/** For `.catch` at start: names the setting behind a failure, and never its value. */
+export function blame(setting: string) {
+  return (error: NodeJS.ErrnoException): never => {
+    throw new SetupError(`Could not use ${setting}: ${error.message || error.code}`);
+  };
+}

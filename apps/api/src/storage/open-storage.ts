@@ -1,17 +1,36 @@
 import { join } from 'node:path';
 import type { FastifyBaseLogger } from 'fastify';
 import { openFolderStore } from '../blobs/folder-store';
+import { openS3Store } from '../blobs/s3-store';
 import type { Closers } from '../closers';
 import { openDatabase } from '../db/open-database';
+import { users } from '../db/schema';
 import type { Settings } from '../settings/settings';
+import { blame, SetupError } from '../settings/setup-error';
 import { claimWorkFolder } from './work-folder';
 
 export type Storage = Awaited<ReturnType<typeof openStorage>>;
 
 export async function openStorage(settings: Settings, log: FastifyBaseLogger, closers: Closers) {
-  const { workDir, scratchDir, release } = await claimWorkFolder(settings.dataDir);
+  const { workDir, scratchDir, release } = await claimWorkFolder(settings.dataDir).catch(
+    blame('DATA_DIR'),
+  );
   closers.add(release);
   const db = await openDatabase(settings, log, closers);
-  const blobs = await openFolderStore(join(settings.dataDir, 'files'));
+  const blobs = settings.s3Url
+    ? await openS3Store(settings.s3Url).catch(blame('S3_URL'))
+    : await openFolderStore(join(settings.dataDir, 'files'));
   return { db, blobs, workDir, scratchDir };
+}
+
+/** Files that no row refers to get erased, so a mistaken DATABASE_URL must stop the server. */
+export async function refuseForeignFiles({ db, blobs }: Storage): Promise<void> {
+  const [anyone] = await db.select({ id: users.id }).from(users).limit(1);
+  if (anyone) return;
+  for await (const { key } of blobs.list()) {
+    throw new SetupError(
+      `The database is empty, but the file store is not (it holds ${key}). ` +
+        'Check DATABASE_URL, DATA_DIR and S3_URL, or restore a backup into this database first.',
+    );
+  }
 }

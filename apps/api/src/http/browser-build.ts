@@ -1,0 +1,33 @@
+import fastifyStatic from '@fastify/static';
+import { linkPaths } from '@pgc/shared';
+import type { FastifyInstance } from 'fastify';
+
+const appPages = ['', 'app', 'app/*', ...Object.values(linkPaths)];
+const page = { config: { public: true, rate: 'page' }, schema: { hide: true } } as const;
+const FILE = String.raw`:file(^[\w@-]+\.[\w.@-]+$)`;
+
+const cachingByFolder = {
+  '': 'no-cache',
+  // These names hold a hash of the content.
+  'assets/': 'public, max-age=31536000, immutable',
+};
+
+export async function serveBrowserBuild(app: FastifyInstance, root: string): Promise<void> {
+  await app.register(fastifyStatic, {
+    root,
+    serve: false,
+    preCompressed: true,
+    cacheControl: false,
+  });
+
+  for (const path of appPages) {
+    app.get(`/${path}`, page, (_request, reply) =>
+      reply.header('cache-control', 'no-cache').sendFile('index.html'),
+    );
+  }
+  for (const [folder, caching] of Object.entries(cachingByFolder)) {
+    app.get<{ Params: { file: string } }>(`/${folder}${FILE}`, page, ({ params }, reply) =>
+      reply.header('cache-control', caching).sendFile(folder + params.file),
+    );
+  }
+}
