@@ -162,17 +162,15 @@ describe('direct threads', () => {
       createdAt: now,
     }));
     await server.ctx.db.insert(users).values(cousins);
-    await server.ctx.db
-      .insert(memberships)
-      .values(
-        cousins.map(({ id }) => ({
-          groupId: group.id,
-          userId: id,
-          role: 'member',
-          state: 'active',
-          joinedAt: now,
-        })),
-      );
+    await server.ctx.db.insert(memberships).values(
+      cousins.map(({ id }) => ({
+        groupId: group.id,
+        userId: id,
+        role: 'member',
+        state: 'active',
+        joinedAt: now,
+      })),
+    );
     const names = (await bothPages(ann, 'listContacts')).map((person) => person.display_name);
     expect(names).toEqual(['Ben', ...cousins.map(({ displayName }) => displayName)]);
     expect((await ann.call('listContacts', { query: { q: 'bE' } })).items).toMatchObject([

@@ -17,7 +17,7 @@ import { releaseFiles } from '../media/sweep';
 import { restamp } from './restamp';
 
 /** The row stays, empty, to hold its place and to answer a repeat of its send. */
-async function emptyMessage(tx: Db, messageId: string) {
+export async function emptyMessage(tx: Db, messageId: string) {
   await tx
     .update(messages)
     .set({ deleted: true, body: '', mentionIds: null, replyTo: null })
