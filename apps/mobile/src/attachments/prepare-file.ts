@@ -19,6 +19,7 @@ const THUMBNAIL_EDGE = 640;
 /** Lower than this smears small text, and the server compresses once more. */
 const PHOTO_QUALITY = 0.9;
 const THUMBNAIL_QUALITY = 0.8;
+const HEIC_ALPHA_PLANE = /hevc:2015:auxid:1|auxiliary:alpha/;
 
 export interface Refusal {
   name: string;
@@ -33,11 +34,12 @@ interface Destination {
 }
 
 /** Whatever may be transparent, or was saved without loss as screenshots are, stays lossless. */
-function formatFor(source: FileFormat, head: Uint8Array): ResizeRequest['format'] {
-  if (source !== 'webp') return source === 'png' ? 'png' : 'jpeg';
+function staysLossless(source: FileFormat, head: Uint8Array): boolean {
   const start = String.fromCharCode(...head);
+  if (source === 'heic') return HEIC_ALPHA_PLANE.test(start);
+  if (source !== 'webp') return source === 'png';
   const hasAlphaFlag = start.startsWith('VP8X', 12) && (start.charCodeAt(20) & 0x10) !== 0;
-  return hasAlphaFlag || start.includes('VP8L') ? 'png' : 'jpeg';
+  return hasAlphaFlag || start.includes('VP8L');
 }
 
 /** A photo that the device cannot decode is left whole, for the server to convert. */
@@ -111,7 +113,9 @@ export async function prepareFile(
       thumbnailKey: null,
     };
     const file =
-      kind === 'photo' ? await compress(original, formatFor(format, head), destination) : original;
+      kind === 'photo'
+        ? await compress(original, staysLossless(format, head) ? 'png' : 'jpeg', destination)
+        : original;
     return file.size > limits.uploadBytes ? refuse(tooLarge(file.size, limits.uploadBytes)) : file;
   } catch {
     return refuse({ message: "This file couldn't be read, or there is no room for a copy of it" });

@@ -1,0 +1,19 @@
+function project(platform) {
+  const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    ...preset,
+    testMatch: ['<rootDir>/src/**/*.phone.test.{ts,tsx}'],
+    testEnvironment: '<rootDir>/test/phone/environment.mjs',
+    globalSetup: '<rootDir>/test/phone/build-server.js',
+    setupFiles: [
+      ...preset.setupFiles,
+      'react-native-gesture-handler/jestSetup',
+      '<rootDir>/test/phone/setup.js',
+    ],
+    transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
+      pattern.replace('(?!(', '(?!(@bam.tech|@dr.pogodin|@gorhom|@notifee|@shopify|'),
+    ),
+  };
+}
+
+module.exports = { testTimeout: 180_000, projects: [project('ios'), project('android')] };

@@ -1,0 +1,37 @@
+const { AppState, NativeModules, Platform } = require('react-native');
+
+Object.assign(NativeModules, require('./native-modules')(Platform.OS));
+Object.assign(globalThis, require('./network'));
+AppState.currentState = 'active';
+globalThis.expo.uuidv4 = require('node:crypto').randomUUID;
+
+// Hermes has none of these, so code that leans on them must fail here too.
+delete globalThis.crypto;
+delete Intl.Segmenter;
+delete Array.prototype.toSorted;
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest'),
+);
+jest.mock('@react-native-clipboard/clipboard', () =>
+  require('@react-native-clipboard/clipboard/jest/clipboard-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock('react-native-device-info', () => ({
+  getSystemName: () => require('react-native').Platform.select({ ios: 'iOS', android: 'Android' }),
+}));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
+jest.mock('@notifee/react-native', () => require('@notifee/react-native/jest-mock'));
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...require('@gorhom/bottom-sheet/mock'),
+}));
+// FlashList draws nothing until it has been measured.
+jest.mock('@shopify/flash-list', () => ({ FlashList: require('react-native').FlatList }));
