@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { makeStyles, useTheme, type TextVariant, type Theme } from '../theme';
+import { Icon } from './Icon';
 import { initialOf } from './initial';
 import { RemoteImage } from './media/RemoteImage';
 import { Text } from './Text';
@@ -24,12 +25,17 @@ interface AvatarProps {
 /** The picture of a person or a group. Its name always stands beside it, so it is not read out. */
 export function Avatar({ name, url, size = 'medium' }: AvatarProps) {
   const styles = useStyles();
+  const initial = initialOf(name);
   const side = useTheme().size.avatar[size];
   return (
     <View aria-hidden style={[styles.tile, { width: side, height: side }]}>
-      <Text variant={lettering[size]} color="accentText" allowFontScaling={false}>
-        {initialOf(name)}
-      </Text>
+      {initial ? (
+        <Text variant={lettering[size]} color="accentText" allowFontScaling={false}>
+          {initial}
+        </Text>
+      ) : (
+        <Icon name="person" color="muted" size={size === 'large' ? 'large' : 'tiny'} />
+      )}
       {url ? <RemoteImage url={url} style={StyleSheet.absoluteFill} /> : null}
     </View>
   );

@@ -3,6 +3,7 @@ import { makeStyles } from '../theme';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
+import { toastError } from './toast';
 
 interface Question {
   title: string;
@@ -28,6 +29,13 @@ export const dismissQuestion = () => answer(false);
 export function confirm(question: Question): Promise<boolean> {
   dismissQuestion();
   return new Promise((resolve) => useQuestion.setState({ open: { ...question, resolve } }));
+}
+
+/** Asks, does the work if agreed, and says why if it fails. */
+export function confirmThen(question: Question, work: () => Promise<unknown>) {
+  confirm(question)
+    .then((agreed) => agreed && work())
+    .catch(toastError);
 }
 
 export function QuestionHost() {

@@ -1,10 +1,15 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
-export type GroupTab = 'Chat' | 'Moments' | 'Plans' | 'Polls' | 'Albums';
+export type HomeTabParams = Record<'Groups' | 'Threads' | 'Activity' | 'Profile', undefined>;
+
+export type GroupTabParams = { Chat: { seq?: number } | undefined } & Record<
+  'Moments' | 'Plans' | 'Polls' | 'Albums',
+  undefined
+>;
 
 type InGroup = { groupId: string };
 
@@ -25,7 +30,7 @@ export type StackParams = {
   NewDirect: undefined;
   Direct: { conversationId: string; seq?: number };
 
-  Group: InGroup & { tab?: GroupTab; seq?: number };
+  Group: InGroup & NavigatorScreenParams<GroupTabParams>;
   GroupSettings: InGroup;
   EditGroup: InGroup;
   GroupInvites: InGroup;

@@ -2,9 +2,9 @@ import { createContext, useContext, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { palettes, type Scheme } from './colors';
 import { chat, duration, line, opacity, radius, size, space } from './metrics';
-import { fonts, type } from './typography';
+import { fonts, maxTabFontScale, type } from './typography';
 
-const tokens = { space, radius, line, opacity, duration, size, chat, fonts, type };
+const tokens = { space, radius, line, opacity, duration, size, chat, fonts, maxTabFontScale, type };
 const themeOf = (scheme: Scheme) => ({ ...tokens, scheme, colors: palettes[scheme] });
 const themes = { light: themeOf('light'), dark: themeOf('dark'), plum: themeOf('plum') };
 

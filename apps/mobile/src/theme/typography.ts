@@ -31,3 +31,6 @@ export const type = {
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof type;
+
+/** Five tab labels share one line, so they follow the system's text size only this far. */
+export const maxTabFontScale = 1.3;

@@ -1,0 +1,52 @@
+import { StatusBar, useColorScheme } from 'react-native';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { Pending } from './components';
+import { AppFrame } from './components/AppFrame';
+import { CrashBoundary } from './components/CrashBoundary';
+import { useIncomingLinks } from './navigation/incoming-links';
+import { Navigator } from './navigation/Navigator';
+import { client } from './services';
+import { AccountProvider, ClientProvider, usePreferences, useSession } from './store';
+import { ThemeProvider } from './theme';
+
+export function App() {
+  useIncomingLinks();
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <ClientProvider client={client}>
+        <ThemedApp />
+      </ClientProvider>
+    </SafeAreaProvider>
+  );
+}
+
+function ThemedApp() {
+  const { theme } = usePreferences();
+  const system = useColorScheme();
+  const dark = (theme === 'system' ? system : theme) === 'dark';
+  return (
+    <ThemeProvider scheme={dark ? 'dark' : 'light'}>
+      <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
+      <AppFrame>
+        <CrashBoundary>
+          <Session />
+        </CrashBoundary>
+      </AppFrame>
+    </ThemeProvider>
+  );
+}
+
+function Session() {
+  const { status, account } = useSession();
+  if (status === 'starting') return null;
+  if (status === 'unreadable') {
+    const error = new Error("What is saved on this device couldn't be read. Nothing was erased.");
+    return <Pending error={error} onRetry={() => client.start()} />;
+  }
+  if (!account) return <Navigator signedIn={false} />;
+  return (
+    <AccountProvider account={account}>
+      <Navigator signedIn />
+    </AccountProvider>
+  );
+}

@@ -1,0 +1,48 @@
+import type { Target } from '@pgc/shared';
+import { StackActions } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { useAppNavigation } from './params';
+
+interface ChatPlace {
+  conversation_id: string;
+  group_id: string | null;
+  seq?: number;
+}
+
+/** Opens a chat, going back to it if it is already open further down the stack. */
+export function useOpenChat() {
+  const navigation = useAppNavigation();
+  return useCallback(
+    ({ conversation_id: conversationId, group_id: groupId, seq }: ChatPlace) => {
+      const place = seq === undefined ? {} : { seq };
+      if (groupId)
+        navigation.navigate('Group', { groupId, screen: 'Chat', params: place }, { pop: true });
+      else navigation.navigate('Direct', { conversationId, ...place }, { pop: true });
+    },
+    [navigation],
+  );
+}
+
+/** Opens what a notification or an Activity row is about. */
+export function useOpenTarget() {
+  const navigation = useAppNavigation();
+  const openChat = useOpenChat();
+  return useCallback(
+    (target: Target) =>
+      target.kind === 'message' ? openChat(target) : navigation.dispatch(pushFor(target)),
+    [navigation, openChat],
+  );
+}
+
+function pushFor(target: Exclude<Target, { kind: 'message' }>) {
+  switch (target.kind) {
+    case 'post':
+      return StackActions.push('Moment', { postId: target.id });
+    case 'plan':
+      return StackActions.push('Plan', { planId: target.id });
+    case 'poll':
+      return StackActions.push('Poll', { pollId: target.id });
+    case 'join_requests':
+      return StackActions.push('JoinRequests', { groupId: target.group_id });
+  }
+}

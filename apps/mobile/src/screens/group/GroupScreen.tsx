@@ -1,0 +1,151 @@
+import type { GroupLabel, Role } from '@pgc/shared';
+import {
+  createBottomTabNavigator,
+  type BottomTabBarProps,
+  type BottomTabScreenProps,
+} from '@react-navigation/bottom-tabs';
+import { memo, useEffect, useRef } from 'react';
+import {
+  AppBar,
+  Avatar,
+  countOf,
+  EmptyState,
+  IconButton,
+  isolate,
+  Pending,
+  Screen,
+  TabBar,
+  toast,
+} from '../../components';
+import { useAppNavigation, type GroupTabParams, type ScreenProps } from '../../navigation/params';
+import { useConversation, useConversations, useGroupConversation } from '../../store';
+import { AlbumsTab } from '../albums/AlbumsTab';
+import { ChatView } from '../chat/ChatView';
+import { MomentsTab } from '../moments/MomentsTab';
+import { PlansTab } from '../plans/PlansTab';
+import { PollsTab } from '../polls/PollsTab';
+import { useGroup } from './use-group';
+
+const Tabs = createBottomTabNavigator<GroupTabParams>();
+const icons = {
+  Chat: 'chat',
+  Moments: 'moments',
+  Plans: 'calendar',
+  Polls: 'poll',
+  Albums: 'album',
+} as const;
+
+export function GroupScreen({ navigation, route }: ScreenProps<'Group'>) {
+  const { groupId } = route.params;
+  const chat = useGroupConversation(groupId);
+  const name = chat?.group?.name;
+
+  // Losing the group also closes whatever of it is open above this screen.
+  const shownName = useRef(name);
+  useEffect(() => {
+    if (shownName.current && !name) {
+      toast(`You're no longer in ${isolate(shownName.current)}`);
+      navigation.popToTop();
+    }
+    shownName.current = name;
+  }, [name, navigation]);
+
+  if (!chat?.group) return <MissingGroup />;
+  return (
+    <Screen>
+      <GroupBar {...chat.group} conversationId={chat.id} />
+      <GroupTabs groupId={groupId} conversationId={chat.id} />
+    </Screen>
+  );
+}
+
+function GroupBar({
+  id: groupId,
+  name,
+  photo_url: photo,
+  role,
+  conversationId,
+}: GroupLabel & { role: Role; conversationId: string }) {
+  const navigation = useAppNavigation();
+  const { data: group } = useGroup(groupId);
+  const waiting = group?.request_count ? ` · ${group.request_count} waiting` : '';
+  return (
+    <AppBar
+      title={name}
+      subtitle={group ? countOf(group.member_count, 'member') + waiting : 'Group'}
+      avatar={<Avatar name={name} url={photo} />}
+      titleAction={{
+        label: `${name}, group settings`,
+        onPress: () => navigation.navigate('GroupSettings', { groupId }),
+      }}
+    >
+      {role !== 'member' && group?.member_count === 1 && (
+        <IconButton
+          icon="invite"
+          label="Invite people"
+          color="accentText"
+          onPress={() => navigation.navigate('GroupInvites', { groupId })}
+        />
+      )}
+      <IconButton
+        icon="folder"
+        label="Shared"
+        onPress={() => navigation.navigate('Shared', { conversationId })}
+      />
+    </AppBar>
+  );
+}
+
+const GroupTabs = memo(function GroupTabs({
+  groupId,
+  conversationId,
+}: {
+  groupId: string;
+  conversationId: string;
+}) {
+  return (
+    <Tabs.Navigator
+      backBehavior="none"
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <GroupTabBar {...props} conversationId={conversationId} />}
+    >
+      <Tabs.Screen name="Chat">
+        {({ route, navigation }: BottomTabScreenProps<GroupTabParams, 'Chat'>) => (
+          <ChatView
+            conversationId={conversationId}
+            seq={route.params?.seq}
+            onJumped={() => navigation.replaceParams({})}
+          />
+        )}
+      </Tabs.Screen>
+      <Tabs.Screen name="Moments">{() => <MomentsTab groupId={groupId} />}</Tabs.Screen>
+      <Tabs.Screen name="Plans">{() => <PlansTab groupId={groupId} />}</Tabs.Screen>
+      <Tabs.Screen name="Polls">{() => <PollsTab groupId={groupId} />}</Tabs.Screen>
+      <Tabs.Screen name="Albums">{() => <AlbumsTab groupId={groupId} />}</Tabs.Screen>
+    </Tabs.Navigator>
+  );
+});
+
+function GroupTabBar({ conversationId, ...props }: BottomTabBarProps & { conversationId: string }) {
+  const unread = useConversation(conversationId)?.unread_count ?? 0;
+  const inChat = props.state.index === 0;
+  return <TabBar {...props} icons={icons} unread={{ Chat: inChat ? 0 : unread }} />;
+}
+
+function MissingGroup() {
+  const chats = useConversations('group');
+  return (
+    <Screen>
+      <AppBar title="Group" />
+      {chats.status === 'ready' ? (
+        <EmptyState
+          icon="lock"
+          title="You're not in this group"
+          message="Only members can open it. Ask one of its admins for an invite."
+        />
+      ) : (
+        <Pending error={chats.error} onRetry={chats.retry} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,114 @@
+import type { Conversation, Message } from '@pgc/shared';
+import { memo } from 'react';
+import { View } from 'react-native';
+import { Avatar, Badge, Icon, shortTime, Text, Touchable } from '../../components';
+import { useOpenChat } from '../../navigation/use-open-target';
+import { useMe, useOutbox, usePerson } from '../../store';
+import { makeStyles } from '../../theme';
+import { summariseMessage } from './summarise-message';
+
+export const ChatRow = memo(function ChatRow({
+  chat,
+  muted,
+}: {
+  chat: Conversation;
+  muted: boolean;
+}) {
+  const styles = useStyles();
+  const openChat = useOpenChat();
+  const unsent = useOutbox(chat.id);
+  const failed = unsent.some((entry) => entry.state === 'failed');
+  const unsentMark = unsent.length > 0 && (failed ? 'Not sent' : 'Sending');
+  const { group, peer, last_message: last, unread_count: unread } = chat;
+  const name = group?.name ?? peer?.display_name ?? '';
+
+  return (
+    <Touchable
+      label={[name, unread > 0 && `${unread} unread`, unsentMark, muted && 'Muted']
+        .filter(Boolean)
+        .join(', ')}
+      onPress={() => openChat({ conversation_id: chat.id, group_id: group?.id ?? null })}
+      style={styles.row}
+    >
+      <Avatar name={name} url={group?.photo_url ?? peer?.avatar_url} size="row" />
+      <View style={styles.lines}>
+        <View style={styles.line}>
+          <Text variant="strong" align="left" numberOfLines={1} style={styles.fill}>
+            {name}
+          </Text>
+          {unsentMark ? (
+            <Text variant="micro" color={failed ? 'danger' : 'accentText'}>
+              {unsentMark}
+            </Text>
+          ) : (
+            <Text variant="micro" color={unread > 0 ? 'accentText' : 'muted'}>
+              {last && shortTime(last.created_at)}
+            </Text>
+          )}
+        </View>
+        <View style={styles.line}>
+          {last ? (
+            <LastMessage message={last} inGroup={group !== null} unread={unread > 0} />
+          ) : (
+            <Text variant="caption" color="muted" numberOfLines={1} style={styles.fill}>
+              {group?.role === 'owner' ? "You're the owner · No messages yet" : 'No messages yet'}
+            </Text>
+          )}
+          {muted && <Icon name="bellOff" color="muted" size="small" />}
+          <Badge count={unread} />
+        </View>
+      </View>
+    </Touchable>
+  );
+});
+
+function LastMessage({
+  message,
+  inGroup,
+  unread,
+}: {
+  message: Message;
+  inGroup: boolean;
+  unread: boolean;
+}) {
+  const styles = useStyles();
+  const me = useMe();
+  const sender = usePerson(message.sender_id);
+  const blocked = me.blocked_user_ids.includes(message.sender_id);
+  const who = message.sender_id === me.id ? 'You' : inGroup && !blocked && sender?.display_name;
+  return (
+    <>
+      {who ? (
+        <Text variant="caption" color="accentText" numberOfLines={1} style={styles.sender}>
+          {who}
+        </Text>
+      ) : null}
+      <Text
+        variant="caption"
+        color={unread ? 'text' : 'muted'}
+        align="left"
+        numberOfLines={1}
+        style={styles.fill}
+      >
+        {blocked ? 'From someone you blocked' : summariseMessage(message)}
+      </Text>
+    </>
+  );
+}
+
+const useStyles = makeStyles(({ colors, fonts, line, size, space }) => ({
+  row: {
+    minHeight: size.row,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderBottomWidth: line.hair,
+    borderColor: colors.rule,
+  },
+  lines: { flex: 1, gap: space.xxs },
+  line: { minHeight: size.badge, flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  fill: { flex: 1 },
+  sender: { maxWidth: '40%', fontFamily: fonts.medium },
+}));

@@ -1,0 +1,101 @@
+import { endpoints, type EndpointResponse } from '@pgc/shared';
+import { useState } from 'react';
+import { Image, View } from 'react-native';
+import { describeError } from '../../api/request-error';
+import {
+  ActionScreen,
+  Avatar,
+  Button,
+  countOf,
+  EmptyState,
+  isolate,
+  Notice,
+  Portrait,
+  toast,
+} from '../../components';
+import { useAppNavigation } from '../../navigation/params';
+import { waitingInvite } from '../../navigation/waiting-invite';
+import { useAccount, useEndpointMutation } from '../../store';
+import { makeStyles } from '../../theme';
+import { OpenInApp } from '../auth/OpenInApp';
+
+export type FoundInvite = EndpointResponse<typeof endpoints.previewInvite> & { code: string };
+
+const TITLE = 'Join a group';
+
+function offerOf({ state, needs_approval: needsApproval }: FoundInvite) {
+  if (state === 'active') return { action: 'Open group', about: "You're already a member." };
+  if (needsApproval) return { action: 'Ask to join', about: 'An admin has to approve you first.' };
+  return { action: 'Join group', about: 'Its members will see your name, picture and bio.' };
+}
+
+export function InvitePreview({ invite, fromLink }: { invite: FoundInvite; fromLink: boolean }) {
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const { serverUrl } = useAccount();
+  const joinGroup = useEndpointMutation(endpoints.joinGroup);
+  const [requested, setRequested] = useState(invite.state === 'requested');
+  const [problem, setProblem] = useState<string>();
+  const { name, code, photo_data_url: photo } = invite;
+  const offer = offerOf(invite);
+
+  async function join() {
+    const { state, group_id: groupId } = await joinGroup.run({ body: { code } });
+    await waitingInvite.forget(serverUrl);
+    if (state === 'requested') return setRequested(true);
+    if (invite.state !== 'active') toast('Joined');
+    navigation.popToTop();
+    navigation.navigate('Group', { groupId, screen: 'Chat' });
+  }
+
+  if (requested) {
+    return (
+      <ActionScreen
+        title={TITLE}
+        actions={<Button label="Done" onPress={() => navigation.popToTop()} />}
+      >
+        <EmptyState
+          icon="clock"
+          title="Request sent"
+          message={`You'll find ${isolate(name)} under Groups once an admin approves.`}
+        />
+      </ActionScreen>
+    );
+  }
+  return (
+    <ActionScreen
+      title={TITLE}
+      actions={
+        <>
+          {problem && <Notice tone="error">{problem}</Notice>}
+          <Button
+            label={offer.action}
+            busy={joinGroup.pending}
+            onPress={() => void join().catch((error) => setProblem(describeError(error)))}
+          />
+          {fromLink && <OpenInApp kind="join" secret={code} />}
+        </>
+      }
+    >
+      <View style={styles.centre}>
+        <Portrait
+          picture={
+            photo ? (
+              <Image aria-hidden source={{ uri: photo }} style={styles.photo} />
+            ) : (
+              <Avatar name={name} url={null} size="large" />
+            )
+          }
+          name={name}
+          facts={countOf(invite.member_count, 'member')}
+          about={offer.about}
+        />
+      </View>
+    </ActionScreen>
+  );
+}
+
+const useStyles = makeStyles(({ size }) => ({
+  centre: { flexGrow: 1, justifyContent: 'center' },
+  photo: { width: size.avatar.large, height: size.avatar.large },
+}));

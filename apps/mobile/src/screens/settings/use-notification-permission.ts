@@ -1,0 +1,21 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { toastError } from '../../components';
+import { device } from '../../native/device';
+import { useAccount } from '../../store';
+
+/** What the system allows. It is read again on returning, since it is changed outside the app. */
+export function useNotificationPermission() {
+  const { push } = useAccount();
+  const [permission, setPermission] = useState<Awaited<ReturnType<typeof push.permission>>>();
+
+  useFocusEffect(
+    useCallback(() => {
+      const read = () => void push.permission().then(setPermission, toastError);
+      read();
+      return device.foreground.subscribe(read);
+    }, [push]),
+  );
+
+  return { permission, ask: () => void push.requestPermission().then(setPermission, toastError) };
+}
