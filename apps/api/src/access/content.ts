@@ -1,4 +1,4 @@
-import { and, eq, gt, inArray, isNull, or } from 'drizzle-orm';
+import { and, eq, gte, inArray, isNull, or } from 'drizzle-orm';
 import type { Db } from '../db/database';
 import { albums, files, memberships, messageAttachments, plans, polls, posts } from '../db/schema';
 import { notFound } from '../errors';
@@ -21,7 +21,7 @@ export interface ItemAccess {
   member: Membership;
 }
 
-export const isUnexpired = (now: Date) => or(isNull(posts.expiresAt), gt(posts.expiresAt, now));
+export const isUnexpired = (now: Date) => or(isNull(posts.expiresAt), gte(posts.expiresAt, now));
 
 export async function requireItem(db: Db, userId: string, { kind, id, part }: Item, now: Date) {
   const table = tables[kind];

@@ -4,15 +4,12 @@ import { accounts } from '../db/schema';
 import { ApiError } from '../errors';
 import type { BodyOf } from '../inputs';
 import { getMe } from '../people/me';
-import { findAccount, type Account } from './account';
+import { findAccount } from './account';
 import { countFailure, forgetFailures, holdAddress, refuseWhileLocked } from './address-guard';
-import { graceCutoff } from './deletion';
+import { awaitsErasure } from './deletion';
 import { findByPassword } from './secrets';
 import { startSession } from './sessions';
 import { findSignUp } from './sign-up';
-
-const awaitsErasure = ({ deletionRequestedAt }: Account, now: Date) =>
-  deletionRequestedAt !== null && deletionRequestedAt <= graceCutoff(now);
 
 export async function signIn(ctx: Context, credentials: BodyOf<'signIn'>) {
   const known = await findAccount(ctx.db, credentials.email);

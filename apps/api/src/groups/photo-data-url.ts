@@ -10,7 +10,7 @@ export async function photoDataUrl(ctx: Context, photoId: string | null): Promis
   if (!thumbnail) return null;
   const small = await sharp(await buffer(thumbnail))
     .resize(EDGE, EDGE)
-    .webp()
+    .jpeg()
     .toBuffer();
-  return `data:image/webp;base64,${small.toString('base64')}`;
+  return `data:image/jpeg;base64,${small.toString('base64')}`;
 }

@@ -1,5 +1,5 @@
 import { MINUTE } from '@pgc/shared';
-import { lte } from 'drizzle-orm';
+import { lt } from 'drizzle-orm';
 import { posts } from '../db/schema';
 import { changeGroup } from '../groups/change-group';
 import type { Job } from '../jobs/job';
@@ -10,7 +10,7 @@ export const expireStories: Job = {
   name: 'expire-stories',
   everyMs: 5 * MINUTE,
   async run(ctx) {
-    const hasExpired = lte(posts.expiresAt, ctx.clock.now());
+    const hasExpired = lt(posts.expiresAt, ctx.clock.now());
     const due = await ctx.db
       .selectDistinct({ groupId: posts.groupId })
       .from(posts)
