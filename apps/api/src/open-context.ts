@@ -10,7 +10,7 @@ import { openFileMailer } from './mail/file-mailer';
 import { openSmtpMailer } from './mail/smtp-mailer';
 import { createRateLimiter } from './ratelimit/rate-limiter';
 import type { Settings } from './settings/settings';
-import { openStorage, refuseForeignFiles } from './storage/open-storage';
+import { openStorage } from './storage/open-storage';
 
 export interface ContextOptions {
   settings: Settings;
@@ -25,10 +25,8 @@ export async function openContext(options: ContextOptions, closers: Closers) {
   const { dataDir, redisUrl, smtpUrl, mailFrom: from } = settings;
   const log = createLog(settings.logLevel);
 
-  const storage = await openStorage(settings, log, closers);
-  const { db, blobs, workDir, scratchDir } = storage;
+  const { db, blobs, workDir, scratchDir } = await openStorage(settings, log, closers);
   await migrateDatabase(db.$client);
-  await refuseForeignFiles(storage);
 
   const redis = redisUrl ? await connectRedis(redisUrl, log, closers) : undefined;
   const bus = redis ? await openRedisBus(redis, log) : createLocalBus();

@@ -19,9 +19,13 @@ export const newFolder = () => mkdtemp(join(tmpdir(), 'pgc-test-'));
 export const removeFolder = (path: string) =>
   rm(path, { recursive: true, force: true, maxRetries: 3 });
 
+const triedPorts = new Set<number>();
+
 /** Below the range given to outgoing connections, so that it is still free after a restart. */
 export async function freePort(): Promise<number> {
   const port = randomInt(11_000, 32_000);
+  if (triedPorts.has(port)) return freePort();
+  triedPorts.add(port);
   const probe = createServer();
   const isFree = await new Promise((resolve) => {
     probe.once('error', () => resolve(false));

@@ -45,7 +45,10 @@ export async function spawnServer(env: Env = {}) {
     return (await run.ended).code;
   }
 
-  await start();
+  await start().catch(async (error) => {
+    await place.remove();
+    throw error;
+  });
   return {
     ...visitorOf(place.url, place.dataDir),
     env: place.env,

@@ -19,6 +19,7 @@ export * from './contract/shared-items';
 export * from './limits';
 export * from './rules/age';
 export * from './rules/password';
+export * from './rules/describe-files';
 export * from './rules/domains';
 export * from './rules/file-names';
 export * from './rules/file-types';

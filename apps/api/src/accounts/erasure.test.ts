@@ -3,7 +3,7 @@ import { getTableName, is } from 'drizzle-orm';
 import { PgTable } from 'drizzle-orm/pg-core';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { inChat } from '../../test/chatting';
-import { allPages, at, isErased, newFamily, quickUser, uploadPhoto } from '../../test/family';
+import { at, isErased, newFamily, quickUser, uploadPhoto } from '../../test/family';
 import { newGroup, startServer, type TestServer } from '../../test/harness';
 import * as schema from '../db/schema';
 

@@ -11,7 +11,7 @@ import { moveFileDurably } from '../storage/disk';
 import type { Storage } from '../storage/open-storage';
 import { version } from '../version';
 import { FORMAT, MANIFEST_NAME, type Manifest, type Totals } from './format';
-import { listTables, readRows } from './tables';
+import { holdsRows, listTables, readRows } from './tables';
 
 function addText(archive: Pack, name: string, text: string): Promise<void> {
   const bytes = Buffer.from(text);
@@ -21,7 +21,7 @@ function addText(archive: Pack, name: string, text: string): Promise<void> {
 async function addRows(archive: Pack, client: PoolClient): Promise<number> {
   await client.query('begin isolation level repeatable read read only');
   const migrations = await countAppliedMigrations(client);
-  if (migrations === 0) {
+  if (!(await holdsRows(client))) {
     throw new SetupError('There is nothing to back up here. Check DATA_DIR and DATABASE_URL.');
   }
   const manifest: Manifest = {

@@ -15,5 +15,5 @@ export interface BlobStore {
   /** Null when there is no such blob. */
   read(key: string, range?: ByteRange): Promise<Readable | null>;
   remove(keys: readonly string[]): Promise<void>;
-  list(): AsyncIterable<{ key: string; size: number; storedAt: Date }>;
+  list(): AsyncIterable<{ key: string; size: number }>;
 }

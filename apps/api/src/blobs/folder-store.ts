@@ -30,7 +30,7 @@ export async function openFolderStore(folder: string): Promise<BlobStore> {
         // A file manager may leave hidden files of its own here.
         if (!isBlobKey(name)) continue;
         const file = await stat(join(folder, name)).catch(nullIfMissing);
-        if (file?.isFile()) yield { key: name, size: file.size, storedAt: file.mtime };
+        if (file?.isFile()) yield { key: name, size: file.size };
       }
     },
   };

@@ -47,7 +47,7 @@ export async function openS3Store(address: string): Promise<BlobStore> {
     async *list() {
       for await (const item of client.listObjectsV2(bucket) as AsyncIterable<BucketItem>) {
         if (item.name !== undefined && isBlobKey(item.name)) {
-          yield { key: item.name, size: item.size, storedAt: item.lastModified };
+          yield { key: item.name, size: item.size };
         }
       }
     },

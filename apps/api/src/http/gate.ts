@@ -4,6 +4,7 @@ import type { FastifyInstance } from 'fastify';
 import { authenticate } from '../accounts/sessions';
 import type { Caller, Context } from '../context';
 import { ApiError } from '../errors';
+import { networkOf } from '../ratelimit/network-of';
 import type { Bucket } from '../ratelimit/rate-limiter';
 
 declare module 'fastify' {
@@ -31,7 +32,7 @@ export function guardRoutes(app: FastifyInstance, ctx: Context): void {
   app.addHook('onRequest', async (request) => {
     const { config } = request.routeOptions;
     const bucket = config.rate ?? (['GET', 'HEAD'].includes(request.method) ? 'read' : 'write');
-    if (config.public || request.is404) return ctx.limiter.take(bucket, request.ip);
+    if (config.public || request.is404) return ctx.limiter.take(bucket, networkOf(request.ip));
 
     const token = bearerToken(request.headers);
     const caller = token && (await authenticate(ctx, token));

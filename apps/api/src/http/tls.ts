@@ -16,11 +16,11 @@ export async function readCertificate({ tlsCert, tlsKey }: Settings) {
 }
 
 /** Certificates are short-lived, so a renewed one is picked up without a restart. */
-export function followRenewals(app: FastifyInstance, settings: Settings, everyMs = HOUR): void {
+export function followRenewals(app: FastifyInstance, settings: Settings): void {
   const { server } = app;
   if (!(server instanceof TlsServer)) return;
   const stop = repeat(
-    everyMs,
+    HOUR,
     () => readCertificate(settings).then((renewed) => renewed && server.setSecureContext(renewed)),
     (err) => app.log.error({ err }, 'Could not read the certificate again'),
   );

@@ -2,7 +2,7 @@ import { writeFile } from 'node:fs/promises';
 import type { IncomingMessage } from 'node:http';
 import { join } from 'node:path';
 import type {} from '@fastify/multipart';
-import { limits, MINUTE, SECOND, tooLarge, UploadFields } from '@pgc/shared';
+import { limits, SECOND, tooLarge, UploadFields } from '@pgc/shared';
 import type { FastifyRequest } from 'fastify';
 import { ApiError, invalid } from '../errors';
 import { refuse } from './examine';
@@ -11,7 +11,6 @@ import type { ScratchFile } from './scratch';
 export type ReceivedUpload = UploadFields & { name: string; file: ScratchFile };
 
 const FORM_LIMITS = { fileSize: limits.uploadBytes + 1, fieldSize: 16_384, parts: 16 };
-const STALL_MS = 2 * MINUTE;
 const LINGER_MS = 10 * SECOND;
 
 /**
@@ -25,7 +24,7 @@ function discardRest(body: IncomingMessage): void {
   body.unpipe().resume();
 }
 
-/** Streams the form's one file into `folder`. However slow it is, only a stall ends it. */
+/** Streams the form's one file into `folder`. */
 export async function receiveUpload(
   request: FastifyRequest,
   folder: string,
@@ -33,10 +32,11 @@ export async function receiveUpload(
   const fields = new Map<string, unknown>();
   const file = { path: join(folder, 'upload'), size: 0 };
   const partNames: string[] = [];
-  const stall = setTimeout(() => request.raw.destroy(), STALL_MS);
 
   async function* readForm() {
     try {
+      // The parser would wait for ever for an end that has already passed.
+      if (request.raw.destroyed) throw invalid('The upload was cut off');
       for await (const part of request.parts({ limits: FORM_LIMITS })) {
         if (part.type === 'field') {
           if (part.valueTruncated) throw invalid('A field of this upload is too long');
@@ -45,7 +45,6 @@ export async function receiveUpload(
         }
         if (partNames.push(part.filename || '') > 1) throw invalid('Send one file in each request');
         for await (const chunk of part.file as AsyncIterable<Buffer>) {
-          stall.refresh();
           file.size += chunk.length;
           if (file.size > limits.uploadBytes) throw refuse(tooLarge(null, limits.uploadBytes));
           yield chunk;
@@ -61,8 +60,6 @@ export async function receiveUpload(
   } catch (error) {
     discardRest(request.raw);
     throw error;
-  } finally {
-    clearTimeout(stall);
   }
 
   const [partName] = partNames;

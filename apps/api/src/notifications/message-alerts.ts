@@ -1,4 +1,4 @@
-import type { Message, NotificationPayload } from '@pgc/shared';
+import { describeFiles, type Message, type NotificationPayload } from '@pgc/shared';
 import { and, eq, inArray, not } from 'drizzle-orm';
 import { excerpt } from '../activity/excerpt';
 import type { Context } from '../context';
@@ -28,13 +28,8 @@ function chooseAlerts(burst: StoredMessage[], listeners: Listener[]) {
   );
 }
 
-function summarise({ body, attachments }: Message): string {
-  const [first] = attachments;
-  if (body.trim() || !first) return excerpt(body);
-  if (attachments.length === 1) return first.kind === 'photo' ? 'Photo' : first.name;
-  const allPhotos = attachments.every((attachment) => attachment.kind === 'photo');
-  return `${attachments.length} ${allPhotos ? 'photos' : 'files'}`;
-}
+const summarise = ({ body, attachments }: Message) =>
+  body.trim() ? excerpt(body) : describeFiles(attachments);
 
 function toPayload(
   { message, groupId }: StoredMessage,

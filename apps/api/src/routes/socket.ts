@@ -17,7 +17,7 @@ export const socketRoutes: Routes = (router, ctx) => {
     const awaitingPreview = stored
       .filter(({ links }) => links[0]?.pending)
       .map(({ message }) => message.id);
-    if (awaitingPreview.length > 0) previewPending(ctx, awaitingPreview);
+    if (awaitingPreview.length > 0) ctx.inBackground(previewPending(ctx, awaitingPreview));
   });
   return serveSockets(router.app, ctx, sends);
 };

@@ -4,9 +4,8 @@ import { openFolderStore } from '../blobs/folder-store';
 import { openS3Store } from '../blobs/s3-store';
 import type { Closers } from '../closers';
 import { openDatabase } from '../db/open-database';
-import { users } from '../db/schema';
 import type { Settings } from '../settings/settings';
-import { blame, SetupError } from '../settings/setup-error';
+import { blame } from '../settings/setup-error';
 import { claimWorkFolder } from './work-folder';
 
 export type Storage = Awaited<ReturnType<typeof openStorage>>;
@@ -21,16 +20,4 @@ export async function openStorage(settings: Settings, log: FastifyBaseLogger, cl
     ? await openS3Store(settings.s3Url).catch(blame('S3_URL'))
     : await openFolderStore(join(settings.dataDir, 'files'));
   return { db, blobs, workDir, scratchDir };
-}
-
-/** Files that no row refers to get erased, so a mistaken DATABASE_URL must stop the server. */
-export async function refuseForeignFiles({ db, blobs }: Storage): Promise<void> {
-  const [anyone] = await db.select({ id: users.id }).from(users).limit(1);
-  if (anyone) return;
-  for await (const { key } of blobs.list()) {
-    throw new SetupError(
-      `The database is empty, but the file store is not (it holds ${key}). ` +
-        'Check DATABASE_URL, DATA_DIR and S3_URL, or restore a backup into this database first.',
-    );
-  }
 }

@@ -4,7 +4,11 @@ export const id = z.guid('That id is not valid').toLowerCase();
 export const byId = z.object({ id });
 
 export const instant = z.iso
-  .datetime({ offset: true, error: 'Give the time in ISO 8601, with its time zone' })
+  .datetime({
+    offset: true,
+    error: ({ input }) =>
+      input ? 'Give the time in ISO 8601, with its time zone' : 'Choose a date and time',
+  })
   .regex(/^(19|2\d)\d\d-/, 'Choose a year from 1900 to 2999');
 
 /** A place or stamp in a conversation, as written in a query string. */

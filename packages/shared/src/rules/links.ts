@@ -24,7 +24,7 @@ const linkify = new LinkifyIt({ fuzzyLink: true, urlAuth: true })
 /** Invisible marks, curly quotes, the long dash, symbols, emoji and East Asian punctuation. */
 const NEVER_IN_A_LINK =
   /[«»\u200b\u200d-\u200f\u2014\u2018\u201c-\u201e\u2026\u202a-\u202e\u2060-\u2069\u2190-\u2bff\u3001-\u3003\u3008-\u301f\uff01\uff08\uff09\uff0c\uff1a\uff1b\uff1f]|\ufe0f|[\ud83c-\ud83e][\udc00-\udfff]/g;
-const BEFORE_A_SCHEME = /[^\s!-~](?=https?:\/\/|www\.)/gi;
+const WORD_BEFORE_A_SCHEME = /((?:^|\s)[^\s/?#]*?)([^\s/?#])(?=https?:\/\/)/giu;
 const UP_TO_THE_PATH = /(?:^|\s)(?:https?:\/\/)?[^\s/?#]+/gi;
 /** Thai, Japanese, Chinese and Korean put no space between a word and a domain. */
 const UNSPACED = '[\\u0e01-\\u0e5b\\u3041-\\u30ff\\u3400-\\u9fff\\uac00-\\ud7a3]';
@@ -42,8 +42,14 @@ const blank = (text: string) => ' '.repeat(text.length);
 function markBoundaries(text: string): string {
   return text
     .replace(NEVER_IN_A_LINK, blank)
-    .replace(BEFORE_A_SCHEME, blank)
+    .replace(WORD_BEFORE_A_SCHEME, (_, start: string, last: string) => start + blank(last))
     .replace(UP_TO_THE_PATH, (head) => head.replace(TOUCHING_A_DOMAIN, blank));
+}
+
+function withoutSentenceEnd(link: string): string {
+  let end = link.length;
+  while (end > 0 && '.,:;!?'.includes(link.charAt(end - 1))) end--;
+  return link.slice(0, end);
 }
 
 function toWebUrl(scheme: string, written: string): string | null {
@@ -57,8 +63,11 @@ export function findLinks(text: string): FoundLink[] {
   // Every send passes through here, and most hold nothing like a link.
   if (!/:\/\/|\.[^\s.]/.test(text)) return [];
   const matches = linkify.match(markBoundaries(text)) ?? [];
-  return matches.flatMap(({ schema, raw, index, lastIndex }) => {
-    const url = toWebUrl(schema, raw);
-    return url && !WITH_USER_NAME.test(url) ? [{ start: index, end: lastIndex, url }] : [];
+  return matches.flatMap(({ schema, raw, index }) => {
+    const written = withoutSentenceEnd(raw);
+    const url = toWebUrl(schema, written);
+    return url && !WITH_USER_NAME.test(url)
+      ? [{ start: index, end: index + written.length, url }]
+      : [];
   });
 }

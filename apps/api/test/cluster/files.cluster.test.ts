@@ -1,0 +1,81 @@
+import { randomUUID } from 'node:crypto';
+import { join } from 'node:path';
+import { limits, MB } from '@pgc/shared';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { openS3Store } from '../../src/blobs/s3-store';
+import { contentKey } from '../../src/media/loose-blobs';
+import { makePdf } from '../fixtures';
+import { newDatabase, runCommand, spawnServer } from '../harness';
+import { moveIn } from '../household';
+import { temporary, temporaryFolder } from '../temporary';
+import { at, chatAcross, startPair } from './cluster';
+import { startPostgres, startRedis, startS3 } from './services';
+
+let postgres, redis, s3;
+beforeAll(async () => {
+  postgres = await startPostgres();
+  redis = await startRedis();
+  s3 = await startS3();
+});
+afterAll(() => Promise.all([postgres?.stop(), redis?.stop(), s3?.stop()]));
+
+test('a backup moves the embedded default into PostgreSQL and S3, and back', async () => {
+  const folder = await temporaryFolder();
+  async function move(from, to) {
+    const archive = join(folder, randomUUID());
+    expect((await runCommand(['backup', archive], from).ended).output).toContain('Backed up');
+    expect((await runCommand(['restore', archive], to).ended).output).toContain('Restored');
+  }
+  const small = await temporary(spawnServer({ DATABASE_URL: undefined }));
+  const expectSameAt = await moveIn(small);
+  await small.kill('SIGTERM');
+
+  const large = {
+    DATA_DIR: join(folder, 'large'),
+    DATABASE_URL: (await newDatabase(postgres.url)).url,
+    S3_URL: `${s3.url}-moved`,
+  };
+  const smallAgain = { DATA_DIR: join(folder, 'small'), DATABASE_URL: undefined };
+  await move(small.env, large);
+  const running = await temporary(spawnServer(large));
+  await move(large, smallAgain);
+  await expectSameAt(running);
+  await expectSameAt(await temporary(spawnServer(smallAgain)));
+});
+
+test('the pieces of one upload may go to different servers, and deleting it empties the store', async () => {
+  const servers = await startPair(postgres, redis, { S3_URL: s3.url });
+  const { ann, ben } = await chatAcross(...servers);
+  const pdf = Buffer.from(makePdf({ pages: 2, size: 7 * MB }));
+  const upload = { upload_id: randomUUID(), total_size: pdf.length };
+  let answer;
+  for (let offset = 0; offset < pdf.length; offset += limits.uploadPieceBytes) {
+    const piece = pdf.subarray(offset, offset + limits.uploadPieceBytes);
+    answer = await at(servers.reverse()[0], ann).upload(piece, 'plan.pdf', { ...upload, offset });
+  }
+  const ack = await ann.say('', { attachment_ids: [answer.id] });
+
+  const [file] = (await ben.socket.next('message.new')).message.attachments;
+  expect(file.page_count).toBe(2);
+  expect(pdf.equals((await ben.request('GET', file.url)).body)).toBe(true);
+  for (const [start, end] of [
+    [0, 0],
+    [5, 20],
+  ]) {
+    const { body } = await ben.request('GET', file.url, undefined, {
+      range: `bytes=${start}-${end}`,
+    });
+    expect(body).toEqual(pdf.subarray(start, end + 1));
+  }
+
+  await ann.erase(ack);
+  const store = await openS3Store(s3.url);
+  await expect.poll(async () => (await store.read(contentKey(file.id)))?.destroy()).toBeUndefined();
+});
+
+test('while the store is down, uploads are told to retry and text still flows', async () => {
+  const { ann } = await chatAcross(...(await startPair(postgres, redis, { S3_URL: s3.url })));
+  await s3.kill();
+  expect((await ann.tryUpload(Buffer.from('Milk'), 'list.txt')).status).toBe(503);
+  expect(await ann.say()).toMatchObject({ type: 'message.ack' });
+});
