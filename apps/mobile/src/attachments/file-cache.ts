@@ -26,6 +26,9 @@ export type LoadOutcome =
 
 export type FileCache = ReturnType<typeof createFileCache>;
 
+export const urlsOf = (files: Attachment[]) =>
+  files.flatMap((file) => [file.url, file.thumbnail_url]);
+
 const failureMessages = {
   offline: OFFLINE_MESSAGE,
   gone: "This file isn't available any more",

@@ -61,6 +61,8 @@ export function createUploader(
 ) {
   const { files } = context.device;
   const inSlot = createSlots(UPLOAD_SLOTS);
+  /** Shows at the next try that a piece arrived, when its answer was lost. */
+  const lastHeld = new Map<string, number>();
 
   function askWhatIsStored(file: LocalFile, options: UploadOptions) {
     const { url, headers } = authorised(
@@ -110,16 +112,18 @@ export function createUploader(
       let advanced = false;
       try {
         let stored = await inSlot(options, () => askWhatIsStored(file, options));
-        const heldBefore = stored.received;
+        const heldBefore = Math.min(stored.received, lastHeld.get(file.id) ?? Infinity);
         // Enough to start over once, yet a server that keeps losing pieces cannot hold us forever.
         let piecesLeft = 2 * Math.ceil(file.size / limits.uploadPieceBytes);
         while (!stored.attachment) {
           if (piecesLeft-- === 0) return outcomeOfError(null, false);
           const start = stored.received;
+          advanced = start > heldBefore;
+          lastHeld.set(file.id, start);
           options.onProgress?.(start);
           stored = await inSlot(options, () => sendPiece(file, start, options));
-          advanced = stored.received > heldBefore;
         }
+        lastHeld.delete(file.id);
         options.onProgress?.(file.size);
         return { status: 'done', attachment: stored.attachment };
       } catch (error) {

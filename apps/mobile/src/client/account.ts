@@ -1,4 +1,4 @@
-import { endpoints } from '@pgc/shared';
+import { endpoints, type Topic } from '@pgc/shared';
 import { createApi } from '../api/create-api';
 import { createFileCache } from '../attachments/file-cache';
 import { createLocalFiles } from '../attachments/local-files';
@@ -13,6 +13,7 @@ import { accountPrefix } from '../storage/keys';
 import { createChats } from '../sync/chats';
 import { createLists } from '../sync/lists';
 import { createPeople } from '../sync/people';
+import { repeatOnReconnect } from '../ws/repeat-on-reconnect';
 import { createSocket } from '../ws/socket';
 import type { Timings } from '../ws/timings';
 import {
@@ -33,7 +34,7 @@ interface AccountOptions {
   onUnauthorized: () => void;
 }
 
-async function assemble(options: AccountOptions): Promise<AccountParts> {
+async function assemble(options: AccountOptions) {
   const { device, timings, onUnauthorized } = options;
   const { serverUrl, token, user } = options.session;
   const prefix = accountPrefix(serverUrl, user.id);
@@ -43,7 +44,7 @@ async function assemble(options: AccountOptions): Promise<AccountParts> {
   const api = createApi(serverUrl, { token, timeoutMs: timings.requestTimeoutMs, onUnauthorized });
   const onHandshakeFailed = (): void => void people.refreshMe();
   const socket = createSocket({ device, serverUrl, token, timings, onHandshakeFailed });
-  const sync = { api, socket, cache, timings };
+  const sync = { api: repeatOnReconnect(api, socket), socket, cache, timings };
   const people = createPeople(sync, user);
   const files = { device, serverUrl, userId: user.id, token };
   const sending = {
@@ -71,7 +72,7 @@ async function assemble(options: AccountOptions): Promise<AccountParts> {
       register: (body) => api.call(endpoints.registerDevice, { body }),
     }),
   };
-  return parts;
+  return { api, parts };
 }
 
 function keepInSync(parts: AccountParts): Unsubscribe {
@@ -113,8 +114,8 @@ export type Account = Awaited<ReturnType<typeof openAccount>>;
 
 /** Everything that runs while someone is signed in. Rejects if storage cannot be read. */
 export async function openAccount(options: AccountOptions) {
-  const parts = await assemble(options);
-  const { api, socket, cache, work, chats, outbox, drafts, people, lists, push } = parts;
+  const { api, parts } = await assemble(options);
+  const { socket, cache, work, chats, outbox, drafts, people, lists, push } = parts;
   const { localFiles, uploader, fileCache } = parts;
   const stopSyncing = keepInSync(parts);
 
@@ -135,6 +136,7 @@ export async function openAccount(options: AccountOptions) {
     fileCache,
     push,
     refresh: () => refreshEverything(parts),
+    refreshTopics: (topics: Topic[]) => lists.refreshTopics(topics),
     async close(erase: 'nothing' | 'cache' | 'everything') {
       stopSyncing();
       for (const part of [outbox, drafts, lists, push]) part.stop();

@@ -1,4 +1,5 @@
-import type { Attachment, Conversation, ServerFrame, Topic } from '@pgc/shared';
+import type { Conversation, ServerFrame, Topic } from '@pgc/shared';
+import { urlsOf } from '../attachments/file-cache';
 import type { OutboxContext } from '../outbox/context';
 import type { Drafts } from '../outbox/drafts';
 import type { Outbox } from '../outbox/outbox';
@@ -15,8 +16,6 @@ export interface AccountParts extends OutboxContext {
   drafts: Drafts;
   push: PushService;
 }
-
-const urlsOf = (files: Attachment[]) => files.flatMap((file) => [file.url, file.thumbnail_url]);
 
 function eraseTraces({ outbox, fileCache, push }: AccountParts, change: Change, previous?: Change) {
   const { conversation_id: conversationId } = change;

@@ -115,6 +115,7 @@ export function createClient(
     session,
     preferences,
     online: device.online,
+    foreground: device.foreground,
     publicApi,
     start: async () => {
       await inTurn(() => followKeyring('nothing'));

@@ -6,6 +6,8 @@ import { OutboxEntry } from './entry';
 /** The stored format. Every later release must go on reading version 1. */
 export const Draft = z.object({
   version: z.literal(1),
+  /** New with each edit. It becomes the `client_id`, so two tabs that send one draft send it once. */
+  revision: z.string().optional(),
   text: z.string(),
   files: z.array(LocalFile),
   reply: Quote.nullable(),
@@ -23,7 +25,7 @@ export const EMPTY_DRAFT: Draft = {
   dismissedPreviewUrl: null,
 };
 
-const firstLink = (text: string) => findLinks(text)[0]?.url;
+export const firstLink = (text: string) => findLinks(text)[0]?.url;
 
 interface Envelope {
   conversationId: string;
@@ -53,7 +55,7 @@ export function entriesOf(draft: Draft, envelope: Envelope): OutboxEntry[] {
 
   return Array.from({ length }, (_, index) => ({
     version: 1,
-    client_id: envelope.newId(),
+    client_id: (index === 0 && draft.revision) || envelope.newId(),
     conversation_id: envelope.conversationId,
     chat_name: envelope.chatName,
     position: envelope.position + index,

@@ -74,15 +74,20 @@ export function createDrafts(context: OutboxContext, wantsLinkPreviews: () => bo
       linkPreviews: wantsLinkPreviews(),
       newId: () => device.newId(),
     });
-    if (save.length === 0) return;
+    if (save.length === 0 || entries.some(({ client_id }) => client_id === draft.revision)) return;
 
     work.queue.setState({ staged: [...staged, ...save] });
     try {
       const edit = (current: Draft) => withoutSent(current, draft);
-      await work.commit([], () => ({ save, draft: { conversationId, edit } }));
-    } catch (error) {
+      await work.commit(
+        save.map((entry) => entry.client_id),
+        (fromAnotherTab) => ({
+          save: fromAnotherTab.length > 0 ? [] : save,
+          draft: { conversationId, edit },
+        }),
+      );
+    } finally {
       work.queue.setState((now) => ({ staged: now.staged.filter((one) => !save.includes(one)) }));
-      throw error;
     }
   }
 
@@ -108,6 +113,12 @@ export function createDrafts(context: OutboxContext, wantsLinkPreviews: () => bo
     addFiles,
     cancelPreparing,
     send,
+    /** Hears of each press of Send in this tab, before the message is stored. */
+    onSend: (conversationId: string, listener: () => void) =>
+      work.queue.subscribe(({ staged }, before) => {
+        const isNew = staged.length > before.staged.length;
+        if (isNew && staged.at(-1)?.conversation_id === conversationId) listener();
+      }),
     update: (conversationId: string, changes: DraftChanges) =>
       work.editDraft(conversationId, (draft) => ({ ...draft, ...changes })),
     removeFile: (conversationId: string, fileId: string) =>

@@ -24,13 +24,13 @@ export function startHandover(context: OutboxContext) {
       else chats.chat(entry.conversation_id).receive(entry.seq ?? 0);
     }
     if (cached.length === 0 || !(await cache.flush())) return;
-    await work.commit(
-      cached.map((entry) => entry.client_id),
-      (entries) => ({
-        remove: entries.filter(({ state }) => state === 'sent'),
-      }),
-    );
-    await releaseFiles(context, cached.flatMap(localFilesOf));
+    const ids = cached.map((entry) => entry.client_id);
+    let remove: OutboxEntry[] = [];
+    await work.commit(ids, (entries) => {
+      remove = entries.filter(({ state }) => state === 'sent');
+      return { remove };
+    });
+    await releaseFiles(context, remove.flatMap(localFilesOf));
   }
 
   function schedule() {

@@ -1,4 +1,5 @@
 import type { Message, Quote } from '@pgc/shared';
+import { urlsOf } from '../attachments/file-cache';
 import type { LocalFile } from '../attachments/local-file';
 import { erasedQuote } from '../sync/changes';
 import type { OutboxContext } from './context';
@@ -38,8 +39,15 @@ export function createOutbox(context: OutboxContext) {
     return { conversationId: entry.conversation_id, edit };
   }
 
+  /** Its uploads were copied to the cache, for a message that will now never show them. */
+  function withdrawn(entry: OutboxEntry): OutboxEntry {
+    const uploaded = entry.files.flatMap(({ attachment }) => attachment ?? []);
+    context.fileCache.forget(urlsOf(uploaded)).catch(() => undefined);
+    return cancelled(entry);
+  }
+
   const cancellation = (entry: OutboxEntry) => ({
-    save: [cancelled(entry)],
+    save: [withdrawn(entry)],
     draft: backToDraft(entry, localFilesOf(entry), true),
   });
 
@@ -73,7 +81,7 @@ export function createOutbox(context: OutboxContext) {
       let files: LocalFile[] = [];
       await work.update(clientId, (entry) => {
         files = localFilesOf(entry);
-        return cancelled(entry);
+        return withdrawn(entry);
       });
       await releaseFiles(context, files);
     },

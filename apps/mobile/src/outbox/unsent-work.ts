@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import type { Device } from '../native/ports';
 import { parseJson } from '../storage/json';
-import { keysUnder } from '../storage/keys';
+import { keysUnder, readKeys, removeKeys } from '../storage/keys';
 import { tabChannel } from '../storage/tab-channel';
 import { Draft, EMPTY_DRAFT } from './draft';
 import { inSendingOrder, OutboxEntry } from './entry';
@@ -12,13 +12,20 @@ interface Commit {
   draft?: { conversationId: string; edit: (draft: Draft) => Draft };
 }
 
+/** A draft that has changed must never keep the revision of what it was. */
+function revised(draft: Draft, edit: (draft: Draft) => Draft, revision?: string): Draft {
+  const edited = edit(draft);
+  return edited === draft ? draft : { ...edited, revision };
+}
+
 export type UnsentWork = Awaited<ReturnType<typeof openUnsentWork>>;
 
 /**
  * The Outbox and the drafts, in storage and in memory. Storage is the truth, because a browser's
  * tabs share it: an entry is changed under a lock, from its stored value, and shown once written.
  */
-export async function openUnsentWork({ storage, siblings }: Device, prefix: string) {
+export async function openUnsentWork(device: Device, prefix: string) {
+  const { storage, siblings } = device;
   const root = `${prefix}unsent/`;
   const entryKey = (clientId: string) => `${root}message/${clientId}`;
   const draftKey = (conversationId: string) => `${root}draft/${conversationId}`;
@@ -45,11 +52,11 @@ export async function openUnsentWork({ storage, siblings }: Device, prefix: stri
   }
 
   async function read(keys: string[]) {
-    const texts = keys.length > 0 ? await storage.getMany(keys) : {};
+    const texts = await readKeys(storage, keys);
     const saved: OutboxEntry[] = [];
     const removedIds: string[] = [];
     for (const key of keys) {
-      const text = texts[key] ?? undefined;
+      const text = texts.get(key) ?? undefined;
       if (text === lastSeen.get(key)) continue;
       if (text) lastSeen.set(key, text);
       else lastSeen.delete(key);
@@ -69,20 +76,20 @@ export async function openUnsentWork({ storage, siblings }: Device, prefix: stri
     const texts = new Map(save.map((entry) => [entryKey(entry.client_id), JSON.stringify(entry)]));
     const draftBefore = draft && draftOf(draft.conversationId);
     if (draftBefore)
-      texts.set(draftKey(draft.conversationId), JSON.stringify(draft.edit(draftBefore)));
+      texts.set(draftKey(draft.conversationId), JSON.stringify(revised(draftBefore, draft.edit)));
     const removedIds = remove.map((entry) => entry.client_id);
     const removedKeys = removedIds.map(entryKey);
 
     // One transaction, so that a crash finds a message in the draft or the Outbox, never both.
     if (texts.size > 0) await storage.setMany(Object.fromEntries(texts));
-    if (removedKeys.length > 0) await storage.removeMany(removedKeys);
+    await removeKeys(storage, removedKeys);
     for (const [key, text] of texts) lastSeen.set(key, text);
     for (const key of removedKeys) lastSeen.delete(key);
 
     if (draft) {
       const draftNow = draftOf(draft.conversationId);
       if (draftNow === draftBefore) unsavedDrafts.delete(draft.conversationId);
-      drafts.setState({ [draft.conversationId]: draft.edit(draftNow) });
+      drafts.setState({ [draft.conversationId]: revised(draftNow, draft.edit) });
     }
     show(save, removedIds);
     otherTabs.tell([...texts.keys(), ...removedKeys]);
@@ -136,7 +143,7 @@ export async function openUnsentWork({ storage, siblings }: Device, prefix: stri
     /** Shows the edit at once, and resolves when it has been written. */
     editDraft(conversationId: string, edit: (draft: Draft) => Draft): Promise<void> {
       unsavedDrafts.add(conversationId);
-      drafts.setState({ [conversationId]: edit(draftOf(conversationId)) });
+      drafts.setState({ [conversationId]: revised(draftOf(conversationId), edit, device.newId()) });
       return saveDraft(conversationId);
     },
     /** Lets the writes that were asked for finish, and refuses later ones. */
@@ -144,6 +151,6 @@ export async function openUnsentWork({ storage, siblings }: Device, prefix: stri
       stopListening();
       await locked(() => Promise.resolve((closed = true)));
     },
-    erase: () => locked(async () => storage.removeMany(await keysUnder(storage, root))),
+    erase: () => locked(async () => removeKeys(storage, await keysUnder(storage, root))),
   };
 }

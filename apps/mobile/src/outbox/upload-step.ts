@@ -1,3 +1,4 @@
+import { urlsOf } from '../attachments/file-cache';
 import type { LocalFile } from '../attachments/local-file';
 import { retryDelay } from '../ws/timings';
 import type { OutboxContext } from './context';
@@ -36,6 +37,10 @@ export async function uploadStep(
           clientId,
           (now) => isUnsent(now) && withFile({ ...now, attempts: 0 }, file.id, { attachment }),
         );
+        const isWithdrawn = !work.queue
+          .getState()
+          .entries.some(({ files }) => files.some(({ local }) => local.id === file.id));
+        if (isWithdrawn) await fileCache.forget(urlsOf([attachment]));
         return 0;
       }
       case 'refused':

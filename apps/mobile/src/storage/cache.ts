@@ -1,6 +1,6 @@
 import type { KeyValueStorage } from '../native/ports';
 import { parseJson } from './json';
-import { keysUnder } from './keys';
+import { keysUnder, readKeys, removeKeys } from './keys';
 
 /** Raise it when a cached shape changes: other versions are dropped and fetched again. */
 const CACHE_VERSION = 1;
@@ -17,8 +17,9 @@ export async function openCache(storage: KeyValueStorage, prefix: string, saveDe
   const root = `${prefix}cache/`;
   const current = `${root}${CACHE_VERSION}/`;
   const keys = await keysUnder(storage, root);
-  const found = new Map(
-    Object.entries(await storage.getMany(keys.filter((key) => key.startsWith(current)))),
+  const found = await readKeys(
+    storage,
+    keys.filter((key) => key.startsWith(current)),
   );
   const unsaved = new Map<string, () => unknown>(
     keys.filter((key) => !found.has(key)).map((key) => [key, () => undefined]),
@@ -38,7 +39,7 @@ export async function openCache(storage: KeyValueStorage, prefix: string, saveDe
       else dropped.push(key);
     }
     try {
-      if (dropped.length > 0) await storage.removeMany(dropped);
+      await removeKeys(storage, dropped);
       if (dropped.length < batch.length) await storage.setMany(kept);
       return true;
     } catch {
@@ -81,7 +82,7 @@ export async function openCache(storage: KeyValueStorage, prefix: string, saveDe
       unsaved.clear();
     },
     async erase() {
-      await storage.removeMany(await keysUnder(storage, root));
+      await removeKeys(storage, await keysUnder(storage, root));
     },
   };
 }

@@ -7,6 +7,16 @@ function isUnread(message: Message, readSeq: number, me: Me): boolean {
   return fromOther && !message.deleted && message.seq > readSeq;
 }
 
+/** Undefined also when an earlier unread message may lie in a page that is not loaded. */
+export function firstUnreadOf(
+  { messages, hasOlder }: Pick<MessageWindow, 'messages' | 'hasOlder'>,
+  readSeq: number,
+  me: Me,
+): Message | undefined {
+  if (hasOlder && (messages[0]?.seq ?? 0) > readSeq + 1) return undefined;
+  return messages.find((message) => isUnread(message, readSeq, me));
+}
+
 /** What a deletion does to the count only the server knows, so the caller asks it afterwards. */
 export function summaryWithChange(summary: Conversation, change: Change, me: Me): Conversation {
   if (isWhole(change) && change.seq === summary.stamp) {

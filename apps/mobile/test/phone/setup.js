@@ -3,6 +3,9 @@ const { AppState, NativeModules, Platform } = require('react-native');
 Object.assign(NativeModules, require('./native-modules')(Platform.OS));
 Object.assign(globalThis, require('./network'));
 AppState.currentState = 'active';
+Object.defineProperty(Platform, 'Version', {
+  value: Platform.select({ ios: '18.0', android: 35 }),
+});
 globalThis.expo.uuidv4 = require('node:crypto').randomUUID;
 
 // Hermes has none of these, so code that leans on them must fail here too.
@@ -35,3 +38,5 @@ jest.mock('@gorhom/bottom-sheet', () => ({
 }));
 // FlashList draws nothing until it has been measured.
 jest.mock('@shopify/flash-list', () => ({ FlashList: require('react-native').FlatList }));
+
+require('@notifee/react-native').default.getInitialNotification.mockResolvedValue(null);

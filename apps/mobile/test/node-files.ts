@@ -1,0 +1,69 @@
+import { copyFile, mkdir, readdir, readFile, rename, rm, stat, writeFile } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import axios from 'axios';
+import sharp from 'sharp';
+import type { FileStorage, PhotoResizer } from '../src/native/ports';
+import { postFile } from '../src/native/post-file';
+
+/** The app's files in a real folder. A URI is a plain path. */
+export function nodeFiles(folder: string): { files: FileStorage; photos: PhotoResizer } {
+  const pathOf = (key) => join(folder, key);
+
+  async function roomFor(key) {
+    await mkdir(dirname(pathOf(key)), { recursive: true });
+    return pathOf(key);
+  }
+
+  async function sizeOf(key) {
+    const facts = await stat(pathOf(key)).catch(() => null);
+    return facts?.isFile() ? facts.size : null;
+  }
+
+  const files: FileStorage = {
+    sizeOf,
+    uriOf: async (key) => pathOf(key),
+    move: async (from, to) => rename(pathOf(from), await roomFor(to)),
+    remove: (key) => rm(pathOf(key), { recursive: true, force: true, maxRetries: 3 }),
+    readStart: async (key, length) => (await readFile(pathOf(key))).subarray(0, length),
+    async keep(source, key) {
+      await copyFile(source, await roomFor(key));
+      return sizeOf(key);
+    },
+    async list(start) {
+      const names = await readdir(pathOf(start), { recursive: true }).catch(() => []);
+      const keys = names.map((name) => `${start}/${name}`);
+      const found = await Promise.all(keys.map(async (key) => ({ key, size: await sizeOf(key) })));
+      return found.filter(({ size }) => size !== null);
+    },
+    async upload(key, { start, end, fields }, transfer) {
+      const piece = (await readFile(pathOf(key))).subarray(start, end);
+      return postFile(new Blob([piece]), fields, transfer);
+    },
+    async download(key, { url, headers, signal, onProgress }) {
+      const { status, data } = await axios.get(url, {
+        headers,
+        signal,
+        responseType: 'arraybuffer',
+        validateStatus: null,
+        onDownloadProgress: ({ loaded }) => onProgress(loaded),
+      });
+      if (status === 200) await writeFile(await roomFor(key), data);
+      return { status };
+    },
+  };
+
+  const photos: PhotoResizer = {
+    resize: async (source, target, { edge, format }) =>
+      sharp(await readFile(pathOf(source)))
+        .rotate()
+        .resize(edge, edge, { fit: 'inside', withoutEnlargement: true })
+        .toFormat(format)
+        .toFile(await roomFor(target))
+        .then(
+          ({ width, height }) => ({ width, height }),
+          () => null,
+        ),
+  };
+
+  return { files, photos };
+}
