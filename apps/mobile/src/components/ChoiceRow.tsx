@@ -7,19 +7,29 @@ import { Touchable } from './Touchable';
 interface ChoiceRowProps {
   title: string;
   subtitle?: string;
+  /** How the choice fared in a vote. It stays fully readable when the row is disabled. */
+  result?: string;
   role?: 'radio' | 'checkbox';
   selected: boolean;
   onPress: () => void;
   disabled?: boolean;
 }
 
-export function ChoiceRow({ title, subtitle, role = 'radio', selected, ...touch }: ChoiceRowProps) {
+export function ChoiceRow({
+  title,
+  subtitle,
+  result,
+  role = 'radio',
+  selected,
+  ...touch
+}: ChoiceRowProps) {
   const styles = useStyles();
   return (
     <Touchable
       {...touch}
       role={role}
-      label={title}
+      label={result ? `${title}, ${result}` : title}
+      dimsWhenDisabled={!result}
       accessibilityHint={subtitle}
       aria-checked={selected}
       style={[styles.row, selected && styles.rowSelected]}
@@ -33,9 +43,9 @@ export function ChoiceRow({ title, subtitle, role = 'radio', selected, ...touch 
         <Text variant="strong" align="left">
           {title}
         </Text>
-        {subtitle ? (
+        {(subtitle ?? result) ? (
           <Text variant="caption" color="muted">
-            {subtitle}
+            {subtitle ?? result}
           </Text>
         ) : null}
       </View>

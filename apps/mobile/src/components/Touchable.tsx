@@ -13,6 +13,7 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'
   onPress?: () => void;
   /** `fill` darkens the ground; `fade` suits pictures, which cover it. */
   feedback?: 'fill' | 'fade';
+  dimsWhenDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
   pressedStyle?: StyleProp<ViewStyle>;
 }
@@ -22,6 +23,7 @@ export function Touchable({
   label,
   role = 'button',
   feedback = 'fill',
+  dimsWhenDisabled = true,
   onPress,
   style,
   pressedStyle,
@@ -49,7 +51,7 @@ export function Touchable({
         styles.target,
         style,
         pressed && (pressedStyle ?? styles[feedback]),
-        props.disabled && styles.disabled,
+        props.disabled && dimsWhenDisabled && styles.disabled,
       ]}
     />
   );

@@ -12,6 +12,9 @@ export const onSecondaryClick = (_listener: () => void): object => ({});
 /** Props for a button that leaves the caret, and the on-screen keyboard, where they are. */
 export const keepsFocus: object = {};
 
+/** Props that make text a link for the keyboard and the middle button too. */
+export const asWebLink = (_url: string): object => ({});
+
 export function onArrowKey(_listener: (step: -1 | 1) => void): Unsubscribe {
   return () => undefined;
 }

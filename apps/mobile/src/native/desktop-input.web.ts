@@ -25,6 +25,11 @@ export const keepsFocus: typeof Phone.keepsFocus = {
   onMouseDown: (event: Event) => event.preventDefault(),
 };
 
+export const asWebLink: typeof Phone.asWebLink = (href) => ({
+  href,
+  hrefAttrs: { target: '_blank', rel: 'noopener noreferrer' },
+});
+
 export const onArrowKey: typeof Phone.onArrowKey = (listener) =>
   listen(document, {
     keydown({ key, altKey, metaKey }: KeyboardEvent) {

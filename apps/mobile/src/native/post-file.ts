@@ -18,8 +18,7 @@ export async function postFile(
   for (const [name, value] of Object.entries(fields)) form.append(name, String(value));
   form.append('file', file as Blob);
   const { status, data } = await axios.post<unknown>(transfer.url, form, {
-    // Android needs the type spelled out. In a browser axios drops it, to get one with a boundary.
-    headers: { ...transfer.headers, 'Content-Type': 'multipart/form-data' },
+    headers: transfer.headers,
     signal: transfer.signal,
     onUploadProgress: ({ loaded }) => transfer.onProgress(loaded),
     validateStatus: null,

@@ -62,6 +62,7 @@ const signedIn: Paths = {
   Stories: `${group}/stories/:postId`,
   NewPlan: `${group}/plans/new`,
   NewPoll: `${group}/polls/new`,
+  NewAlbum: `${group}/albums/new`,
   Moment: 'app/moments/:postId',
   Plan: 'app/plans/:planId',
   Poll: 'app/polls/:pollId',

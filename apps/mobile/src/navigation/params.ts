@@ -24,7 +24,7 @@ export type StackParams = {
   ResetLink: { token?: string };
   JoinLink: { code?: string };
 
-  Home: undefined;
+  Home: NavigatorScreenParams<HomeTabParams> | undefined;
   CreateGroup: undefined;
   JoinGroup: { code?: string } | undefined;
   NewDirect: undefined;
@@ -60,6 +60,8 @@ export type StackParams = {
   Poll: { pollId: string };
   NewPoll: InGroup;
   Album: { albumId: string };
+  /** `photoIds`, joined by commas, are chat photos to start the album with. */
+  NewAlbum: InGroup & { photoIds?: string };
 };
 
 export type ScreenName = keyof StackParams;

@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import { AlbumScreen } from '../screens/albums/AlbumScreen';
+import { NewAlbumScreen } from '../screens/albums/NewAlbumScreen';
 import { ForgotScreen } from '../screens/auth/ForgotScreen';
 import { JoinLinkScreen } from '../screens/auth/JoinLinkScreen';
 import { ResetLinkScreen } from '../screens/auth/ResetLinkScreen';
@@ -84,6 +85,7 @@ export const signedInScreens: Screens = {
   Poll: PollScreen,
   NewPoll: NewPollScreen,
   Album: AlbumScreen,
+  NewAlbum: NewAlbumScreen,
   Person: PersonScreen,
   EditProfile: EditProfileScreen,
   Invitations: InvitationsScreen,

@@ -1,6 +1,7 @@
 import type { Conversation, Message } from '@pgc/shared';
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import { bubblesBelow } from '../outbox/queue';
 import { latestFirst } from '../sync/summary';
 import { statusOf, type Paged } from './endpoints';
@@ -8,10 +9,6 @@ import { useEntries } from './outbox';
 import { useAccount } from './providers';
 
 const NO_MESSAGES: Message[] = [];
-
-export function useChatListStatus() {
-  return useStore(useAccount().chats.list, ({ loaded, error }) => statusOf(loaded, error));
-}
 
 export function useConversations(kind: Conversation['kind']): Paged<Conversation> {
   const { chats } = useAccount();
@@ -34,29 +31,35 @@ export function useConversations(kind: Conversation['kind']): Paged<Conversation
   };
 }
 
-export function useConversation(id: string): Conversation | undefined {
-  return useStore(useAccount().chats.list, ({ byId }) => byId[id]);
+/** One fact about a chat. The whole of it changes with every message. */
+export function useConversation<Fact>(id: string, pick: (chat: Conversation) => Fact) {
+  return useStore(useAccount().chats.list, ({ byId }) => byId[id] && pick(byId[id]));
 }
 
-export function useGroupConversation(groupId: string): Conversation | undefined {
-  return useStore(useAccount().chats.list, ({ byId }) =>
-    Object.values(byId).find((chat) => chat.group?.id === groupId),
+export function useGroupConversation(groupId: string) {
+  return useStore(
+    useAccount().chats.list,
+    useShallow(({ byId }) => {
+      const chat = Object.values(byId).find(({ group }) => group?.id === groupId);
+      return chat && { id: chat.id, group: chat.group };
+    }),
   );
 }
 
-export function useTimeline(conversationId: string, aroundSeq?: number) {
+/** Whether the account may delete what others put in the group. */
+export function useCanModerate(groupId = ''): boolean {
+  return (useGroupConversation(groupId)?.group?.role ?? 'member') !== 'member';
+}
+
+export type Timeline = ReturnType<typeof useTimeline>;
+
+export function useTimeline(conversationId: string) {
   const { chats, userId } = useAccount();
   const chat = chats.chat(conversationId);
   const { latest, browsed, loading, error } = useStore(chat.history);
   const entries = useEntries(conversationId);
-  const [arriving, setArriving] = useState(aroundSeq !== undefined);
 
   useEffect(() => chat.open(), [chat]);
-  useEffect(() => {
-    // When the message cannot be fetched, the chat opens at its end instead.
-    const arrived = () => setArriving(false);
-    Promise.resolve(aroundSeq === undefined || chat.jumpTo(aroundSeq)).then(arrived, arrived);
-  }, [chat, aroundSeq]);
 
   const actions = useMemo(
     () => ({
@@ -68,7 +71,7 @@ export function useTimeline(conversationId: string, aroundSeq?: number) {
     }),
     [chat],
   );
-  const window = arriving ? null : (browsed ?? latest);
+  const window = browsed ?? latest;
   const unsent = useMemo(() => bubblesBelow(window, entries, userId), [window, entries, userId]);
 
   return {

@@ -1,6 +1,6 @@
 import { endpoints, type Endpoint, type EndpointInput, type EndpointResponse } from '@pgc/shared';
 import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
-import { useCallback, useMemo } from 'react';
+import { useCallback, useId, useMemo } from 'react';
 import { noAnswerError, toRequestError, type RequestError } from '../api/request-error';
 import { endpointQuery, pagedQuery, type ItemOf } from '../sync/query-options';
 import { useAccount } from './providers';
@@ -74,7 +74,9 @@ const NEEDS_NO_REFRESH: Endpoint[] = [
 /** `run` resolves once the lists on screen show the change. */
 export function useEndpointMutation<E extends Endpoint>(endpoint: E) {
   const { api, socket, refresh } = useAccount();
-  const { mutateAsync, isPending } = useMutation({
+  const { mutateAsync, isPending, variables } = useMutation({
+    // Quick taps on one control reach the server in the order that they were made.
+    scope: { id: useId() },
     async mutationFn(input: EndpointInput<E> | undefined) {
       if (socket.isOffline()) throw noAnswerError();
       const answer = await api.call(endpoint, input);
@@ -86,5 +88,5 @@ export function useEndpointMutation<E extends Endpoint>(endpoint: E) {
     (input?: EndpointInput<E>): Promise<EndpointResponse<E>> => mutateAsync(input),
     [mutateAsync],
   );
-  return { run, pending: isPending };
+  return { run, pending: isPending, pendingInput: isPending ? variables : undefined };
 }

@@ -2,11 +2,12 @@ export type { Account } from '../client/account';
 export type { Client } from '../client/create-client';
 export type { OutboxEntry } from '../outbox/entry';
 export {
-  useChatListStatus,
+  useCanModerate,
   useConversation,
   useConversations,
   useGroupConversation,
   useTimeline,
+  type Timeline,
 } from './chats';
 export { useEndpoint, useEndpointMutation, usePagedEndpoint, type Paged } from './endpoints';
 export {
@@ -17,4 +18,12 @@ export {
   useUploadProgress,
 } from './outbox';
 export { AccountProvider, ClientProvider, useAccount, useClient } from './providers';
-export { useConnection, useMe, usePerson, usePreferences, useSession } from './session';
+export {
+  useConnection,
+  useInForeground,
+  useMe,
+  usePeople,
+  usePerson,
+  usePreferences,
+  useSession,
+} from './session';

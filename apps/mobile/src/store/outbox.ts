@@ -1,4 +1,3 @@
-import { toQuote, type Message } from '@pgc/shared';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
@@ -54,7 +53,6 @@ export function useDraft(id: string) {
   const actions = useMemo(
     () => ({
       update: (changes: DraftChanges) => void drafts.update(id, changes),
-      replyTo: (message: Message) => void drafts.update(id, { reply: toQuote(message) }),
       addFiles: (picked: PickedFile[]) => drafts.addFiles(id, picked),
       cancelPreparing: () => drafts.cancelPreparing(id),
       removeFile: (fileId: string) => void drafts.removeFile(id, fileId),

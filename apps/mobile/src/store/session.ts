@@ -1,6 +1,7 @@
 import type { Person } from '@pgc/shared';
 import { useCallback, useEffect, useMemo, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import { useAccount, useClient } from './providers';
 
 export function useSession() {
@@ -20,6 +21,12 @@ export function useConnection(): { offline: boolean } {
   };
 }
 
+export function useInForeground(): boolean {
+  const { foreground } = useClient();
+  const subscribe = useCallback((notify: () => void) => foreground.subscribe(notify), [foreground]);
+  return useSyncExternalStore(subscribe, () => foreground.current());
+}
+
 export function usePreferences() {
   const { state, update } = useClient().preferences;
   const preferences = useStore(state);
@@ -30,10 +37,14 @@ export function useMe() {
   return useStore(useAccount().people.state, ({ me }) => me);
 }
 
-export function usePerson(id: string | null | undefined): Person | undefined {
+/** Those of the people whose names have arrived. */
+export function usePeople(ids: readonly string[]): Person[] {
   const { people } = useAccount();
-  useEffect(() => {
-    if (id) people.need(id);
-  }, [people, id]);
-  return useStore(people.state, ({ me, byId }) => (id === me.id ? me : byId[id ?? '']));
+  useEffect(() => ids.forEach((id) => people.need(id)), [people, ids]);
+  return useStore(
+    people.state,
+    useShallow(({ me, byId }) => ids.flatMap((id) => (id === me.id ? me : (byId[id] ?? [])))),
+  );
 }
+
+export const usePerson = (id: string): Person | undefined => usePeople([id])[0];

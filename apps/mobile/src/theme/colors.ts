@@ -2,10 +2,6 @@ const everywhere = {
   accent: '#E5A645',
   accentPressed: '#C48A33',
   onAccent: '#14091A',
-  onAccentMuted: '#46301F',
-  /** A panel or a line inside an amber bubble. */
-  onAccentWash: 'rgba(20, 9, 26, 0.08)',
-  onAccentRule: 'rgba(20, 9, 26, 0.28)',
   scrim: 'rgba(0, 0, 0, 0.5)',
   /** Dark enough to carry `onPhoto` text over a white photo. */
   photoScrim: 'rgba(20, 9, 26, 0.72)',
@@ -49,5 +45,18 @@ const dark: Colors = {
 
 const plum: Colors = { ...dark, page: '#14091A', raised: '#24142C', pressed: '#311D3B' };
 
-export const palettes = { light, dark, plum };
+/** The inside of one's own bubbles. */
+const amber: Colors = {
+  ...light,
+  page: everywhere.accent,
+  raised: everywhere.accent,
+  pressed: '#D89A3C',
+  muted: '#46301F',
+  accentText: everywhere.onAccent,
+  danger: '#5E1208',
+  outline: '#63441F',
+  rule: 'rgba(20, 9, 26, 0.28)',
+};
+
+export const palettes = { light, dark, plum, amber };
 export type Scheme = keyof typeof palettes;

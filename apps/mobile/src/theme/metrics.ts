@@ -17,7 +17,7 @@ export const line = { hair: 1, icon: 1.5, bold: 2, quote: 3 };
 
 export const opacity = { disabled: 0.5, pressed: 0.7 };
 
-export const duration = { fade: 150, sheet: 240, toast: 2500, errorToast: 5000 };
+export const duration = { fade: 150, sheet: 240, toast: 2500, errorToast: 5000, highlight: 1600 };
 
 export const size = {
   target: 44,
@@ -53,4 +53,6 @@ export const chat = {
   reactionChip: 28,
   panelMaxHeight: 156,
   composerMaxHeight: 120,
+  /** No row of a chat is lower than this. */
+  rowMinHeight: 56,
 };

@@ -6,7 +6,12 @@ import { fonts, maxTabFontScale, type } from './typography';
 
 const tokens = { space, radius, line, opacity, duration, size, chat, fonts, maxTabFontScale, type };
 const themeOf = (scheme: Scheme) => ({ ...tokens, scheme, colors: palettes[scheme] });
-const themes = { light: themeOf('light'), dark: themeOf('dark'), plum: themeOf('plum') };
+const themes = {
+  light: themeOf('light'),
+  dark: themeOf('dark'),
+  plum: themeOf('plum'),
+  amber: themeOf('amber'),
+};
 
 export type Theme = ReturnType<typeof themeOf>;
 

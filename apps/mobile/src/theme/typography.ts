@@ -15,6 +15,7 @@ export const type = {
   display: { fontFamily: fonts.bold, fontSize: 30, lineHeight: 34, letterSpacing: -0.9 },
   heading: { fontFamily: fonts.semibold, fontSize: 22, lineHeight: 28, letterSpacing: -0.44 },
   code: { fontFamily: fonts.bold, fontSize: 28, lineHeight: 36, letterSpacing: 3 },
+  emoji: { fontSize: 24, lineHeight: 32 },
   title: { fontFamily: fonts.medium, fontSize: 17, lineHeight: 22, letterSpacing: -0.17 },
   input: { fontFamily: fonts.medium, fontSize: 18 },
   body: { fontFamily: fonts.regular, fontSize: 15, lineHeight: 20 },

@@ -1,7 +1,7 @@
 import { Image, type ImageStyle } from 'expo-image';
 import { useState } from 'react';
 import type { StyleProp } from 'react-native';
-import { makeStyles } from '../../theme';
+import { useTheme } from '../../theme';
 
 export interface PictureProps {
   thumbhash?: string | null;
@@ -12,6 +12,8 @@ export interface PictureProps {
   anchor?: 'center' | 'top';
   /** Keeps every pixel, where a phone would otherwise decode only as many as the view has. */
   zoomable?: boolean;
+  /** The colour behind a transparent picture, where paper would hide its lines. */
+  backdrop?: string | null;
   style?: StyleProp<ImageStyle>;
 }
 
@@ -22,7 +24,7 @@ export function Picture({
   fit = 'cover',
   ...props
 }: PictureProps & { uri: string | null }) {
-  const styles = useStyles();
+  const { colors } = useTheme();
   const [drawnUri, setDrawnUri] = useState<string>();
   // Paper keeps dark ink on a transparent picture readable. Laid any earlier, it would flash.
   const onPaper = drawnUri === uri && fit === 'cover';
@@ -40,9 +42,7 @@ export function Picture({
       draggable={false}
       allowDownscaling={!props.zoomable}
       onLoad={() => setDrawnUri(uri ?? undefined)}
-      style={[props.style, onPaper && styles.paper]}
+      style={[props.style, onPaper && { backgroundColor: props.backdrop ?? colors.paper }]}
     />
   );
 }
-
-const useStyles = makeStyles(({ colors }) => ({ paper: { backgroundColor: colors.paper } }));

@@ -11,6 +11,9 @@ export function aspectRatioOf({ width, height }: Shape): number {
   return width && height ? width / height : 1;
 }
 
+export const croppedAspectRatio = (shape: Shape) =>
+  Math.min(WIDEST, Math.max(TALLEST, aspectRatioOf(shape)));
+
 /** How many photos stand in each row: pairs, and from five photos on, pairs above threes. */
 function rowLengths(count: number): number[] {
   if (count === 1) return [1];
@@ -26,8 +29,6 @@ export function layOutGrid<Photo extends Shape>(photos: readonly Photo[]) {
   const lone = photos.length === 1 ? photos[0] : undefined;
   return rowLengths(photos.length).map((length) => ({
     tiles: tiles.splice(0, length),
-    aspectRatio: lone
-      ? Math.min(WIDEST, Math.max(TALLEST, aspectRatioOf(lone)))
-      : Math.max(length, WIDEST),
+    aspectRatio: lone ? croppedAspectRatio(lone) : Math.max(length, WIDEST),
   }));
 }

@@ -1,9 +1,8 @@
 import type { Attachment } from '@pgc/shared';
 import { useEffect, useRef, useState } from 'react';
-import { OFFLINE_MESSAGE } from '../../api/request-error';
+import { describeError, OFFLINE_MESSAGE } from '../../api/request-error';
 import { useAccount, useConnection } from '../../store';
 import { Button } from '../Button';
-import { errorMessage } from '../error-message';
 import { Notice } from '../Notice';
 import { Sheet } from '../Sheet';
 import { Text } from '../Text';
@@ -46,7 +45,7 @@ export function usePhotoUpload({ limit, onUploaded }: PhotoUploadOptions) {
       if (first) await onUploaded([first, ...others]);
       stop(outcome.refusals, null);
     } catch (error) {
-      stop([errorMessage(error)], batch);
+      stop([describeError(error)], batch);
     }
   }
 

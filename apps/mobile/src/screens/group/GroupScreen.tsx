@@ -9,18 +9,17 @@ import {
   AppBar,
   Avatar,
   countOf,
-  EmptyState,
   IconButton,
   isolate,
-  Pending,
   Screen,
   TabBar,
   toast,
 } from '../../components';
 import { useAppNavigation, type GroupTabParams, type ScreenProps } from '../../navigation/params';
-import { useConversation, useConversations, useGroupConversation } from '../../store';
+import { useConversation, useGroupConversation } from '../../store';
 import { AlbumsTab } from '../albums/AlbumsTab';
 import { ChatView } from '../chat/ChatView';
+import { MissingChat } from '../chat/MissingChat';
 import { MomentsTab } from '../moments/MomentsTab';
 import { PlansTab } from '../plans/PlansTab';
 import { PollsTab } from '../polls/PollsTab';
@@ -50,7 +49,10 @@ export function GroupScreen({ navigation, route }: ScreenProps<'Group'>) {
     shownName.current = name;
   }, [name, navigation]);
 
-  if (!chat?.group) return <MissingGroup />;
+  if (!chat?.group) {
+    const message = 'Only members can open it. Ask one of its admins for an invite.';
+    return <MissingChat title="You're not in this group" message={message} />;
+  }
   return (
     <Screen>
       <GroupBar {...chat.group} conversationId={chat.id} />
@@ -113,6 +115,7 @@ const GroupTabs = memo(function GroupTabs({
         {({ route, navigation }: BottomTabScreenProps<GroupTabParams, 'Chat'>) => (
           <ChatView
             conversationId={conversationId}
+            groupId={groupId}
             seq={route.params?.seq}
             onJumped={() => navigation.replaceParams({})}
           />
@@ -127,25 +130,7 @@ const GroupTabs = memo(function GroupTabs({
 });
 
 function GroupTabBar({ conversationId, ...props }: BottomTabBarProps & { conversationId: string }) {
-  const unread = useConversation(conversationId)?.unread_count ?? 0;
+  const unread = useConversation(conversationId, (chat) => chat.unread_count) ?? 0;
   const inChat = props.state.index === 0;
   return <TabBar {...props} icons={icons} unread={{ Chat: inChat ? 0 : unread }} />;
-}
-
-function MissingGroup() {
-  const chats = useConversations('group');
-  return (
-    <Screen>
-      <AppBar title="Group" />
-      {chats.status === 'ready' ? (
-        <EmptyState
-          icon="lock"
-          title="You're not in this group"
-          message="Only members can open it. Ask one of its admins for an invite."
-        />
-      ) : (
-        <Pending error={chats.error} onRetry={chats.retry} />
-      )}
-    </Screen>
-  );
 }

@@ -82,7 +82,15 @@ function Page({
     <View aria-hidden={!current} style={[StyleSheet.absoluteFill, styles.page]}>
       <Animated.View style={[fitInside(aspectRatioOf(photo), frame), placed]}>
         <Thumbnail photo={photo} {...owner} />
-        {uri && <Picture uri={uri} label={photo.name} zoomable style={StyleSheet.absoluteFill} />}
+        {uri && (
+          <Picture
+            uri={uri}
+            label={photo.name}
+            backdrop={photo.backdrop}
+            zoomable
+            style={StyleSheet.absoluteFill}
+          />
+        )}
       </Animated.View>
       {current && !uri && (
         <View style={styles.status}>

@@ -1,0 +1,83 @@
+import { useLayoutEffect, type ReactNode, type RefObject } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+import { fitToText, isSendKey, keepsFocus } from '../native/desktop-input';
+import { makeStyles, useTheme } from '../theme';
+import { IconButton } from './IconButton';
+
+interface MessageBarProps extends TextInputProps {
+  label: string;
+  fieldRef: RefObject<TextInput | null>;
+  canSend: boolean;
+  onSend: () => void;
+  /** Buttons before the field. */
+  children?: ReactNode;
+}
+
+/** A field that grows with its text, beside Send. */
+export function MessageBar({
+  label,
+  fieldRef,
+  canSend,
+  onSend,
+  children,
+  ...input
+}: MessageBarProps) {
+  const styles = useStyles();
+  const { colors, scheme } = useTheme();
+  useLayoutEffect(() => fitToText(fieldRef.current), [fieldRef, input.value]);
+  return (
+    <View style={styles.bar}>
+      {children}
+      <TextInput
+        {...input}
+        ref={fieldRef}
+        multiline
+        aria-label={label}
+        placeholderTextColor={colors.muted}
+        selectionColor={colors.accent}
+        keyboardAppearance={scheme === 'light' ? 'light' : 'dark'}
+        onKeyPress={(event) => {
+          if (!isSendKey(event)) return;
+          event.preventDefault();
+          if (canSend) onSend();
+        }}
+        style={styles.field}
+      />
+      <IconButton
+        {...keepsFocus}
+        icon="send"
+        label="Send"
+        color={canSend ? 'onAccent' : 'muted'}
+        disabled={!canSend}
+        onPress={onSend}
+        style={canSend && styles.ready}
+        pressedStyle={styles.pressed}
+      />
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ chat, colors, line, size, space, type }) => ({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    padding: space.sm,
+    borderTopWidth: line.hair,
+    borderColor: colors.rule,
+  },
+  field: {
+    ...type.body,
+    flex: 1,
+    minWidth: 0,
+    minHeight: size.target,
+    maxHeight: chat.composerMaxHeight,
+    paddingHorizontal: space.sm,
+    paddingTop: space.md,
+    paddingBottom: space.md,
+    color: colors.text,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  ready: { backgroundColor: colors.accent },
+  pressed: { backgroundColor: colors.accentPressed },
+}));

@@ -1,0 +1,84 @@
+import type { LinkPreview } from '@pgc/shared';
+import { View } from 'react-native';
+import { makeStyles } from '../../theme';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+import { followLink } from './follow-link';
+import { aspectRatioOf, croppedAspectRatio } from './grid-layout';
+import { RemoteImage } from './RemoteImage';
+
+/** Narrower or squarer pictures are mostly logos, which look better small. */
+const BANNER = { pixels: 300, aspectRatio: 1.2 };
+
+export const hasCard = (link: LinkPreview) => Boolean(link.title ?? link.image_url);
+
+interface LinkCardProps {
+  link: LinkPreview;
+  scope: string;
+  /** Keeps the picture small, beside the words. */
+  compact?: boolean;
+  onLongPress?: () => void;
+}
+
+export function LinkCard({ link, scope, compact, onLongPress }: LinkCardProps) {
+  const styles = useStyles();
+  const { title, description, domain, image_url: imageUrl } = link;
+  const shape = { width: link.image_width, height: link.image_height };
+  const isBanner =
+    !compact &&
+    (shape.width ?? 0) >= BANNER.pixels &&
+    (!title || aspectRatioOf(shape) >= BANNER.aspectRatio);
+  const warning = /(^|\.)xn--/.test(domain) && 'This address uses look-alike letters';
+
+  return (
+    <Touchable
+      label={[title, domain, warning].filter(Boolean).join(', ')}
+      onPress={() => followLink(link.url)}
+      onLongPress={onLongPress}
+      style={[styles.card, !isBanner && styles.sideBySide]}
+    >
+      {imageUrl && (
+        <RemoteImage
+          url={imageUrl}
+          thumbhash={link.image_thumbhash}
+          scope={scope}
+          style={isBanner ? { aspectRatio: croppedAspectRatio(shape) } : styles.smallPicture}
+        />
+      )}
+      <View style={styles.words}>
+        {title ? (
+          <Text variant="strong" numberOfLines={2}>
+            {title}
+          </Text>
+        ) : null}
+        {description || !hasCard(link) ? (
+          <Text variant="caption" color="muted" numberOfLines={compact ? 1 : 2}>
+            {description || link.url}
+          </Text>
+        ) : null}
+        {/* Never cut short: the end of a domain is what tells whose it is. */}
+        <Text variant="micro" color="accentText" align="left">
+          {domain}
+        </Text>
+        {warning && (
+          <Text variant="micro" color="danger">
+            {warning}
+          </Text>
+        )}
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles(({ chat, colors, radius, space }) => ({
+  card: { backgroundColor: colors.wash, borderRadius: radius.card, overflow: 'hidden' },
+  sideBySide: { flexDirection: 'row' },
+  smallPicture: { width: chat.trayTile, minHeight: chat.trayTile },
+  words: {
+    flexGrow: 1,
+    flexShrink: 1,
+    justifyContent: 'center',
+    gap: space.xxs,
+    padding: space.sm,
+  },
+}));

@@ -1,0 +1,44 @@
+import type { Attachment } from '@pgc/shared';
+import { StyleSheet, View } from 'react-native';
+import { makeStyles } from '../../theme';
+import { FoldedIfBlocked } from '../FoldedIfBlocked';
+import { Touchable } from '../Touchable';
+import { Thumbnail } from './Thumbnail';
+
+export const TILES_ACROSS = 3;
+
+interface PhotoTileProps {
+  photo: Attachment;
+  scope: string;
+  authorId: string;
+  onPress: () => void;
+}
+
+/** One square of a wall of photos. */
+export function PhotoTile({ photo, scope, authorId, onPress }: PhotoTileProps) {
+  const styles = useStyles();
+  return (
+    <View style={styles.tile}>
+      <FoldedIfBlocked authorId={authorId}>
+        <Touchable
+          label={`Photo ${photo.name}`}
+          feedback="fade"
+          onPress={onPress}
+          style={StyleSheet.absoluteFill}
+        >
+          <Thumbnail photo={photo} scope={scope} />
+        </Touchable>
+      </FoldedIfBlocked>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, line }) => ({
+  tile: {
+    width: `${100 / TILES_ACROSS}%`,
+    aspectRatio: 1,
+    backgroundColor: colors.raised,
+    borderWidth: line.hair,
+    borderColor: colors.page,
+  },
+}));

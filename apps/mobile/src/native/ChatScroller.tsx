@@ -1,0 +1,70 @@
+import { FlashList } from '@shopify/flash-list';
+import { Fragment, useCallback, useRef, useState, type ReactElement } from 'react';
+import type { NativeScrollEvent } from 'react-native';
+
+export interface ChatScrollerProps<Row extends { key: string }> {
+  label: string;
+  /** Oldest first. */
+  rows: readonly Row[];
+  renderRow: (row: Row) => ReactElement;
+  rowMinHeight: number;
+  /** The row that it opens at, read once. Without one it opens at its end. */
+  startIndex: number | undefined;
+  /** While the end is in view, it stays in view as rows arrive or grow. */
+  followsEnd: boolean;
+  onNearStart: () => void;
+  onNearEnd: () => void;
+  onLowestInView: (row: Row) => void;
+  onAtEndChange: (atEnd: boolean) => void;
+}
+
+/** This close to the end, in screens, counts as being there. */
+const END_ZONE = 0.2;
+
+const keyOf = (row: { key: string }) => row.key;
+
+/** A list that grows at both ends without moving what is being read. */
+export function ChatScroller<Row extends { key: string }>({
+  rows,
+  renderRow,
+  ...props
+}: ChatScrollerProps<Row>) {
+  const [startIndex] = useState(props.startIndex);
+  const wasAtEnd = useRef<boolean>(null);
+  // The list reuses its views. The key keeps one row's state from passing to another.
+  const renderItem = useCallback(
+    ({ item }: { item: Row }) => <Fragment key={item.key}>{renderRow(item)}</Fragment>,
+    [renderRow],
+  );
+
+  function scrolled({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent) {
+    const atEnd = contentSize.height - contentOffset.y <= layoutMeasurement.height * (1 + END_ZONE);
+    if (atEnd !== wasAtEnd.current) props.onAtEndChange(atEnd);
+    wasAtEnd.current = atEnd;
+  }
+
+  return (
+    <FlashList
+      aria-label={props.label}
+      data={rows}
+      keyExtractor={keyOf}
+      renderItem={renderItem}
+      initialScrollIndex={startIndex}
+      maintainVisibleContentPosition={{
+        startRenderingFromBottom: true,
+        autoscrollToBottomThreshold: props.followsEnd ? END_ZONE : undefined,
+      }}
+      onStartReached={props.onNearStart}
+      onStartReachedThreshold={1}
+      onEndReached={props.onNearEnd}
+      onEndReachedThreshold={1}
+      onViewableItemsChanged={({ viewableItems }) => {
+        const lowest = viewableItems.at(-1);
+        if (lowest) props.onLowestInView(lowest.item);
+      }}
+      onScroll={(event) => scrolled(event.nativeEvent)}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+    />
+  );
+}

@@ -1,0 +1,111 @@
+import { endpoints, limits, type Album } from '@pgc/shared';
+import {
+  AppBar,
+  confirmThen,
+  countOf,
+  EmptyState,
+  FloatingButton,
+  IconButton,
+  Loaded,
+  PagedList,
+  Screen,
+} from '../../components';
+import { PhotoTile, TILES_ACROSS } from '../../components/media/PhotoTile';
+import { usePhotoUpload } from '../../components/media/use-photo-upload';
+import type { ScreenProps } from '../../navigation/params';
+import {
+  useAccount,
+  useCanModerate,
+  useEndpoint,
+  useEndpointMutation,
+  usePagedEndpoint,
+} from '../../store';
+import { useViewer, type ViewerAction } from '../viewer/use-viewer';
+
+export function AlbumScreen({ navigation, route }: ScreenProps<'Album'>) {
+  const query = useEndpoint(endpoints.getAlbum, { params: { id: route.params.albumId } });
+  return (
+    <Loaded title="Album" query={query}>
+      {(album) => <AlbumPhotos album={album} onDeleted={() => navigation.goBack()} />}
+    </Loaded>
+  );
+}
+
+function AlbumPhotos({ album, onDeleted }: { album: Album; onDeleted: () => void }) {
+  const { userId } = useAccount();
+  const { group_id: groupId } = album;
+  const params = { id: album.id };
+  const canModerate = useCanModerate(groupId);
+  const list = usePagedEndpoint(endpoints.listAlbumPhotos, { params });
+  const addPhotos = useEndpointMutation(endpoints.addAlbumPhotos);
+  const deletePhoto = useEndpointMutation(endpoints.deleteAlbumPhoto);
+  const deleteAlbum = useEndpointMutation(endpoints.deleteAlbum);
+  const isAllMine =
+    album.author_id === userId && list.items.every((one) => one.uploader_id === userId);
+
+  const upload = usePhotoUpload({
+    limit: limits.photosPerAlbumRequest,
+    onUploaded: (photos) =>
+      addPhotos.run({ params, body: { photo_ids: photos.map(({ id }) => id) } }),
+  });
+
+  function actionsFor(index: number): ViewerAction[] {
+    const item = list.items[index];
+    if (!item || !(canModerate || item.uploader_id === userId)) return [];
+    const question = {
+      title: 'Delete this photo?',
+      message: 'It leaves the album for everyone.',
+      action: 'Delete',
+    };
+    const onPress = () => confirmThen(question, () => deletePhoto.run({ params: { id: item.id } }));
+    return [{ icon: 'trash', label: 'Delete', onPress }];
+  }
+
+  const openViewer = useViewer({
+    photos: list.items.map(({ photo }) => photo),
+    scope: groupId,
+    hasMore: list.hasMore,
+    loadMore: list.loadMore,
+    actionsFor,
+  });
+
+  function askToDelete() {
+    const message =
+      'The album and its photos are removed for everyone. Those in the chat stay there.';
+    confirmThen({ title: 'Delete this album?', message, action: 'Delete' }, () =>
+      deleteAlbum.run({ params }).then(onDeleted),
+    );
+  }
+
+  return (
+    <Screen>
+      <AppBar title={album.title} subtitle={countOf(album.photo_count, 'photo')}>
+        {(canModerate || isAllMine) && (
+          <IconButton icon="trash" label="Delete album" onPress={askToDelete} />
+        )}
+      </AppBar>
+      <PagedList
+        list={list}
+        numColumns={TILES_ACROSS}
+        renderItem={({ photo, uploader_id: uploaderId }, index) => (
+          <PhotoTile
+            photo={photo}
+            scope={groupId}
+            authorId={uploaderId}
+            onPress={() => openViewer(index)}
+          />
+        )}
+        empty={
+          <EmptyState
+            icon="photo"
+            title="No photos yet"
+            message="Add some from your gallery, or from a photo in the chat."
+          />
+        }
+        underFloatingButton
+      />
+      <FloatingButton label="Add photos" onPress={upload.choose} />
+      {upload.sheet}
+    </Screen>
+  );
+}

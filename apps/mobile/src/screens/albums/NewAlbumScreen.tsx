@@ -1,0 +1,38 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { AlbumForm, endpoints } from '@pgc/shared';
+import { useForm } from 'react-hook-form';
+import { Field, FormScreen, toastError } from '../../components';
+import type { ScreenProps } from '../../navigation/params';
+import { useEndpointMutation } from '../../store';
+
+export function NewAlbumScreen({ navigation, route }: ScreenProps<'NewAlbum'>) {
+  const { groupId, photoIds } = route.params;
+  const createAlbum = useEndpointMutation(endpoints.createAlbum);
+  const addPhotos = useEndpointMutation(endpoints.addAlbumPhotos);
+  const form = useForm({ resolver: zodResolver(AlbumForm), defaultValues: { title: '' } });
+  return (
+    <FormScreen
+      title="New album"
+      form={form}
+      submitLabel="Create album"
+      onSubmit={async (body) => {
+        const { id } = await createAlbum.run({ params: { id: groupId }, body });
+        if (photoIds) {
+          await addPhotos
+            .run({ params: { id }, body: { photo_ids: photoIds.split(',') } })
+            .catch(toastError);
+        }
+        navigation.replace('Album', { albumId: id });
+      }}
+    >
+      <Field
+        control={form.control}
+        name="title"
+        label="Title"
+        placeholder="summer holiday"
+        autoFocus
+        submits
+      />
+    </FormScreen>
+  );
+}

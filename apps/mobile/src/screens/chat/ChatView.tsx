@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { makeStyles } from '../../theme';
+import { Composer } from './composer/Composer';
+import { MessageList } from './timeline/MessageList';
+import type { JumpRequest } from './timeline/use-place';
+
+interface ChatViewProps extends JumpRequest {
+  conversationId: string;
+  groupId?: string;
+  /** Stands in for the composer where nothing can be sent. */
+  closedNote?: ReactNode;
+}
+
+/** The one chat, for groups and direct threads alike. */
+export function ChatView({ conversationId, groupId, closedNote, ...request }: ChatViewProps) {
+  const styles = useStyles();
+  return (
+    <>
+      <View style={styles.messages}>
+        <MessageList conversationId={conversationId} groupId={groupId} {...request} />
+      </View>
+      {closedNote || <Composer conversationId={conversationId} groupId={groupId} />}
+    </>
+  );
+}
+
+const useStyles = makeStyles(() => ({ messages: { flex: 1, overflow: 'hidden' } }));

@@ -1,0 +1,85 @@
+import { Pressable, View } from 'react-native';
+import { clockTime, LinkedText, Text, toastError, Touchable } from '../../../components';
+import { hasCard, LinkCard } from '../../../components/media/LinkCard';
+import { onSecondaryClick } from '../../../native/desktop-input';
+import { useAccount } from '../../../store';
+import { makeStyles } from '../../../theme';
+import { useChat } from '../chat-context';
+import { QuoteText } from '../QuoteText';
+import { isStored, type ChatItem } from '../timeline/rows';
+import { BubbleFiles } from './BubbleFiles';
+
+const stateNames = { pending: 'sending', failed: 'failed', sent: 'sent', cancelled: 'cancelled' };
+
+function contentOf(item: ChatItem) {
+  if (isStored(item)) {
+    const { attachments: files, mention_ids: mentionIds, link_preview: link, deleted } = item;
+    return { files, mentionIds, link, deleted, entry: null };
+  }
+  const files = item.files.map(({ local }) => local);
+  const mentionIds = item.mentions.map(({ id }) => id);
+  return { files, mentionIds, link: null, deleted: false, entry: item };
+}
+
+interface BubbleProps {
+  item: ChatItem;
+  own: boolean;
+  onMenu: () => void;
+}
+
+export function Bubble({ item, own, onMenu }: BubbleProps) {
+  const styles = useStyles();
+  const { outbox } = useAccount();
+  const { conversationId, jumpTo } = useChat();
+  const { files, mentionIds, link, deleted, entry } = contentOf(item);
+  const { body, quote } = item;
+  const card = link && hasCard(link) && link;
+  const retry = () => void outbox.retry(item.client_id).catch(toastError);
+
+  return (
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      onPress={entry?.state === 'failed' ? retry : undefined}
+      onLongPress={onMenu}
+      {...onSecondaryClick(onMenu)}
+      style={[
+        styles.bubble,
+        own ? styles.own : styles.other,
+        (card || files.length > 0) && styles.wide,
+      ]}
+    >
+      {quote && (
+        <Touchable onPress={() => jumpTo(quote.seq)} onLongPress={onMenu}>
+          <QuoteText quote={quote} />
+        </Touchable>
+      )}
+      {files.length > 0 && <BubbleFiles files={files} entry={entry} onMenu={onMenu} />}
+      {card && <LinkCard link={card} scope={conversationId} onLongPress={onMenu} />}
+      <View style={styles.words}>
+        {deleted && <Text color="muted">Message deleted</Text>}
+        {body !== '' && <LinkedText body={body} mentionIds={mentionIds} onLongPress={onMenu} />}
+        <Text variant="micro" color="muted" align="right">
+          {clockTime(item.created_at)}
+          {own && !deleted && ` · ${stateNames[entry?.state ?? 'sent']}`}
+        </Text>
+      </View>
+    </Pressable>
+  );
+}
+
+const useStyles = makeStyles(({ chat, colors, radius, space }) => ({
+  bubble: {
+    flexShrink: 1,
+    maxWidth: chat.bubbleMaxWidth,
+    gap: space.xxs,
+    padding: space.xs,
+    borderRadius: radius.card,
+    backgroundColor: colors.raised,
+    cursor: 'auto',
+  },
+  own: { borderBottomRightRadius: radius.none },
+  other: { borderBottomLeftRadius: radius.none },
+  wide: { width: chat.mediaWidth },
+  words: { gap: space.xxs, paddingHorizontal: space.sm, paddingVertical: space.xs },
+}));

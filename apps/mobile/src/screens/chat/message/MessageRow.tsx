@@ -1,0 +1,97 @@
+import { memo, useState } from 'react';
+import { View } from 'react-native';
+import { Avatar, dayName, FoldedIfBlocked, Icon, Text, Touchable } from '../../../components';
+import { useAccount, usePerson } from '../../../store';
+import { makeStyles, ThemeProvider, useTheme } from '../../../theme';
+import { useChat } from '../chat-context';
+import { Divider } from '../timeline/Divider';
+import { isStored, type ChatRow } from '../timeline/rows';
+import { Bubble } from './Bubble';
+import { Reactions } from './Reactions';
+import { UnsentActions } from './UnsentActions';
+
+interface MessageRowProps {
+  row: ChatRow;
+  highlighted: boolean;
+}
+
+export const MessageRow = memo(function MessageRow({ row, highlighted }: MessageRowProps) {
+  const styles = useStyles();
+  const { scheme } = useTheme();
+  const { groupId, openMenu } = useChat();
+  const { item, senderId, startsRun } = row;
+  const own = senderId === useAccount().userId;
+  const onMenu = () => openMenu(row.key);
+
+  return (
+    <>
+      {row.startsDay && <Divider label={dayName(item.created_at)} />}
+      {row.startsUnread && <Divider label="New messages" accent />}
+      <FoldedIfBlocked authorId={senderId}>
+        <View
+          role="article"
+          style={[styles.row, startsRun && styles.runStart, highlighted && styles.highlighted]}
+        >
+          {startsRun && groupId && !own && <Sender id={senderId} />}
+          <View style={own ? styles.ownLine : styles.line}>
+            <ThemeProvider scheme={own ? 'amber' : scheme}>
+              <Bubble item={item} own={own} onMenu={onMenu} />
+            </ThemeProvider>
+            <MenuButton onPress={onMenu} />
+          </View>
+          {isStored(item) ? (
+            item.reactions.length > 0 && <Reactions message={item} own={own} />
+          ) : (
+            <UnsentActions entry={item} />
+          )}
+        </View>
+      </FoldedIfBlocked>
+    </>
+  );
+});
+
+function Sender({ id }: { id: string }) {
+  const styles = useStyles();
+  const person = usePerson(id);
+  const name = person?.display_name ?? '';
+  return (
+    <View style={styles.sender}>
+      <Avatar name={name} url={person?.avatar_url} size="tiny" />
+      <Text variant="caption" color="muted" numberOfLines={1} style={styles.name}>
+        {name}
+      </Text>
+    </View>
+  );
+}
+
+/** What a long press does, for a mouse, a keyboard and a screen reader. */
+function MenuButton({ onPress }: { onPress: () => void }) {
+  const styles = useStyles();
+  const [shown, setShown] = useState(false);
+  const show = () => setShown(true);
+  const hide = () => setShown(false);
+  return (
+    <Touchable
+      label="Message options"
+      onPress={onPress}
+      onHoverIn={show}
+      onFocus={show}
+      onHoverOut={hide}
+      onBlur={hide}
+      style={styles.menuButton}
+    >
+      {shown && <Icon name="more" color="muted" />}
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles(({ colors, fonts, space }) => ({
+  row: { paddingHorizontal: space.md, paddingBottom: space.xs },
+  runStart: { paddingTop: space.sm },
+  highlighted: { backgroundColor: colors.pressed },
+  line: { flexDirection: 'row' },
+  ownLine: { flexDirection: 'row-reverse' },
+  sender: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingBottom: space.xs },
+  name: { flexShrink: 1, fontFamily: fonts.medium },
+  menuButton: { alignItems: 'center', justifyContent: 'center' },
+}));

@@ -1,0 +1,48 @@
+import type { Message } from '@pgc/shared';
+import { View } from 'react-native';
+import { Text, toastError, Touchable } from '../../../components';
+import { useAccount } from '../../../store';
+import { makeStyles } from '../../../theme';
+
+export function Reactions({ message, own }: { message: Message; own: boolean }) {
+  const styles = useStyles();
+  const { chats, userId } = useAccount();
+  return (
+    <View style={[styles.line, own && styles.ownLine]}>
+      {message.reactions.map(({ emoji, user_ids: userIds }) => {
+        const mine = userIds.includes(userId);
+        return (
+          <Touchable
+            key={emoji}
+            label={`${emoji} ${userIds.length}${mine ? ', with yours' : ''}`}
+            feedback="fade"
+            onPress={() => void chats.toggleReaction(message, emoji).catch(toastError)}
+            style={styles.target}
+          >
+            <View style={[styles.chip, mine && styles.mine]}>
+              <Text variant="caption">{`${emoji} ${userIds.length}`}</Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ chat, colors, line, radius, space }) => ({
+  // The targets are taller than the chips, so the line gives their spare height back.
+  line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xs, marginVertical: -space.xs },
+  ownLine: { justifyContent: 'flex-end' },
+  target: { justifyContent: 'center' },
+  chip: {
+    minHeight: chat.reactionChip,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.sm,
+    backgroundColor: colors.raised,
+    borderRadius: radius.card,
+    borderWidth: line.hair,
+    borderColor: colors.rule,
+  },
+  mine: { borderColor: colors.accentText },
+}));

@@ -1,0 +1,112 @@
+import { endpoints, type Post } from '@pgc/shared';
+import type { ReactNode } from 'react';
+import { FlatList, View } from 'react-native';
+import { Avatar, Icon, Text, Touchable, useHasPassed } from '../../components';
+import { Thumbnail } from '../../components/media/Thumbnail';
+import { useAppNavigation } from '../../navigation/params';
+import { useMe, usePagedEndpoint } from '../../store';
+import { makeStyles } from '../../theme';
+import { cacheOwnerOf } from './post-parts';
+
+export function StoryRings({ groupId }: { groupId: string }) {
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const stories = usePagedEndpoint(endpoints.listStories, { params: { id: groupId } });
+  const add = () => navigation.navigate('NewPost', { groupId, kind: 'story' });
+  return (
+    <FlatList
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      data={stories.items}
+      renderItem={({ item }) => <StoryRing story={item} />}
+      onEndReached={stories.loadMore}
+      ListHeaderComponent={
+        <Ring caption="New story" onPress={add}>
+          <Icon name="plus" color="accentText" />
+        </Ring>
+      }
+      ListFooterComponent={
+        stories.status === 'error' ? (
+          <Ring
+            caption="Try again"
+            label="Stories couldn't load. Try again"
+            onPress={stories.retry}
+          >
+            <Icon name="retry" color="muted" />
+          </Ring>
+        ) : null
+      }
+      style={styles.row}
+      contentContainerStyle={styles.rings}
+    />
+  );
+}
+
+function StoryRing({ story }: { story: Post }) {
+  const navigation = useAppNavigation();
+  const {
+    author,
+    photos: [photo],
+  } = story;
+  const blocked = useMe().blocked_user_ids.includes(author.id);
+  if (useHasPassed(story.expires_at)) return null;
+
+  const name = blocked ? 'Blocked' : author.display_name;
+  const open = () => navigation.navigate('Stories', { groupId: story.group_id, postId: story.id });
+  const picture = photo ? (
+    <Thumbnail photo={photo} {...cacheOwnerOf(story)} />
+  ) : (
+    <Avatar name={name} url={author.avatar_url} size="tile" />
+  );
+  return (
+    <Ring caption={name} label={`Story by ${name}`} lit onPress={open}>
+      {blocked ? <Icon name="block" color="muted" /> : picture}
+    </Ring>
+  );
+}
+
+interface RingProps {
+  caption: string;
+  label?: string;
+  lit?: boolean;
+  onPress: () => void;
+  children: ReactNode;
+}
+
+function Ring({ caption, lit, children, ...touch }: RingProps) {
+  const styles = useStyles();
+  return (
+    <Touchable {...touch} style={styles.story}>
+      <View style={[styles.ring, lit && styles.lit]}>
+        <View style={styles.picture}>{children}</View>
+      </View>
+      <Text variant="micro" color="muted" align="center" numberOfLines={1} style={styles.caption}>
+        {caption}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles(({ colors, line, size: { avatar }, space }) => ({
+  row: { flexGrow: 0, borderBottomWidth: line.hair, borderColor: colors.rule },
+  rings: { paddingHorizontal: space.sm, paddingVertical: space.xs },
+  story: { gap: space.xs, padding: space.sm },
+  ring: {
+    width: avatar.tile,
+    height: avatar.tile,
+    padding: space.xxs,
+    borderRadius: avatar.tile,
+    borderWidth: line.bold,
+    borderColor: colors.rule,
+  },
+  lit: { borderColor: colors.accent },
+  picture: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.raised,
+    borderRadius: avatar.tile,
+    overflow: 'hidden',
+  },
+  caption: { width: avatar.tile },
+}));

@@ -1,0 +1,60 @@
+import { endpoints, type Post } from '@pgc/shared';
+import { View } from 'react-native';
+import { Byline, countOf, dayAndTime, Icon, Text, toastError, Touchable } from '../../components';
+import { useEndpointMutation } from '../../store';
+import { makeStyles } from '../../theme';
+
+export const cacheOwnerOf = (post: Post) => ({ scope: post.group_id, expiresAt: post.expires_at });
+
+export function PostByline({ post, onDeleted }: { post: Post; onDeleted?: () => void }) {
+  const deletePost = useEndpointMutation(endpoints.deletePost);
+  return (
+    <Byline
+      author={post.author}
+      groupId={post.group_id}
+      caption={dayAndTime(post.created_at)}
+      noun={post.kind === 'story' ? 'story' : 'post'}
+      onDelete={() => deletePost.run({ params: { id: post.id } }).then(onDeleted)}
+    />
+  );
+}
+
+export function PostResponses({ post, onReplies }: { post: Post; onReplies: () => void }) {
+  const styles = useStyles();
+  const like = useEndpointMutation(endpoints.likePost);
+  const liked = like.pendingInput?.body.liked ?? post.liked;
+  const likes = countOf(post.like_count - Number(post.liked) + Number(liked), 'like');
+  const toggle = () =>
+    void like.run({ params: { id: post.id }, body: { liked: !liked } }).catch(toastError);
+  return (
+    <View style={styles.line}>
+      <Touchable
+        label={`${liked ? 'Unlike' : 'Like'}, ${likes}`}
+        onPress={toggle}
+        style={styles.response}
+      >
+        <Icon name="heart" color={liked ? 'accentText' : 'muted'} size="medium" filled={liked} />
+        <Text color={liked ? 'accentText' : 'muted'}>{likes}</Text>
+      </Touchable>
+      <Touchable onPress={onReplies} style={styles.response}>
+        <Icon name="chat" color="muted" size="medium" />
+        <Text color="muted">{countOf(post.reply_count, 'reply', 'replies')}</Text>
+      </Touchable>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    marginHorizontal: -space.sm,
+    marginBottom: -space.sm,
+  },
+  response: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.sm,
+  },
+}));

@@ -1,0 +1,14 @@
+import { endpoints } from '@pgc/shared';
+import { DetailScreen } from '../../components';
+import type { ScreenProps } from '../../navigation/params';
+import { useEndpoint } from '../../store';
+import { PlanCard } from './PlanCard';
+
+export function PlanScreen({ navigation, route }: ScreenProps<'Plan'>) {
+  const query = useEndpoint(endpoints.getPlan, { params: { id: route.params.planId } });
+  return (
+    <DetailScreen title="Plan" query={query}>
+      {(plan) => <PlanCard plan={plan} onDeleted={() => navigation.goBack()} />}
+    </DetailScreen>
+  );
+}

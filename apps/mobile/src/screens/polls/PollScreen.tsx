@@ -1,0 +1,14 @@
+import { endpoints } from '@pgc/shared';
+import { DetailScreen } from '../../components';
+import type { ScreenProps } from '../../navigation/params';
+import { useEndpoint } from '../../store';
+import { PollCard } from './PollCard';
+
+export function PollScreen({ navigation, route }: ScreenProps<'Poll'>) {
+  const query = useEndpoint(endpoints.getPoll, { params: { id: route.params.pollId } });
+  return (
+    <DetailScreen title="Poll" query={query}>
+      {(poll) => <PollCard poll={poll} onDeleted={() => navigation.goBack()} />}
+    </DetailScreen>
+  );
+}

@@ -1,0 +1,29 @@
+import { endpoints } from '@pgc/shared';
+import { EmptyState, FloatingButton, PagedList } from '../../components';
+import { useAppNavigation } from '../../navigation/params';
+import { usePagedEndpoint } from '../../store';
+import { PollCard } from './PollCard';
+
+export function PollsTab({ groupId }: { groupId: string }) {
+  const navigation = useAppNavigation();
+  return (
+    <>
+      <PagedList
+        list={usePagedEndpoint(endpoints.listPolls, { params: { id: groupId } })}
+        renderItem={(poll) => <PollCard poll={poll} />}
+        empty={
+          <EmptyState
+            icon="poll"
+            title="No polls yet"
+            message="Ask a question, and let the group decide."
+          />
+        }
+        underFloatingButton
+      />
+      <FloatingButton
+        label="New poll"
+        onPress={() => navigation.navigate('NewPoll', { groupId })}
+      />
+    </>
+  );
+}

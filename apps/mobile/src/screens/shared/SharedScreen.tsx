@@ -1,0 +1,51 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { AppBar, Screen, SearchField, Segments, useSettled } from '../../components';
+import type { ScreenProps } from '../../navigation/params';
+import { useOpenChat } from '../../navigation/use-open-target';
+import { useConversation } from '../../store';
+import { makeStyles } from '../../theme';
+import { SharedFiles, SharedLinks, SharedPhotos } from './shared-lists';
+
+const sections = {
+  Photos: { List: SharedPhotos, searchLabel: 'Search by file name' },
+  Files: { List: SharedFiles, searchLabel: 'Search by file name' },
+  Links: { List: SharedLinks, searchLabel: 'Search by title or site' },
+};
+type Section = keyof typeof sections;
+
+const options = Object.keys(sections).map((label) => ({ label, value: label as Section }));
+
+export function SharedScreen({ route }: ScreenProps<'Shared'>) {
+  const styles = useStyles();
+  const openChat = useOpenChat();
+  const { conversationId } = route.params;
+  const group = useConversation(conversationId, (chat) => chat.group);
+  const peer = useConversation(conversationId, (chat) => chat.peer);
+  const [section, setSection] = useState<Section>('Photos');
+  const [search, setSearch] = useState('');
+  const q = useSettled(search.trim()) || undefined;
+  const { List, searchLabel } = sections[section];
+
+  return (
+    <Screen>
+      <AppBar title="Shared" subtitle={group?.name ?? peer?.display_name} />
+      <View style={styles.sections}>
+        <Segments label="Kind" options={options} value={section} onChange={setSection} />
+      </View>
+      <SearchField label={searchLabel} value={search} onChangeText={setSearch} />
+      <List
+        conversationId={conversationId}
+        groupId={group?.id}
+        q={q}
+        showInChat={(seq) =>
+          openChat({ conversation_id: conversationId, group_id: group?.id ?? null, seq })
+        }
+      />
+    </Screen>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  sections: { paddingHorizontal: space.lg, paddingTop: space.md },
+}));

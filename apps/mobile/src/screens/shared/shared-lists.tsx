@@ -1,0 +1,147 @@
+import { endpoints, type SharedLink } from '@pgc/shared';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import {
+  EmptyState,
+  FoldedIfBlocked,
+  IconButton,
+  isolate,
+  PagedList,
+  shortTime,
+  Text,
+  type IconName,
+} from '../../components';
+import { DocumentCard } from '../../components/media/DocumentCard';
+import { LinkCard } from '../../components/media/LinkCard';
+import { PhotoTile, TILES_ACROSS } from '../../components/media/PhotoTile';
+import { usePagedEndpoint, usePerson } from '../../store';
+import { makeStyles } from '../../theme';
+import { useViewer } from '../viewer/use-viewer';
+
+interface SharedListProps {
+  conversationId: string;
+  groupId: string | undefined;
+  q: string | undefined;
+  showInChat: (seq: number) => void;
+}
+
+function useSharedFiles({ conversationId: id, q }: SharedListProps, kind: 'photo' | 'document') {
+  const list = usePagedEndpoint(endpoints.listSharedFiles, { params: { id }, query: { kind, q } });
+  const items = list.items.map((one) => ({ ...one, id: one.message_id + one.attachment.id }));
+  return { ...list, items };
+}
+
+export function SharedPhotos(props: SharedListProps) {
+  const { conversationId: scope, showInChat } = props;
+  const list = useSharedFiles(props, 'photo');
+  const openViewer = useViewer({
+    photos: list.items.map(({ attachment }) => attachment),
+    scope,
+    albumGroupId: props.groupId,
+    hasMore: list.hasMore,
+    loadMore: list.loadMore,
+    actionsFor: (index) => [
+      {
+        icon: 'chat',
+        label: 'Show in chat',
+        onPress: () => showInChat(list.items[index]?.seq ?? 0),
+      },
+    ],
+  });
+  return (
+    <PagedList
+      list={list}
+      numColumns={TILES_ACROSS}
+      renderItem={({ attachment, sender_id }, index) => (
+        <PhotoTile
+          photo={attachment}
+          scope={scope}
+          authorId={sender_id}
+          onPress={() => openViewer(index)}
+        />
+      )}
+      empty={<Nothing icon="photo" things="photos" q={props.q} />}
+    />
+  );
+}
+
+export function SharedFiles(props: SharedListProps) {
+  return (
+    <PagedList
+      list={useSharedFiles(props, 'document')}
+      renderItem={(item) => (
+        <SharedRow origin={item} showInChat={props.showInChat}>
+          <DocumentCard file={item.attachment} scope={props.conversationId} />
+        </SharedRow>
+      )}
+      empty={<Nothing icon="file" things="files" q={props.q} />}
+    />
+  );
+}
+
+export function SharedLinks({ conversationId: id, q, showInChat }: SharedListProps) {
+  const list = usePagedEndpoint(endpoints.listSharedLinks, { params: { id }, query: { q } });
+  const items = list.items.map((one) => ({ ...one, id: one.message_id + one.link.url }));
+  return (
+    <PagedList
+      list={{ ...list, items }}
+      renderItem={(item) => (
+        <SharedRow origin={item} showInChat={showInChat}>
+          <LinkCard link={item.link} scope={id} compact />
+        </SharedRow>
+      )}
+      empty={<Nothing icon="link" things="links" q={q} />}
+    />
+  );
+}
+
+interface SharedRowProps extends Pick<SharedListProps, 'showInChat'> {
+  origin: Omit<SharedLink, 'link'>;
+  children: ReactNode;
+}
+
+function SharedRow({ origin, showInChat, children }: SharedRowProps) {
+  const styles = useStyles();
+  const sender = usePerson(origin.sender_id);
+  return (
+    <FoldedIfBlocked authorId={origin.sender_id}>
+      <View role="article" style={styles.row}>
+        <View style={styles.content}>
+          {children}
+          <Text variant="caption" color="muted" align="left" numberOfLines={1}>
+            {`${shortTime(origin.created_at)} · ${isolate(sender?.display_name ?? '')}`}
+          </Text>
+        </View>
+        <IconButton
+          icon="chat"
+          label="Show in chat"
+          color="muted"
+          onPress={() => showInChat(origin.seq)}
+        />
+      </View>
+    </FoldedIfBlocked>
+  );
+}
+
+function Nothing({ icon, things, q }: { icon: IconName; things: string; q: string | undefined }) {
+  return q ? (
+    <EmptyState icon="search" title="Nothing found" message="Try a shorter or a different word." />
+  ) : (
+    <EmptyState
+      icon={icon}
+      title={`No ${things} yet`}
+      message={`The ${things} sent in this chat gather here.`}
+    />
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: space.xs,
+    padding: space.sm,
+    paddingLeft: space.lg,
+  },
+  content: { flex: 1, gap: space.xs },
+}));
