@@ -1,16 +1,18 @@
 import { networkInterfaces } from 'node:os';
+import ipaddr from 'ipaddr.js';
 import { useAgent } from 'request-filtering-agent';
 import type { Settings } from '../settings/settings';
 
 export type GuardSettings = Pick<Settings, 'publicUrl' | 'port' | 'linkPreviewAllow'>;
 
+const GLOBAL_IPV6 = ipaddr.parseCIDR('2000::/3');
+
 const portOf = (url: URL) => Number(url.port || (url.protocol === 'https:' ? 443 : 80));
 
-function isThisMachine(address: string): boolean {
-  return Object.values(networkInterfaces()).some((entries) =>
-    entries?.some((entry) => entry.address === address),
+const ownAddresses = () =>
+  Object.values(networkInterfaces()).flatMap((entries = []) =>
+    entries.map(({ address }) => address),
   );
-}
 
 /** Our own links carry invite codes and tokens, and one with a user name carries a credential. */
 export function isFetchable(url: URL, settings: GuardSettings): boolean {
@@ -20,13 +22,26 @@ export function isFetchable(url: URL, settings: GuardSettings): boolean {
   return isWeb && !isOurs && !url.username && !url.password;
 }
 
+function isPublic(address: ipaddr.IPv4 | ipaddr.IPv6): boolean {
+  return address.range() === 'unicast' && (address.kind() === 'ipv4' || address.match(GLOBAL_IPV6));
+}
+
+/** Public addresses pass, and those that the host has allowed, but never this server itself. */
+export function mayConnect(written: string, port: number, settings: GuardSettings): boolean {
+  const address = ipaddr.process(written);
+  const isSame = (other: string) => ipaddr.process(other).toString() === address.toString();
+  if (port === settings.port && ownAddresses().some(isSame)) return false;
+  return isPublic(address) || settings.linkPreviewAllow.some(isSame);
+}
+
 /**
  * An agent that judges the address it is about to connect to, so a name that resolves differently
- * the second time gains nothing. It passes public addresses and those that the host has allowed.
+ * the second time gains nothing.
  */
 export function guardedAgent(url: URL, settings: GuardSettings) {
   return useAgent(url.href, {
-    allowIPAddressList: [...settings.linkPreviewAllow],
-    filter: (address) => portOf(url) !== settings.port || !isThisMachine(address),
+    // The filter decides, since only it knows the host's exceptions.
+    allowPrivateIPAddress: true,
+    filter: (address) => mayConnect(address, portOf(url), settings),
   });
 }
