@@ -18,3 +18,64 @@ export async function screenshot(page: Page, name: string) {
   if (!process.env.SCREENSHOT_DIR) return;
   await page.screenshot({ path: join(process.env.SCREENSHOT_DIR, `${name}.png`) });
 }
+
+/** Controls under 44 points, and anything that pokes out at the side. Links inside text are exempt. */
+export function layoutFaults(page: Page): Promise<string[]> {
+  const controls =
+    'button, input, textarea, [role=radio], [role=checkbox], [role=switch], [role=tab]';
+  return page.evaluate((selector) => {
+    const scrollsSideways = (element: Element | null) =>
+      element !== null &&
+      (getComputedStyle(element).overflowX === 'auto' || scrollsSideways(element.parentElement));
+    return [...document.querySelectorAll(`${selector}, [dir]`)].flatMap((element) => {
+      const { width, height, left, right } = element.getBoundingClientRect();
+      const name = element.ariaLabel ?? element.textContent;
+      if (!element.checkVisibility()) return [];
+      if (element.matches(selector) && Math.min(width, height) < 43.5)
+        return `"${name}" is only ${width}×${height}`;
+      const pokesOut = (left < -0.5 || right > innerWidth + 0.5) && !scrollsSideways(element);
+      return pokesOut ? `"${name}" does not fit` : [];
+    });
+  }, controls);
+}
+
+/** Waits until nothing is loading and the page has stopped changing. */
+export async function settled(page: Page) {
+  await page.evaluate(() => document.fonts.ready);
+  await page
+    .getByRole('progressbar', { name: 'Loading', exact: true })
+    .first()
+    .waitFor({ state: 'hidden' });
+  for (let before = '', now; (now = await page.content()) !== before; before = now) {
+    await page.waitForTimeout(150);
+  }
+}
+
+export const clipboardText = (page: Page) => page.evaluate(() => navigator.clipboard.readText());
+
+export const shownNotifications = (page: Page) =>
+  page.evaluate(async () => {
+    const shown = await (await navigator.serviceWorker.ready).getNotifications();
+    return shown.map(({ title, body }) => `${title} / ${body}`);
+  });
+
+/** Everything that the app has put in IndexedDB, with each file as `[file]`. */
+export const storedText = (page: Page) =>
+  page.evaluate(async () => {
+    const result = (request: IDBRequest) =>
+      new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const contents = [];
+    for (const { name } of await indexedDB.databases()) {
+      const database = (await result(indexedDB.open(name))) as IDBDatabase;
+      for (const store of database.objectStoreNames)
+        contents.push(await result(database.transaction(store).objectStore(store).getAll()));
+      database.close();
+    }
+    return JSON.stringify(contents, (_, value) => (value instanceof Blob ? '[file]' : value));
+  });
+
+/** Resolves once the app could start with no connection. */
+export const shellIsCached = (page: Page) =>
+  page.evaluate(async () => {
+    while (!navigator.serviceWorker.controller) await new Promise((wake) => setTimeout(wake, 20));
+  });

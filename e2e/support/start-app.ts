@@ -1,23 +1,20 @@
-import { fileURLToPath } from 'node:url';
 import {
   chromium,
   type BrowserContext,
   type BrowserContextOptions,
   type Page,
 } from 'playwright-core';
+import { newChat } from '../../apps/api/test/chatting';
 import { startServer, type Env, type TestUser } from '../../apps/api/test/harness';
 import { findChromium } from '../../scripts/chromium.mjs';
-import { signIn, tab } from './steps';
-
-const browserBuildDir =
-  process.env.BROWSER_BUILD_DIR ??
-  fileURLToPath(new URL('../../apps/mobile/dist', import.meta.url));
+import { chatPath } from './chat-steps';
+import { see, signIn, tab } from './steps';
 
 export type App = Awaited<ReturnType<typeof startApp>>;
 
 /** The real server, serving the browser build to Chromium. */
 export async function startApp(env: Env = {}) {
-  const server = await startServer(env, { browserBuildDir });
+  const server = await startServer(env);
   const browser = await chromium.launch({
     executablePath: findChromium(),
     args: [
@@ -26,9 +23,19 @@ export async function startApp(env: Env = {}) {
     ],
   });
   const faults: string[] = [];
+  let timeHasMoved = false;
+
+  /** Moves the server's clock and every phone's. */
+  async function advanceTime(ms: number) {
+    timeHasMoved = true;
+    server.clock.advance(ms);
+    for (const context of browser.contexts()) await context.clock.setSystemTime(server.clock.now());
+  }
 
   async function watchForFaults(context: BrowserContext) {
     context.on('weberror', (fault) => faults.push(fault.error().stack ?? fault.error().message));
+    // React reports this way what the crash screen has caught.
+    context.on('console', (line) => /^\w*Error: /.test(line.text()) && faults.push(line.text()));
     await context.exposeFunction('reportPolicyViolation', (fault) => faults.push(fault));
     await context.addInitScript(`addEventListener('securitypolicyviolation', (event) =>
       reportPolicyViolation('Content security policy: ' + event.violatedDirective + ' ' + event.blockedURI))`);
@@ -48,6 +55,7 @@ export async function startApp(env: Env = {}) {
       ...options,
     });
     await watchForFaults(context);
+    if (timeHasMoved) await context.clock.setSystemTime(server.clock.now());
     const page = await context.newPage();
     if (user) {
       await page.goto('/app/sign-in');
@@ -56,6 +64,19 @@ export async function startApp(env: Env = {}) {
     }
     if (path || !user) await page.goto(path ?? '/');
     return page;
+  }
+
+  /** A new group, with Ann's and Ben's phones both showing its chat. */
+  async function openChatOnTwoPhones(options: BrowserContextOptions = {}) {
+    const chat = await newChat(server);
+    const [annPhone, benPhone] = await Promise.all(
+      [chat.ann, chat.ben].map(async (user) => {
+        const page = await openPhone({ ...options, user, path: chatPath(chat.group) });
+        await see(page, 'No messages yet');
+        return page;
+      }),
+    );
+    return { ...chat, annPhone, benPhone };
   }
 
   /** Throws if any of their pages had an uncaught error or broke the content security policy. */
@@ -75,5 +96,5 @@ export async function startApp(env: Env = {}) {
     }
   }
 
-  return { server, browser, openPhone, closePhones, stop };
+  return { server, browser, advanceTime, openPhone, openChatOnTwoPhones, closePhones, stop };
 }

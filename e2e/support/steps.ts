@@ -3,8 +3,13 @@ import type { Locator, Page } from 'playwright-core';
 type Scope = Page | Locator;
 type Name = string | RegExp;
 
-export const button = (scope: Scope, name: Name) =>
-  scope.getByRole('button', { name, exact: true });
+/** By its whole name or, for a row or card, by one of its lines. */
+export function button(scope: Scope, name: Name) {
+  const line = ('page' in scope ? scope.page() : scope).getByText(name, { exact: true });
+  return scope
+    .getByRole('button', { name, exact: true })
+    .or(scope.getByRole('button').filter({ has: line }));
+}
 export const press = (scope: Scope, name: Name) => button(scope, name).click();
 export const tab = (page: Page, name: string) => page.getByRole('tab', { name });
 export const sheet = (page: Page) => page.getByRole('dialog');
@@ -24,8 +29,24 @@ export async function signIn(page: Page, { email, password }: { email: string; p
   await press(page, 'Sign in');
 }
 
-/** A chat's row in the Groups or Direct list. */
-export const chatRow = (page: Page, name: string) =>
-  page.getByRole('button').filter({ has: page.getByText(name, { exact: true }) });
+export const choice = (scope: Scope, name: Name) =>
+  scope
+    .getByRole('radio', { name })
+    .or(scope.getByRole('checkbox', { name }))
+    .or(scope.getByRole('switch', { name }));
+export const choose = (scope: Scope, name: Name) => choice(scope, name).click();
 
-export const openChat = (page: Page, name = 'Family') => chatRow(page, name).click();
+export async function fillIn(page: Page, values: Record<string, string>) {
+  for (const [label, value] of Object.entries(values)) await field(page, label).fill(value);
+}
+
+export async function pressInTurn(page: Page, ...names: Name[]) {
+  for (const name of names) await press(page, name);
+}
+
+export async function goOffline(page: Page) {
+  await page.context().setOffline(true);
+  await see(page, 'No connection');
+}
+
+export const goOnline = (page: Page) => page.context().setOffline(false);

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { makeStyles } from '../theme';
 import { Heading } from './Heading';
+import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -51,8 +52,9 @@ export function AppBar({ title, subtitle, home, avatar, titleAction, children }:
     <View style={styles.bar}>
       <IconButton icon="back" label="Back" color="accentText" onPress={() => navigation.goBack()} />
       {titleAction ? (
-        <Touchable {...titleAction} style={styles.identity}>
+        <Touchable onPress={titleAction.onPress} style={styles.identity}>
           {identity}
+          <Icon name="forward" label={titleAction.label} color="muted" size="tiny" />
         </Touchable>
       ) : (
         <View style={styles.identity}>{identity}</View>
@@ -79,5 +81,5 @@ const useStyles = makeStyles(({ colors, line, size, space }) => ({
     gap: space.md,
     paddingHorizontal: space.xs,
   },
-  words: { flex: 1 },
+  words: { flexShrink: 1 },
 }));

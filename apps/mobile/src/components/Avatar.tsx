@@ -34,7 +34,7 @@ export function Avatar({ name, url, size = 'medium' }: AvatarProps) {
           {initial}
         </Text>
       ) : (
-        <Icon name="person" color="muted" size={size === 'large' ? 'large' : 'tiny'} />
+        size === 'large' && <Icon name="photo" color="muted" size="large" />
       )}
       {url ? <RemoteImage url={url} style={StyleSheet.absoluteFill} /> : null}
     </View>

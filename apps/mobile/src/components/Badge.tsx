@@ -4,11 +4,15 @@ import { makeStyles } from '../theme';
 import { Text } from './Text';
 
 /** An amber count. Zero draws nothing. */
-export function Badge({ count }: { count: number }) {
+export function Badge({ count, meaning }: { count: number; meaning?: string }) {
   const styles = useStyles();
   if (count === 0) return null;
   return (
-    <View style={styles.badge}>
+    <View
+      role={meaning ? 'img' : undefined}
+      aria-label={meaning && `${count} ${meaning}`}
+      style={styles.badge}
+    >
       <Text variant="micro" color="onAccent">
         {count < limits.unreadCount ? count : `${limits.unreadCount - 1}+`}
       </Text>

@@ -8,13 +8,15 @@ interface IconProps {
   color?: ColorName;
   size?: keyof Theme['size']['icon'];
   filled?: boolean;
+  /** For an icon that says something that no text beside it does. */
+  label?: string;
 }
 
-export function Icon({ name, color = 'text', size = 'regular', filled }: IconProps) {
+export function Icon({ name, color = 'text', size = 'regular', filled, label }: IconProps) {
   const theme = useTheme();
   const side = theme.size.icon[size];
   return (
-    <View aria-hidden>
+    <View role={label ? 'img' : undefined} aria-label={label} aria-hidden={!label}>
       <Svg width={side} height={side} viewBox="0 0 24 24">
         <Path
           d={iconPaths[name]}

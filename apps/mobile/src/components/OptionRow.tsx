@@ -18,7 +18,7 @@ interface OptionRowProps {
 export function OptionRow({ icon, title, subtitle, destructive, ...touch }: OptionRowProps) {
   const styles = useStyles();
   return (
-    <Touchable {...touch} label={title} accessibilityHint={subtitle} style={styles.row}>
+    <Touchable {...touch} style={styles.row}>
       <View style={styles.iconBox}>
         <Icon name={icon} color="accentText" size="medium" />
       </View>

@@ -4,4 +4,5 @@ export const countOf = (count: number, noun: string, plural = `${noun}s`) =>
 const rightToLeft = /[\u0590-\u08FF\u200F\u202B\u202E\uFB1D-\uFDFF\uFE70-\uFEFC]/;
 
 /** Keeps a right-to-left name from reordering the sentence that it is put in. */
-export const isolate = (name: string) => (rightToLeft.test(name) ? `\u2068${name}\u2069` : name);
+export const isolate = (name: string) =>
+  rightToLeft.test(name) ? `\u200E\u2068${name}\u2069` : name;

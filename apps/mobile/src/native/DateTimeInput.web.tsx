@@ -45,4 +45,4 @@ const bareInput = {
   font: 'inherit',
 };
 
-const styles = StyleSheet.create({ frame: { display: 'flex' } });
+const styles = StyleSheet.create({ frame: { display: 'flex', flexGrow: 1 } });

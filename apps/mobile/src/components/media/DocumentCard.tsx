@@ -42,7 +42,7 @@ export function DocumentCard({
 
   return (
     <View style={styles.card}>
-      <Touchable label={`Open ${file.name}`} onPress={open} onLongPress={onLongPress}>
+      <Touchable accessibilityHint="Opens the file" onPress={open} onLongPress={onLongPress}>
         {withFirstPage && isUploaded(file) && file.thumbnail_url && (
           <RemoteImage
             url={file.thumbnail_url}

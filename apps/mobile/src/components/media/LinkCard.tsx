@@ -28,11 +28,11 @@ export function LinkCard({ link, scope, compact, onLongPress }: LinkCardProps) {
     !compact &&
     (shape.width ?? 0) >= BANNER.pixels &&
     (!title || aspectRatioOf(shape) >= BANNER.aspectRatio);
-  const warning = /(^|\.)xn--/.test(domain) && 'This address uses look-alike letters';
+  const isLookAlike = /(^|\.)xn--/.test(domain);
 
   return (
     <Touchable
-      label={[title, domain, warning].filter(Boolean).join(', ')}
+      accessibilityHint="Opens the link"
       onPress={() => followLink(link.url)}
       onLongPress={onLongPress}
       style={[styles.card, !isBanner && styles.sideBySide]}
@@ -60,9 +60,9 @@ export function LinkCard({ link, scope, compact, onLongPress }: LinkCardProps) {
         <Text variant="micro" color="accentText" align="left">
           {domain}
         </Text>
-        {warning && (
+        {isLookAlike && (
           <Text variant="micro" color="danger">
-            {warning}
+            This address has letters that can pass for others
           </Text>
         )}
       </View>

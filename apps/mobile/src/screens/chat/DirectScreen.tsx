@@ -32,7 +32,7 @@ export function DirectScreen({ navigation, route }: ScreenProps<'Direct'>) {
         subtitle="Direct"
         avatar={<Avatar name={name} url={peer.avatar_url} />}
         titleAction={{
-          label: `${name}, profile`,
+          label: 'Profile',
           onPress: () => navigation.push('Person', { userId: peer.id }),
         }}
       >

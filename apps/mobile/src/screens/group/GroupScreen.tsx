@@ -77,7 +77,7 @@ function GroupBar({
       subtitle={group ? countOf(group.member_count, 'member') + waiting : 'Group'}
       avatar={<Avatar name={name} url={photo} />}
       titleAction={{
-        label: `${name}, group settings`,
+        label: 'Group settings',
         onPress: () => navigation.navigate('GroupSettings', { groupId }),
       }}
     >

@@ -24,9 +24,6 @@ export const ChatRow = memo(function ChatRow({
 
   return (
     <Touchable
-      label={[name, unread > 0 && `${unread} unread`, unsentMark, muted && 'Muted']
-        .filter(Boolean)
-        .join(', ')}
       onPress={() => openChat({ conversation_id: chat.id, group_id: group?.id ?? null })}
       style={styles.row}
     >
@@ -54,8 +51,8 @@ export const ChatRow = memo(function ChatRow({
               {group?.role === 'owner' ? "You're the owner · No messages yet" : 'No messages yet'}
             </Text>
           )}
-          {muted && <Icon name="bellOff" color="muted" size="small" />}
-          <Badge count={unread} />
+          {muted && <Icon name="bellOff" label="Muted" color="muted" size="small" />}
+          <Badge count={unread} meaning="unread" />
         </View>
       </View>
     </Touchable>

@@ -27,11 +27,7 @@ export function StoryRings({ groupId }: { groupId: string }) {
       }
       ListFooterComponent={
         stories.status === 'error' ? (
-          <Ring
-            caption="Try again"
-            label="Stories couldn't load. Try again"
-            onPress={stories.retry}
-          >
+          <Ring caption="Try again" label="Stories couldn't load." onPress={stories.retry}>
             <Icon name="retry" color="muted" />
           </Ring>
         ) : null
@@ -59,7 +55,7 @@ function StoryRing({ story }: { story: Post }) {
     <Avatar name={name} url={author.avatar_url} size="tile" />
   );
   return (
-    <Ring caption={name} label={`Story by ${name}`} lit onPress={open}>
+    <Ring caption={name} label="Story by" lit onPress={open}>
       {blocked ? <Icon name="block" color="muted" /> : picture}
     </Ring>
   );
@@ -67,17 +63,22 @@ function StoryRing({ story }: { story: Post }) {
 
 interface RingProps {
   caption: string;
+  /** What a screen reader says for the picture, before the caption. */
   label?: string;
   lit?: boolean;
   onPress: () => void;
   children: ReactNode;
 }
 
-function Ring({ caption, lit, children, ...touch }: RingProps) {
+function Ring({ caption, label, lit, onPress, children }: RingProps) {
   const styles = useStyles();
   return (
-    <Touchable {...touch} style={styles.story}>
-      <View style={[styles.ring, lit && styles.lit]}>
+    <Touchable onPress={onPress} style={styles.story}>
+      <View
+        role={label ? 'img' : undefined}
+        aria-label={label}
+        style={[styles.ring, lit && styles.lit]}
+      >
         <View style={styles.picture}>{children}</View>
       </View>
       <Text variant="micro" color="muted" align="center" numberOfLines={1} style={styles.caption}>

@@ -34,7 +34,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
       }}
     >
       <Notice>
-        {`${warning}You're signed out everywhere now. After ${GRACE} your profile, photos, files and memberships are erased, and your messages show “Deleted user”. Signing in before then cancels this.`}
+        {`${warning}You'll be signed out everywhere. After ${GRACE} your profile, photos, files and memberships are erased, and your messages show “Deleted user”. Signing in before then cancels this.`}
       </Notice>
       {owned.length > 0 && (
         <Labelled

@@ -8,7 +8,11 @@ export function JumpToLatest({ onPress }: { onPress: () => void }) {
   const styles = useStyles();
   const unread = useConversation(useChat().conversationId, (chat) => chat.unread_count) ?? 0;
   return (
-    <Touchable label="Jump to latest" onPress={onPress} style={styles.button}>
+    <Touchable
+      label={unread ? `Jump to latest, ${unread} unread` : 'Jump to latest'}
+      onPress={onPress}
+      style={styles.button}
+    >
       <Icon name="down" />
       <View style={styles.count}>
         <Badge count={unread} />
