@@ -1,13 +1,8 @@
-import {
-  chromium,
-  type BrowserContext,
-  type BrowserContextOptions,
-  type Page,
-} from 'playwright-core';
+import { type BrowserContext, type BrowserContextOptions, type Page } from 'playwright-core';
 import { newChat } from '../../apps/api/test/chatting';
 import { startServer, type Env, type TestUser } from '../../apps/api/test/harness';
-import { findChromium } from '../../scripts/chromium.mjs';
 import { chatPath } from './chat-steps';
+import { launchChromium } from './launch-chromium';
 import { see, signIn, tab } from './steps';
 
 export type App = Awaited<ReturnType<typeof startApp>>;
@@ -15,13 +10,7 @@ export type App = Awaited<ReturnType<typeof startApp>>;
 /** The real server, serving the browser build to Chromium. */
 export async function startApp(env: Env = {}) {
   const server = await startServer(env);
-  const browser = await chromium.launch({
-    executablePath: findChromium(),
-    args: [
-      '--disable-background-networking',
-      '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
-    ],
-  });
+  const browser = await launchChromium();
   const faults: string[] = [];
   let timeHasMoved = false;
 

@@ -6,7 +6,7 @@ import QRCode from 'qrcode';
 import sharp from 'sharp';
 import { thumbHashToApproximateAspectRatio } from 'thumbhash';
 import { afterAll, beforeAll, expect, it } from 'vitest';
-import { colourAt, makePhoto, QUARTERS } from '../../test/fixtures';
+import { colourAt, makePhoto, QUARTERS, readHeicPhoto } from '../../test/fixtures';
 import { startServer } from '../../test/harness';
 import { download, refusalOf } from '../../test/stored';
 import { checkPixels } from './worker/photo';
@@ -40,6 +40,12 @@ it('shrinks a camera photo of more than 10 MB, with a thumbnail and a placeholde
   expect(thumbHashToApproximateAspectRatio(Buffer.from(photo.thumbhash, 'base64'))).toBeGreaterThan(
     1,
   );
+});
+
+it('turns a HEIC, even one named .jpg, into a JPEG of the same colours', async () => {
+  const stored = await roundTrip(await readHeicPhoto(), 'IMG_2.jpg');
+  expect(await sharp(stored).metadata()).toMatchObject({ format: 'jpeg', width: 2048 });
+  await expectQuarters(stored);
 });
 
 it.each([

@@ -14,17 +14,21 @@ export const closings = {
 } as const;
 export type Closing = (typeof closings)[keyof typeof closings];
 
+/** Between turns new sends are read, so the database stores one batch while the last goes out. */
+const WRITES_PER_TURN = 48;
+
 const corked: Writable[] = [];
 
-function uncorkAll(): void {
-  for (const stream of corked.splice(0)) stream.uncork();
+function uncorkSome(): void {
+  for (const stream of corked.splice(0, WRITES_PER_TURN)) stream.uncork();
+  if (corked.length > 0) setImmediate(uncorkSome);
 }
 
-/** Everything written in one turn of the event loop then leaves in one system call. */
-function corkForThisTurn(stream: Writable): void {
+/** Everything written to the stream until its turn comes then leaves in one system call. */
+function corkUntilItsTurn(stream: Writable): void {
   if (stream.writableCorked > 0) return;
   stream.cork();
-  if (corked.push(stream) === 1) setImmediate(uncorkAll);
+  if (corked.push(stream) === 1) setImmediate(uncorkSome);
 }
 
 /** The writing side of one signed-in socket. */
@@ -47,7 +51,7 @@ export class Connection {
   write(encodedFrames: Buffer): void {
     this.dropIfBehind();
     if (this.socket.readyState !== this.socket.OPEN) return;
-    corkForThisTurn(this.stream);
+    corkUntilItsTurn(this.stream);
     this.stream.write(encodedFrames);
   }
 

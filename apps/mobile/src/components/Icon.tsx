@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useTheme, type ColorName, type Theme } from '../theme';
@@ -12,7 +13,13 @@ interface IconProps {
   label?: string;
 }
 
-export function Icon({ name, color = 'text', size = 'regular', filled, label }: IconProps) {
+export const Icon = memo(function Icon({
+  name,
+  color = 'text',
+  size = 'regular',
+  filled,
+  label,
+}: IconProps) {
   const theme = useTheme();
   const side = theme.size.icon[size];
   return (
@@ -28,4 +35,4 @@ export function Icon({ name, color = 'text', size = 'regular', filled, label }: 
       </Svg>
     </View>
   );
-}
+});

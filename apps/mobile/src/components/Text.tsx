@@ -1,5 +1,9 @@
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { makeStyles, useTheme, type ColorName, type TextVariant } from '../theme';
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
+import { makeStyles, type ColorName, type TextVariant } from '../theme';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -9,14 +13,20 @@ interface TextProps extends NativeTextProps {
 }
 
 export function Text({ variant = 'body', color = 'text', align, style, ...props }: TextProps) {
-  const { colors } = useTheme();
   const styles = useStyles();
   return (
     <NativeText
       {...props}
-      style={[styles[variant], { color: colors[color], textAlign: align }, style]}
+      style={[styles[variant], styles[`${color} ink`], align && styles[align], style]}
     />
   );
 }
 
-const useStyles = makeStyles(({ type }) => type);
+// Made ahead, because a browser takes much longer over styles that are written inline.
+const useStyles = makeStyles(({ type, colors }): Record<string, TextStyle> => ({
+  ...type,
+  ...Object.fromEntries(Object.entries(colors).map(([name, color]) => [`${name} ink`, { color }])),
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+}));

@@ -7,7 +7,7 @@ export interface ChatScrollerProps<Row extends { key: string }> {
   /** Oldest first. */
   rows: readonly Row[];
   renderRow: (row: Row) => ReactElement;
-  rowMinHeight: number;
+  leastHeightOf: (row: Row, listWidth: number) => number;
   /** The row that it opens at, read once. Without one it opens at its end. */
   startIndex: number | undefined;
   /** While the end is in view, it stays in view as rows arrive or grow. */

@@ -7,12 +7,15 @@ import {
   useState,
   type CSSProperties,
 } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useTheme } from '../theme';
+import { planRuns } from './browser/drawn-rows';
 import { listen } from './browser/listen';
 import { createScrollKeeper } from './browser/scroll-keeper';
 import type { ChatScrollerProps } from './ChatScroller';
 
-/** How many screens of rows are in the page on either side of the one being read. */
-const SCREENS_DRAWN = 3;
+/** Of the window's height. The bars and the composer take the rest. */
+const LIST_SHARE = 0.85;
 
 /**
  * The phone's list reuses its rows out of order, which in a page would scramble what a screen
@@ -28,37 +31,30 @@ export function ChatScroller<Row extends { key: string }>({
   const keeper = useRef<ReturnType<typeof createScrollKeeper>>(null);
   const followedEnd = useRef(props.followsEnd);
   const [startKey] = useState(() => rows[props.startIndex ?? -1]?.key);
-  const [perScreen] = useState(() => Math.ceil(window.innerHeight / props.rowMinHeight));
-  // One screen is drawn first, so that a chat opens at once. No `around` means the end.
-  const [drawn, setDrawn] = useState({ around: startKey, screens: 1 });
-
-  const indexOf = (key?: string) => rows.findIndex((row) => row.key === key);
-  const centre = indexOf(drawn.around) < 0 ? rows.length : indexOf(drawn.around);
-  const reach = drawn.screens * perScreen;
+  const { width, height } = useWindowDimensions();
+  const listWidth = Math.min(width, useTheme().size.column);
+  const plan = planRuns(rows, (row) => props.leastHeightOf(row, listWidth) / (height * LIST_SHARE));
+  const [run, setRun] = useState(() => plan.opening(props.startIndex));
+  const [from, to] = plan.boundsOf(run);
 
   const survey = useEffectEvent(() => {
     const view = keeper.current?.survey();
-    const [top, bottom] = [indexOf(view?.keys[0]), indexOf(view?.keys.at(-1))];
+    const [top, bottom] = [plan.indexOf(view?.keys[0]), plan.indexOf(view?.keys.at(-1))];
     const lowest = rows[bottom];
     if (!view || !lowest) return;
 
     const atEnd = view.atEnd && bottom === rows.length - 1;
     props.onLowestInView(lowest);
     props.onAtEndChange(atEnd);
-    if (top < perScreen) props.onNearStart();
-    if (rows.length - bottom < perScreen) props.onNearEnd();
-
-    const around = atEnd && props.followsEnd ? undefined : view.keys[0];
-    const hasMoved =
-      around && drawn.around ? Math.abs(top - centre) > perScreen / 2 : around !== drawn.around;
-    if (hasMoved || drawn.screens < SCREENS_DRAWN) {
-      startTransition(() => setDrawn({ around, screens: SCREENS_DRAWN }));
-    }
+    if (plan.isNearStart(top)) props.onNearStart();
+    if (plan.isNearEnd(bottom)) props.onNearEnd();
+    const next = plan.around(run, top, bottom, atEnd && props.followsEnd);
+    if (next !== run) startTransition(() => setRun(next));
   });
 
   const settle = useEffectEvent(() => {
     // The page that brings the end into reach must not carry the reader there.
-    const followsEnd = props.followsEnd && centre + reach >= rows.length;
+    const followsEnd = props.followsEnd && to === rows.length - 1;
     keeper.current?.restore(followsEnd && followedEnd.current);
     followedEnd.current = followsEnd;
     survey();
@@ -77,19 +73,19 @@ export function ChatScroller<Row extends { key: string }>({
       stopListening();
     };
   }, [startKey]);
-  useLayoutEffect(() => settle(), [rows, drawn]);
+  useLayoutEffect(() => settle(), [rows, run]);
 
   return (
     <div
       ref={scroller}
       role="log"
       aria-label={props.label}
-      aria-live={drawn.around ? 'off' : 'polite'}
+      aria-live={run.last ? 'off' : 'polite'}
       tabIndex={0}
       style={scrollerStyle}
     >
       <div ref={content} style={contentStyle}>
-        {rows.slice(Math.max(0, centre - reach), centre + reach).map((row) => (
+        {rows.slice(from, to + 1).map((row) => (
           <Slot key={row.key} row={row} renderRow={renderRow} />
         ))}
       </div>
@@ -101,7 +97,11 @@ function RowSlot<Row extends { key: string }>({
   row,
   renderRow,
 }: Pick<ChatScrollerProps<Row>, 'renderRow'> & { row: Row }) {
-  return <div data-key={row.key}>{renderRow(row)}</div>;
+  return (
+    <div data-key={row.key} style={slotStyle}>
+      {renderRow(row)}
+    </div>
+  );
 }
 const Slot = memo(RowSlot) as typeof RowSlot;
 
@@ -116,3 +116,5 @@ const scrollerStyle: CSSProperties = {
   contain: 'strict',
 };
 const contentStyle: CSSProperties = { marginTop: 'auto' };
+// A row that only moves is then not painted again.
+const slotStyle: CSSProperties = { contain: 'content' };

@@ -44,7 +44,8 @@ export const size = {
 };
 
 export const chat = {
-  bubbleMaxWidth: '78%' as const,
+  /** The most of the list's width that a bubble takes. */
+  bubbleShare: 0.78,
   mediaWidth: 252,
   photoGap: 2,
   pagePreviewHeight: 120,

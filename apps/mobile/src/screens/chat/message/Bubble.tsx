@@ -71,7 +71,7 @@ export function Bubble({ item, own, onMenu }: BubbleProps) {
 const useStyles = makeStyles(({ chat, colors, radius, space }) => ({
   bubble: {
     flexShrink: 1,
-    maxWidth: chat.bubbleMaxWidth,
+    maxWidth: `${100 * chat.bubbleShare}%`,
     gap: space.xxs,
     padding: space.xs,
     borderRadius: radius.card,

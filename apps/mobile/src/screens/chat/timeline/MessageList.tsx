@@ -4,11 +4,12 @@ import { EmptyState, Pending } from '../../../components';
 import { ChatScroller } from '../../../native/ChatScroller';
 import { useAccount, useMe, useTimeline } from '../../../store';
 import { firstUnreadOf } from '../../../sync/summary';
-import { makeStyles, useTheme } from '../../../theme';
+import { makeStyles } from '../../../theme';
 import { ChatContext, type ChatActions } from '../chat-context';
 import { MessageRow } from '../message/MessageRow';
 import { MessageSheet } from '../message/MessageSheet';
 import { JumpToLatest } from './JumpToLatest';
+import { leastHeightOf } from './least-height';
 import { PagingStatus } from './PagingStatus';
 import { isStored, toRows, type ChatRow } from './rows';
 import { useChatViewer } from './use-chat-viewer';
@@ -19,7 +20,6 @@ type MessageListProps = JumpRequest & Pick<ChatActions, 'conversationId' | 'grou
 
 export function MessageList({ conversationId, groupId, ...request }: MessageListProps) {
   const styles = useStyles();
-  const theme = useTheme();
   const { drafts } = useAccount();
   const me = useMe();
   const timeline = useTimeline(conversationId);
@@ -71,7 +71,7 @@ export function MessageList({ conversationId, groupId, ...request }: MessageList
           label="Messages"
           rows={rows}
           renderRow={renderRow}
-          rowMinHeight={theme.chat.rowMinHeight}
+          leastHeightOf={leastHeightOf}
           startIndex={start < 0 ? undefined : start}
           followsEnd={!hasNewer}
           onNearStart={() => error ?? timeline.loadOlder()}
