@@ -1,6 +1,7 @@
-import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { Db } from '../db/database';
+import { preparedOnce } from '../db/prepared';
 import {
   albumPhotos,
   albums,
@@ -18,16 +19,19 @@ import {
 import { notFound } from '../errors';
 import { isKnownTo } from './people';
 
-const isMemberOf = (viewerId: string, groupId: PgColumn) => sql`exists (
+const isMemberOf = (viewerId: SQLWrapper, groupId: PgColumn) => sql`exists (
   select from ${memberships} mine
   where mine.group_id = ${groupId} and mine.user_id = ${viewerId} and mine.state = 'active')`;
 
-const takesPartIn = (viewerId: string, conversationId: PgColumn) => sql`exists (
+const takesPartIn = (viewerId: SQLWrapper, conversationId: PgColumn) => sql`exists (
   select from ${participants} mine
   where mine.conversation_id = ${conversationId} and mine.user_id = ${viewerId})`;
 
 /** Every column that can refer to a file, and who may read the file through that row. */
-const references: { column: PgColumn; isVisible: (viewerId: string, now: Date) => SQL }[] = [
+const references: {
+  column: PgColumn;
+  isVisible: (viewerId: SQLWrapper, now: SQLWrapper) => SQL;
+}[] = [
   {
     column: messageAttachments.fileId,
     isVisible: (viewerId) => takesPartIn(viewerId, messageAttachments.conversationId),
@@ -41,7 +45,7 @@ const references: { column: PgColumn; isVisible: (viewerId: string, now: Date) =
     isVisible: (viewerId, now) => sql`exists (
       select from ${posts}
       where ${posts.id} = ${postPhotos.postId} and ${isMemberOf(viewerId, posts.groupId)}
-        and (${posts.expiresAt} is null or ${posts.expiresAt} >= ${now.toISOString()}))`,
+        and (${posts.expiresAt} is null or ${posts.expiresAt} >= ${now}))`,
   },
   {
     column: albumPhotos.fileId,
@@ -81,16 +85,22 @@ export const isUnreferenced = sql.join(
   sql` and `,
 );
 
-/** A file is its uploader's until something refers to it, and then that thing's readers'. */
-export async function requireReadableFile(db: Db, viewerId: string, fileId: string, now: Date) {
+const readableFile = preparedOnce((db) => {
+  const [viewerId, now] = [sql.placeholder('viewerId'), sql.placeholder('now')];
   const grounds = [
     ...references.map(({ column, isVisible }) => refersToFile(column, isVisible(viewerId, now))),
     sql`(${files.uploaderId} = ${viewerId} and ${isUnreferenced})`,
   ];
-  const [file] = await db
+  return db
     .select()
     .from(files)
-    .where(and(eq(files.id, fileId), sql`(${sql.join(grounds, sql` or `)})`));
+    .where(and(eq(files.id, sql.placeholder('fileId')), sql`(${sql.join(grounds, sql` or `)})`))
+    .prepare('readable_file');
+});
+
+/** A file is its uploader's until something refers to it, and then that thing's readers'. */
+export async function requireReadableFile(db: Db, viewerId: string, fileId: string, now: Date) {
+  const [file] = await readableFile(db).execute({ viewerId, fileId, now: now.toISOString() });
   if (!file) throw notFound('file');
   return file;
 }

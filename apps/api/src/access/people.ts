@@ -4,16 +4,16 @@ import { accounts, blocks, memberships, participants, users } from '../db/schema
 type UserId = string | SQLWrapper;
 
 /** Of a `users` row: shares a group or a direct thread with the viewer, who may see the profile. */
-export const sharesChatWith = (viewerId: string): SQL => sql`${users.id} in (
-  select theirs.user_id from ${participants} mine
+export const sharesChatWith = (viewerId: UserId): SQL => sql`exists (
+  select from ${participants} mine
     join ${participants} theirs on theirs.conversation_id = mine.conversation_id
-  where mine.user_id = ${viewerId})`;
+  where mine.user_id = ${viewerId} and theirs.user_id = ${users.id})`;
 
 /**
  * Of a `users` row: the viewer may know its name. What past members wrote stays in a group, and an
  * erased person's row says only "Deleted user".
  */
-export const isKnownTo = (viewerId: string): SQL => sql`(
+export const isKnownTo = (viewerId: UserId): SQL => sql`(
   ${users.id} = ${viewerId}
   or exists (
     select from ${memberships} theirs

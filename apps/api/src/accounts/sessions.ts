@@ -1,14 +1,20 @@
-import { and, eq, ne } from 'drizzle-orm';
+import { and, eq, ne, sql } from 'drizzle-orm';
 import type { Caller, Context } from '../context';
 import type { Db } from '../db/database';
+import { preparedOnce } from '../db/prepared';
 import { sessions } from '../db/schema';
 import { digest, newToken } from './secrets';
 
-export async function authenticate(ctx: Context, token: string): Promise<Caller | null> {
-  const [caller] = await ctx.db
+const callerOfToken = preparedOnce((db) =>
+  db
     .select({ userId: sessions.userId, sessionId: sessions.id })
     .from(sessions)
-    .where(eq(sessions.tokenHash, digest(token)));
+    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
+    .prepare('caller_of_token'),
+);
+
+export async function authenticate(ctx: Context, token: string): Promise<Caller | null> {
+  const [caller] = await callerOfToken(ctx.db).execute({ tokenHash: digest(token) });
   return caller ?? null;
 }
 

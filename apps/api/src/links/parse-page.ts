@@ -15,6 +15,17 @@ const SOURCES = {
   image: ['og:image', 'og:image:secure_url', 'og:image:url', 'twitter:image', 'twitter:image:src'],
 } as const;
 
+/** Any tag that neither describes the page nor hides what it holds, with the text after it. */
+const PLAIN_MARKUP =
+  /<\/?(?!meta|title|base|svg|script|style|textarea)[a-z][^<>]*>(?:[^<>]*(?=<))?/gi;
+
+/** Some pages describe themselves in their body, and parsing all of one takes ten times as long. */
+function withThinnedBody(html: string): string {
+  const headEnd = html.search(/<\/head>|<body[\s>]/i);
+  const start = headEnd < 0 ? SLICE : headEnd;
+  return html.slice(0, start) + html.slice(start).replace(PLAIN_MARKUP, '');
+}
+
 /** Nests only what matters here, since the cost of each tag grows with the depth. */
 class FlatParser extends Parser {
   protected override isVoidElement(name: string): boolean {
@@ -79,7 +90,7 @@ export async function parsePage({ url, contentType, body }: Omit<Resource, 'kind
     defaultEncoding: 'utf-8',
     maxBytes: 4096,
   });
-  const tags = await collectTags(html);
+  const tags = await collectTags(withThinnedBody(html));
   const firstOf = (names: readonly string[]) => names.map((name) => tags.get(name)).find(Boolean);
   return {
     title: tidy(firstOf(SOURCES.title), TITLE_LENGTH),

@@ -1,4 +1,4 @@
-import { MINUTE, SECOND } from '@pgc/shared';
+import { DAY, MINUTE, SECOND } from '@pgc/shared';
 import { Piscina } from 'piscina';
 import { workerPath } from '../paths';
 import { boundedQueue } from './bounded-queue';
@@ -22,9 +22,10 @@ function createLane(threads: number, timeLimitMs: number, idleTimeout: number) {
 }
 
 // Separate lanes, so that an album of HEIC photos holds up no ticket and no link card.
-const photos = createLane(2, MINUTE, 5 * MINUTE);
-const documents = createLane(1, 10 * SECOND, 5 * MINUTE);
-const linkImages = createLane(1, MINUTE, 5 * MINUTE);
+// A family's photos come hours apart, and each would otherwise wait for a thread to start.
+const photos = createLane(2, MINUTE, DAY);
+const documents = createLane(1, 10 * SECOND, DAY);
+const linkImages = createLane(1, MINUTE, DAY);
 // The HEIC decoder gives its memory back only when its thread ends.
 const heic = createLane(1, 2 * MINUTE, 10 * SECOND);
 

@@ -1,9 +1,10 @@
 import type { Message, ServerFrame } from '@pgc/shared';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { loadRosters, type Roster } from '../access/conversations';
 import { announce } from '../bus/announce';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
+import { preparedOnce } from '../db/prepared';
 import { conversations, messages } from '../db/schema';
 import { messageJson, toMessage } from './message-json';
 
@@ -20,11 +21,16 @@ interface Change {
   describe(changed: Message): ServerFrame;
 }
 
-async function readMessage(db: Db, messageId: string) {
-  const [row] = await db
+const messageById = preparedOnce((db) =>
+  db
     .select({ json: messageJson })
     .from(messages)
-    .where(eq(messages.id, messageId));
+    .where(eq(messages.id, sql.placeholder('messageId')))
+    .prepare('message_by_id'),
+);
+
+async function readMessage(db: Db, messageId: string) {
+  const [row] = await messageById(db).execute({ messageId });
   return row && toMessage(row.json);
 }
 

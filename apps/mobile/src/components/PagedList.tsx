@@ -4,12 +4,16 @@ import type { Paged } from '../store';
 import { makeStyles } from '../theme';
 import { Pending } from './Pending';
 
+const SCREENS_DRAWN = 7;
+
 interface PagedListProps<Item> {
   list: Paged<Item>;
   renderItem: (item: Item, index: number) => ReactElement | null;
   empty: ReactElement | null;
   header?: ReactElement | null;
   numColumns?: number;
+  /** For tall rows: how many fill a screen, and so are drawn before the rest. */
+  rowsPerScreen?: number;
   /** Leaves room to scroll the last row clear of a floating button. */
   underFloatingButton?: boolean;
   contentStyle?: StyleProp<ViewStyle>;
@@ -24,6 +28,8 @@ export function PagedList<Item extends { id: string }>({ list, ...props }: Paged
       keyExtractor={(item) => item.id}
       renderItem={({ item, index }) => props.renderItem(item, index)}
       numColumns={props.numColumns}
+      initialNumToRender={props.rowsPerScreen}
+      windowSize={SCREENS_DRAWN}
       onEndReached={() => void list.loadMore()}
       keyboardShouldPersistTaps="handled"
       ListHeaderComponent={props.header}

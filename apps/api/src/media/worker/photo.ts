@@ -4,6 +4,7 @@ import { rgbaToThumbHash } from 'thumbhash';
 import type { TaskResult } from '../tasks';
 
 export const THUMBNAIL_EDGE = 720;
+const PLACEHOLDER_EDGE = 32;
 const DECODE_SECONDS = 40;
 /** A JPEG shrinks while it is decoded, so it can be far larger in the same memory. */
 const MAX_MEGAPIXELS = { jpeg: 260, other: 70, linkImage: 50 };
@@ -66,10 +67,13 @@ export async function makeThumbnail(pixels: Pixels, backdrop = '#ffffff') {
   const small = await toPixels(
     fromPixels(pixels).flatten({ background: backdrop }).resize(within(THUMBNAIL_EDGE)),
   );
-  const tiny = await toPixels(fromPixels(small).resize(within(64)).ensureAlpha());
+  const [tiny, thumbnail] = await Promise.all([
+    toPixels(fromPixels(small).resize(within(PLACEHOLDER_EDGE)).ensureAlpha()),
+    fromPixels(small).jpeg({ quality: 78 }).toBuffer(),
+  ]);
   const hash = rgbaToThumbHash(tiny.info.width, tiny.info.height, tiny.data);
   return {
-    thumbnail: await fromPixels(small).jpeg({ quality: 78 }).toBuffer(),
+    thumbnail,
     thumbhash: Buffer.from(hash).toString('base64'),
     width: small.info.width,
     height: small.info.height,

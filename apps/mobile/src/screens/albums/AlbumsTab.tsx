@@ -32,6 +32,7 @@ export function AlbumsTab({ groupId }: { groupId: string }) {
             message="Start one, and everyone can add their photos to it."
           />
         }
+        rowsPerScreen={3}
         underFloatingButton
       />
       <FloatingButton

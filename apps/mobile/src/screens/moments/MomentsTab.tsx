@@ -22,6 +22,7 @@ export function MomentsTab({ groupId }: { groupId: string }) {
             message="Post an update or some photos, or a story that lasts a day."
           />
         }
+        rowsPerScreen={3}
         underFloatingButton
       />
       <FloatingButton

@@ -34,6 +34,7 @@ export function PlansTab({ groupId }: { groupId: string }) {
             message="Suggest a time and a place, and see who can come."
           />
         }
+        rowsPerScreen={3}
         underFloatingButton
       />
       <FloatingButton

@@ -18,6 +18,7 @@ export function PollsTab({ groupId }: { groupId: string }) {
             message="Ask a question, and let the group decide."
           />
         }
+        rowsPerScreen={3}
         underFloatingButton
       />
       <FloatingButton
