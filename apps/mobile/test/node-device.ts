@@ -40,6 +40,7 @@ export async function newHardware() {
     values,
     files,
     secret: null as string | null,
+    allowsPlainHttp: true,
     notifications: new Map(),
     online: newSignal(),
     foreground: newSignal(),
@@ -89,6 +90,7 @@ export async function newHardware() {
       foreground: hardware.foreground,
       files: guarded(files),
       photos: guarded(photos),
+      allowsPlainHttp: hardware.allowsPlainHttp,
       newId: () => randomUUID(),
       storage: guarded({
         getAllKeys: () => [...values.keys()],

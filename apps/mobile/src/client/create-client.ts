@@ -1,6 +1,6 @@
 import { endpoints, PRODUCT_NAME } from '@pgc/shared';
 import { createStore } from 'zustand/vanilla';
-import { createApi } from '../api/create-api';
+import { createApi, type Api } from '../api/create-api';
 import { RequestError, toRequestError } from '../api/request-error';
 import type { Device } from '../native/ports';
 import { tabChannel } from '../storage/tab-channel';
@@ -20,6 +20,12 @@ interface SessionState {
 }
 
 type Erasure = Parameters<Account['close']>[0];
+
+const unencrypted = () =>
+  new RequestError(0, {
+    code: 'https_required',
+    message: "That address isn't encrypted. Use the server's https:// address",
+  });
 
 export type Client = ReturnType<typeof createClient>;
 
@@ -41,8 +47,11 @@ export function createClient(
   let stopped = false;
 
   const currentServer = () => session.getState().serverUrl;
-  const publicApi = (serverUrl = currentServer()) =>
-    createApi(serverUrl, { timeoutMs: timings.requestTimeoutMs });
+  const isSafe = (serverUrl: string) => device.allowsPlainHttp || serverUrl.startsWith('https://');
+  const publicApi = (serverUrl = currentServer()): Api =>
+    isSafe(serverUrl)
+      ? createApi(serverUrl, { timeoutMs: timings.requestTimeoutMs })
+      : { call: () => Promise.reject(unencrypted()) };
   const inTurn = (work: () => Promise<void>) => device.siblings.exclusively('session', work);
 
   async function closeAccount(erase: Erasure) {
@@ -67,8 +76,9 @@ export function createClient(
       const [keys] = await Promise.all([keyring.read(), preferences.load()]);
       if (keys.session && keys.session.token === openToken) return;
       await closeAccount(erase);
-      const account = keys.session && (await open(keys.session));
-      openToken = keys.session?.token;
+      const usable = keys.session && isSafe(keys.session.serverUrl) ? keys.session : null;
+      const account = usable && (await open(usable));
+      openToken = usable?.token;
       session.setState({
         status: account ? 'signed-in' : 'signed-out',
         serverUrl: keys.serverUrl ?? currentServer(),
@@ -122,6 +132,7 @@ export function createClient(
       void keyring.revokeEnded();
     },
     chooseServer: async (serverUrl: string) => {
+      if (!isSafe(serverUrl)) throw unencrypted();
       await publicApi(serverUrl)
         .call(endpoints.getServerInfo)
         .catch((error: unknown) => {

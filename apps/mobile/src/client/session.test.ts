@@ -78,6 +78,16 @@ test('choosing another server signs out, and that server is asked nothing with t
   expect(other.requests).toEqual(['GET /server', 'GET /server']);
 });
 
+test('a release build sends nothing over plain HTTP, even with a session from a debug build', async () => {
+  const { app, proxy, ann } = await newScene();
+  app.hardware.allowsPlainHttp = false;
+  await app.restart();
+  expect(app.session().status).toBe('signed-out');
+  await expect(app.client.chooseServer(proxy.url)).rejects.toThrow("isn't encrypted");
+  await expect(app.signIn(ann)).rejects.toThrow("isn't encrypted");
+  expect([proxy.count('GET /server'), proxy.count('POST /auth/signin')]).toEqual([0, 1]);
+});
+
 test('preferences reach other tabs and survive a restart', async () => {
   const { app } = await newScene();
   const second = await app.newTab();

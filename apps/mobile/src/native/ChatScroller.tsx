@@ -60,7 +60,11 @@ export function ChatScroller<Row extends { key: string }>({
       onEndReachedThreshold={1}
       onViewableItemsChanged={({ viewableItems }) => {
         const lowest = viewableItems.at(-1);
-        if (lowest) props.onLowestInView(lowest.item);
+        if (!lowest) return;
+        props.onLowestInView(lowest.item);
+        // A list that opens at its very first row never reports a scroll.
+        if (startIndex === 0 && wasAtEnd.current === null)
+          props.onAtEndChange(lowest.item === rows.at(-1));
       }}
       onScroll={(event) => scrolled(event.nativeEvent)}
       keyboardShouldPersistTaps="handled"

@@ -1,7 +1,16 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { format } from 'date-fns/format';
 import { useState } from 'react';
-import { Keyboard, Platform, Pressable, Text, type StyleProp, type TextStyle } from 'react-native';
+import {
+  Keyboard,
+  Platform,
+  Pressable,
+  StyleSheet,
+  Text,
+  type StyleProp,
+  type TextStyle,
+} from 'react-native';
+import { size } from '../theme/metrics';
 
 export interface DateTimeInputProps {
   mode: 'date' | 'datetime';
@@ -53,7 +62,13 @@ export function DateTimeInput(props: DateTimeInputProps) {
 
   return (
     <>
-      <Pressable role="button" aria-label={props.label} aria-valuetext={shownValue} onPress={press}>
+      <Pressable
+        role="button"
+        aria-label={props.label}
+        aria-valuetext={shownValue}
+        onPress={press}
+        style={styles.target}
+      >
         <Text style={[props.textStyle, !value && { color: props.placeholderColor }]}>
           {shownValue}
         </Text>
@@ -71,3 +86,5 @@ export function DateTimeInput(props: DateTimeInputProps) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ target: { minHeight: size.target, justifyContent: 'center' } });

@@ -5,6 +5,7 @@ import { openSocket } from './open-socket';
 import { photos } from './photo-resizer';
 import type { Device } from './ports';
 import { secrets } from './secrets';
+import { allowsPlainHttp } from './server-address';
 import { siblings } from './siblings';
 import { foreground, online } from './signals';
 import { storage } from './storage';
@@ -18,6 +19,7 @@ export const device: Device = {
   online,
   foreground,
   siblings,
+  allowsPlainHttp,
   newId,
   openSocket,
 };

@@ -118,6 +118,8 @@ export interface Device {
   online: DeviceSignal;
   foreground: DeviceSignal;
   siblings: Siblings;
+  /** False in a release build for a phone. */
+  allowsPlainHttp: boolean;
   newId(): string;
   openSocket(url: string, token: string): WebSocket;
 }
