@@ -1,7 +1,8 @@
 import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
 import { build } from 'esbuild';
 
-const { dependencies } = JSON.parse(await readFile(new URL('package.json', import.meta.url)));
+// The root package is the one that gets installed, so it lists what the server needs at run time.
+const { dependencies } = JSON.parse(await readFile(new URL('../../package.json', import.meta.url)));
 
 const { outputFiles } = await build({
   absWorkingDir: import.meta.dirname,
@@ -12,7 +13,7 @@ const { outputFiles } = await build({
   platform: 'node',
   format: 'esm',
   target: 'node20',
-  external: Object.keys(dependencies).filter((name) => !name.startsWith('@pgc/')),
+  external: Object.keys(dependencies),
   write: false,
 });
 
