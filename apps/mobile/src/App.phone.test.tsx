@@ -39,7 +39,7 @@ async function pickTime(label, time) {
   NativeModules.RNCTimePicker.open.mockResolvedValue({ action: 'timeSetAction', ...chosen });
   await press(label);
   if (Platform.OS === 'ios')
-    act(() => screen.UNSAFE_getByType(DateTimePicker).props.onValueChange({}, time));
+    await act(async () => screen.UNSAFE_getByType(DateTimePicker).props.onValueChange({}, time));
   await see(new RegExp(String(time.getFullYear())));
 }
 

@@ -60,7 +60,8 @@ export function ChatScroller<Row extends { key: string }>({
       onEndReachedThreshold={1}
       onViewableItemsChanged={({ viewableItems }) => {
         const lowest = viewableItems.at(-1);
-        if (!lowest) return;
+        // The report comes after a delay, in which its row may have gone.
+        if (!lowest?.item) return;
         props.onLowestInView(lowest.item);
         // A list that opens at its very first row never reports a scroll.
         if (startIndex === 0 && wasAtEnd.current === null)

@@ -1,4 +1,4 @@
-const { AppState, NativeModules, Platform } = require('react-native');
+const { AppState, Linking, NativeModules, Platform } = require('react-native');
 
 Object.assign(NativeModules, require('./native-modules')(Platform.OS));
 Object.assign(globalThis, require('./network'));
@@ -7,6 +7,13 @@ Object.defineProperty(Platform, 'Version', {
   value: Platform.select({ ios: '18.0', android: 35 }),
 });
 globalThis.expo.uuidv4 = require('node:crypto').randomUUID;
+
+Linking.openSettings.mockResolvedValue();
+jest.spyOn(console, 'debug').mockImplementation(() => {});
+
+// A real server answers when it likes, so its updates cannot be wrapped in `act`.
+const { error } = console;
+console.error = (...words) => /not wrapped in act/.test(words[0]) || error(...words);
 
 // Hermes has none of these, so code that leans on them must fail here too.
 delete globalThis.crypto;
