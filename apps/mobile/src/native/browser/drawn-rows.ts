@@ -1,6 +1,8 @@
 /** The run of rows that is in the page. Without `last` it reaches the end, wherever that moves. */
 export interface Run {
   first: string | undefined;
+  /** Nothing was loaded above `first`. It loses its heading to older rows, which must fill in at once. */
+  wasOldest: boolean;
   last?: string;
 }
 
@@ -25,10 +27,10 @@ export function planRuns<Row extends { key: string }>(
     return at;
   }
 
-  function boundsOf({ first, last }: Run): [from: number, to: number] {
+  function boundsOf({ first, wasOldest, last }: Run): [from: number, to: number] {
     const [from, to] = [indexOf(first), last ? indexOf(last) : end];
     if (from < 0 && (!last || to < 0)) return [reach(rows.length, -MARGIN.usual), end];
-    return [Math.max(from, 0), to < 0 ? end : to];
+    return [Math.max(wasOldest ? reach(from, -MARGIN.least) : from, 0), to < 0 ? end : to];
   }
 
   return {
@@ -41,7 +43,11 @@ export function planRuns<Row extends { key: string }>(
     opening(startIndex = rows.length): Run {
       const to = reach(startIndex - 1, 1);
       const from = Math.min(startIndex, reach(to + 1, -1));
-      return { first: rows[from]?.key, last: startIndex > end ? undefined : rows[to]?.key };
+      return {
+        first: rows[from]?.key,
+        wasOldest: from === 0,
+        last: startIndex > end ? undefined : rows[to]?.key,
+      };
     },
 
     /** The run for the rows in view, or `run` itself while it will do. */
@@ -56,7 +62,9 @@ export function planRuns<Row extends { key: string }>(
       if (willDo) return run;
       const last = followsEnd ? undefined : rows[reach(bottom, MARGIN.usual)]?.key;
       const first = rows[reach(top, -MARGIN.usual)]?.key;
-      return first === run.first && last === run.last ? run : { first, last };
+      return first === run.first && last === run.last
+        ? run
+        : { first, wasOldest: first === rows[0]?.key, last };
     },
   };
 }
