@@ -16,6 +16,7 @@ import {
   say,
   see,
   seeNo,
+  settled,
   storedText,
   tab,
   text,
@@ -151,15 +152,19 @@ test('days are separated, and the place is kept on coming back from another tab'
   await ben.say('Next day');
   await press(page, 'Family');
   await inView(page, 'Next day');
-  await see(messageList(page), 'Yesterday');
   await see(messageList(page), 'Today');
 
+  await settled(page);
   await scrollBy(page, -700);
+  await settled(page);
   const before = await topOf(page, 'm25');
   await press(page, 'Shared');
   await see(page, 'No photos yet');
   await press(page, 'Back');
   await expect.poll(() => topOf(page, 'm25')).toBe(before);
+  await expect
+    .poll(() => scrollBy(page, -500).then(() => isInView(text(messageList(page), 'Yesterday'))))
+    .toBe(true);
 });
 
 test('a mention is chosen from a list, and opens at its message from Activity', async () => {
