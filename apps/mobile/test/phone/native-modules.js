@@ -40,7 +40,11 @@ module.exports = (platform) => ({
     removeListeners() {},
   },
   RNCCameraRollPermission: { addListener() {}, removeListeners() {} },
-  RNShare: { getConstants: () => ({}), open: jest.fn(async () => ({ success: true })) },
+  RNShare: {
+    getConstants: () => ({}),
+    isBase64File: async (url) => url.startsWith('data:'),
+    open: jest.fn(async () => ({ success: true })),
+  },
   RNCDatePicker: { open: jest.fn(), dismiss: jest.fn() },
   RNCTimePicker: { open: jest.fn(), dismiss: jest.fn() },
   RNCMaterialDatePicker: {},
