@@ -134,7 +134,10 @@ test('a denied camera leads to system settings, and a file that no app opens off
   await press(/odd\.pdf/);
   await see(/No app on this phone opens this file/);
   await press('Share');
-  await until(() => expect(RNShare.open.mock.lastCall[0].url).toMatch(/odd\.pdf$/));
+  await until(() => {
+    const [{ url, urls = [url] }] = RNShare.open.mock.lastCall;
+    expect(urls[0]).toMatch(/odd\.pdf$/);
+  });
 });
 
 test('a post, a plan, a poll and an album are made from their tabs', async () => {
