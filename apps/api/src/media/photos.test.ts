@@ -126,6 +126,16 @@ it.each([
   expect(Math.abs(line - ground)).toBeGreaterThan(200);
 });
 
+it('keeps the alpha channel of an opaque PNG, and gives it no backdrop', async () => {
+  const opaque = await sharp(await makePhoto())
+    .ensureAlpha()
+    .png()
+    .toBuffer();
+  const photo = await ann.upload(opaque, 'screenshot.png');
+  expect(photo).toMatchObject({ mime: 'image/png', backdrop: null });
+  expect(await sharp(await download(ann, photo.url)).metadata()).toMatchObject({ hasAlpha: true });
+});
+
 it.each(['png', 'jpeg'])('leaves the QR code in a %s screenshot scanning', async (format) => {
   const ticket = 'M1DOE/JANE EABC123 LHRLYSBA 0362 140Y014C0042 '.repeat(4);
   const screenshot = await sharp({

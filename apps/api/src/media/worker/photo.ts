@@ -82,7 +82,7 @@ export async function makeThumbnail(pixels: Pixels, backdrop = '#ffffff') {
 
 /** Always within `limits.photoBytes`: at 2048 px no JPEG or palette PNG comes near it. */
 async function encode(pixels: Pixels, options: { transparent: boolean; lossless: boolean }) {
-  const image = () => (options.transparent ? fromPixels(pixels) : fromPixels(pixels).removeAlpha());
+  const image = () => fromPixels(pixels);
   if (options.transparent || options.lossless) {
     const content = await image().png().toBuffer();
     if (content.length <= (options.transparent ? limits.photoBytes : LOSSLESS_BYTES))
