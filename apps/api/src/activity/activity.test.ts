@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { afterAll, beforeAll, expect, test } from 'vitest';
-import { inChat, newChat } from '../../test/chatting';
+import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
+import { answerTo, countTo, inChat, newChat, sendFrame } from '../../test/chatting';
 import { allPages, at, changeOf, quickUser } from '../../test/family';
-import { startServer, type TestServer } from '../../test/harness';
+import { spawnServer, startServer, type TestServer } from '../../test/harness';
 
 let server: TestServer;
 beforeAll(async () => void (server = await startServer()));
@@ -55,6 +55,18 @@ test('mentioning someone outside a chat shows them nothing, and deleting takes t
   expect(await activityOf(outsider)).toEqual([]);
   await sender.erase(sent);
   expect(await activityOf(ben)).toEqual([]);
+});
+
+test('acknowledged mentions survive a kill of the server, and a repeat adds none', async () => {
+  const doomed = await spawnServer();
+  onTestFinished(doomed.stop);
+  const { ann, ben, chatId } = await newChat(doomed);
+  const frames = countTo(5).map((n) => sendFrame(chatId, `@Ben ${n}`, { mention_ids: [ben.id] }));
+  for (const frame of frames) await answerTo(ann.socket, frame);
+  await doomed.kill();
+  await doomed.start();
+  expect(await answerTo(await ann.connect(), frames[4])).toMatchObject({ seq: 5 });
+  expect(await activityOf(ben)).toHaveLength(5);
 });
 
 test('a block hides entries and stops new ones, and removal takes them all', async () => {

@@ -1,11 +1,16 @@
 import { describeFiles, type Message, type NotificationPayload } from '@pgc/shared';
 import { and, eq, inArray, not } from 'drizzle-orm';
+import type { Roster } from '../access/conversations';
 import { excerpt } from '../activity/excerpt';
 import type { Context } from '../context';
 import { messages, users } from '../db/schema';
 import { groupBy } from '../group-by';
 import { deliver, findListeners, wants, type Listener } from './listeners';
-import type { StoredMessage } from './stored-message';
+
+export interface StoredMessage {
+  message: Message;
+  roster: Roster;
+}
 
 /** Each device hears of its latest mention in the burst, or else of the latest message. */
 function chooseAlerts(burst: StoredMessage[], listeners: Listener[]) {
@@ -32,7 +37,7 @@ const summarise = ({ body, attachments }: Message) =>
   body.trim() ? excerpt(body) : describeFiles(attachments);
 
 function toPayload(
-  { message, groupId }: StoredMessage,
+  { message, roster }: StoredMessage,
   senderName: string,
   groupName?: string | null,
 ): NotificationPayload {
@@ -41,7 +46,7 @@ function toPayload(
     id,
     title: groupName ?? senderName,
     body: groupName ? `${senderName}: ${summarise(message)}` : summarise(message),
-    target: { kind: 'message', conversation_id, group_id: groupId, seq },
+    target: { kind: 'message', conversation_id, group_id: roster.groupId, seq },
   };
 }
 

@@ -1,19 +1,16 @@
+import { announceActivity } from '../activity/record';
 import type { Routes } from '../http/router';
 import { previewPending } from '../links/pending';
 import { SendQueue } from '../messages/send/send-queue';
-import { notifyOfMessages } from '../notifications/message-notices';
+import { createMessageNotifier } from '../notifications/message-notices';
 import { serveSockets } from '../ws/serve-sockets';
 
 export const socketRoutes: Routes = (router, ctx) => {
+  const notify = createMessageNotifier(ctx);
   const sends = new SendQueue(ctx, (stored) => {
-    notifyOfMessages(
-      ctx,
-      stored.map(({ message, roster }) => ({
-        message,
-        groupId: roster.groupId,
-        recipientIds: roster.userIds,
-      })),
-    );
+    notify(stored);
+    const addressed = stored.flatMap(({ activity }) => activity.map(({ userId }) => userId));
+    announceActivity(ctx, [...new Set(addressed)]);
     const awaitingPreview = stored
       .filter(({ links }) => links[0]?.pending)
       .map(({ message }) => message.id);

@@ -1,5 +1,6 @@
 import { sql, type SQL } from 'drizzle-orm';
 import { PgDialect } from 'drizzle-orm/pg-core';
+import { insertActivity } from '../../activity/record';
 import type { Db } from '../../db/database';
 import {
   cancelledSends,
@@ -15,7 +16,7 @@ const rows = (name: string) => sql`json_to_recordset(${sql.placeholder(name)}::t
 
 // A row lock yields the row as last committed, even when that is newer than the statement's
 // snapshot. So `confirmed` sees every removal, block, cancellation or deletion that came first.
-const storeAll = sql`
+const storeTexts = sql`
   with runs as (
     select * from ${rows('runs')} as run(id uuid, roster_version bigint, length int)
   ), sends as (
@@ -41,7 +42,10 @@ const storeAll = sql`
     select id, conversation_id, seq, seq, sender_id, client_id, body,
       mention_ids, reply_to, created_at
     from placed
-  ), new_attachments as (
+  )`;
+
+const storeParts = sql`
+  new_attachments as (
     insert into ${messageAttachments} (message_id, conversation_id, seq, position, file_id)
     select id, conversation_id, seq, ordinality - 1, file_id
     from placed, unnest(file_ids) with ordinality as file_id where file_ids is not null
@@ -50,8 +54,10 @@ const storeAll = sql`
     select id, conversation_id, seq, link.*
     from placed, json_to_recordset(links) as link(position int, url text, pending boolean)
     where links is not null
-  )
-  table advanced`;
+  ), new_activity as (${insertActivity(sql.placeholder('activity'), sql`(table confirmed)`)})`;
+
+const hasParts = ({ message, links, activity }: Accepted) =>
+  message.attachments.length + links.length + activity.length > 0;
 
 const unlessEmpty = <Item>(items: Item[]) => (items.length > 0 ? items : undefined);
 
@@ -74,17 +80,17 @@ const toRow = ({ message, links }: Accepted) => ({
  * a roster they were judged by is out of date or one of them was cancelled. A repeat makes it throw.
  */
 export function prepareInsert(db: Db): (accepted: Accepted[]) => Promise<boolean> {
-  const statement = prepareSql<{ conversation_id: string; start: string }>(
-    db,
-    'store_sends',
-    storeAll,
-  );
+  const prepare = (name: string, writes: SQL) =>
+    prepareSql<{ conversation_id: string; start: string }>(db, name, sql`${writes} table advanced`);
+  // An insert costs time even with no rows, and most batches are bare text.
+  const textsOnly = prepare('store_texts', storeTexts);
+  const withParts = prepare('store_texts_and_parts', sql`${storeTexts}, ${storeParts}`);
 
   return async (accepted) => {
     if (accepted.length === 0) return true;
     const runs = [...groupBy(accepted, ({ roster }) => roster)];
     for (const [, run] of runs) run.forEach(({ message }, index) => (message.seq = index + 1));
-    const advanced = await statement({
+    const advanced = await (accepted.some(hasParts) ? withParts : textsOnly)({
       runs: JSON.stringify(
         runs.map(([{ conversationId, version }, { length }]) => ({
           id: conversationId,
@@ -93,6 +99,7 @@ export function prepareInsert(db: Db): (accepted: Accepted[]) => Promise<boolean
         })),
       ),
       sends: JSON.stringify(accepted.map(toRow)),
+      activity: JSON.stringify(accepted.flatMap(({ activity }) => activity)),
     });
     if (advanced.length === 0) return false;
     const starts = new Map(advanced.map((row) => [row.conversation_id, row.start]));

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { retryableSendCodes, toQuote, type Attachment } from '@pgc/shared';
+import { retryableSendCodes, toQuote, type Attachment, type Message } from '@pgc/shared';
 import { inArray } from 'drizzle-orm';
 import { refusalToWrite, type Roster } from '../../access/conversations';
+import { activityOfMessage } from '../../activity/message-activity';
 import type { Db } from '../../db/database';
 import { files } from '../../db/schema';
 import { ApiError, invalid, notFound } from '../../errors';
@@ -54,25 +55,27 @@ export function judge(
     attachments.push(toAttachment(file));
   }
 
+  const message: Message = {
+    id: randomUUID(),
+    conversation_id: roster.conversationId,
+    seq: 0,
+    stamp: 0,
+    sender_id: senderId,
+    client_id: frame.client_id,
+    body: frame.body,
+    mention_ids: frame.mention_ids?.filter((id) => roster.userIds.includes(id)) ?? [],
+    reply_to: original?.id ?? null,
+    quote: original ? toQuote(original.json) : null,
+    created_at: createdAt,
+    deleted: false,
+    attachments,
+    link_preview: null,
+    reactions: [],
+  };
   return {
     roster,
+    message,
     links: linkRows(frame.body, frame.link_preview ?? true),
-    message: {
-      id: randomUUID(),
-      conversation_id: roster.conversationId,
-      seq: 0,
-      stamp: 0,
-      sender_id: senderId,
-      client_id: frame.client_id,
-      body: frame.body,
-      mention_ids: frame.mention_ids?.filter((id) => roster.userIds.includes(id)) ?? [],
-      reply_to: original?.id ?? null,
-      quote: original ? toQuote(original.json) : null,
-      created_at: createdAt,
-      deleted: false,
-      attachments,
-      link_preview: null,
-      reactions: [],
-    },
+    activity: activityOfMessage(message, roster),
   };
 }

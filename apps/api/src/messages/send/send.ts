@@ -1,5 +1,6 @@
 import type { Message, SendFrame } from '@pgc/shared';
 import type { Roster } from '../../access/conversations';
+import type { ActivityEntry } from '../../activity/record';
 import type { ApiError } from '../../errors';
 import type { linkRows } from '../../links/message-links';
 
@@ -12,6 +13,7 @@ export interface Send {
 export interface Accepted {
   message: Message;
   links: ReturnType<typeof linkRows>;
+  activity: ActivityEntry[];
   roster: Roster;
 }
 
