@@ -8,6 +8,7 @@ function project(platform) {
     setupFiles: [
       ...preset.setupFiles,
       'react-native-gesture-handler/jestSetup',
+      '@shopify/flash-list/jestSetup',
       '<rootDir>/test/phone/setup.js',
     ],
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>

@@ -43,7 +43,5 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...require('@gorhom/bottom-sheet/mock'),
 }));
-// FlashList draws nothing until it has been measured.
-jest.mock('@shopify/flash-list', () => ({ FlashList: require('react-native').FlatList }));
 
 require('@notifee/react-native').default.getInitialNotification.mockResolvedValue(null);
