@@ -8,6 +8,7 @@ export const DAY = 24 * HOUR;
 /** Text limits count Unicode code points. */
 export const limits = {
   pageSize: 50,
+  search: 200,
   displayName: 40,
   bio: 160,
   passwordMin: 12,

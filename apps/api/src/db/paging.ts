@@ -1,5 +1,5 @@
 import { id, limits, type Page } from '@pgc/shared';
-import { asc, desc, ilike, sql, type Column, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { asc, desc, sql, type Column, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { invalid } from '../errors';
 
 type KeyKind = 'time' | 'number' | 'id';
@@ -52,9 +52,4 @@ export function keyset(by: readonly Key[], direction: 'asc' | 'desc', cursor: st
       return { items, next_cursor: key ? key.join('_') : null };
     },
   };
-}
-
-/** Matches `text` anywhere in the column, in any letter case, with `%` and `_` as themselves. */
-export function containsText(column: Column | SQL, text: string): SQL {
-  return ilike(column, `%${text.replace(/[\\%_]/g, '\\$&')}%`);
 }

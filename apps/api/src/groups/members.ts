@@ -9,8 +9,9 @@ import {
 } from '../access/groups';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
-import { containsText, keyset } from '../db/paging';
+import { keyset } from '../db/paging';
 import { memberships, users } from '../db/schema';
+import { containsText } from '../db/search';
 import { ApiError, invalid } from '../errors';
 import { personColumns, toPerson } from '../people/person';
 import { changeGroup } from './change-group';

@@ -3,8 +3,9 @@ import type { Page, SharedLink } from '@pgc/shared';
 import { and, eq, or } from 'drizzle-orm';
 import { requireParticipant } from '../access/conversations';
 import type { Context } from '../context';
-import { containsText, keyset } from '../db/paging';
+import { keyset } from '../db/paging';
 import { files, messageLinks, messages } from '../db/schema';
+import { containsText } from '../db/search';
 import { originColumns, toOrigin } from '../media/shared-files';
 import { toLinkPreview } from './to-preview';
 

@@ -2,8 +2,9 @@ import type { AttachmentKind, Page, SharedFile } from '@pgc/shared';
 import { and, eq } from 'drizzle-orm';
 import { requireParticipant } from '../access/conversations';
 import type { Context } from '../context';
-import { containsText, keyset } from '../db/paging';
+import { keyset } from '../db/paging';
 import { files, messageAttachments, messages } from '../db/schema';
+import { containsText } from '../db/search';
 import { toAttachment } from './attachment';
 
 export const originColumns = {
@@ -30,7 +31,7 @@ export async function listSharedFiles(
   await requireParticipant(ctx.db, userId, id);
   const { conversationId, messageId, fileId, seq, position } = messageAttachments;
   const paging = keyset([seq, position], 'desc', cursor);
-  const search = q ? containsText(files.name, q.normalize('NFC')) : undefined;
+  const search = q ? containsText(files.name, q) : undefined;
   const rows = await ctx.db
     .select({ origin: originColumns, position, file: files })
     .from(messageAttachments)

@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import type { Endpoints } from './endpoint';
-import { byId, id, instant, pageOf, pageQuery, trimmedText } from './fields';
-import { limits } from '../limits';
+import { byId, id, instant, pageOf, pageQuery, searchQuery } from './fields';
 import { Role } from './groups';
 import { Message } from './messages';
 import { GroupLabel, Person } from './people';
@@ -42,7 +41,7 @@ export const conversationEndpoints = {
     method: 'GET',
     path: '/contacts',
     summary: 'People the caller may start a direct thread with',
-    query: pageQuery.extend({ q: trimmedText('The search', limits.displayName).optional() }),
+    query: searchQuery,
     response: pageOf(Person),
     topics: ['members', 'people', 'blocks', 'conversations'],
   },

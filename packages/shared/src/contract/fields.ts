@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { limits } from '../limits';
 
 export const id = z.guid('That id is not valid').toLowerCase();
 export const byId = z.object({ id });
@@ -47,6 +48,10 @@ export function distinctIds(label: string, max: number) {
 
 /** `cursor` is the `next_cursor` of the page before. */
 export const pageQuery = z.object({ cursor: verbatimText('The cursor', 200).optional() });
+
+export const searchQuery = pageQuery.extend({
+  q: trimmedText('The search', limits.search).optional(),
+});
 
 export function pageOf<Item extends z.ZodType>(item: Item) {
   return z.object({ items: z.array(item), next_cursor: z.string().nullable() });

@@ -1,7 +1,16 @@
 import { z } from 'zod';
 import { limits } from '../limits';
 import type { Endpoints } from './endpoint';
-import { byId, id, instant, pageOf, pageQuery, requiredText, trimmedText } from './fields';
+import {
+  byId,
+  id,
+  instant,
+  pageOf,
+  pageQuery,
+  requiredText,
+  searchQuery,
+  trimmedText,
+} from './fields';
 import { GroupLabel, Person } from './people';
 
 export const JoinMode = z.enum(['invite', 'request'], 'The join mode is "invite" or "request"');
@@ -115,7 +124,7 @@ export const groupEndpoints = {
     path: '/groups/:id/members',
     summary: 'Active members, optionally by part of a name',
     params: byId,
-    query: pageQuery.extend({ q: trimmedText('The search', limits.displayName).optional() }),
+    query: searchQuery,
     response: pageOf(Member),
     topics: ['members', 'people'],
   },

@@ -1,11 +1,10 @@
 import { z } from 'zod';
 import type { Endpoints } from './endpoint';
-import { byId, id, instant, pageOf, pageQuery, trimmedText } from './fields';
+import { byId, id, instant, pageOf, searchQuery } from './fields';
 import { LinkPreview } from './links';
 import { Attachment, AttachmentKind } from './media';
 
 const origin = z.object({ message_id: id, seq: z.int(), sender_id: id, created_at: instant });
-const searchQuery = pageQuery.extend({ q: trimmedText('The search', 200).optional() });
 
 export const SharedFile = origin.extend({ attachment: Attachment });
 export type SharedFile = z.infer<typeof SharedFile>;

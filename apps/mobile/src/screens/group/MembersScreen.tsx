@@ -1,4 +1,4 @@
-import { endpoints, limits, type Member, type Role } from '@pgc/shared';
+import { endpoints, type Member, type Role } from '@pgc/shared';
 import { useState } from 'react';
 import {
   AppBar,
@@ -7,7 +7,7 @@ import {
   PagedList,
   PersonRow,
   Screen,
-  SearchField,
+  useSearch,
 } from '../../components';
 import type { ScreenProps } from '../../navigation/params';
 import { useAccount, usePagedEndpoint } from '../../store';
@@ -21,22 +21,17 @@ export function MembersScreen({ navigation, route }: ScreenProps<'Members'>) {
   const { groupId } = route.params;
   const { userId } = useAccount();
   const myRole = useGroup(groupId).data?.role ?? 'member';
-  const [search, setSearch] = useState('');
+  const { field, q } = useSearch('Search by name');
   const [managed, setManaged] = useState<Member>();
   const members = usePagedEndpoint(endpoints.listMembers, {
     params: { id: groupId },
-    query: { q: search.trim() || undefined },
+    query: { q },
   });
 
   return (
     <Screen>
       <AppBar title="Members" />
-      <SearchField
-        label="Search by name"
-        value={search}
-        onChangeText={setSearch}
-        maxLength={limits.displayName}
-      />
+      {field}
       <PagedList
         list={members}
         renderItem={(member) => (

@@ -1,21 +1,19 @@
-import { endpoints, limits } from '@pgc/shared';
-import { useState } from 'react';
+import { endpoints } from '@pgc/shared';
 import {
   AppBar,
   EmptyState,
   PagedList,
   PersonRow,
   Screen,
-  SearchField,
   toastError,
+  useSearch,
 } from '../../components';
 import type { ScreenProps } from '../../navigation/params';
 import { usePagedEndpoint } from '../../store';
 import { useDirectThread } from './use-direct-thread';
 
 export function NewDirectScreen({ navigation }: ScreenProps<'NewDirect'>) {
-  const [search, setSearch] = useState('');
-  const q = search.trim() || undefined;
+  const { field, q } = useSearch('Search by name');
   const contacts = usePagedEndpoint(endpoints.listContacts, { query: { q } });
   const { threadWith, pending } = useDirectThread();
 
@@ -29,12 +27,7 @@ export function NewDirectScreen({ navigation }: ScreenProps<'NewDirect'>) {
   return (
     <Screen>
       <AppBar title="New message" />
-      <SearchField
-        label="Search by name"
-        value={search}
-        onChangeText={setSearch}
-        maxLength={limits.displayName}
-      />
+      {field}
       <PagedList
         list={contacts}
         renderItem={(person) => (

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { AppBar, Screen, SearchField, Segments, useSettled } from '../../components';
+import { AppBar, Screen, Segments, useSearch } from '../../components';
 import type { ScreenProps } from '../../navigation/params';
 import { useOpenChat } from '../../navigation/use-open-target';
 import { useConversation } from '../../store';
@@ -23,9 +23,8 @@ export function SharedScreen({ route }: ScreenProps<'Shared'>) {
   const group = useConversation(conversationId, (chat) => chat.group);
   const peer = useConversation(conversationId, (chat) => chat.peer);
   const [section, setSection] = useState<Section>('Photos');
-  const [search, setSearch] = useState('');
-  const q = useSettled(search.trim()) || undefined;
   const { List, searchLabel } = sections[section];
+  const { field, q } = useSearch(searchLabel);
 
   return (
     <Screen>
@@ -33,7 +32,7 @@ export function SharedScreen({ route }: ScreenProps<'Shared'>) {
       <View style={styles.sections}>
         <Segments label="Kind" options={options} value={section} onChange={setSection} />
       </View>
-      <SearchField label={searchLabel} value={search} onChangeText={setSearch} />
+      {field}
       <List
         conversationId={conversationId}
         groupId={group?.id}

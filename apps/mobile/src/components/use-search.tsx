@@ -1,0 +1,40 @@
+import { limits } from '@pgc/shared';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { makeStyles } from '../theme';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { TextField } from './TextField';
+import { useSettled } from './use-settled';
+
+/** A search `field` to render, and as `q` what it held at the last pause in typing. */
+export function useSearch(label: string) {
+  const styles = useStyles();
+  const [typed, setTyped] = useState('');
+  const field = (
+    <View style={styles.bar}>
+      <TextField
+        label={label}
+        hideLabel
+        placeholder={label.toLowerCase()}
+        value={typed}
+        onChangeText={setTyped}
+        maxLength={limits.search}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        leading={<Icon name="search" color="muted" size="medium" />}
+        trailing={
+          typed !== '' && (
+            <IconButton icon="close" label="Clear" color="muted" onPress={() => setTyped('')} />
+          )
+        }
+      />
+    </View>
+  );
+  return { field, q: useSettled(typed.trim()) || undefined };
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  bar: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+}));
