@@ -23,7 +23,7 @@ export function MessageList({ conversationId, groupId, ...request }: MessageList
   const { drafts } = useAccount();
   const me = useMe();
   const timeline = useTimeline(conversationId);
-  const { messages, unsent, hasNewer, error } = timeline;
+  const { messages, unsent, hasOlder, hasNewer, error } = timeline;
   const { place, highlighted, jumpTo, jumpToLatest } = usePlace(timeline, request);
   const { unreadAfter, sawUpTo } = useReading(conversationId);
   const openPhoto = useChatViewer(messages, conversationId, groupId);
@@ -32,9 +32,12 @@ export function MessageList({ conversationId, groupId, ...request }: MessageList
   const isAway = hasNewer || scrolledInTurn === place?.turn;
 
   const firstUnread = unreadAfter === null ? undefined : firstUnreadOf(timeline, unreadAfter, me);
+  const startSeq = place?.at === 'unread' ? firstUnread?.seq : place?.at;
+  // The oldest row's heading depends on the page above it, whose arrival would move what is read.
+  const holdsBackOldest = hasOlder && messages.length > 1 && messages[0]?.seq !== startSeq;
   const rows = useMemo(
-    () => toRows([...messages, ...unsent], me.id, firstUnread),
-    [messages, unsent, me.id, firstUnread],
+    () => toRows([...messages, ...unsent], me.id, firstUnread).slice(holdsBackOldest ? 1 : 0),
+    [messages, unsent, me.id, firstUnread, holdsBackOldest],
   );
   const menuRow = menuKey && rows.find(({ key }) => key === menuKey);
 
@@ -61,7 +64,6 @@ export function MessageList({ conversationId, groupId, ...request }: MessageList
     return <EmptyState icon="chat" title="No messages yet" message={message} />;
   }
 
-  const startSeq = place.at === 'unread' ? firstUnread?.seq : place.at;
   const start = rows.findIndex(({ item }) => item.seq === startSeq);
   return (
     <ChatContext value={actions}>
