@@ -61,7 +61,7 @@ export class BatchStore {
       this.rosters.set(roster.conversationId, roster);
     }
     const earlier = await loadEarlierVerdicts(tx, sends);
-    const references = await loadReferences(tx, sends);
+    const references = await loadReferences(tx, sends, { holdsFiles: true });
     const now = this.ctx.clock.now().toISOString();
 
     const stored: Accepted[] = [];

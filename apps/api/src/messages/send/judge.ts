@@ -13,12 +13,19 @@ import type { Accepted, Send } from './send';
 
 const byId = <Row extends { id: string }>(rows: Row[]) => new Map(rows.map((row) => [row.id, row]));
 
-/** The files and messages that the sends name. Plain text and links need no query. */
-export async function loadReferences(db: Db, sends: Send[]) {
+function selectFiles(db: Db, ids: string[], holds: boolean) {
+  const query = db.select().from(files).where(inArray(files.id, ids));
+  return holds ? query.for('key share') : query;
+}
+
+/**
+ * The files and messages that the sends name. Plain text and links need no query. In a transaction,
+ * `holdsFiles` keeps the sweep off the files until the commit.
+ */
+export async function loadReferences(db: Db, sends: Send[], { holdsFiles = false } = {}) {
   const fileIds = sends.flatMap(({ frame }) => frame.attachment_ids ?? []);
   const originalIds = sends.flatMap(({ frame }) => frame.reply_to ?? []);
-  const fileRows =
-    fileIds.length > 0 ? await db.select().from(files).where(inArray(files.id, fileIds)) : [];
+  const fileRows = fileIds.length > 0 ? await selectFiles(db, fileIds, holdsFiles) : [];
   const originals =
     originalIds.length > 0
       ? await db

@@ -3,7 +3,7 @@ import { afterAll, beforeAll, expect, test } from 'vitest';
 import { answerTo, newChat, received, sendFrame } from '../../../test/chatting';
 import { startServer, type TestServer } from '../../../test/harness';
 import { lockConversation } from '../../conversations/lock';
-import { cancelledSends, memberships, messages } from '../../db/schema';
+import { cancelledSends, files, memberships, messages } from '../../db/schema';
 
 let server: TestServer;
 beforeAll(async () => void (server = await startServer()));
@@ -71,4 +71,16 @@ test('a reply overtaken by the deletion of its original does not repeat the text
   );
   const { message } = await ann.socket.next(({ stamp }) => stamp === 2);
   expect(message.quote).toMatchObject({ deleted: true, excerpt: '' });
+});
+
+test('a send overtaken by the erasure of its file is told to upload it again', async () => {
+  const { ann } = await newChat(server);
+  const { id } = await ann.upload(Buffer.from('notes'), 'notes.txt');
+  let answer;
+  await server.ctx.db.transaction(async (tx) => {
+    await tx.delete(files).where(eq(files.id, id));
+    answer = ann.say('', { attachment_ids: [id] });
+    await expect.poll(() => isSomeoneWaiting(tx)).toBe(true);
+  });
+  expect((await answer).error.code).toBe('attachment_missing');
 });
