@@ -15,25 +15,19 @@ export const closings = {
 export type Closing = (typeof closings)[keyof typeof closings];
 
 /** Between turns new sends are read, so the database stores one batch while the last goes out. */
-const WRITES_PER_TURN = 48;
+const WRITES_PER_TURN = 64;
 
-const corked: Writable[] = [];
+const awaitingTurn: Connection[] = [];
 
-function uncorkSome(): void {
-  for (const stream of corked.splice(0, WRITES_PER_TURN)) stream.uncork();
-  if (corked.length > 0) setImmediate(uncorkSome);
-}
-
-/** Everything written to the stream until its turn comes then leaves in one system call. */
-function corkUntilItsTurn(stream: Writable): void {
-  if (stream.writableCorked > 0) return;
-  stream.cork();
-  if (corked.push(stream) === 1) setImmediate(uncorkSome);
+function flushSome(): void {
+  for (const connection of awaitingTurn.splice(0, WRITES_PER_TURN)) connection.flush();
+  if (awaitingTurn.length > 0) setImmediate(flushSome);
 }
 
 /** The writing side of one signed-in socket. */
 export class Connection {
   private answeredPing = true;
+  private unwritten: Buffer[] = [];
 
   constructor(
     readonly caller: Caller,
@@ -48,11 +42,18 @@ export class Connection {
     this.write(encodeFrames([JSON.stringify(frame)]));
   }
 
+  /** Everything written until the socket's turn comes then leaves in one system call. */
   write(encodedFrames: Buffer): void {
+    const isFirst = this.unwritten.push(encodedFrames) === 1;
+    if (isFirst && awaitingTurn.push(this) === 1) setImmediate(flushSome);
+  }
+
+  flush(): void {
+    const { unwritten } = this;
+    const bytes = unwritten.length > 1 ? Buffer.concat(unwritten) : unwritten[0];
+    this.unwritten = [];
     this.dropIfBehind();
-    if (this.socket.readyState !== this.socket.OPEN) return;
-    corkUntilItsTurn(this.stream);
-    this.stream.write(encodedFrames);
+    if (bytes && this.socket.readyState === this.socket.OPEN) this.stream.write(bytes);
   }
 
   /** Drops the socket if the ping before this one went unanswered. */
@@ -63,6 +64,7 @@ export class Connection {
   }
 
   close({ code, reason }: Closing): void {
+    this.flush();
     this.socket.close(code, reason);
   }
 

@@ -1,4 +1,5 @@
 import { ClientFrame } from '@pgc/shared';
+import { z } from 'zod';
 import { ApiError, invalid } from '../errors';
 import { parseInput } from '../http/input';
 
@@ -9,13 +10,14 @@ export interface ReadFrame {
 }
 
 const LONGEST_ECHOED_ID = 100;
+const CompiledFrame = z.compile(ClientFrame, { strict: true });
 
 export function readFrame(text: string): ReadFrame {
   let clientId: string | undefined;
   try {
     const json = JSON.parse(text) as { client_id?: unknown } | null;
     if (typeof json?.client_id === 'string') clientId = json.client_id.slice(0, LONGEST_ECHOED_ID);
-    return { clientId, frame: parseInput(ClientFrame, json) };
+    return { clientId, frame: parseInput(CompiledFrame, json) };
   } catch (error) {
     const frame = error instanceof ApiError ? error : invalid('The frame is not valid JSON');
     return { clientId, frame };

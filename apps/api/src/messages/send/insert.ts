@@ -12,28 +12,25 @@ import {
 import { groupBy } from '../../group-by';
 import type { Accepted } from './send';
 
-const rows = (name: string) => sql`json_to_recordset(${sql.placeholder(name)}::text::json)`;
+const chatIds = sql`${sql.placeholder('chatIds')}::uuid[]`;
+const runLength = sql`(${sql.placeholder('runLengths')}::int[])[array_position(${chatIds}, id)]`;
 
 // A row lock yields the row as last committed, even when that is newer than the statement's
-// snapshot. So `confirmed` sees every removal, block, cancellation or deletion that came first.
+// snapshot. So this sees every removal, block, cancellation or deletion that came first.
+const rostersAreCurrent = sql`${sql.placeholder('rosterVersions')}::bigint[] = array(
+  select roster_version from ${conversations}
+  where id = any(${chatIds}) order by id for no key update)`;
+
 const storeTexts = sql`
-  with runs as (
-    select * from ${rows('runs')} as run(id uuid, roster_version bigint, length int)
-  ), sends as (
-    select * from ${rows('sends')} as send(
+  with sends as (
+    select * from json_to_recordset(${sql.placeholder('sends')}::text::json) as send(
       id uuid, conversation_id uuid, place int, sender_id uuid, client_id uuid, body text,
       mention_ids uuid[], reply_to uuid, created_at timestamptz, file_ids uuid[], links json)
-  ), locked as (
-    select id, roster_version from ${conversations}
-    where id = any(array(select id from runs)) order by id for no key update
-  ), confirmed as (
-    select (select count(*) from locked join runs using (id, roster_version))
-        = (select count(*) from runs)
-      and not exists (select from sends join ${cancelledSends} using (sender_id, client_id))
   ), advanced as (
-    update ${conversations} chat set stamp = stamp + runs.length from runs
-    where chat.id = runs.id and chat.id = any(array(select id from runs)) and (table confirmed)
-    returning chat.id as conversation_id, stamp - runs.length as start
+    update ${conversations} set stamp = stamp + ${runLength}
+    where id = any(${chatIds}) and ${rostersAreCurrent}
+      and not exists (select from sends join ${cancelledSends} using (sender_id, client_id))
+    returning id as conversation_id, stamp - ${runLength} as start
   ), placed as (
     select sends.*, start + place as seq from sends join advanced using (conversation_id)
   ), new_messages as (
@@ -54,7 +51,7 @@ const storeParts = sql`
     select id, conversation_id, seq, link.*
     from placed, json_to_recordset(links) as link(position int, url text, pending boolean)
     where links is not null
-  ), new_activity as (${insertActivity(sql.placeholder('activity'), sql`(table confirmed)`)})`;
+  ), new_activity as (${insertActivity(sql.placeholder('activity'), sql`exists (table advanced)`)})`;
 
 const hasParts = ({ message, links, activity }: Accepted) =>
   message.attachments.length + links.length + activity.length > 0;
@@ -89,15 +86,12 @@ export function prepareInsert(db: Db): (accepted: Accepted[]) => Promise<boolean
   return async (accepted) => {
     if (accepted.length === 0) return true;
     const runs = [...groupBy(accepted, ({ roster }) => roster)];
+    runs.sort(([a], [b]) => (a.conversationId < b.conversationId ? -1 : 1));
     for (const [, run] of runs) run.forEach(({ message }, index) => (message.seq = index + 1));
     const advanced = await (accepted.some(hasParts) ? withParts : textsOnly)({
-      runs: JSON.stringify(
-        runs.map(([{ conversationId, version }, { length }]) => ({
-          id: conversationId,
-          roster_version: version,
-          length,
-        })),
-      ),
+      chatIds: runs.map(([roster]) => roster.conversationId),
+      rosterVersions: runs.map(([roster]) => roster.version),
+      runLengths: runs.map(([, run]) => run.length),
       sends: JSON.stringify(accepted.map(toRow)),
       activity: JSON.stringify(accepted.flatMap(({ activity }) => activity)),
     });
