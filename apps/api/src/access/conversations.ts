@@ -1,6 +1,7 @@
 import { and, eq, inArray, ne, not, sql, type SQLWrapper } from 'drizzle-orm';
 import { alias, QueryBuilder } from 'drizzle-orm/pg-core';
 import type { Db } from '../db/database';
+import { preparedOnce } from '../db/prepared';
 import { accounts, conversations, memberships, participants, users } from '../db/schema';
 import { ApiError, forbidden, notFound } from '../errors';
 import { requireAdmin } from './groups';
@@ -15,12 +16,22 @@ const cannotMessage = () => new ApiError(403, 'blocked', "You can't message this
 const eitherBlocks = (one: UserRef, other: UserRef) =>
   sql<boolean>`not (${hasNotBlocked(one, other)} and ${hasNotBlocked(other, one)})`;
 
-export async function requireParticipant(db: Db, userId: string, conversationId: string) {
-  const [conversation] = await db
+const conversationOfParticipant = preparedOnce((db) =>
+  db
     .select({ id: conversations.id, groupId: conversations.groupId, stamp: conversations.stamp })
     .from(conversations)
     .innerJoin(participants, eq(participants.conversationId, conversations.id))
-    .where(and(eq(conversations.id, conversationId), eq(participants.userId, userId)));
+    .where(
+      and(
+        eq(conversations.id, sql.placeholder('conversationId')),
+        eq(participants.userId, sql.placeholder('userId')),
+      ),
+    )
+    .prepare('conversation_of_participant'),
+);
+
+export async function requireParticipant(db: Db, userId: string, conversationId: string) {
+  const [conversation] = await conversationOfParticipant(db).execute({ userId, conversationId });
   if (!conversation) throw notFound('chat');
   return conversation;
 }

@@ -4,6 +4,7 @@ import { hasNotBlocked } from '../access/people';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { keyset } from '../db/paging';
+import { fixedLimit, preparedOnce } from '../db/prepared';
 import {
   conversations,
   groups,
@@ -18,18 +19,14 @@ import { messageJson, toMessage, type MessageJson } from '../messages/message-js
 import { groupLabelColumns, personColumns, toGroupLabel, toPerson } from '../people/person';
 
 /** One statement, so that each count and last message agrees with its conversation's stamp. */
-async function readConversations(
-  db: Db,
-  userId: string,
-  which: SQL | undefined,
-  limit: number,
-): Promise<Conversation[]> {
+function selectConversations(db: Db, which: SQL | undefined, limit: number) {
+  const userId = sql.placeholder('userId');
   const mine = db
     .select({ id: participants.conversationId })
     .from(participants)
     .where(and(eq(participants.userId, userId), which))
     .orderBy(participants.conversationId)
-    .limit(limit)
+    .limit(fixedLimit(limit))
     .as('mine');
   const readSeq = sql`coalesce(${readMarkers.seq}, 0)`;
   const newest = (value: SQL, count: number, condition?: SQL) =>
@@ -38,7 +35,7 @@ async function readConversations(
       .from(messages)
       .where(and(eq(messages.conversationId, conversations.id), condition))
       .orderBy(desc(messages.seq))
-      .limit(count);
+      .limit(fixedLimit(count));
   const isUnread = and(
     gt(messages.seq, readSeq),
     not(messages.deleted),
@@ -48,7 +45,7 @@ async function readConversations(
   const unread = newest(sql`1`, limits.unreadCount, isUnread);
   const peerId = sql`coalesce(nullif(${conversations.userA}, ${userId}), ${conversations.userB})`;
 
-  const rows = await db
+  return db
     .select({
       id: conversations.id,
       stamp: conversations.stamp,
@@ -70,33 +67,45 @@ async function readConversations(
       and(eq(readMarkers.conversationId, conversations.id), eq(readMarkers.userId, userId)),
     )
     .orderBy(conversations.id);
-
-  return rows.map(({ group, role, peer, last, ...row }) => ({
-    id: row.id,
-    kind: group ? 'group' : 'direct',
-    group: group && role && { ...toGroupLabel(group), role },
-    peer: peer && toPerson(peer),
-    stamp: row.stamp,
-    read_seq: row.readSeq,
-    unread_count: row.unreadCount,
-    last_message: last && toMessage(last),
-    created_at: row.createdAt.toISOString(),
-  }));
 }
+
+type ConversationRow = Awaited<ReturnType<typeof selectConversations>>[number];
+
+const toConversation = ({ group, role, peer, last, ...row }: ConversationRow): Conversation => ({
+  id: row.id,
+  kind: group ? 'group' : 'direct',
+  group: group && role && { ...toGroupLabel(group), role },
+  peer: peer && toPerson(peer),
+  stamp: row.stamp,
+  read_seq: row.readSeq,
+  unread_count: row.unreadCount,
+  last_message: last && toMessage(last),
+  created_at: row.createdAt.toISOString(),
+});
+
+const pageAfter = (cursor?: string) => keyset([participants.conversationId], 'asc', cursor);
+
+const firstPage = preparedOnce((db) =>
+  selectConversations(db, undefined, pageAfter().limit).prepare('first_conversations'),
+);
+const conversationById = preparedOnce((db) => {
+  const which = eq(participants.conversationId, sql.placeholder('conversationId'));
+  return selectConversations(db, which, 1).prepare('conversation_by_id');
+});
 
 export async function listConversations(
   { db }: Context,
   userId: string,
   cursor: string | undefined,
 ): Promise<Page<Conversation>> {
-  const paging = keyset([participants.conversationId], 'asc', cursor);
-  const found = await readConversations(db, userId, paging.where, paging.limit);
-  return paging.page(found, ({ id }) => [id]);
+  const paging = pageAfter(cursor);
+  const query = cursor ? selectConversations(db, paging.where, paging.limit) : firstPage(db);
+  const rows = await query.execute({ userId });
+  return paging.page(rows.map(toConversation), ({ id }) => [id]);
 }
 
 export async function getConversation({ db }: Context, userId: string, conversationId: string) {
-  const which = eq(participants.conversationId, conversationId);
-  const [conversation] = await readConversations(db, userId, which, 1);
-  if (!conversation) throw notFound('chat');
-  return conversation;
+  const [row] = await conversationById(db).execute({ userId, conversationId });
+  if (!row) throw notFound('chat');
+  return toConversation(row);
 }

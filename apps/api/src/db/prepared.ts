@@ -1,3 +1,4 @@
+import { sql, type Column } from 'drizzle-orm';
 import type { Db } from './database';
 
 /** For a query so frequent that writing and planning it would cost more than running it. */
@@ -9,3 +10,10 @@ export function preparedOnce<Query>(prepare: (db: Db) => Query): (db: Db) => Que
     return query;
   };
 }
+
+/** Unlike `inArray`, it reads the same for any number of ids, and so can be prepared. */
+export const isAmong = (column: Column, placeholder: string) =>
+  sql`${column} = any(${sql.placeholder(placeholder)}::uuid[])`;
+
+/** Drizzle sends a number as a parameter, and PostgreSQL keeps no plan with an unknown limit. */
+export const fixedLimit = (rows: number) => sql.raw(String(rows)) as unknown as number;

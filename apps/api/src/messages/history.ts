@@ -1,26 +1,44 @@
 import { limits, type Message } from '@pgc/shared';
-import { and, asc, desc, eq, gt, lt, type SQL } from 'drizzle-orm';
+import { and, asc, desc, eq, gt, lt, sql, type Column } from 'drizzle-orm';
 import { requireParticipant } from '../access/conversations';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
+import { fixedLimit, preparedOnce } from '../db/prepared';
 import { messages } from '../db/schema';
 import { invalid } from '../errors';
 import { messageJson, toMessage } from './message-json';
 
 const CHANGES_PER_PAGE = 200;
 
-async function readPage(db: Db, conversationId: string, range: SQL, order: SQL, size: number) {
-  const rows = await db
-    .select({ json: messageJson })
-    .from(messages)
-    .where(and(eq(messages.conversationId, conversationId), range))
-    .orderBy(order)
-    .limit(size + 1);
-  return {
-    page: rows.slice(0, size).map(({ json }) => toMessage(json)),
-    hasMore: rows.length > size,
+/** Gives a reader of the `size` messages that follow a given value of `counter`, up or down. */
+function pageReader(counter: Column, direction: 'asc' | 'desc', size: number) {
+  const [isBeyond, inOrder] = direction === 'asc' ? [gt, asc] : [lt, desc];
+  const query = preparedOnce((db) =>
+    db
+      .select({ json: messageJson })
+      .from(messages)
+      .where(
+        and(
+          eq(messages.conversationId, sql.placeholder('conversationId')),
+          isBeyond(counter, sql.placeholder('from')),
+        ),
+      )
+      .orderBy(inOrder(counter))
+      .limit(fixedLimit(size + 1))
+      .prepare(`messages_by_${counter.name}_${direction}`),
+  );
+  return async (db: Db, conversationId: string, from: number) => {
+    const rows = await query(db).execute({ conversationId, from });
+    return {
+      page: rows.slice(0, size).map(({ json }) => toMessage(json)),
+      hasMore: rows.length > size,
+    };
   };
 }
+
+const readOlder = pageReader(messages.seq, 'desc', limits.pageSize);
+const readNewer = pageReader(messages.seq, 'asc', limits.pageSize);
+const readChanged = pageReader(messages.stamp, 'asc', CHANGES_PER_PAGE);
 
 /** Access was checked as of `stamp`; the caller may have been removed before anything later. */
 const sentBy = (stamp: number, page: Message[]) => page.filter(({ seq }) => seq <= stamp);
@@ -34,11 +52,9 @@ export async function listMessages(
   if (before !== undefined && after !== undefined)
     throw invalid('Give `before` or `after`, not both', 'after');
   const { stamp } = await requireParticipant(db, userId, conversationId);
-  const [range, order] =
-    after === undefined
-      ? [lt(messages.seq, Math.min(before ?? Infinity, stamp + 1)), desc(messages.seq)]
-      : [gt(messages.seq, after), asc(messages.seq)];
-  const { page, hasMore } = await readPage(db, conversationId, range, order, limits.pageSize);
+  const { page, hasMore } = await (after === undefined
+    ? readOlder(db, conversationId, Math.min(before ?? Infinity, stamp + 1))
+    : readNewer(db, conversationId, after));
   return { messages: sentBy(stamp, page).sort((a, b) => a.seq - b.seq), has_more: hasMore, stamp };
 }
 
@@ -49,13 +65,7 @@ export async function listChanges(
   after: number,
 ) {
   const { stamp } = await requireParticipant(db, userId, conversationId);
-  const { page, hasMore } = await readPage(
-    db,
-    conversationId,
-    gt(messages.stamp, after),
-    asc(messages.stamp),
-    CHANGES_PER_PAGE,
-  );
+  const { page, hasMore } = await readChanged(db, conversationId, after);
   const last = page.at(-1);
   return {
     messages: sentBy(stamp, page),

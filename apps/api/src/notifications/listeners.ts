@@ -1,7 +1,8 @@
 import type { NotificationPayload, NotificationType, ServerFrame } from '@pgc/shared';
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
+import { isAmong, preparedOnce } from '../db/prepared';
 import {
   blocks,
   conversations,
@@ -14,9 +15,8 @@ import {
 
 export type Listener = Awaited<ReturnType<typeof findListeners>>[number];
 
-/** Registered devices of the people in these chats who have neither muted them nor opted out. */
-export async function findListeners(db: Db, conversationIds: string[]) {
-  return db
+const listenersIn = preparedOnce((db) =>
+  db
     .select({
       conversationId: conversations.id,
       groupName: groups.name,
@@ -37,12 +37,17 @@ export async function findListeners(db: Db, conversationIds: string[]) {
     )
     .where(
       and(
-        inArray(participants.conversationId, conversationIds),
+        isAmong(participants.conversationId, 'conversationIds'),
         notificationPrefs.enabled,
         sql`${memberships.muted} is not true`,
       ),
-    );
-}
+    )
+    .prepare('listeners_in'),
+);
+
+/** Registered devices of the people in these chats who have neither muted them nor opted out. */
+export const findListeners = (db: Db, conversationIds: string[]) =>
+  listenersIn(db).execute({ conversationIds });
 
 /** A null `type` has no switch of its own. */
 export function wants(listener: Listener, type: NotificationType | null, actorId: string): boolean {

@@ -1,8 +1,9 @@
 import { describeFiles, type Message, type NotificationPayload } from '@pgc/shared';
-import { and, eq, inArray, not } from 'drizzle-orm';
+import { and, eq, not } from 'drizzle-orm';
 import type { Roster } from '../access/conversations';
 import { excerpt } from '../activity/excerpt';
 import type { Context } from '../context';
+import { isAmong, preparedOnce } from '../db/prepared';
 import { messages, users } from '../db/schema';
 import { groupBy } from '../group-by';
 import { deliver, findListeners, wants, type Listener } from './listeners';
@@ -50,6 +51,15 @@ function toPayload(
   };
 }
 
+const sendersOfUndeleted = preparedOnce((db) =>
+  db
+    .select({ id: messages.id, senderName: users.displayName })
+    .from(messages)
+    .innerJoin(users, eq(users.id, messages.senderId))
+    .where(and(isAmong(messages.id, 'messageIds'), not(messages.deleted)))
+    .prepare('senders_of_undeleted'),
+);
+
 /** Two queries, however many messages and devices there are. */
 export async function alertDevices(ctx: Context, stored: StoredMessage[]): Promise<void> {
   const bursts = groupBy(stored, ({ message }) => message.conversation_id);
@@ -60,11 +70,7 @@ export async function alertDevices(ctx: Context, stored: StoredMessage[]): Promi
   if (alerts.length === 0) return;
 
   const messageIds = alerts.map((alert) => alert.stored.message.id);
-  const undeleted = await ctx.db
-    .select({ id: messages.id, senderName: users.displayName })
-    .from(messages)
-    .innerJoin(users, eq(users.id, messages.senderId))
-    .where(and(inArray(messages.id, messageIds), not(messages.deleted)));
+  const undeleted = await sendersOfUndeleted(ctx.db).execute({ messageIds });
   const senderNames = new Map(undeleted.map((row) => [row.id, row.senderName]));
 
   for (const { stored, audience } of alerts) {

@@ -1,4 +1,4 @@
-import { setTimeout as delay } from 'node:timers/promises';
+import { setTimeout as delay, setImmediate as nextTurn } from 'node:timers/promises';
 import type { Context } from '../context';
 import { alertDevices, type StoredMessage } from './message-alerts';
 
@@ -12,6 +12,8 @@ export function createMessageNotifier(ctx: Context): (stored: readonly StoredMes
 
   async function runRounds() {
     running = true;
+    // The messages themselves go out first.
+    await nextTurn();
     while (backlog.length > 0) {
       await alertDevices(ctx, backlog.splice(0)).catch((err: unknown) =>
         ctx.log.error({ err }, 'Could not notify of new messages'),
