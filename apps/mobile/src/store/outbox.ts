@@ -8,22 +8,24 @@ import { isUnsent, type OutboxEntry } from '../outbox/entry';
 import { canSendNow, overallProgress } from '../outbox/queue';
 import { useAccount } from './providers';
 
-/** Entries in every state, those still being stored included. */
-export function useEntries(conversationId?: string): OutboxEntry[] {
+/** A conversation's entries in every state, those still being stored included. */
+export function useEntries(conversationId: string): OutboxEntry[] {
   return useStore(
     useAccount().outbox.state,
     useShallow(({ entries, staged }) =>
-      [...entries, ...staged].filter(
-        (one) => !conversationId || one.conversation_id === conversationId,
-      ),
+      [...entries, ...staged].filter((one) => one.conversation_id === conversationId),
     ),
   );
 }
 
-/** Pending and failed messages, in sending order. */
+/** Stored messages that are pending or have failed, in sending order. */
 export function useOutbox(conversationId?: string): OutboxEntry[] {
-  const entries = useEntries(conversationId);
-  return useMemo(() => entries.filter(isUnsent), [entries]);
+  const isWanted = (entry: OutboxEntry) =>
+    isUnsent(entry) && (!conversationId || entry.conversation_id === conversationId);
+  return useStore(
+    useAccount().outbox.state,
+    useShallow(({ entries }) => entries.filter(isWanted)),
+  );
 }
 
 export function useUploadProgress(fileId: string): number | null {
