@@ -14,9 +14,11 @@ export function JumpToLatest({ onPress }: { onPress: () => void }) {
       style={styles.button}
     >
       <Icon name="down" />
-      <View style={styles.count}>
-        <Badge count={unread} />
-      </View>
+      {unread > 0 && (
+        <View style={styles.count}>
+          <Badge count={unread} />
+        </View>
+      )}
     </Touchable>
   );
 }
@@ -32,5 +34,6 @@ const useStyles = makeStyles(({ colors, line, space }) => ({
     borderWidth: line.hair,
     borderColor: colors.outline,
   },
-  count: { position: 'absolute', top: -space.md },
+  // The rim sets the count off from an amber bubble behind it.
+  count: { position: 'absolute', top: -space.md, borderWidth: line.bold, borderColor: colors.page },
 }));
