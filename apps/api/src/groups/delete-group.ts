@@ -63,7 +63,7 @@ const asTyped = (name: string) =>
   name
     .normalize('NFKC')
     .replace(/[‘’]/g, "'")
-    .replace(/\uFE0F/g, '');
+    .replace(/\uFE0F|\p{Cf}/gu, '');
 
 export function deleteGroup(ctx: Context, callerId: string, groupId: string, typedName: string) {
   return changeGroup(ctx, groupId, async (change) => {

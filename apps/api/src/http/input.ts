@@ -19,6 +19,10 @@ export function parseInput<Schema extends z.ZodType>(
   throw invalid(issue?.message ?? 'The request is not valid', issue?.path.join('.') || undefined);
 }
 
+/** `?before=` asks for no particular place, and must not be read as zero. */
+const withoutBlanks = (query = {}) =>
+  Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ''));
+
 const utf8 = new TextDecoder('utf-8', { fatal: true });
 
 /** An absent or empty body counts as `{}`, whatever content type came with it. */
@@ -44,9 +48,10 @@ export function readJsonInput(app: FastifyInstance): void {
     done();
   });
 
-  app.setValidatorCompiler<z.ZodType>(({ schema }) => (input: unknown) => {
+  app.setValidatorCompiler<z.ZodType>(({ schema, httpPart }) => (input: object | undefined) => {
+    const given = httpPart === 'querystring' ? withoutBlanks(input) : input;
     try {
-      return { value: parseInput(schema, input ?? {}) };
+      return { value: parseInput(schema, given ?? {}) };
     } catch (error) {
       return { error: error as Error };
     }

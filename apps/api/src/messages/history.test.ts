@@ -41,6 +41,7 @@ test('history comes in pages of 50, in either direction', async () => {
   expect(await ben.page()).toEqual({ messages: [], has_more: false, stamp: 0 });
   await Promise.all(countTo(120).map(() => ann.say()));
   expect(span(await ben.page())).toEqual([71, 120, true]);
+  expect(span(await ben.page({ before: '' }))).toEqual([71, 120, true]);
   expect(span(await ben.page({ before: 51 }))).toEqual([1, 50, false]);
   expect(span(await ben.page({ after: 10 }))).toEqual([11, 60, true]);
   expect(span(await ben.page({ after: 70 }))).toEqual([71, 120, false]);

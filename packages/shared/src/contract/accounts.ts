@@ -1,14 +1,14 @@
 import { z } from 'zod';
 import { limits } from '../limits';
+import { standardEmail } from '../rules/email';
 import { passwordProblem } from '../rules/password';
 import type { Endpoints } from './endpoint';
-import { id, requiredText, trimmedText, verbatimText } from './fields';
+import { id, requiredLine, requiredText, trimmedText, verbatimText } from './fields';
 import { Person } from './people';
 
 const email = z
   .string('Enter your email address')
-  .trim()
-  .toLowerCase()
+  .overwrite(standardEmail)
   .max(254, 'That email address is too long')
   .pipe(z.email({ pattern: z.regexes.html5Email, error: 'Enter a valid email address' }));
 const password = verbatimText('The password', limits.passwordMax).min(1, 'Enter your password');
@@ -20,7 +20,7 @@ export const SignUpForm = z
   .object({
     email,
     password,
-    display_name: requiredText('Your name', limits.displayName),
+    display_name: requiredLine('Your name', limits.displayName),
     birth_date: z.iso
       .date('Enter a real date of birth')
       .refine((date) => date >= '1900', 'Enter a real date of birth'),
@@ -118,7 +118,7 @@ export const accountEndpoints = {
     summary: "Edit the caller's profile",
     body: z
       .object({
-        display_name: requiredText('Your name', limits.displayName),
+        display_name: requiredLine('Your name', limits.displayName),
         bio: trimmedText('Your bio', limits.bio),
         avatar_id: id.nullable(),
       })

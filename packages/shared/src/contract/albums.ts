@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { limits } from '../limits';
 import type { Endpoints } from './endpoint';
-import { byId, distinctIds, id, instant, pageOf, pageQuery, requiredText } from './fields';
+import { byId, distinctIds, id, instant, pageOf, pageQuery, requiredLine } from './fields';
 import { Attachment } from './media';
 
 export const Album = z.object({
@@ -18,7 +18,7 @@ export type Album = z.infer<typeof Album>;
 export const AlbumPhoto = z.object({ id, photo: Attachment, uploader_id: id, created_at: instant });
 export type AlbumPhoto = z.infer<typeof AlbumPhoto>;
 
-export const AlbumForm = z.object({ title: requiredText('The title', limits.albumTitle) });
+export const AlbumForm = z.object({ title: requiredLine('The title', limits.albumTitle) });
 
 const topics = ['albums'] as const;
 

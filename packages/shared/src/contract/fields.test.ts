@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { distinctIds, instant, requiredText, verbatimText } from './fields';
+import { accountEndpoints } from './accounts';
+import { distinctIds, instant, requiredLine, requiredText, verbatimText } from './fields';
 import { groupEndpoints } from './groups';
 
 const problem = (schema, value) => schema.safeParse(value).error?.issues[0].message;
@@ -22,6 +23,27 @@ test.each([
   ['  abcde  ', undefined],
 ])('required text %j gives %s', (value, message) => {
   expect(problem(requiredText('The name', 5), value)).toBe(message);
+});
+
+test.each([
+  ['Ann\r\nLee', 'Ann Lee'],
+  ['\tAnn\u00a0 Lee ', 'Ann Lee'],
+  ['👩‍👩‍👧', '👩‍👩‍👧'],
+  ['\u200b \u200e', 'The name is required'],
+  ['Ann\0', "The name contains a character that can't be stored"],
+])('the name %j gives %j', (typed, outcome) => {
+  const name = requiredLine('The name', 7);
+  expect(problem(name, typed) ?? name.parse(typed)).toBe(outcome);
+});
+
+test.each([
+  ['\u202aAnn@Example.org\u202c ', 'ann@example.org'],
+  ['ａｎｎ＠example.org', 'ann@example.org'],
+  ['ann@Bücher.example', 'ann@xn--bcher-kva.example'],
+  ['ann@example.org@bücher.example', undefined],
+  ['ann@example.org\nBcc: ben@example.org', undefined],
+])('the email address typed as %j is read as %j', (email, read) => {
+  expect(accountEndpoints.requestReset.body.safeParse({ email }).data?.email).toBe(read);
 });
 
 test('ids that differ only in letter case are the same id', () => {

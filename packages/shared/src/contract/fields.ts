@@ -18,6 +18,10 @@ export const counterParam = z.coerce.number<number>().int().nonnegative();
 // PostgreSQL text cannot hold NUL or half of a surrogate pair.
 const isStorable = (value: string) => !value.includes('\0') && !/\p{Cs}/u.test(value);
 
+// NUL is left in, to be refused by name.
+const BLANKS = /(?:(?!\0)[\s\p{Cc}])+/gu;
+const VISIBLE = /[^\s\p{Cf}\p{M}]/u;
+
 const fitsIn = (max: number) => (value: string) =>
   value.length <= max || (value.length <= 2 * max && Array.from(value).length <= max);
 
@@ -37,6 +41,16 @@ export function trimmedText(label: string, max: number) {
 export function requiredText(label: string, max: number) {
   const missing = `${label} is required`;
   return z.string(missing).trim().min(1, missing).pipe(verbatimText(label, max));
+}
+
+/** A name or a title: one line, on which something can be seen. */
+export function requiredLine(label: string, max: number) {
+  const missing = `${label} is required`;
+  return z
+    .string(missing)
+    .overwrite((typed) => typed.replace(BLANKS, ' '))
+    .refine((line) => VISIBLE.test(line), missing)
+    .pipe(requiredText(label, max));
 }
 
 export function distinctIds(label: string, max: number) {

@@ -7,7 +7,7 @@ import {
   instant,
   pageOf,
   pageQuery,
-  requiredText,
+  requiredLine,
   searchQuery,
   trimmedText,
 } from './fields';
@@ -64,7 +64,7 @@ const inviteCode = z
   );
 
 const groupFields = z.object({
-  name: requiredText('The group name', limits.groupName),
+  name: requiredLine('The group name', limits.groupName),
   description: trimmedText('The description', limits.groupDescription).optional(),
   join_mode: JoinMode,
   photo_id: id.nullable().optional(),

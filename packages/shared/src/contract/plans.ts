@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { limits } from '../limits';
 import type { Endpoints } from './endpoint';
-import { byId, id, instant, pageOf, pageQuery, requiredText, trimmedText } from './fields';
+import { byId, id, instant, pageOf, pageQuery, requiredLine, trimmedText } from './fields';
 import { Person } from './people';
 
 export const RsvpAnswer = z.enum(['going', 'maybe', 'no']);
@@ -23,7 +23,7 @@ export type Plan = z.infer<typeof Plan>;
 
 export const PlanForm = z
   .object({
-    title: requiredText('The title', limits.planTitle),
+    title: requiredLine('The title', limits.planTitle),
     starts_at: instant,
     ends_at: instant.nullish(),
     location: trimmedText('The location', limits.planLocation).nullish(),

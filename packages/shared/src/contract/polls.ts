@@ -1,7 +1,16 @@
 import { z } from 'zod';
 import { limits } from '../limits';
 import type { Endpoints } from './endpoint';
-import { byId, distinctIds, id, instant, pageOf, pageQuery, requiredText } from './fields';
+import {
+  byId,
+  distinctIds,
+  id,
+  instant,
+  pageOf,
+  pageQuery,
+  requiredLine,
+  requiredText,
+} from './fields';
 import { Person } from './people';
 
 export const PollOption = z.object({
@@ -34,7 +43,7 @@ const optionCount = `A poll has ${limits.pollOptionsMin} to ${limits.pollOptions
 export const PollForm = z.object({
   question: requiredText('The question', limits.pollQuestion),
   options: z
-    .array(requiredText('An option', limits.pollOptionLabel))
+    .array(requiredLine('An option', limits.pollOptionLabel))
     .min(limits.pollOptionsMin, optionCount)
     .max(limits.pollOptionsMax, optionCount)
     .refine((labels) => new Set(labels).size === labels.length, 'Two options are the same'),

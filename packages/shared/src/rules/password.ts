@@ -1,4 +1,5 @@
 import { limits } from '../limits';
+import { standardEmail } from './email';
 
 export interface PasswordCheck {
   label: string;
@@ -6,7 +7,7 @@ export interface PasswordCheck {
 }
 
 export function passwordChecklist(password: string, email: string): PasswordCheck[] {
-  const address = email.trim().toLowerCase();
+  const address = standardEmail(email);
   const composed = password.normalize('NFC');
   return [
     {
@@ -18,7 +19,7 @@ export function passwordChecklist(password: string, email: string): PasswordChec
     { label: 'A symbol', met: /[\p{P}\p{S}]/u.test(composed) },
     {
       label: 'Not the same as your email',
-      met: address === '' || composed.trim().toLowerCase() !== address,
+      met: address === '' || standardEmail(password) !== address,
     },
   ];
 }
