@@ -82,6 +82,19 @@ test('a refusal names the file and the cause, and the rest of the draft survives
   expect(await ben.history()).toMatchObject([{ body: 'Our tickets' }]);
 });
 
+test('when the server refuses one photo, the rest can go without it', async () => {
+  const { annPhone: page, ben } = await app.openChatOnTwoPhones();
+  const onlyItsStart = Buffer.from('\0\0\0\x18ftypheic\0\0\0\0mif1heic');
+  await attach(page, { 'broken.heic': onlyItsStart, 'lake.jpg': await makePhoto() });
+  await say(page, 'From today');
+  await see(page, 'broken.heic: This photo is damaged or incomplete');
+  await press(page, 'Send the rest');
+  await expect
+    .poll(ben.history)
+    .toMatchObject([{ body: 'From today', attachments: [{ name: 'lake.jpg' }] }]);
+  await button(page, 'Remove broken.heic').waitFor();
+});
+
 test('files can be pasted, dropped and taken with the camera', async () => {
   const { annPhone: page, ben } = await app.openChatOnTwoPhones();
   const photo = await makePhoto({ format: 'png' });

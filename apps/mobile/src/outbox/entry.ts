@@ -48,6 +48,10 @@ export const isUnsent = (entry: OutboxEntry) => isPending(entry) || entry.state 
 export const isUploaded = (entry: OutboxEntry) => entry.files.every((file) => file.attachment);
 export const localFilesOf = (entry: OutboxEntry) => entry.files.map((file) => file.local);
 
+/** The file that made the message fail, if others could still go without it. */
+export const culpritOf = ({ files }: OutboxEntry) =>
+  files.length > 1 ? files.find(({ error }) => error)?.local : undefined;
+
 export function inSendingOrder(a: OutboxEntry, b: OutboxEntry): number {
   return a.position - b.position || (a.client_id < b.client_id ? -1 : 1);
 }

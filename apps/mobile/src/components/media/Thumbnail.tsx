@@ -5,6 +5,7 @@ import type { LocalFile } from '../../attachments/local-file';
 import { useAccount } from '../../store';
 import { makeStyles } from '../../theme';
 import { Icon } from '../Icon';
+import { Text } from '../Text';
 import { Picture } from './Picture';
 import { RemoteImage, type CacheOwner } from './RemoteImage';
 
@@ -38,10 +39,14 @@ function LocalThumbnail({ photo }: { photo: LocalFile }) {
   return (
     <View style={[StyleSheet.absoluteFill, styles.undecoded]}>
       <Icon name="photo" color="muted" />
+      <Text variant="micro" color="muted" align="center" numberOfLines={1} style={styles.name}>
+        {photo.name}
+      </Text>
     </View>
   );
 }
 
-const useStyles = makeStyles(() => ({
+const useStyles = makeStyles(({ space }) => ({
   undecoded: { alignItems: 'center', justifyContent: 'center' },
+  name: { alignSelf: 'stretch', paddingHorizontal: space.xs },
 }));

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { Button, Text, toastError } from '../../../components';
+import { culpritOf } from '../../../outbox/entry';
 import { useAccount, useCanSendNow, type OutboxEntry } from '../../../store';
 import { makeStyles } from '../../../theme';
 import { askToDiscard } from './unsent-choices';
@@ -17,12 +18,15 @@ export function UnsentActions({ entry }: { entry: OutboxEntry }) {
   }
   if (entry.state !== 'failed') return null;
   const retry = () => void outbox.retry(entry.client_id).catch(toastError);
+  const sendWithout = (fileId: string) =>
+    void outbox.cancelFile(entry.client_id, fileId).catch(toastError);
+  const culprit = culpritOf(entry);
   return (
     <>
       <Text role="alert" variant="caption" color="danger" align="right" style={styles.reason}>
         {entry.error}
       </Text>
-      <View style={[styles.buttons, styles.end]}>
+      <View style={styles.buttons}>
         <Button
           label="Discard"
           variant="bare"
@@ -30,6 +34,14 @@ export function UnsentActions({ entry }: { entry: OutboxEntry }) {
           onPress={() => askToDiscard(account, entry)}
         />
         <Button label="Retry" icon="retry" variant="bare" compact onPress={retry} />
+        {culprit && (
+          <Button
+            label="Send the rest"
+            variant="bare"
+            compact
+            onPress={() => sendWithout(culprit.id)}
+          />
+        )}
       </View>
     </>
   );
@@ -38,5 +50,5 @@ export function UnsentActions({ entry }: { entry: OutboxEntry }) {
 const useStyles = makeStyles(({ space }) => ({
   end: { alignSelf: 'flex-end' },
   reason: { paddingTop: space.xs },
-  buttons: { flexDirection: 'row' },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
 }));

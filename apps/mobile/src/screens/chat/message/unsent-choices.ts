@@ -1,4 +1,5 @@
 import { confirmThen, toastError, type IconName } from '../../../components';
+import { culpritOf } from '../../../outbox/entry';
 import type { Account, OutboxEntry } from '../../../store';
 
 export interface MessageChoice {
@@ -19,13 +20,13 @@ export function askToDiscard({ outbox }: Account, { client_id: id }: OutboxEntry
 /** What can be done with a message that is still in the Outbox. */
 export function unsentChoices(account: Account, entry: OutboxEntry): MessageChoice[] {
   const { outbox, chats } = account;
-  const { client_id: id, state, files } = entry;
+  const { client_id: id, state } = entry;
   if (state === 'sent') return [];
   const choices: MessageChoice[] = [];
   const offer = (icon: IconName, title: string, work: () => Promise<void>, subtitle?: string) =>
     choices.push({ icon, title, subtitle, run: () => void work().catch(toastError) });
 
-  const culprit = files.length > 1 && files.find(({ error }) => error)?.local;
+  const culprit = culpritOf(entry);
   if (state === 'failed') offer('retry', 'Retry', () => outbox.retry(id));
   if (chats.list.getState().byId[entry.conversation_id]) {
     if (culprit) {
