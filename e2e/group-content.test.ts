@@ -13,6 +13,7 @@ import {
   press,
   pressInTurn,
   see,
+  settled,
   sheet,
   tab,
   text,
@@ -53,6 +54,25 @@ test('a post takes ten photos, likes and replies, and goes when its author delet
   await press(annPhone, 'Delete post');
   await press(sheet(annPhone), 'Delete');
   for (const page of [annPhone, benPhone]) await see(page, 'No moments yet');
+});
+
+test('a tall story photo and its words both fit a small phone', async () => {
+  const { annPhone, benPhone } = await bothAt('Moments');
+  await benPhone.setViewportSize({ width: 360, height: 640 });
+  await pressInTurn(annPhone, 'New story', 'Add a photo');
+  await pick(annPhone, 'Gallery', { 'tower.jpg': await makePhoto({ width: 450, height: 800 }) });
+  await button(annPhone, 'Remove tower.jpg').waitFor();
+  await field(annPhone, 'Text').fill('From the top');
+  await press(annPhone, 'Post');
+
+  await press(benPhone, 'Story by Ann');
+  await see(benPhone, 'From the top');
+  await settled(benPhone);
+  const photo = await benPhone.getByRole('img', { name: 'tower.jpg' }).first().boundingBox();
+  const words = await text(benPhone, 'From the top').boundingBox();
+  const like = await button(benPhone, 'Like, 0 likes').boundingBox();
+  expect(photo.width / photo.height).toBeCloseTo(450 / 800, 1);
+  expect(words.y + words.height).toBeLessThanOrEqual(like.y);
 });
 
 test("a plan shows in each reader's time zone, and counts the answers", async () => {

@@ -14,6 +14,17 @@ export function aspectRatioOf({ width, height }: Shape): number {
 export const croppedAspectRatio = (shape: Shape) =>
   Math.min(WIDEST, Math.max(TALLEST, aspectRatioOf(shape)));
 
+export interface Size {
+  width: number;
+  height: number;
+}
+
+/** The largest size of this shape that fits in the frame. */
+export function fitInside(aspectRatio: number, frame: Size): Size {
+  const width = Math.min(frame.width, frame.height * aspectRatio);
+  return { width, height: width / aspectRatio };
+}
+
 /** How many photos stand in each row: pairs, and from five photos on, pairs above threes. */
 function rowLengths(count: number): number[] {
   if (count === 1) return [1];

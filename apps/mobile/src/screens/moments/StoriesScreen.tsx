@@ -1,4 +1,5 @@
 import { endpoints, type Post } from '@pgc/shared';
+import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import {
   AppBar,
@@ -9,13 +10,16 @@ import {
   Screen,
   useHasPassed,
 } from '../../components';
-import { aspectRatioOf } from '../../components/media/grid-layout';
+import { aspectRatioOf, fitInside, type Size } from '../../components/media/grid-layout';
 import { RemoteImage } from '../../components/media/RemoteImage';
 import type { ScreenProps } from '../../navigation/params';
 import { usePagedEndpoint } from '../../store';
 import { makeStyles, ThemeProvider } from '../../theme';
 import { StoryEnded } from './MomentScreen';
 import { cacheOwnerOf, PostByline, PostResponses } from './post-parts';
+
+/** The most of the stage's height that a photo takes, so that the words under it begin in view. */
+const SHARE_ABOVE_WORDS = 0.8;
 
 export function StoriesScreen({ navigation, route }: ScreenProps<'Stories'>) {
   const { groupId, postId } = route.params;
@@ -73,20 +77,26 @@ function Story({
 }) {
   const styles = useStyles();
   const [photo] = story.photos;
+  const [stage, setStage] = useState<Size>({ width: 0, height: 0 });
+  const room = { ...stage, height: stage.height * (story.text ? SHARE_ABOVE_WORDS : 1) };
   return (
     <>
       <View style={styles.edge}>
         <PostByline post={story} onDeleted={onDeleted} />
       </View>
-      <ScrollView tabIndex={0} contentContainerStyle={styles.stage}>
-        {photo && (
+      <ScrollView
+        tabIndex={0}
+        contentContainerStyle={styles.stage}
+        onLayout={({ nativeEvent }) => setStage(nativeEvent.layout)}
+      >
+        {photo && stage.width > 0 && (
           <RemoteImage
             {...cacheOwnerOf(story)}
             url={photo.url}
             thumbhash={photo.thumbhash}
             backdrop={photo.backdrop}
             label={photo.name}
-            style={{ aspectRatio: aspectRatioOf(photo) }}
+            style={[styles.photo, fitInside(aspectRatioOf(photo), room)]}
           />
         )}
         {story.text !== '' && (
@@ -105,4 +115,5 @@ function Story({
 const useStyles = makeStyles(({ space }) => ({
   edge: { paddingHorizontal: space.lg, paddingVertical: space.md },
   stage: { flexGrow: 1, justifyContent: 'center' },
+  photo: { alignSelf: 'center' },
 }));

@@ -3,14 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { Spinner, Text } from '../../components';
-import { aspectRatioOf } from '../../components/media/grid-layout';
+import { aspectRatioOf, fitInside, type Size } from '../../components/media/grid-layout';
 import { Picture } from '../../components/media/Picture';
 import { Thumbnail } from '../../components/media/Thumbnail';
 import { useCachedImage } from '../../components/media/use-cached-image';
 import { makeStyles } from '../../theme';
 import { usePagerGestures, type PagerMotion } from './use-pager-gestures';
 import type { ViewerSource } from './use-viewer';
-import { fitInside, type Size } from './zoom';
 
 interface PlacedPhoto {
   source: ViewerSource;

@@ -1,13 +1,13 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { View } from 'react-native';
 import { IconButton, Text } from '../../components';
+import type { Size } from '../../components/media/grid-layout';
 import { hasMouse, onArrowKey } from '../../native/desktop-input';
 import { holdFocus, onDismissKey } from '../../native/overlay';
 import { makeStyles } from '../../theme';
 import { Pager } from './Pager';
 import { PhotoActions } from './PhotoActions';
 import type { ViewerSource } from './use-viewer';
-import type { Size } from './zoom';
 
 /** The next page of a list is asked for this many photos before its end. */
 const LOOK_AHEAD = 3;

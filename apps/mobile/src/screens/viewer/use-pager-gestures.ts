@@ -2,16 +2,9 @@ import { useEffect } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import type { Size } from '../../components/media/grid-layout';
 import { useTheme } from '../../theme';
-import {
-  clamp,
-  DOUBLE_TAP_SCALE,
-  keepInFrame,
-  MAX_SCALE,
-  pageTurn,
-  zoomAround,
-  type Size,
-} from './zoom';
+import { clamp, DOUBLE_TAP_SCALE, keepInFrame, MAX_SCALE, pageTurn, zoomAround } from './zoom';
 
 /** `position` is the page in view, with a fraction during a swipe. The rest move its photo. */
 export type PagerMotion = Record<'position' | 'scale' | 'x' | 'y', SharedValue<number>>;

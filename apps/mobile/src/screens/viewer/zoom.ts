@@ -28,14 +28,3 @@ export function pageTurn(distance: number, velocity: number, pageLength: number)
   const reach = distance + velocity * FLICK_SECONDS;
   return Math.abs(reach) > pageLength / 3 ? -Math.sign(reach) : 0;
 }
-
-export interface Size {
-  width: number;
-  height: number;
-}
-
-/** The largest size of this shape that fits in the frame. */
-export function fitInside(aspectRatio: number, frame: Size): Size {
-  const width = Math.min(frame.width, frame.height * aspectRatio);
-  return { width, height: width / aspectRatio };
-}
