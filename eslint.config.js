@@ -8,6 +8,21 @@ import tseslint from 'typescript-eslint';
 
 const tests = ['**/*.test.{ts,tsx}'];
 
+/** A part may import only those after it in its list. */
+const layers = {
+  'apps/api/src':
+    'cli server.ts open-context.ts jobs.ts routes ws http features context.ts access db platform',
+  'apps/api/src/features': `backup accounts search invitations albums plans polls moments groups
+    conversations messages notifications activity people links media`,
+  'apps/mobile/src': `App.tsx screens navigation components store services.ts client outbox push sync
+    attachments ws api storage native theme`,
+};
+
+const upwardImports = Object.entries(layers).flatMap(([root, list]) => {
+  const parts = list.split(/\s+/).map((name) => `${root}/${name}`);
+  return parts.slice(1).map((target, index) => ({ target, from: parts.slice(0, index + 1) }));
+});
+
 export default defineConfig(
   globalIgnores(['**/dist/', '**/.expo/', 'apps/mobile/ios/', 'apps/mobile/android/']),
   js.configs.recommended,
@@ -37,7 +52,13 @@ export default defineConfig(
     languageOptions: {
       parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname },
     },
-    rules: { '@typescript-eslint/no-non-null-assertion': 'error' },
+    rules: {
+      '@typescript-eslint/no-non-null-assertion': 'error',
+      'import-x/no-restricted-paths': [
+        'error',
+        { basePath: import.meta.dirname, zones: upwardImports },
+      ],
+    },
   },
   { files: ['apps/mobile/src/**/*.{ts,tsx}'], extends: [reactHooks.configs.flat.recommended] },
   {

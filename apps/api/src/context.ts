@@ -1,14 +1,11 @@
 import type { FastifyBaseLogger } from 'fastify';
-import type { BlobStore } from './blobs/blob-store';
-import type { Bus } from './bus/bus';
 import type { Db } from './db/database';
-import type { Mailer } from './mail/mailer';
-import type { RateLimiter } from './ratelimit/rate-limiter';
-import type { Settings } from './settings/settings';
-
-export interface Clock {
-  now(): Date;
-}
+import type { BlobStore } from './platform/blobs/blob-store';
+import type { Bus } from './platform/bus/bus';
+import type { Clock } from './platform/clock';
+import type { Mailer } from './platform/mail/mailer';
+import type { RateLimiter } from './platform/ratelimit/rate-limiter';
+import type { Settings } from './platform/settings/settings';
 
 /** The injected parts that every operation works with. */
 export interface Context {

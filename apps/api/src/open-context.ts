@@ -1,16 +1,17 @@
 import { join } from 'node:path';
-import { createLocalBus } from './bus/local-bus';
-import { connectRedis } from './bus/redis';
-import { openRedisBus } from './bus/redis-bus';
-import type { Closers } from './closers';
-import type { Clock, Context } from './context';
+import type { Context } from './context';
 import { migrateDatabase } from './db/migrate';
-import { createLog } from './log';
-import { openFileMailer } from './mail/file-mailer';
-import { openSmtpMailer } from './mail/smtp-mailer';
-import { createRateLimiter } from './ratelimit/rate-limiter';
-import type { Settings } from './settings/settings';
-import { openStorage } from './storage/open-storage';
+import { openStorage } from './db/open-storage';
+import { createLocalBus } from './platform/bus/local-bus';
+import { connectRedis } from './platform/bus/redis';
+import { openRedisBus } from './platform/bus/redis-bus';
+import type { Clock } from './platform/clock';
+import type { Closers } from './platform/closers';
+import { createLog } from './platform/log';
+import { openFileMailer } from './platform/mail/file-mailer';
+import { openSmtpMailer } from './platform/mail/smtp-mailer';
+import { createRateLimiter } from './platform/ratelimit/rate-limiter';
+import type { Settings } from './platform/settings/settings';
 
 export interface ContextOptions {
   settings: Settings;

@@ -1,14 +1,14 @@
 import type { AddressInfo } from 'node:net';
-import { Closers } from './closers';
+import type { Job } from './features/job';
 import { createApp } from './http/create-app';
 import { createRouter } from './http/router';
-import type { Job } from './jobs/job';
-import { scheduleJobs } from './jobs/scheduler';
 import { openContext, type ContextOptions } from './open-context';
-import { browserBuildDir } from './paths';
+import { Closers } from './platform/closers';
+import { browserBuildDir } from './platform/paths';
+import { failSetup, SetupError } from './platform/settings/setup-error';
+import { unsafeSettings } from './platform/settings/unsafe-settings';
 import { routes } from './routes';
-import { blame, SetupError } from './settings/setup-error';
-import { unsafeSettings } from './settings/unsafe-settings';
+import { scheduleJobs } from './scheduler';
 
 interface ServerOptions extends ContextOptions {
   jobs: readonly Job[];
@@ -44,7 +44,7 @@ export async function buildServer(options: ServerOptions) {
       await app.ready();
       await app
         .listen({ host: settings.host, port: settings.port })
-        .catch(blame('HOST and PORT'))
+        .catch(failSetup('HOST and PORT'))
         .catch(closeAndRethrow);
       // With PORT=0 the system has only now chosen the port.
       const { port } = app.server.address() as AddressInfo;

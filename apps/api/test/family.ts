@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
-import { hashPassword } from '../src/accounts/secrets';
-import { startSession } from '../src/accounts/sessions';
 import { accounts, files, notificationPrefs, users } from '../src/db/schema';
-import { contentKey, thumbnailKey } from '../src/media/loose-blobs';
+import { hashPassword } from '../src/features/accounts/secrets';
+import { startSession } from '../src/features/accounts/sessions';
+import { contentKey, thumbnailKey } from '../src/features/media/loose-blobs';
 import { makePhoto } from './fixtures';
 import { clientOf, newGroup, PASSWORD, type TestServer, type TestUser } from './harness';
 

@@ -6,12 +6,12 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import pg from 'pg';
-import { Closers } from '../src/closers';
 import { migrateDatabase } from '../src/db/migrate';
 import { openDatabase } from '../src/db/open-database';
-import { createLog } from '../src/log';
-import { migrationsDir } from '../src/paths';
-import { readSettings } from '../src/settings/settings';
+import { Closers } from '../src/platform/closers';
+import { createLog } from '../src/platform/log';
+import { migrationsDir } from '../src/platform/paths';
+import { readSettings } from '../src/platform/settings/settings';
 
 export type Env = Record<string, string | undefined>;
 

@@ -1,6 +1,6 @@
 import { jobs } from '../src/jobs';
+import { readSettings } from '../src/platform/settings/settings';
 import { buildServer } from '../src/server';
-import { readSettings } from '../src/settings/settings';
 import { visitorOf } from './client';
 import { newPlace, type Env } from './place';
 

@@ -4,7 +4,7 @@ import { Pending } from './components';
 import { AppFrame } from './components/AppFrame';
 import { CrashBoundary } from './components/CrashBoundary';
 import { useIncomingLinks } from './navigation/incoming-links';
-import { Navigator } from './navigation/Navigator';
+import { Navigator } from './screens/Navigator';
 import { client } from './services';
 import { AccountProvider, ClientProvider, usePreferences, useSession } from './store';
 import { ThemeProvider } from './theme';

@@ -7,7 +7,7 @@ import { SOCKET_PROTOCOL } from '@pgc/shared';
 import { WebSocket } from 'ws';
 import { newFolder, removeFolder } from '../../api/test/place';
 import type { Device } from '../src/native/ports';
-import { siblings as locks } from '../src/native/siblings';
+import { tabs as locks } from '../src/native/tabs';
 import { nodeFiles } from './node-files';
 
 export const forever = () => new Promise<never>(() => {});
@@ -114,7 +114,7 @@ export async function newHardware() {
         },
         onTap: () => () => {},
       },
-      siblings: {
+      tabs: {
         exclusively: (name, work) =>
           locks
             .exclusively(folder + name, () => untilPowerOff(work))

@@ -1,7 +1,7 @@
 import { and, eq, gte, inArray, isNull, or } from 'drizzle-orm';
 import type { Db } from '../db/database';
 import { albums, files, memberships, messageAttachments, plans, polls, posts } from '../db/schema';
-import { notFound } from '../errors';
+import { notFound } from '../platform/errors';
 import { requireOwnPhotos } from './files';
 import { isActive, membershipOf, type Membership } from './groups';
 

@@ -3,7 +3,7 @@ import { alias, QueryBuilder } from 'drizzle-orm/pg-core';
 import type { Db } from '../db/database';
 import { preparedOnce } from '../db/prepared';
 import { accounts, conversations, memberships, participants, users } from '../db/schema';
-import { ApiError, forbidden, notFound } from '../errors';
+import { ApiError, forbidden, notFound } from '../platform/errors';
 import { requireAdmin } from './groups';
 import { hasNotBlocked } from './people';
 

@@ -6,7 +6,7 @@ import { makePhoto } from '../../test/fixtures';
 import { newGroup, startServer } from '../../test/harness';
 import { blobKeys, statusOf } from '../../test/stored';
 import { files } from '../db/schema';
-import { releaseFiles } from '../media/sweep';
+import { releaseFiles } from '../features/media/sweep';
 import { isUnreferenced } from './files';
 
 let server, stranger, ann, ben, group, removeBen, photo;

@@ -16,7 +16,7 @@ import {
   posts,
   users,
 } from '../db/schema';
-import { notFound } from '../errors';
+import { notFound } from '../platform/errors';
 import { isKnownTo } from './people';
 
 const isMemberOf = (viewerId: SQLWrapper, groupId: PgColumn) => sql`exists (

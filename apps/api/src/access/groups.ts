@@ -2,7 +2,7 @@ import type { JoinMode } from '@pgc/shared';
 import { and, eq, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Db } from '../db/database';
 import { memberships } from '../db/schema';
-import { forbidden, notFound } from '../errors';
+import { forbidden, notFound } from '../platform/errors';
 
 export type Membership = typeof memberships.$inferSelect;
 
@@ -47,5 +47,5 @@ export function requireRankOver(admin: Membership, target: Membership): void {
   if (target.role === admin.role) throw forbidden('Only the owner can remove an admin');
 }
 
-export const needsApproval = (joinMode: JoinMode, standing: Membership | undefined) =>
-  joinMode === 'request' || standing?.formerState === 'removed';
+export const needsApproval = (joinMode: JoinMode, membership: Membership | undefined) =>
+  joinMode === 'request' || membership?.formerState === 'removed';

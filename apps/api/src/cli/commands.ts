@@ -1,14 +1,14 @@
 import { PRODUCT_NAME } from '@pgc/shared';
-import { backUp } from '../backup/backup';
-import { restore } from '../backup/restore';
-import { Closers } from '../closers';
+import { openStorage } from '../db/open-storage';
+import { backUp } from '../features/backup/backup';
+import { restore } from '../features/backup/restore';
 import { jobs } from '../jobs';
-import { createLog } from '../log';
+import { Closers } from '../platform/closers';
+import { errorCode } from '../platform/disk/disk';
+import { createLog } from '../platform/log';
+import type { Settings } from '../platform/settings/settings';
+import { SetupError } from '../platform/settings/setup-error';
 import { buildServer } from '../server';
-import type { Settings } from '../settings/settings';
-import { SetupError } from '../settings/setup-error';
-import { errorCode } from '../storage/disk';
-import { openStorage } from '../storage/open-storage';
 
 export async function serve(settings: Settings): Promise<void> {
   const stopRequested = new Promise((resolve) =>

@@ -5,7 +5,7 @@ import { expect, test } from 'vitest';
 import { countTo, newChat, sendFrame } from '../../test/chatting';
 import { runCommand, spawnServer } from '../../test/harness';
 import { temporary, temporaryFolder } from '../../test/temporary';
-import { version } from '../version';
+import { version } from '../platform/version';
 
 test.each([
   [['--version'], {}, 0, version],

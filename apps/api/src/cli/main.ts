@@ -1,8 +1,8 @@
 #!/usr/bin/env node
-import { describeError } from '../log';
-import { readSettings } from '../settings/settings';
-import { SetupError } from '../settings/setup-error';
-import { version } from '../version';
+import { describeError } from '../platform/log';
+import { readSettings } from '../platform/settings/settings';
+import { SetupError } from '../platform/settings/setup-error';
+import { version } from '../platform/version';
 import { runArchiveCommand, serve } from './commands';
 
 const HELP = `Usage:

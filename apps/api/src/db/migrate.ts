@@ -2,8 +2,8 @@ import { readMigrationFiles } from 'drizzle-orm/migrator';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import type { Pool, PoolClient } from 'pg';
-import { migrationsDir } from '../paths';
-import { SetupError } from '../settings/setup-error';
+import { migrationsDir } from '../platform/paths';
+import { SetupError } from '../platform/settings/setup-error';
 
 /** Ends the connection afterwards, and with it any transaction or lock that `work` left. */
 export async function withConnection<Result>(

@@ -2,12 +2,12 @@ import { MINUTE, SECOND } from '@pgc/shared';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import type { FastifyBaseLogger } from 'fastify';
 import pg from 'pg';
-import type { Closers } from '../closers';
-import { repeat } from '../repeat';
-import type { Settings } from '../settings/settings';
-import { blame } from '../settings/setup-error';
+import type { Closers } from '../platform/closers';
+import { repeat } from '../platform/repeat';
+import type { Settings } from '../platform/settings/settings';
+import { failSetup } from '../platform/settings/setup-error';
 import { startEmbedded } from './embedded/start-embedded';
-import { keepUp } from './embedded/upkeep';
+import { runMaintenance } from './embedded/upkeep';
 
 const UPKEEP_EVERY_MS = 2 * SECOND;
 
@@ -47,10 +47,10 @@ export async function openDatabase(settings: Settings, log: FastifyBaseLogger, c
   dropBrokenConnections(pool);
 
   if (databaseUrl) {
-    await pool.query('select 1').catch(blame('DATABASE_URL'));
+    await pool.query('select 1').catch(failSetup('DATABASE_URL'));
   } else {
     const report = (err: unknown) => log.error({ err }, 'Database upkeep failed');
-    closers.add(repeat(UPKEEP_EVERY_MS, () => keepUp(pool), report));
+    closers.add(repeat(UPKEEP_EVERY_MS, () => runMaintenance(pool), report));
   }
   return drizzle({ client: pool, casing: 'snake_case' });
 }

@@ -1,6 +1,6 @@
 import { id, limits, type Page } from '@pgc/shared';
 import { asc, desc, sql, type Column, type SQL, type SQLWrapper } from 'drizzle-orm';
-import { invalid } from '../errors';
+import { invalid } from '../platform/errors';
 
 type KeyKind = 'time' | 'number' | 'id';
 type KeyValue = Date | number | string;

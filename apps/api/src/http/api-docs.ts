@@ -3,7 +3,7 @@ import swaggerUi from '@fastify/swagger-ui';
 import { PRODUCT_NAME } from '@pgc/shared';
 import type { FastifyInstance } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
-import { version } from '../version';
+import { version } from '../platform/version';
 
 /** Describes the routes that are added after it, at `/docs` and `/docs/json`. */
 export async function serveApiDocs(app: FastifyInstance): Promise<void> {

@@ -2,13 +2,13 @@ import { MINUTE } from '@pgc/shared';
 import Fastify, { LogController, type FastifyInstance } from 'fastify';
 import { serializerCompiler } from 'fastify-type-provider-zod';
 import type { Context } from '../context';
-import { notFound } from '../errors';
-import { blame } from '../settings/setup-error';
+import { notFound } from '../platform/errors';
+import { failSetup } from '../platform/settings/setup-error';
 import { serveApiDocs } from './api-docs';
+import { guardRoutes } from './authentication';
 import { serveBrowserBuild } from './browser-build';
 import { drainOnClose } from './drain';
 import { answerBrokenHttp, answerFailure } from './failures';
-import { guardRoutes } from './gate';
 import { addSafetyHeaders } from './headers';
 import { readJsonInput } from './input';
 import { serveMetrics } from './metrics';
@@ -22,7 +22,7 @@ export async function createApp(ctx: Context, browserBuildDir: string): Promise<
   const { settings } = ctx;
   const isBehindProxy = settings.tlsProxy.length > 0;
   const app: FastifyInstance = Fastify({
-    https: await readCertificate(settings).catch(blame('TLS_CERT and TLS_KEY')),
+    https: await readCertificate(settings).catch(failSetup('TLS_CERT and TLS_KEY')),
     trustProxy: isBehindProxy && settings.tlsProxy,
     loggerInstance: ctx.log,
     logController: new LogController({ disableRequestLogging: settings.logLevel !== 'debug' }),

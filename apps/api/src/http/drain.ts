@@ -1,6 +1,6 @@
 import { SECOND } from '@pgc/shared';
 import type { FastifyInstance } from 'fastify';
-import { unavailable } from '../errors';
+import { unavailable } from '../platform/errors';
 
 const PATIENCE_MS = 8 * SECOND;
 

@@ -2,8 +2,8 @@ import { STATUS_CODES } from 'node:http';
 import type { Socket } from 'node:net';
 import { SECOND } from '@pgc/shared';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import { ApiError, invalid, unavailable } from '../errors';
-import { errorCode } from '../storage/disk';
+import { errorCode } from '../platform/disk/disk';
+import { ApiError, invalid, unavailable } from '../platform/errors';
 
 // Node's network errors, then PostgreSQL's for lost connections, overload, deadlock and shutdown.
 const OUTAGE_CODES =

@@ -1,6 +1,6 @@
 import helmet from '@fastify/helmet';
 import type { FastifyInstance } from 'fastify';
-import type { Settings } from '../settings/settings';
+import type { Settings } from '../platform/settings/settings';
 
 const SELF = "'self'";
 const NONE = "'none'";

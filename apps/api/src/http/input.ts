@@ -1,6 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 import type { z } from 'zod';
-import { invalid } from '../errors';
+import { invalid } from '../platform/errors';
 
 /** Words a fault for which the schema has no message of its own. */
 const nameTheField: z.core.$ZodErrorMap = ({ path, input }) => {

@@ -1,8 +1,8 @@
 import { hash, timingSafeEqual } from 'node:crypto';
 import type { FastifyInstance } from 'fastify';
 import metrics from 'fastify-metrics';
-import { ApiError } from '../errors';
-import { bearerToken } from './gate';
+import { ApiError } from '../platform/errors';
+import { bearerToken } from './authentication';
 
 const digestOf = (token = '') => hash('sha256', token, 'buffer');
 

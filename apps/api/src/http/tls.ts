@@ -2,10 +2,10 @@ import { readFile } from 'node:fs/promises';
 import { createSecureContext, Server as TlsServer } from 'node:tls';
 import { HOUR } from '@pgc/shared';
 import type { FastifyInstance } from 'fastify';
-import { ApiError } from '../errors';
-import { repeat } from '../repeat';
-import type { Settings } from '../settings/settings';
-import { isLoopback } from '../settings/unsafe-settings';
+import { ApiError } from '../platform/errors';
+import { repeat } from '../platform/repeat';
+import type { Settings } from '../platform/settings/settings';
+import { isLoopback } from '../platform/settings/unsafe-settings';
 
 export async function readCertificate({ tlsCert, tlsKey }: Settings) {
   if (!tlsCert || !tlsKey) return null;

@@ -1,9 +1,14 @@
 import { endpoints } from '@pgc/shared';
-import { requestDeletion } from '../accounts/deletion';
-import { changePassword, confirmReset, inspectReset, requestReset } from '../accounts/passwords';
-import { endSessions, signOut } from '../accounts/sessions';
-import { signIn } from '../accounts/sign-in';
-import { resendVerification, signUp, verifyEmail } from '../accounts/sign-up';
+import { requestDeletion } from '../features/accounts/deletion';
+import {
+  changePassword,
+  confirmReset,
+  inspectReset,
+  requestReset,
+} from '../features/accounts/passwords';
+import { endSessions, signOut } from '../features/accounts/sessions';
+import { signIn } from '../features/accounts/sign-in';
+import { resendVerification, signUp, verifyEmail } from '../features/accounts/sign-up';
 import type { Routes } from '../http/router';
 
 export const accountRoutes: Routes = (router, ctx) => {

@@ -1,6 +1,6 @@
 import { endpoints } from '@pgc/shared';
-import { createAlbum, deleteAlbum, getAlbum, listAlbums } from '../albums/albums';
-import { addAlbumPhotos, deleteAlbumPhoto, listAlbumPhotos } from '../albums/photos';
+import { createAlbum, deleteAlbum, getAlbum, listAlbums } from '../features/albums/albums';
+import { addAlbumPhotos, deleteAlbumPhoto, listAlbumPhotos } from '../features/albums/photos';
 import type { Routes } from '../http/router';
 
 export const albumRoutes: Routes = (router, ctx) => {

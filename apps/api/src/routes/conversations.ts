@@ -1,7 +1,7 @@
 import { endpoints } from '@pgc/shared';
-import { listContacts, openDirect } from '../conversations/direct';
-import { getConversation, listConversations } from '../conversations/list';
-import { markRead } from '../conversations/read-markers';
+import { listContacts, openDirect } from '../features/conversations/direct';
+import { getConversation, listConversations } from '../features/conversations/list';
+import { markRead } from '../features/conversations/read-markers';
 import type { Routes } from '../http/router';
 
 export const conversationRoutes: Routes = (router, ctx) => {

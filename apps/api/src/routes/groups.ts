@@ -1,13 +1,13 @@
 import { endpoints } from '@pgc/shared';
-import { deleteGroup } from '../groups/delete-group';
-import { createGroup, getGroup, listGroups, updateGroup } from '../groups/groups';
+import { deleteGroup } from '../features/groups/delete-group';
+import { createGroup, getGroup, listGroups, updateGroup } from '../features/groups/groups';
 import {
   leaveGroup,
   listMembers,
   removeMember,
   setMemberRole,
   transferGroup,
-} from '../groups/members';
+} from '../features/groups/members';
 import type { Routes } from '../http/router';
 
 export const groupRoutes: Routes = (router, ctx) => {

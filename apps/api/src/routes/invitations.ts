@@ -1,12 +1,17 @@
 import { endpoints } from '@pgc/shared';
-import { createInvite, listGroupInvites, listMyInvites, revokeInvite } from '../groups/invites';
-import { joinGroup, previewInvite } from '../groups/join';
+import {
+  createInvite,
+  listGroupInvites,
+  listMyInvites,
+  revokeInvite,
+} from '../features/invitations/invites';
+import { joinGroup, previewInvite } from '../features/invitations/join';
 import {
   answerJoinRequest,
   listJoinRequests,
   listMyRequests,
   withdrawRequest,
-} from '../groups/join-requests';
+} from '../features/invitations/join-requests';
 import type { Routes } from '../http/router';
 
 export const invitationRoutes: Routes = (router, ctx) => {

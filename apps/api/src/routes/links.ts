@@ -1,7 +1,7 @@
 import { endpoints } from '@pgc/shared';
+import { previewLink } from '../features/links/preview-link';
+import { listSharedLinks } from '../features/links/shared-links';
 import type { Routes } from '../http/router';
-import { previewLink } from '../links/preview-link';
-import { listSharedLinks } from '../links/shared-links';
 
 export const linkRoutes: Routes = (router, ctx) => {
   router.serve(endpoints.previewLink, ({ body, caller }) =>

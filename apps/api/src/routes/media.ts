@@ -1,12 +1,12 @@
 import multipart from '@fastify/multipart';
 import { Attachment, byId, endpoints, ErrorBody, UPLOAD_PATH, UploadStatus } from '@pgc/shared';
+import { openFile, openThumbnail } from '../features/media/download';
+import { receiveUpload } from '../features/media/receive';
+import { withScratch } from '../features/media/scratch';
+import { sendDownload } from '../features/media/send-download';
+import { listSharedFiles } from '../features/media/shared-files';
+import { acceptUpload, getUploadStatus } from '../features/media/upload';
 import type { Routes } from '../http/router';
-import { openFile, openThumbnail } from '../media/download';
-import { receiveUpload } from '../media/receive';
-import { withScratch } from '../media/scratch';
-import { sendDownload } from '../media/send-download';
-import { listSharedFiles } from '../media/shared-files';
-import { acceptUpload, getUploadStatus } from '../media/upload';
 
 const downloads = [
   {

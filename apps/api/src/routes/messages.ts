@@ -1,8 +1,8 @@
 import { endpoints } from '@pgc/shared';
+import { cancelSend, deleteMessage } from '../features/messages/delete';
+import { listChanges, listMessages } from '../features/messages/history';
+import { addReaction, removeReaction } from '../features/messages/reactions';
 import type { Routes } from '../http/router';
-import { cancelSend, deleteMessage } from '../messages/delete';
-import { listChanges, listMessages } from '../messages/history';
-import { addReaction, removeReaction } from '../messages/reactions';
 
 export const messageRoutes: Routes = (router, ctx) => {
   router.serve(endpoints.listMessages, ({ caller, params, query }) =>

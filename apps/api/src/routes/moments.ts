@@ -1,8 +1,8 @@
 import { endpoints } from '@pgc/shared';
+import { createPost, deletePost } from '../features/moments/posts';
+import { getPost, listPosts } from '../features/moments/read-posts';
+import { createReply, deleteReply, likePost, listReplies } from '../features/moments/responses';
 import type { Routes } from '../http/router';
-import { createPost, deletePost } from '../moments/posts';
-import { getPost, listPosts } from '../moments/read-posts';
-import { createReply, deleteReply, likePost, listReplies } from '../moments/responses';
 
 export const momentRoutes: Routes = (router, ctx) => {
   router.serve(endpoints.createPost, ({ caller, params, body }) =>

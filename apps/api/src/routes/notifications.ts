@@ -1,12 +1,12 @@
 import { endpoints } from '@pgc/shared';
-import { listActivity } from '../activity/list';
-import type { Routes } from '../http/router';
+import { listActivity } from '../features/activity/list';
 import {
   getPreferences,
   muteGroup,
   registerDevice,
   updatePreferences,
-} from '../notifications/preferences';
+} from '../features/notifications/preferences';
+import type { Routes } from '../http/router';
 
 export const notificationRoutes: Routes = (router, ctx) => {
   router.serve(endpoints.listActivity, ({ caller, query }) =>

@@ -1,8 +1,8 @@
 import { endpoints } from '@pgc/shared';
+import { block, listBlocks, unblock } from '../features/people/blocks';
+import { getMe, updateMe } from '../features/people/me';
+import { getProfile, lookUpPeople } from '../features/people/profiles';
 import type { Routes } from '../http/router';
-import { block, listBlocks, unblock } from '../people/blocks';
-import { getMe, updateMe } from '../people/me';
-import { getProfile, lookUpPeople } from '../people/profiles';
 
 export const peopleRoutes: Routes = (router, ctx) => {
   router.serve(endpoints.getMe, ({ caller }) => getMe(ctx, caller.userId));

@@ -1,7 +1,7 @@
 import { endpoints } from '@pgc/shared';
+import { answerPlan, createPlan, deletePlan } from '../features/plans/plans';
+import { getPlan, listPlans } from '../features/plans/read-plans';
 import type { Routes } from '../http/router';
-import { answerPlan, createPlan, deletePlan } from '../plans/plans';
-import { getPlan, listPlans } from '../plans/read-plans';
 
 export const planRoutes: Routes = (router, ctx) => {
   router.serve(endpoints.createPlan, ({ caller, params, body }) =>

@@ -1,7 +1,7 @@
 import { endpoints } from '@pgc/shared';
+import { createPoll, deletePoll, vote } from '../features/polls/polls';
+import { getPoll, listPolls } from '../features/polls/read-polls';
 import type { Routes } from '../http/router';
-import { createPoll, deletePoll, vote } from '../polls/polls';
-import { getPoll, listPolls } from '../polls/read-polls';
 
 export const pollRoutes: Routes = (router, ctx) => {
   router.serve(endpoints.createPoll, ({ caller, params, body }) =>

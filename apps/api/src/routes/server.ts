@@ -1,7 +1,7 @@
 import { endpoints } from '@pgc/shared';
 import { sql } from 'drizzle-orm';
 import type { Routes } from '../http/router';
-import { version } from '../version';
+import { version } from '../platform/version';
 
 export const serverRoutes: Routes = (router, ctx) => {
   router.serve(endpoints.getServerInfo, () => ({

@@ -1,8 +1,8 @@
-import { announceActivity } from '../activity/record';
+import { announceActivity } from '../features/activity/record';
+import { previewPending } from '../features/messages/link-cards';
+import { SendQueue } from '../features/messages/send/send-queue';
+import { createMessageNotifier } from '../features/notifications/message-notices';
 import type { Routes } from '../http/router';
-import { previewPending } from '../links/pending';
-import { SendQueue } from '../messages/send/send-queue';
-import { createMessageNotifier } from '../notifications/message-notices';
 import { serveSockets } from '../ws/serve-sockets';
 
 export const socketRoutes: Routes = (router, ctx) => {

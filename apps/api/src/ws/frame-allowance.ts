@@ -1,7 +1,7 @@
 import { MINUTE } from '@pgc/shared';
 import { LRUCache } from 'lru-cache';
 import type { Context } from '../context';
-import { rateLimited } from '../ratelimit/rate-limiter';
+import { rateLimited } from '../platform/ratelimit/rate-limiter';
 
 /** Room for an Outbox of hundreds to flush from several devices at once. */
 const FRAMES_PER_MINUTE = 2000;

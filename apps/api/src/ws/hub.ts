@@ -1,6 +1,6 @@
 import { MINUTE } from '@pgc/shared';
 import { LRUCache } from 'lru-cache';
-import type { BusEvent } from '../bus/bus';
+import type { BusEvent } from '../platform/bus/bus';
 import { closings, type Closing, type Connection } from './connection';
 import { encodeFrames } from './encode-frames';
 

@@ -1,7 +1,7 @@
 import { ClientFrame } from '@pgc/shared';
 import { z } from 'zod';
-import { ApiError, invalid } from '../errors';
 import { parseInput } from '../http/input';
+import { ApiError, invalid } from '../platform/errors';
 
 export interface ReadFrame {
   frame: ClientFrame | ApiError;

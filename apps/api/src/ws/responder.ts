@@ -1,7 +1,7 @@
 import type { ServerFrame } from '@pgc/shared';
 import type { Context } from '../context';
-import { ApiError, unavailable } from '../errors';
-import type { SendQueue } from '../messages/send/send-queue';
+import type { SendQueue } from '../features/messages/send/send-queue';
+import { ApiError, unavailable } from '../platform/errors';
 import type { Connection } from './connection';
 import { createFrameAllowance } from './frame-allowance';
 import { readFrame, type ReadFrame } from './read-frame';
@@ -49,9 +49,9 @@ export class Responder {
       this.countFrame(senderId);
       if (frame instanceof ApiError) throw frame;
       if (frame.type === 'ping') return { type: 'pong' };
-      const verdict = await this.sends.submit({ senderId, frame });
-      if (verdict instanceof ApiError) throw verdict;
-      const { id, seq } = verdict;
+      const result = await this.sends.submit({ senderId, frame });
+      if (result instanceof ApiError) throw result;
+      const { id, seq } = result;
       return { type: 'message.ack', client_id: clientId ?? frame.client_id, message_id: id, seq };
     } catch (err) {
       if (!(err instanceof ApiError)) this.ctx.log.error({ err }, 'Could not answer a frame');

@@ -5,7 +5,7 @@ import { chown, writeFile } from 'node:fs/promises';
 import { delimiter, join } from 'node:path';
 import { promisify } from 'node:util';
 import { vi } from 'vitest';
-import { openS3Store } from '../../src/blobs/s3-store';
+import { openS3Store } from '../../src/platform/blobs/s3-store';
 import { freePort, newFolder, removeFolder, runSql } from '../place';
 
 const DEBIAN_POSTGRES = '/usr/lib/postgresql';

@@ -1,6 +1,6 @@
 import { HOUR } from '@pgc/shared';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
-import { runIfDue } from '../../src/jobs/scheduler';
+import { runIfDue } from '../../src/scheduler';
 import { answerTo, countTo, received, sendFrame } from '../chatting';
 import { newGroup, startServer } from '../harness';
 import { at, chatAcross, startPair } from './cluster';

@@ -23,7 +23,7 @@ import {
   messageChanged,
   refreshEverything,
   type AccountParts,
-} from './consequences';
+} from './event-handlers';
 import type { Session } from './keyring';
 
 interface AccountOptions {

@@ -42,7 +42,7 @@ export function createClient(
   }));
   const preferences = createPreferences(device);
   const keyring = createKeyring(device);
-  const otherTabs = tabChannel<Erasure>(device.siblings, 'session');
+  const otherTabs = tabChannel<Erasure>(device.tabs, 'session');
   let openToken: string | undefined;
   let stopped = false;
 
@@ -52,7 +52,7 @@ export function createClient(
     isSafe(serverUrl)
       ? createApi(serverUrl, { timeoutMs: timings.requestTimeoutMs })
       : { call: () => Promise.reject(unencrypted()) };
-  const inTurn = (work: () => Promise<void>) => device.siblings.exclusively('session', work);
+  const inTurn = (work: () => Promise<void>) => device.tabs.exclusively('session', work);
 
   async function closeAccount(erase: Erasure) {
     if (openToken === undefined) return;

@@ -25,11 +25,11 @@ type Keys = z.infer<typeof Keys>;
 const NO_KEYS: Keys = { version: 1, serverUrl: null, session: null, ended: [] };
 
 /** What the keystore holds. A token is only ever stored together with its server. */
-export function createKeyring({ secrets, siblings }: Device) {
+export function createKeyring({ secrets, tabs }: Device) {
   const read = async () => Keys.safeParse(parseJson(await secrets.read())).data ?? NO_KEYS;
 
   const update = (change: (keys: Keys) => Partial<Keys>) =>
-    siblings.exclusively('keyring', async () => {
+    tabs.exclusively('keyring', async () => {
       const keys = await read();
       await secrets.write(JSON.stringify({ ...keys, ...change(keys) }));
     });

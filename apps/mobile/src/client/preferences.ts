@@ -14,9 +14,9 @@ const Preferences = z.object({
 type PreferenceChanges = Partial<Omit<z.infer<typeof Preferences>, 'version'>>;
 
 /** Choices that belong to this device, whoever is signed in. */
-export function createPreferences({ storage, siblings }: Device) {
+export function createPreferences({ storage, tabs }: Device) {
   const state = createStore(() => Preferences.parse({}));
-  const otherTabs = tabChannel<PreferenceChanges>(siblings, KEY);
+  const otherTabs = tabChannel<PreferenceChanges>(tabs, KEY);
 
   return {
     state,

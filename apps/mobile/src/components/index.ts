@@ -3,7 +3,6 @@ export { AppBar } from './AppBar';
 export { Avatar } from './Avatar';
 export { Badge } from './Badge';
 export { Button } from './Button';
-export { Byline } from './Byline';
 export { Card } from './Card';
 export { ChoiceRow } from './ChoiceRow';
 export { confirm, confirmThen } from './confirm';

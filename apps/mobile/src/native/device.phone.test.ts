@@ -4,7 +4,7 @@ import { Linking, Platform } from 'react-native';
 import { device } from './device';
 import { openLink } from './open-link';
 
-const { notifier, secrets, siblings, storage } = device;
+const { notifier, secrets, tabs, storage } = device;
 const target = { kind: 'poll', group_id: device.newId(), id: device.newId() } as const;
 
 test('the session is only in the keystore, and a reinstall does not pick it up', async () => {
@@ -67,12 +67,12 @@ test('being online follows NetInfo, which probes no outside address', () => {
 test('a lock runs its holders one at a time, also after one fails', async () => {
   const steps = [];
   await Promise.allSettled([
-    siblings.exclusively('lock', async () => {
+    tabs.exclusively('lock', async () => {
       await new Promise((resolve) => setTimeout(resolve));
       steps.push('first');
       throw new Error('failed');
     }),
-    siblings.exclusively('lock', async () => steps.push('second')),
+    tabs.exclusively('lock', async () => steps.push('second')),
   ]);
   expect(steps).toEqual(['first', 'second']);
 });

@@ -6,9 +6,9 @@ import { photos } from './photo-resizer';
 import type { Device } from './ports';
 import { secrets } from './secrets';
 import { allowsPlainHttp } from './server-address';
-import { siblings } from './siblings';
 import { foreground, online } from './signals';
 import { storage } from './storage';
+import { tabs } from './tabs';
 
 export const device: Device = {
   storage,
@@ -18,7 +18,7 @@ export const device: Device = {
   notifier,
   online,
   foreground,
-  siblings,
+  tabs,
   allowsPlainHttp,
   newId,
   openSocket,

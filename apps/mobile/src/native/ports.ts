@@ -23,7 +23,7 @@ export interface DeviceSignal {
 }
 
 /** The other tabs of a browser, which share its storage. A phone has none. */
-export interface Siblings {
+export interface Tabs {
   exclusively<Result>(lockName: string, work: () => Promise<Result>): Promise<Result>;
   broadcast(message: string): void;
   subscribe(listener: (message: string) => void): Unsubscribe;
@@ -117,7 +117,7 @@ export interface Device {
   /** Only a hint: it can be wrong after a resume. */
   online: DeviceSignal;
   foreground: DeviceSignal;
-  siblings: Siblings;
+  tabs: Tabs;
   /** False in a release build for a phone. */
   allowsPlainHttp: boolean;
   newId(): string;

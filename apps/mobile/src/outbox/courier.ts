@@ -62,7 +62,7 @@ export function startCourier(context: OutboxContext, progress: UploadProgress) {
 
   async function takeTurn() {
     lockRequested = true;
-    await device.siblings.exclusively(`${prefix}courier`, async () => {
+    await device.tabs.exclusively(`${prefix}courier`, async () => {
       // A tab that was closed may have written more than it announced.
       if (!stopped) await work.readAll().catch(() => undefined);
       await new Promise<void>((resolve) => {

@@ -25,11 +25,11 @@ export type UnsentWork = Awaited<ReturnType<typeof openUnsentWork>>;
  * tabs share it: an entry is changed under a lock, from its stored value, and shown once written.
  */
 export async function openUnsentWork(device: Device, prefix: string) {
-  const { storage, siblings } = device;
+  const { storage, tabs } = device;
   const root = `${prefix}unsent/`;
   const entryKey = (clientId: string) => `${root}message/${clientId}`;
   const draftKey = (conversationId: string) => `${root}draft/${conversationId}`;
-  const otherTabs = tabChannel<string[]>(siblings, root);
+  const otherTabs = tabChannel<string[]>(tabs, root);
   /** `staged` entries are on screen while their first write is under way. */
   const queue = createStore(() => ({ entries: [] as OutboxEntry[], staged: [] as OutboxEntry[] }));
   const drafts = createStore<Record<string, Draft>>(() => ({}));
@@ -38,7 +38,7 @@ export async function openUnsentWork(device: Device, prefix: string) {
   let holdsUnreadable = false;
   let closed = false;
 
-  const locked = <Result>(work: () => Promise<Result>) => siblings.exclusively(root, work);
+  const locked = <Result>(work: () => Promise<Result>) => tabs.exclusively(root, work);
   const draftOf = (conversationId: string) => drafts.getState()[conversationId] ?? EMPTY_DRAFT;
 
   function show(saved: OutboxEntry[], removedIds: string[]) {

@@ -7,7 +7,7 @@ export type UploadProgress = ReturnType<typeof createUploadProgress>;
 /** How far each running upload is, from 0 to 1, whichever tab runs it. */
 export function createUploadProgress({ device, prefix }: OutboxContext) {
   const state = createStore<Record<string, number>>(() => ({}));
-  const otherTabs = tabChannel<[string, number | null]>(device.siblings, `${prefix}progress`);
+  const otherTabs = tabChannel<[string, number | null]>(device.tabs, `${prefix}progress`);
 
   function show(fileId: string, fraction: number | null) {
     const { [fileId]: previous, ...others } = state.getState();

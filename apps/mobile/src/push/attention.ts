@@ -9,7 +9,7 @@ const Announcement = z.object({
 
 /** Knows which conversation the person is looking at, in this tab or in another. */
 export function createAttention(
-  { foreground, siblings }: Device,
+  { foreground, tabs }: Device,
   onLook: (conversationId: string) => void,
 ) {
   let here: { conversationId: string } | null = null;
@@ -20,7 +20,7 @@ export function createAttention(
     // The tab in front has the last word, so one that crashed cannot silence a chat for good.
     if (looking) elsewhere = null;
     if (looking && conversationId) onLook(conversationId);
-    siblings.broadcast(JSON.stringify({ type: 'attention', conversationId, looking }));
+    tabs.broadcast(JSON.stringify({ type: 'attention', conversationId, looking }));
   }
 
   function hear(message: string) {
@@ -31,7 +31,7 @@ export function createAttention(
     if (looking && conversationId) onLook(conversationId);
   }
 
-  const subscriptions = [foreground.subscribe(announce), siblings.subscribe(hear)];
+  const subscriptions = [foreground.subscribe(announce), tabs.subscribe(hear)];
 
   return {
     /** Asking also reminds the other tabs, since a newly opened one has heard nothing yet. */

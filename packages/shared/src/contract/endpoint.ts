@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-/** What a `changed` frame can announce. A read lists the topics that outdate its answer. */
+/** What a `changed` frame can announce. A read lists the topics that invalidate its answer. */
 export const Topic = z.enum([
   'me',
   'people',

@@ -2,10 +2,10 @@ import { once } from 'node:events';
 import { join } from 'node:path';
 import { MessageChannel, Worker } from 'node:worker_threads';
 import type { PoolConfig } from 'pg';
-import type { Closers } from '../../closers';
-import { workerPath } from '../../paths';
-import { SetupError } from '../../settings/setup-error';
-import { tryLockFile } from '../../storage/lock';
+import type { Closers } from '../../platform/closers';
+import { tryLockFile } from '../../platform/disk/lock';
+import { workerPath } from '../../platform/paths';
+import { SetupError } from '../../platform/settings/setup-error';
 import { PortStream } from './port-stream';
 
 /** Only a fresh start, which replays the log, can tell what reached the disk. */

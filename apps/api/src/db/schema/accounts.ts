@@ -55,7 +55,7 @@ export const passwordResets = pgTable('password_resets', {
 });
 
 /** Kept for any address that is tried, so that the limits say nothing about who has an account. */
-export const addressGuards = pgTable('address_guards', {
+export const emailThrottles = pgTable('address_guards', {
   emailHash: text().primaryKey(),
   /** Recent failed sign-ins, in milliseconds since 1970. */
   failures: jsonb().$type<number[]>().notNull().default([]),

@@ -24,7 +24,7 @@ export const conversations = pgTable(
     userA: uuid().references(() => users.id),
     userB: uuid().references(() => users.id),
     stamp: counter().notNull().default(0),
-    /** Rises with every change that could alter the verdict on a send; see `lockConversation`. */
+    /** Rises with every change that could alter the result of a send; see `lockConversation`. */
     rosterVersion: counter().notNull().default(0),
     createdAt: instant().notNull(),
   },

@@ -3,7 +3,6 @@ import { useRef, useState, type RefObject } from 'react';
 import type { TextInput } from 'react-native';
 import {
   AppBar,
-  Byline,
   Card,
   dayAndTime,
   EmptyState,
@@ -18,6 +17,7 @@ import {
 } from '../../components';
 import type { ScreenProps } from '../../navigation/params';
 import { useEndpoint, useEndpointMutation, usePagedEndpoint } from '../../store';
+import { Byline } from '../group/Byline';
 import { PostCard } from './PostCard';
 
 export function MomentScreen({ navigation, route }: ScreenProps<'Moment'>) {

@@ -1,8 +1,9 @@
 import { endpoints, type Post } from '@pgc/shared';
 import { View } from 'react-native';
-import { Byline, countOf, dayAndTime, Icon, Text, toastError, Touchable } from '../../components';
+import { countOf, dayAndTime, Icon, Text, toastError, Touchable } from '../../components';
 import { useEndpointMutation } from '../../store';
 import { makeStyles } from '../../theme';
+import { Byline } from '../group/Byline';
 
 export const cacheOwnerOf = (post: Post) => ({ scope: post.group_id, expiresAt: post.expires_at });
 

@@ -2,7 +2,6 @@ import { endpoints, RsvpAnswer, type Plan } from '@pgc/shared';
 import { isSameDay } from 'date-fns';
 import { View } from 'react-native';
 import {
-  Byline,
   Card,
   clockTime,
   dayAndTime,
@@ -15,6 +14,7 @@ import {
 } from '../../components';
 import { useEndpointMutation } from '../../store';
 import { makeStyles } from '../../theme';
+import { Byline } from '../group/Byline';
 
 const answerNames: Record<RsvpAnswer, string> = { going: 'Going', maybe: 'Maybe', no: 'No' };
 

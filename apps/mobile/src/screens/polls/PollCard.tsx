@@ -2,7 +2,6 @@ import { endpoints, SECOND, type Poll, type PollOption } from '@pgc/shared';
 import { useEffect } from 'react';
 import { View } from 'react-native';
 import {
-  Byline,
   Card,
   ChoiceRow,
   countOf,
@@ -14,6 +13,7 @@ import {
 } from '../../components';
 import { useAccount, useEndpointMutation } from '../../store';
 import { makeStyles } from '../../theme';
+import { Byline } from '../group/Byline';
 
 const RECHECK_MS = 15 * SECOND;
 

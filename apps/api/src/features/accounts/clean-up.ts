@@ -1,0 +1,21 @@
+import { DAY, HOUR } from '@pgc/shared';
+import { lt } from 'drizzle-orm';
+import { invites, passwordResets, pendingSignUps } from '../../db/schema';
+import type { Job } from '../job';
+import { deleteIdleThrottles } from './email-throttle';
+import { RESET_LIFETIME_MS } from './passwords';
+
+/** For this long a lapsed sign-up can get a new link, and a lapsed code says that it expired. */
+const REMEMBERED_MS = 30 * DAY;
+
+export const forgetLapsed: Job = {
+  name: 'forget-lapsed',
+  everyMs: HOUR,
+  async run({ db, clock }) {
+    const ago = (ms: number) => new Date(clock.now().getTime() - ms);
+    await db.delete(passwordResets).where(lt(passwordResets.createdAt, ago(RESET_LIFETIME_MS)));
+    await db.delete(pendingSignUps).where(lt(pendingSignUps.createdAt, ago(REMEMBERED_MS)));
+    await db.delete(invites).where(lt(invites.expiresAt, ago(REMEMBERED_MS)));
+    await deleteIdleThrottles(db, clock.now());
+  },
+};

@@ -1,0 +1,124 @@
+import { DELETED_USER_NAME, MINUTE } from '@pgc/shared';
+import { and, eq, lte, or } from 'drizzle-orm';
+import type { Context } from '../../context';
+import { lockConversation } from '../../db/conversation-locks';
+import type { Db } from '../../db/database';
+import {
+  accounts,
+  cancelledSends,
+  conversations,
+  files,
+  memberships,
+  messageAttachments,
+  messages,
+  pendingSignUps,
+  reactions,
+  readMarkers,
+  users,
+} from '../../db/schema';
+import { announce } from '../../platform/bus/announce';
+import { changeGroup } from '../groups/change-group';
+import type { Job } from '../job';
+import { releaseFiles } from '../media/sweep';
+import { emptyMessage } from '../messages/delete';
+import { changeMessage } from '../messages/restamp';
+import { findAccount, type Account } from './account';
+import { awaitsErasure, graceCutoff } from './deletion';
+import { lockThrottle } from './email-throttle';
+import { eraseMember } from './erase-member';
+
+/** False when a sign-in at the last moment has cancelled the request. */
+function blankProfile(ctx: Context, { userId, email }: Account): Promise<boolean> {
+  return ctx.db.transaction(async (tx) => {
+    const now = ctx.clock.now();
+    await lockThrottle(tx, email, now);
+    const account = await findAccount(tx, email);
+    if (!account || !awaitsErasure(account, now)) return false;
+    await tx
+      .update(users)
+      .set({ displayName: DELETED_USER_NAME, bio: '', avatarId: null })
+      .where(eq(users.id, userId));
+    return true;
+  });
+}
+
+/** Each message is stamped anew, so that the copies on other people's phones follow. */
+async function stripMessages(ctx: Context, userId: string) {
+  const withFiles = await ctx.db
+    .selectDistinct({ id: messages.id, body: messages.body })
+    .from(messages)
+    .innerJoin(messageAttachments, eq(messageAttachments.messageId, messages.id))
+    .where(eq(messages.senderId, userId));
+  for (const { id, body } of withFiles) {
+    await changeMessage(ctx, id, (tx) =>
+      body.trim()
+        ? tx.delete(messageAttachments).where(eq(messageAttachments.messageId, id))
+        : emptyMessage(tx, id),
+    );
+  }
+
+  const isTheirs = eq(reactions.userId, userId);
+  const reactedTo = await ctx.db
+    .selectDistinct({ id: reactions.messageId })
+    .from(reactions)
+    .where(isTheirs);
+  for (const { id } of reactedTo) {
+    await changeMessage(ctx, id, (tx) =>
+      tx.delete(reactions).where(and(isTheirs, eq(reactions.messageId, id))),
+    );
+  }
+}
+
+/** Returns the people who keep a direct thread with the account. */
+async function deleteAccount(tx: Db, { userId, email }: Account): Promise<string[]> {
+  const threads = await tx
+    .select()
+    .from(conversations)
+    .where(or(eq(conversations.userA, userId), eq(conversations.userB, userId)))
+    .orderBy(conversations.id);
+  const peerIds: string[] = [];
+  for (const { id, userA, userB } of threads) {
+    await lockConversation(tx, id);
+    const peerId = userA === userId ? userB : userA;
+    if (peerId && (await tx.$count(accounts, eq(accounts.userId, peerId)))) peerIds.push(peerId);
+    else await tx.delete(conversations).where(eq(conversations.id, id));
+  }
+  await tx.delete(readMarkers).where(eq(readMarkers.userId, userId));
+  await tx.delete(cancelledSends).where(eq(cancelledSends.senderId, userId));
+  await tx.delete(pendingSignUps).where(eq(pendingSignUps.email, email));
+  await tx.delete(accounts).where(eq(accounts.userId, userId));
+  return peerIds;
+}
+
+/** The account's row goes last, so that a run that is cut short is finished by the next one. */
+async function eraseAccount(ctx: Context, account: Account) {
+  const { userId } = account;
+  if (!(await blankProfile(ctx, account))) return;
+  await stripMessages(ctx, userId);
+  const places = await ctx.db.select().from(memberships).where(eq(memberships.userId, userId));
+  for (const { groupId } of places)
+    await changeGroup(ctx, groupId, (change) => eraseMember(change, userId));
+
+  const uploads = await ctx.db
+    .select({ id: files.id })
+    .from(files)
+    .where(eq(files.uploaderId, userId));
+  const fileIds = uploads.map((file) => file.id);
+  await releaseFiles(ctx, fileIds);
+  const peerIds = await ctx.db.transaction((tx) => deleteAccount(tx, account));
+  announce(ctx.bus, peerIds, {
+    type: 'changed',
+    topics: ['people', 'conversations'],
+    user_id: userId,
+  });
+}
+
+export const eraseAccounts: Job = {
+  name: 'erase-accounts',
+  everyMs: 10 * MINUTE,
+  async run(ctx) {
+    const isDue = lte(accounts.deletionRequestedAt, graceCutoff(ctx.clock.now()));
+    for (const account of await ctx.db.select().from(accounts).where(isDue))
+      await eraseAccount(ctx, account);
+  },
+};

@@ -1,0 +1,93 @@
+import { randomUUID } from 'node:crypto';
+import { HOUR, isAdult, UNDER_AGE_MESSAGE } from '@pgc/shared';
+import { and, desc, eq, gt, max } from 'drizzle-orm';
+import type { Context } from '../../context';
+import type { Db } from '../../db/database';
+import { accounts, notificationPrefs, pendingSignUps, users } from '../../db/schema';
+import { ApiError } from '../../platform/errors';
+import type { BodyOf } from '../inputs';
+import { findAccount } from './account';
+import { lockThrottle, refuseDuringCooldown, startCooldown } from './email-throttle';
+import { alreadyRegisteredMail, verificationMail } from './mails';
+import { digest, findByPassword, hashPassword, newToken } from './secrets';
+
+const LINK_LIFETIME_MS = 24 * HOUR;
+/** Each costs a password hash, so repeated sign-ups must not make a sign-in ever slower. */
+const SIGN_UPS_CHECKED = 3;
+
+type Details = Omit<typeof pendingSignUps.$inferSelect, 'tokenHash' | 'createdAt'>;
+
+async function mailLink(ctx: Context, details: Details) {
+  const { token, tokenHash } = newToken();
+  await ctx.db.insert(pendingSignUps).values({ ...details, tokenHash, createdAt: ctx.clock.now() });
+  // The row is written for a taken address too, for equal work; its token is never sent.
+  const { publicUrl } = ctx.settings;
+  await ctx.mailer.send(
+    (await findAccount(ctx.db, details.email))
+      ? alreadyRegisteredMail(publicUrl, details.email)
+      : verificationMail(publicUrl, details.email, token),
+  );
+}
+
+export async function signUp(ctx: Context, form: BodyOf<'signUp'>): Promise<void> {
+  const { email, display_name: displayName, birth_date: birthDate } = form;
+  const now = ctx.clock.now();
+  if (!isAdult(birthDate, now))
+    throw new ApiError(400, 'under_age', UNDER_AGE_MESSAGE, { field: 'birth_date' });
+  await ctx.limiter.take('mail', digest(email));
+  const passwordHash = await hashPassword(form.password);
+  await startCooldown(ctx.db, await lockThrottle(ctx.db, email, now), now);
+  await mailLink(ctx, { email, passwordHash, displayName, birthDate });
+}
+
+/** The unverified sign-up that was made with this password, even if its link has expired. */
+export async function findSignUp(db: Db, credentials: BodyOf<'signIn'>): Promise<Details | null> {
+  const { email, passwordHash, displayName, birthDate, createdAt } = pendingSignUps;
+  const latest = await db
+    .select({ email, passwordHash, displayName, birthDate })
+    .from(pendingSignUps)
+    .where(eq(email, credentials.email))
+    .groupBy(email, passwordHash, displayName, birthDate)
+    .orderBy(desc(max(createdAt)))
+    .limit(SIGN_UPS_CHECKED);
+  return findByPassword(latest, credentials.password);
+}
+
+export async function resendVerification(ctx: Context, credentials: BodyOf<'signIn'>) {
+  const now = ctx.clock.now();
+  await ctx.db.transaction(async (tx) => {
+    const throttle = await lockThrottle(tx, credentials.email, now);
+    refuseDuringCooldown(throttle, now);
+    await startCooldown(tx, throttle, now);
+  });
+  const details = await findSignUp(ctx.db, credentials);
+  if (details) await mailLink(ctx, details);
+}
+
+const deadLink = () =>
+  new ApiError(
+    400,
+    'invalid_link',
+    'This link has expired or was already used. Sign in to continue or to get a new one',
+  );
+
+export async function verifyEmail(ctx: Context, token: string): Promise<void> {
+  const now = ctx.clock.now();
+  const isFresh = gt(pendingSignUps.createdAt, new Date(now.getTime() - LINK_LIFETIME_MS));
+  const [details] = await ctx.db
+    .select()
+    .from(pendingSignUps)
+    .where(and(eq(pendingSignUps.tokenHash, digest(token)), isFresh));
+  if (!details) throw deadLink();
+
+  const { email, passwordHash, displayName, birthDate } = details;
+  await ctx.db.transaction(async (tx) => {
+    await lockThrottle(tx, email, now);
+    if (await findAccount(tx, email)) throw deadLink();
+    const userId = randomUUID();
+    await tx.delete(pendingSignUps).where(eq(pendingSignUps.email, email));
+    await tx.insert(users).values({ id: userId, displayName, createdAt: now });
+    await tx.insert(accounts).values({ userId, email, passwordHash, birthDate });
+    await tx.insert(notificationPrefs).values({ userId });
+  });
+}

@@ -1,0 +1,17 @@
+import { requireItem, type Item, type ItemAccess } from '../../access/content';
+import type { Context } from '../../context';
+import { changeGroup, type GroupChange } from './change-group';
+
+/** `changeGroup` for the group of an item that the caller may see. */
+export async function changeItem<Result>(
+  ctx: Context,
+  callerId: string,
+  item: Item,
+  apply: (change: GroupChange, access: ItemAccess) => Promise<Result>,
+): Promise<Result> {
+  const { member } = await requireItem(ctx.db, callerId, item, ctx.clock.now());
+  // The item or the membership may have gone while this waited for the lock.
+  return changeGroup(ctx, member.groupId, async (change) =>
+    apply(change, await requireItem(change.tx, callerId, item, change.now)),
+  );
+}

@@ -1,0 +1,81 @@
+import { LRUCache } from 'lru-cache';
+import { loadRosters, type Roster } from '../../../access/conversations';
+import type { Context } from '../../../context';
+import { lockForSending } from '../../../db/conversation-locks';
+import type { Db } from '../../../db/database';
+import { ApiError } from '../../../platform/errors';
+import { prepareInsert } from './insert';
+import { loadEarlierResults, sendKey } from './repeats';
+import type { Accepted, Send, SendResult } from './send';
+import { validate, loadReferences } from './validate';
+
+const REMEMBERED_PARTICIPANTS = 200_000;
+
+export interface StoredBatch {
+  /** One for each send, in their order. */
+  results: SendResult[];
+  stored: Accepted[];
+}
+
+/** Judges and commits sends, a batch at a time. */
+export class BatchStore {
+  private readonly insert;
+  private readonly rosters = new LRUCache<string, Roster>({
+    maxSize: REMEMBERED_PARTICIPANTS,
+    sizeCalculation: ({ userIds }) => userIds.length + 1,
+  });
+
+  constructor(private readonly ctx: Context) {
+    this.insert = prepareInsert(ctx.db);
+  }
+
+  async store(sends: Send[]): Promise<StoredBatch> {
+    // Whatever stopped the short way, a repeat most often, is found or met again the long way.
+    const batch = await this.storeByRememberedRosters(sends).catch(() => null);
+    return batch ?? this.ctx.db.transaction((tx) => this.storeUnderLock(tx, sends));
+  }
+
+  /** The usual case, where every send is new and allowed. Otherwise it stores nothing. */
+  private async storeByRememberedRosters(sends: Send[]): Promise<StoredBatch | null> {
+    const rosters = sends.map(({ frame }) => this.rosters.get(frame.conversation_id));
+    if (rosters.includes(undefined)) return null;
+    const references = await loadReferences(this.ctx.db, sends);
+    const now = this.ctx.clock.now().toISOString();
+    const stored: Accepted[] = [];
+    for (const [index, send] of sends.entries()) {
+      const validated = validate(send, rosters[index], references, now);
+      if (validated instanceof ApiError) return null;
+      stored.push(validated);
+    }
+    if (!(await this.insert(stored))) return null;
+    return { stored, results: stored.map(({ message }) => message) };
+  }
+
+  private async storeUnderLock(tx: Db, sends: Send[]): Promise<StoredBatch> {
+    const lockedIds = await lockForSending(tx, [
+      ...new Set(sends.map(({ frame }) => frame.conversation_id)),
+    ]);
+    const rosters = new Map<string, Roster>();
+    for (const roster of await loadRosters(tx, lockedIds)) {
+      rosters.set(roster.conversationId, roster);
+      this.rosters.set(roster.conversationId, roster);
+    }
+    const earlier = await loadEarlierResults(tx, sends);
+    const references = await loadReferences(tx, sends, { holdsFiles: true });
+    const now = this.ctx.clock.now().toISOString();
+
+    const stored: Accepted[] = [];
+    const results = sends.map((send) => {
+      const key = sendKey(send.senderId, send.frame.client_id);
+      const repeated = earlier.get(key);
+      if (repeated) return repeated;
+      const validated = validate(send, rosters.get(send.frame.conversation_id), references, now);
+      if (validated instanceof ApiError) return validated;
+      stored.push(validated);
+      earlier.set(key, validated.message);
+      return validated.message;
+    });
+    if (!(await prepareInsert(tx)(stored))) throw new Error('A send changed while it was locked');
+    return { results, stored };
+  }
+}

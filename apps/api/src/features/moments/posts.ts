@@ -1,0 +1,72 @@
+import { randomUUID } from 'node:crypto';
+import { limits } from '@pgc/shared';
+import { and, eq, type SQL } from 'drizzle-orm';
+import { requireOwnPhotos } from '../../access/files';
+import { requireAuthorOrAdmin, requireMember } from '../../access/groups';
+import type { Context } from '../../context';
+import { postPhotos, posts } from '../../db/schema';
+import { excerpt } from '../activity/excerpt';
+import { changeGroup, type GroupChange } from '../groups/change-group';
+import { changeItem } from '../groups/change-item';
+import { notifyGroup } from '../groups/notify-group';
+import type { BodyOf } from '../inputs';
+import { getPost } from './read-posts';
+
+function describePosting({ kind, text, photo_ids }: BodyOf<'createPost'>): string {
+  // A notification can outlast a story, so it does not quote one.
+  if (kind === 'story') return 'added a story';
+  if (text) return `posted: ${excerpt(text)}`;
+  return photo_ids.length === 1 ? 'posted a photo' : `posted ${photo_ids.length} photos`;
+}
+
+export async function createPost(
+  ctx: Context,
+  callerId: string,
+  groupId: string,
+  form: BodyOf<'createPost'>,
+) {
+  const { kind, text, photo_ids: photoIds } = form;
+  const id = randomUUID();
+  await changeGroup(ctx, groupId, async (change) => {
+    const { tx, now } = change;
+    await requireMember(tx, callerId, groupId);
+    await requireOwnPhotos(tx, callerId, photoIds);
+    const expiresAt = kind === 'story' ? new Date(now.getTime() + limits.storyLifetimeMs) : null;
+    await tx
+      .insert(posts)
+      .values({ id, groupId, authorId: callerId, kind, text, expiresAt, createdAt: now });
+    const photos = photoIds.map((fileId, position) => ({ postId: id, fileId, position }));
+    if (photos.length > 0) await tx.insert(postPhotos).values(photos);
+
+    change.invalidate(['posts']);
+    notifyGroup(ctx, change, {
+      id,
+      type: 'moments',
+      actorId: callerId,
+      action: describePosting(form),
+      target: { kind: 'post', group_id: groupId, id },
+    });
+  });
+  return getPost(ctx, callerId, id);
+}
+
+/** Deletes the group's posts that match, with their photos, likes, replies and Activity. */
+export async function erasePosts(change: GroupChange, which: SQL): Promise<void> {
+  const matches = and(eq(posts.groupId, change.groupId), which);
+  change.release(
+    await change.tx
+      .select({ fileId: postPhotos.fileId })
+      .from(postPhotos)
+      .innerJoin(posts, eq(posts.id, postPhotos.postId))
+      .where(matches),
+  );
+  await change.tx.delete(posts).where(matches);
+  change.invalidate(['posts']);
+}
+
+export function deletePost(ctx: Context, callerId: string, id: string) {
+  return changeItem(ctx, callerId, { kind: 'post', id }, (change, { member, authorId }) => {
+    requireAuthorOrAdmin(member, authorId);
+    return erasePosts(change, eq(posts.id, id));
+  });
+}

@@ -1,0 +1,63 @@
+import type { NotificationPrefs } from '@pgc/shared';
+import { and, eq } from 'drizzle-orm';
+import { isActive, membershipOf, requireMember } from '../../access/groups';
+import type { Caller, Context } from '../../context';
+import { devices, memberships, notificationPrefs, sessions } from '../../db/schema';
+import { single } from '../../db/single';
+import { announce } from '../../platform/bus/announce';
+import type { BodyOf } from '../inputs';
+
+export async function getPreferences(
+  { db }: Context,
+  callerId: string,
+): Promise<NotificationPrefs> {
+  const { userId, ...switches } = single(
+    await db.select().from(notificationPrefs).where(eq(notificationPrefs.userId, callerId)),
+  );
+  const muted = await db
+    .select({ groupId: memberships.groupId })
+    .from(memberships)
+    .where(and(eq(memberships.userId, userId), isActive, memberships.muted));
+  return { ...switches, muted_group_ids: muted.map(({ groupId }) => groupId) };
+}
+
+function publishPreferences(ctx: Context, callerId: string) {
+  announce(ctx.bus, [callerId], { type: 'changed', topics: ['me'] });
+  return getPreferences(ctx, callerId);
+}
+
+export async function updatePreferences(
+  ctx: Context,
+  callerId: string,
+  switches: BodyOf<'updateNotificationPrefs'>,
+) {
+  if (Object.keys(switches).length > 0)
+    await ctx.db
+      .update(notificationPrefs)
+      .set(switches)
+      .where(eq(notificationPrefs.userId, callerId));
+  return publishPreferences(ctx, callerId);
+}
+
+export async function muteGroup(ctx: Context, callerId: string, groupId: string, muted: boolean) {
+  await requireMember(ctx.db, callerId, groupId);
+  await ctx.db.update(memberships).set({ muted }).where(membershipOf(callerId, groupId));
+  return publishPreferences(ctx, callerId);
+}
+
+export function registerDevice(ctx: Context, caller: Caller, form: BodyOf<'registerDevice'>) {
+  const device = { pushToken: form.push_token, platform: form.platform };
+  return ctx.db.transaction(async (tx) => {
+    // A sign-out may overtake the registration that the app repeats on each connection.
+    const [session] = await tx
+      .select({ id: sessions.id })
+      .from(sessions)
+      .where(eq(sessions.id, caller.sessionId))
+      .for('key share');
+    if (!session) return;
+    await tx
+      .insert(devices)
+      .values({ ...caller, ...device })
+      .onConflictDoUpdate({ target: devices.sessionId, set: device });
+  });
+}

@@ -1,0 +1,63 @@
+import { randomUUID } from 'node:crypto';
+import { and, eq, inArray } from 'drizzle-orm';
+import { requireAuthorOrAdmin, requireMember } from '../../access/groups';
+import type { Context } from '../../context';
+import { pollOptions, polls, votes } from '../../db/schema';
+import { single } from '../../db/single';
+import { ApiError, invalid } from '../../platform/errors';
+import { announceItem } from '../groups/announce-item';
+import { changeGroup } from '../groups/change-group';
+import { changeItem } from '../groups/change-item';
+import type { BodyOf } from '../inputs';
+import { getPoll, hasClosed } from './read-polls';
+
+export async function createPoll(
+  ctx: Context,
+  callerId: string,
+  groupId: string,
+  form: BodyOf<'createPoll'>,
+) {
+  const { question, multiple } = form;
+  const id = randomUUID();
+  const closesAt = form.closes_at ? new Date(form.closes_at) : null;
+  const options = form.options.map((label, position) => ({ pollId: id, label, position }));
+  await changeGroup(ctx, groupId, async (change) => {
+    const { tx, now } = change;
+    await requireMember(tx, callerId, groupId);
+    if (hasClosed(closesAt, now)) throw invalid('Choose a close time in the future', 'closes_at');
+    await tx
+      .insert(polls)
+      .values({ id, groupId, authorId: callerId, question, multiple, closesAt, createdAt: now });
+    await tx.insert(pollOptions).values(options);
+    await announceItem(ctx, change, { kind: 'poll', id, actorId: callerId, heading: question });
+  });
+  return getPoll(ctx, callerId, id);
+}
+
+export async function vote(ctx: Context, callerId: string, id: string, optionIds: string[]) {
+  await changeItem(ctx, callerId, { kind: 'poll', id }, async (change) => {
+    const { tx, now } = change;
+    const poll = single(await tx.select().from(polls).where(eq(polls.id, id)));
+    if (hasClosed(poll.closesAt, now))
+      throw new ApiError(409, 'poll_closed', 'This poll has closed');
+    if (!poll.multiple && optionIds.length > 1) throw invalid('Choose one option', 'option_ids');
+    const isChosen = and(eq(pollOptions.pollId, id), inArray(pollOptions.id, optionIds));
+    if ((await tx.$count(pollOptions, isChosen)) < optionIds.length)
+      throw invalid("Choose from this poll's options", 'option_ids');
+
+    await tx.delete(votes).where(and(eq(votes.pollId, id), eq(votes.userId, callerId)));
+    await tx
+      .insert(votes)
+      .values(optionIds.map((optionId) => ({ pollId: id, optionId, userId: callerId })));
+    change.invalidate(['polls']);
+  });
+  return getPoll(ctx, callerId, id);
+}
+
+export function deletePoll(ctx: Context, callerId: string, id: string) {
+  return changeItem(ctx, callerId, { kind: 'poll', id }, async (change, { member, authorId }) => {
+    requireAuthorOrAdmin(member, authorId);
+    await change.tx.delete(polls).where(eq(polls.id, id));
+    change.invalidate(['polls']);
+  });
+}

@@ -1,0 +1,111 @@
+import { PortalProvider } from '@gorhom/portal';
+import { PRODUCT_NAME } from '@pgc/shared';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect, useMemo, useState, type ComponentType, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { toastError } from '../components';
+import { useSheetIsOpen } from '../components/Sheet';
+import { dismissQuestion, QuestionHost } from '../components/confirm';
+import { addresses } from '../navigation/addresses';
+import { useFollowLinks } from '../navigation/incoming-links';
+import { useAppNavigation } from '../navigation/params';
+import { useOpenTarget } from '../navigation/use-open-target';
+import { waitingInvite } from '../navigation/waiting-invite';
+import { useAccount, useSession } from '../store';
+import { makeStyles, useTheme } from '../theme';
+import { signedInScreens, signedOutScreens } from './registry';
+
+const Stack = createNativeStackNavigator<Record<string, Record<string, string> | undefined>>();
+
+/** The param that tells two screens of one name apart, so that one never turns into the other. */
+const identifyingParam: Record<string, string> = {
+  Group: 'groupId',
+  Direct: 'conversationId',
+  JoinGroup: 'code',
+  JoinLink: 'code',
+  VerifyLink: 'token',
+  ResetLink: 'token',
+};
+
+const documentTitle = { formatter: () => PRODUCT_NAME };
+
+export function Navigator({ signedIn }: { signedIn: boolean }) {
+  const { colors } = useTheme();
+  const [ready, setReady] = useState(false);
+  const theme = useMemo(
+    () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page } }),
+    [colors],
+  );
+  useEffect(() => dismissQuestion, []);
+
+  return (
+    <NavigationContainer
+      linking={signedIn ? addresses.signedIn : addresses.signedOut}
+      theme={theme}
+      documentTitle={documentTitle}
+      onReady={() => setReady(true)}
+      onStateChange={dismissQuestion}
+    >
+      <PortalProvider>
+        <BehindSheets>
+          <Stack.Navigator screenOptions={{ headerShown: false }}>
+            {Object.entries(signedIn ? signedInScreens : signedOutScreens).map(([name, screen]) => (
+              <Stack.Screen
+                key={name}
+                name={name}
+                component={screen as ComponentType}
+                getId={({ params }) => params?.[identifyingParam[name] ?? '']}
+              />
+            ))}
+          </Stack.Navigator>
+        </BehindSheets>
+        <QuestionHost />
+        {ready && (signedIn ? <SignedInArrivals /> : <SignedOutArrivals />)}
+      </PortalProvider>
+    </NavigationContainer>
+  );
+}
+
+/** While a sheet is open, neither a screen reader nor the Tab key reaches the screen behind it. */
+function BehindSheets({ children }: { children: ReactNode }) {
+  const styles = useStyles();
+  const covered = useSheetIsOpen();
+  return (
+    <View
+      role="main"
+      collapsable={false}
+      aria-hidden={covered}
+      {...{ inert: covered }}
+      style={styles.fill}
+    >
+      {children}
+    </View>
+  );
+}
+
+function SignedInArrivals() {
+  const { push, serverUrl } = useAccount();
+  const navigation = useAppNavigation();
+  const openTarget = useOpenTarget();
+  useFollowLinks();
+  useEffect(() => push.onTap(openTarget), [push, openTarget]);
+  useEffect(() => {
+    waitingInvite
+      .read(serverUrl)
+      .then((code) => code && navigation.navigate('JoinGroup', { code }), toastError);
+  }, [navigation, serverUrl]);
+  return null;
+}
+
+function SignedOutArrivals() {
+  const { expired } = useSession();
+  const navigation = useAppNavigation();
+  useEffect(() => {
+    if (expired) navigation.reset({ index: 1, routes: [{ name: 'Welcome' }, { name: 'SignIn' }] });
+  }, [expired, navigation]);
+  useFollowLinks();
+  return null;
+}
+
+const useStyles = makeStyles(() => ({ fill: { flex: 1 } }));

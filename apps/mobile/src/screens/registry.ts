@@ -1,0 +1,98 @@
+import type { ComponentType } from 'react';
+import type { ScreenName, ScreenProps } from '../navigation/params';
+import { AlbumScreen } from './albums/AlbumScreen';
+import { NewAlbumScreen } from './albums/NewAlbumScreen';
+import { ForgotScreen } from './auth/ForgotScreen';
+import { JoinLinkScreen } from './auth/JoinLinkScreen';
+import { ResetLinkScreen } from './auth/ResetLinkScreen';
+import { SignInScreen } from './auth/SignInScreen';
+import { SignUpScreen } from './auth/SignUpScreen';
+import { VerifyLinkScreen } from './auth/VerifyLinkScreen';
+import { VerifyScreen } from './auth/VerifyScreen';
+import { WelcomeScreen } from './auth/WelcomeScreen';
+import { DirectScreen } from './chat/DirectScreen';
+import { DeleteGroupScreen } from './group/DeleteGroupScreen';
+import { EditGroupScreen } from './group/EditGroupScreen';
+import { GroupInvitesScreen } from './group/GroupInvitesScreen';
+import { GroupScreen } from './group/GroupScreen';
+import { GroupSettingsScreen } from './group/GroupSettingsScreen';
+import { JoinRequestsScreen } from './group/JoinRequestsScreen';
+import { MembersScreen } from './group/MembersScreen';
+import { TransferGroupScreen } from './group/TransferGroupScreen';
+import { CreateGroupScreen } from './home/CreateGroupScreen';
+import { HomeScreen } from './home/HomeScreen';
+import { JoinGroupScreen } from './home/JoinGroupScreen';
+import { NewDirectScreen } from './home/NewDirectScreen';
+import { MomentScreen } from './moments/MomentScreen';
+import { NewPostScreen } from './moments/NewPostScreen';
+import { StoriesScreen } from './moments/StoriesScreen';
+import { OutboxScreen } from './outbox/OutboxScreen';
+import { NewPlanScreen } from './plans/NewPlanScreen';
+import { PlanScreen } from './plans/PlanScreen';
+import { NewPollScreen } from './polls/NewPollScreen';
+import { PollScreen } from './polls/PollScreen';
+import { EditProfileScreen } from './profile/EditProfileScreen';
+import { InvitationsScreen } from './profile/InvitationsScreen';
+import { PersonScreen } from './profile/PersonScreen';
+import { BlockedUsersScreen } from './settings/BlockedUsersScreen';
+import { ChangePasswordScreen } from './settings/ChangePasswordScreen';
+import { DeleteAccountScreen } from './settings/DeleteAccountScreen';
+import { NotificationsScreen } from './settings/NotificationsScreen';
+import { SettingsScreen } from './settings/SettingsScreen';
+import { SharedScreen } from './shared/SharedScreen';
+import { ViewerScreen } from './viewer/ViewerScreen';
+
+type Screens = { [Name in ScreenName]?: ComponentType<ScreenProps<Name>> };
+
+const mailLinkScreens: Screens = {
+  VerifyLink: VerifyLinkScreen,
+  ResetLink: ResetLinkScreen,
+};
+
+// Each stack opens on its first screen.
+export const signedOutScreens: Screens = {
+  Welcome: WelcomeScreen,
+  SignUp: SignUpScreen,
+  SignIn: SignInScreen,
+  Verify: VerifyScreen,
+  Forgot: ForgotScreen,
+  JoinLink: JoinLinkScreen,
+  ...mailLinkScreens,
+};
+
+export const signedInScreens: Screens = {
+  Home: HomeScreen,
+  CreateGroup: CreateGroupScreen,
+  JoinGroup: JoinGroupScreen,
+  NewDirect: NewDirectScreen,
+  Direct: DirectScreen,
+  Shared: SharedScreen,
+  Outbox: OutboxScreen,
+  Viewer: ViewerScreen,
+  Group: GroupScreen,
+  GroupSettings: GroupSettingsScreen,
+  EditGroup: EditGroupScreen,
+  GroupInvites: GroupInvitesScreen,
+  Members: MembersScreen,
+  JoinRequests: JoinRequestsScreen,
+  TransferGroup: TransferGroupScreen,
+  DeleteGroup: DeleteGroupScreen,
+  Moment: MomentScreen,
+  NewPost: NewPostScreen,
+  Stories: StoriesScreen,
+  Plan: PlanScreen,
+  NewPlan: NewPlanScreen,
+  Poll: PollScreen,
+  NewPoll: NewPollScreen,
+  Album: AlbumScreen,
+  NewAlbum: NewAlbumScreen,
+  Person: PersonScreen,
+  EditProfile: EditProfileScreen,
+  Invitations: InvitationsScreen,
+  Settings: SettingsScreen,
+  Notifications: NotificationsScreen,
+  ChangePassword: ChangePasswordScreen,
+  BlockedUsers: BlockedUsersScreen,
+  DeleteAccount: DeleteAccountScreen,
+  ...mailLinkScreens,
+};
