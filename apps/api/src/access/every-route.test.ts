@@ -136,6 +136,7 @@ const table = {
     ANYONE,
     ({ make, uploadId }) => make.message().then(() => at({ id: uploadId })),
   ],
+  discardUpload: [ANYONE, ({ uploadId }) => at({ id: uploadId })],
 
   createPost: [MEMBERS, onGroup({ kind: 'story', text: 'Hello' })],
   listPosts: [MEMBERS, onGroup()],

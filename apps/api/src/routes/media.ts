@@ -5,7 +5,7 @@ import { receiveUpload } from '../features/media/receive';
 import { withScratch } from '../features/media/scratch';
 import { sendDownload } from '../features/media/send-download';
 import { listSharedFiles } from '../features/media/shared-files';
-import { acceptUpload, getUploadStatus } from '../features/media/upload';
+import { acceptUpload, discardUpload, getUploadStatus } from '../features/media/upload';
 import type { Routes } from '../http/router';
 
 const downloads = [
@@ -51,6 +51,9 @@ export const mediaRoutes: Routes = async (router, ctx) => {
 
   router.serve(endpoints.getUploadStatus, ({ params, caller }) =>
     getUploadStatus(ctx, { uploaderId: caller.userId, uploadId: params.id }),
+  );
+  router.serve(endpoints.discardUpload, ({ params, caller }) =>
+    discardUpload(ctx, { uploaderId: caller.userId, uploadId: params.id }),
   );
   router.serve(endpoints.listSharedFiles, ({ params, query, caller }) =>
     listSharedFiles(ctx, caller.userId, { ...params, ...query }),

@@ -1,5 +1,6 @@
 import { Attachment, endpoints, limits, SECOND, UPLOAD_PATH, UploadStatus } from '@pgc/shared';
 import axios from 'axios';
+import { createApi } from '../api/create-api';
 import { errorFromAnswer, RequestError, serverAnswered } from '../api/request-error';
 import type { HttpAnswer } from '../native/ports';
 import { authorised, type FileContext } from './file-context';
@@ -108,6 +109,12 @@ export function createUploader(
   }
 
   return {
+    /** Erases the server's copy unless something refers to it. Never rejects. */
+    async discard({ id }: Pick<LocalFile, 'id'>): Promise<void> {
+      await createApi(context.serverUrl, { token: context.token })
+        .call(endpoints.discardUpload, { params: { id } })
+        .catch(() => undefined);
+    },
     async upload(file: LocalFile, options: UploadOptions = {}): Promise<UploadOutcome> {
       let advanced = false;
       try {

@@ -51,4 +51,10 @@ export const mediaEndpoints = {
     params: byId,
     response: UploadStatus,
   },
+  discardUpload: {
+    method: 'DELETE',
+    path: '/uploads/:id',
+    summary: "Erase the caller's upload, whole or in pieces, unless something refers to it",
+    params: byId,
+  },
 } as const satisfies Endpoints;

@@ -2,8 +2,8 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import { HOUR, limits, MB } from '@pgc/shared';
 import fc from 'fast-check';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
-import { makePdf } from '../../../test/fixtures';
-import { startServer } from '../../../test/harness';
+import { makePdf, makePhoto } from '../../../test/fixtures';
+import { newGroup, startServer } from '../../../test/harness';
 import { blobKeys, download, refusalOf } from '../../../test/stored';
 
 const QUOTA = 30 * MB;
@@ -133,6 +133,26 @@ it('starts over when a stored piece has gone missing', async () => {
   await server.ctx.blobs.remove(await newKeys());
   expect(refusalOf(await upload.send(10_000))).toEqual([409, 'wrong_offset']);
   expect((await upload.status()).received).toBe(0);
+});
+
+it("discards the caller's own pieces and unsent files, but none that is in use", async () => {
+  const discard = (id, user = ann) => user.call('discardUpload', { params: { id } });
+  const [partial, whole] = [newUpload(), newUpload()];
+  await partial.send(0, 10_000);
+  await whole.send(0);
+  const ben = await server.newUser();
+  for (const { id } of [partial, whole]) await discard(id, ben);
+  expect((await partial.status()).received).toBe(10_000);
+  expect((await whole.status()).attachment).not.toBeNull();
+  for (const { id } of [partial, whole, whole]) await discard(id);
+  expect(await newKeys()).toEqual([]);
+
+  const id = randomUUID();
+  const photo = await ann.upload(await makePhoto(), 'a.jpg', { upload_id: id });
+  const group = await newGroup(ann);
+  await ann.call('updateGroup', { params: { id: group.id }, body: { photo_id: photo.id } });
+  await discard(id);
+  expect(await download(ann, photo.url)).toHaveLength(photo.size);
 });
 
 describe('the quota', () => {

@@ -16,6 +16,7 @@ import { requireRoom } from './quota';
 import type { ReceivedUpload } from './receive';
 import type { ScratchFile } from './scratch';
 import { findUploaded, storeFile, type FileOwner } from './store-file';
+import { releaseFiles } from './sweep';
 
 const MAX_PIECES = 1000;
 
@@ -33,6 +34,12 @@ export async function getUploadStatus(ctx: Context, upload: UploadKey): Promise<
   const pieces = await listPieces(ctx.db, upload);
   const file = await findUploaded(ctx.db, upload);
   return file ? finished(file) : { received: receivedBytes(pieces), attachment: null };
+}
+
+export async function discardUpload(ctx: Context, upload: UploadKey): Promise<void> {
+  await dropPieces(ctx, upload);
+  const file = await findUploaded(ctx.db, upload);
+  if (file) await releaseFiles(ctx, [file.id]);
 }
 
 async function acceptWhole(
