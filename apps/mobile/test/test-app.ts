@@ -13,6 +13,8 @@ const QUICK = {
   ...defaultTimings,
   firstRetryMs: 10,
   longestRetryMs: 150,
+  attemptsSpanMs: 400,
+  undoMs: 20,
   gapGraceMs: 20,
   cacheSaveMs: 20,
 };

@@ -8,6 +8,10 @@ export const defaultTimings = {
   uploadStallMs: 30 * SECOND,
   firstRetryMs: SECOND,
   longestRetryMs: 20 * SECOND,
+  /** The least time from the first of an Outbox job's attempts to its last. */
+  attemptsSpanMs: 2 * MINUTE,
+  /** How long the files of a cancelled job are kept for Undo. */
+  undoMs: 10 * SECOND,
   /** How long a missing event may take to turn up before the server is asked. */
   gapGraceMs: 300,
   compareMs: MINUTE,
