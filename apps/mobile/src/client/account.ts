@@ -55,11 +55,7 @@ async function assemble(options: AccountOptions) {
     localFiles: createLocalFiles(files),
     uploader: createUploader(files, { stallMs: timings.uploadStallMs }),
     fileCache: createFileCache(files),
-    chats: createChats(sync, {
-      me: people.me,
-      onChange: (change, previous) => messageChanged(parts, change, previous),
-      onLost: (conversation) => conversationLost(parts, conversation),
-    }),
+    chats: createChats(sync, people.me),
   };
   const parts: AccountParts = {
     ...sending,
@@ -87,6 +83,10 @@ function keepInSync(parts: AccountParts): Unsubscribe {
 
   const timer = setInterval(compare, timings.compareMs);
   const subscriptions = [
+    chats.events.messageChanged.subscribe((change) =>
+      messageChanged(parts, change, change.previous),
+    ),
+    chats.events.conversationLost.subscribe((lost) => conversationLost(parts, lost)),
     socket.onFrame((frame) => frameArrived(parts, frame)),
     socket.state.subscribe(({ status }) => {
       if (status === 'online') {

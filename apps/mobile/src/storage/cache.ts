@@ -3,26 +3,33 @@ import { parseJson } from './json';
 import { keysUnder, readKeys, removeKeys } from './keys';
 
 /** Raise it when a cached shape changes: other versions are dropped and fetched again. */
-const CACHE_VERSION = 1;
+const CACHE_VERSION = 2;
 
 /** Android cannot read back more than about 2 MB, and a character takes up to three bytes. */
 export const LONGEST_CACHED_VALUE = 600_000;
 
-type Section = 'chat' | 'chat-list' | 'history' | 'me' | 'people' | 'query';
+/** What the first screen is drawn from. The other sections stay in storage until they are needed. */
+const LAUNCH_SECTIONS = ['chat', 'chat-list', 'history', 'me', 'people', 'query'] as const;
+
+type LaunchSection = (typeof LAUNCH_SECTIONS)[number];
+type Section = LaunchSection | 'query-page';
 
 export type Cache = Awaited<ReturnType<typeof openCache>>;
 
-/** Copies of what the server holds. Read once, before anything can be written; saved in batches. */
+/** Copies of what the server holds, as small values that are saved in batches. */
 export async function openCache(storage: KeyValueStorage, prefix: string, saveDelayMs: number) {
   const root = `${prefix}cache/`;
   const current = `${root}${CACHE_VERSION}/`;
-  const keys = await keysUnder(storage, root);
-  const found = await readKeys(
+  const keyOf = (section: Section, id = '') => `${current}${section}/${id}`;
+
+  const found = await keysUnder(storage, root);
+  const keys = new Set(found.filter((key) => key.startsWith(current)));
+  const atLaunch = await readKeys(
     storage,
-    keys.filter((key) => key.startsWith(current)),
+    found.filter((key) => LAUNCH_SECTIONS.some((section) => key.startsWith(keyOf(section)))),
   );
   const unsaved = new Map<string, () => unknown>(
-    keys.filter((key) => !found.has(key)).map((key) => [key, () => undefined]),
+    found.filter((key) => !keys.has(key)).map((key) => [key, () => undefined]),
   );
   let timer: ReturnType<typeof setTimeout> | undefined;
   let lastWrite = Promise.resolve(true);
@@ -33,17 +40,18 @@ export async function openCache(storage: KeyValueStorage, prefix: string, saveDe
     unsaved.clear();
     const kept: Record<string, string> = {};
     const dropped: string[] = [];
-    for (const [key, read] of batch) {
-      const text = JSON.stringify(read()) as string | undefined;
+    for (const [key, value] of batch) {
+      const text = JSON.stringify(value()) as string | undefined;
       if (text && text.length <= LONGEST_CACHED_VALUE) kept[key] = text;
       else dropped.push(key);
     }
+    for (const key of dropped) keys.delete(key);
     try {
       await removeKeys(storage, dropped);
       if (dropped.length < batch.length) await storage.setMany(kept);
       return true;
     } catch {
-      for (const [key, read] of batch) if (!unsaved.has(key)) unsaved.set(key, read);
+      for (const [key, value] of batch) if (!unsaved.has(key)) unsaved.set(key, value);
       return false;
     }
   }
@@ -56,25 +64,50 @@ export async function openCache(storage: KeyValueStorage, prefix: string, saveDe
     return lastWrite;
   }
 
+  /** `value` is called when the batch is written. Returning undefined removes what was stored. */
+  function save(section: Section, id: string, value: () => unknown) {
+    if (closed) return;
+    keys.add(keyOf(section, id));
+    unsaved.set(keyOf(section, id), value);
+    timer ??= setTimeout(() => void flush(), saveDelayMs);
+  }
+
+  function ids(section: Section): string[] {
+    const start = keyOf(section);
+    return [...keys].filter((key) => key.startsWith(start)).map((key) => key.slice(start.length));
+  }
+
+  function collect<Value>(wanted: string[], valueOf: (id: string) => unknown) {
+    const entries = wanted.map((id) => [id, valueOf(id) as Value] as const);
+    return new Map(entries.filter(([, value]) => value));
+  }
+
   return {
     flush,
-    /** Hands over what the last run saved in a section. */
-    restore<Value>(section: Section): Map<string, Value> {
-      const start = `${current}${section}/`;
-      const values = new Map<string, Value>();
-      for (const [key, text] of found) {
-        if (!key.startsWith(start)) continue;
-        found.delete(key);
-        const value = parseJson(text);
-        if (value) values.set(key.slice(start.length), value as Value);
-      }
-      return values;
+    save,
+    ids,
+    /** Hands over, once, what the last run saved in a section that is read at launch. */
+    restore: <Value>(section: LaunchSection) =>
+      collect<Value>(ids(section), (id) => {
+        const text = atLaunch.get(keyOf(section, id));
+        atLaunch.delete(keyOf(section, id));
+        return parseJson(text);
+      }),
+    /** The latest values, written yet or not. What is missing or unreadable is left out. */
+    async read<Value>(section: Section, wanted: string[]): Promise<Map<string, Value>> {
+      const pending = new Map(unsaved);
+      await lastWrite;
+      const storedKeys = wanted.map((id) => keyOf(section, id)).filter((key) => keys.has(key));
+      const stored = await readKeys(storage, storedKeys).catch(() => undefined);
+      return collect<Value>(wanted, (id) => {
+        const key = keyOf(section, id);
+        const value = unsaved.get(key) ?? pending.get(key);
+        return keys.has(key) && (value ? value() : parseJson(stored?.get(key)));
+      });
     },
-    /** `read` is called when the batch is written. Returning undefined removes the value. */
-    save(section: Section, id: string, read: () => unknown) {
-      if (closed) return;
-      unsaved.set(`${current}${section}/${id}`, read);
-      timer ??= setTimeout(() => void flush(), saveDelayMs);
+    remove(section: Section, id: string) {
+      save(section, id, () => undefined);
+      keys.delete(keyOf(section, id));
     },
     async close() {
       closed = true;

@@ -3,10 +3,10 @@ import { serverAnswered, toRequestError } from '../api/request-error';
 import type { Unsubscribe } from '../native/ports';
 import { createBrowsing } from './browsing';
 import { createChangeLog, type Change } from './changes';
-import { createChore } from './chore';
 import type { SyncContext } from './context';
 import { createHistory, type ChangeListener, type StoredHistory } from './history';
 import { readsToEnd, summaryReadTo, summaryWithChange } from './summary';
+import { createSyncTask } from './sync-task';
 
 export interface StoredChat {
   summary: Conversation;
@@ -33,7 +33,7 @@ export function createChat(context: SyncContext, parts: ChatParts) {
   const params = { id };
   const log = createChangeLog();
   const history = createHistory(context, { id, log, stored: storedHistory, onChange });
-  const repair = createChore(context, bringUpToDate);
+  const repair = createSyncTask(context, bringUpToDate);
   let summary = stored?.summary ?? null;
   let readSeq = stored?.readSeq ?? 0;
   let recountsAsked = 0;

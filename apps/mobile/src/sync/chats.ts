@@ -2,12 +2,13 @@ import { endpoints, type Conversation, type Me, type Message, type ServerFrame }
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { createStore } from 'zustand/vanilla';
 import { noAnswerError, toRequestError, type RequestError } from '../api/request-error';
-import { changeOf } from './changes';
+import { changeOf, type Change } from './changes';
 import { createChat, type Chat, type StoredChat } from './chat';
-import { createChore } from './chore';
 import type { SyncContext } from './context';
+import { createEmitter } from './emitter';
 import type { ChangeListener, StoredHistory } from './history';
 import { latestFirst } from './summary';
+import { createSyncTask } from './sync-task';
 
 /** So many of the most recent chats are fetched unopened, to be readable offline. */
 const PREFETCHED_CHATS = 30;
@@ -19,18 +20,22 @@ interface ChatList {
   error: RequestError | null;
 }
 
-interface ChatsParts {
-  me: () => Me;
-  onChange: ChangeListener;
-  onLost: (conversation: Conversation) => Promise<void>;
-}
-
 export type Chats = ReturnType<typeof createChats>;
 
-export function createChats(context: SyncContext, { me, onChange, onLost }: ChatsParts) {
+export function createChats(context: SyncContext, me: () => Me) {
   const { api, cache, socket } = context;
+  const events = {
+    /** Each change at least once, also to a message that the device does not hold. */
+    messageChanged: createEmitter<Change & { previous?: Change }>(),
+    /** The chat stays cached until every listener has finished. */
+    conversationLost: createEmitter<Conversation>(),
+    /** The server was put back in time, so anything cached may never have happened. */
+    serverRewound: createEmitter(),
+  };
+  const onChange: ChangeListener = (change, previous) =>
+    void events.messageChanged.emit({ ...change, previous });
   const chats = new Map<string, Chat>();
-  const comparison = createChore(context, compareWithServer);
+  const comparison = createSyncTask(context, compareWithServer);
   const list = createStore<ChatList>(restore);
 
   function restore(): ChatList {
@@ -70,7 +75,7 @@ export function createChats(context: SyncContext, { me, onChange, onLost }: Chat
 
   async function lose(conversation: Conversation) {
     // The chat goes last: while it is cached, an interrupted purge is taken up again.
-    await onLost(conversation);
+    await events.conversationLost.emit(conversation);
     chat(conversation.id).forget();
     const { [conversation.id]: lost, ...byId } = list.getState().byId;
     list.setState({ byId });
@@ -116,6 +121,18 @@ export function createChats(context: SyncContext, { me, onChange, onLost }: Chat
   return {
     list,
     chat,
+    events,
+    /** Whether the cache has what the server stored at `seq`. If not, it is fetched. */
+    ensureCached(conversationId: string, seq: number): boolean {
+      const { byId, loaded } = list.getState();
+      if (!byId[conversationId]) return loaded;
+      if ((chat(conversationId).history.getState().latest?.stamp ?? 0) >= seq) return true;
+      chat(conversationId).receive(seq);
+      return false;
+    },
+    /** Takes a message that the server answered a request with. */
+    receiveMessage: (message: Message) =>
+      chat(message.conversation_id).receive(message.stamp, message),
     refresh: comparison.run,
     receive(frame: ServerFrame) {
       if ('stamp' in frame) {

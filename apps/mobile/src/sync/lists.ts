@@ -1,9 +1,9 @@
 import { endpoints, type Endpoint, type Page, type Post, type Topic } from '@pgc/shared';
 import { QueryClient, type InfiniteData, type Query } from '@tanstack/react-query';
-import { createChore } from './chore';
 import type { SyncContext } from './context';
 import { identityOf } from './query-options';
 import { persistQueries } from './query-persistence';
+import { createSyncTask } from './sync-task';
 
 type Matcher = (query: Query) => boolean;
 
@@ -51,7 +51,7 @@ export function createLists(context: SyncContext) {
     void client.resetQueries({ predicate: (query) => queries.includes(query) });
   }
 
-  const afterMessages = createChore(context, async () => {
+  const afterMessages = createSyncTask(context, async () => {
     const changed = new Set(changedChats);
     const deletedIn = [...chatsWithDeletions];
     changedChats.clear();

@@ -1,8 +1,8 @@
 import { endpoints, limits, type Me, type Person } from '@pgc/shared';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { createStore } from 'zustand/vanilla';
-import { createChore } from './chore';
 import type { SyncContext } from './context';
+import { createSyncTask } from './sync-task';
 
 const CACHED_PEOPLE = 2000;
 
@@ -19,13 +19,13 @@ export function createPeople(context: SyncContext, meAtSignIn: Me) {
   const known = new Set(Object.keys(state.getState().byId));
   const outdated = new Set<string>();
 
-  const ownProfile = createChore(context, async () => {
+  const ownProfile = createSyncTask(context, async () => {
     const me = await api.call(endpoints.getMe);
     state.setState((before) => ({ me: replaceEqualDeep(before.me, me) }));
     cache.save('me', 'profile', () => me);
   });
 
-  const lookup = createChore(context, async () => {
+  const lookup = createSyncTask(context, async () => {
     while (outdated.size > 0) {
       const ids = [...outdated].slice(0, limits.peopleLookup);
       // Taken out first, so that a change announced during the request is looked up again.

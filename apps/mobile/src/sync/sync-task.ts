@@ -4,9 +4,9 @@ import type { SyncContext } from './context';
 
 /**
  * Work that brings something up to date. It runs once at a time, and again after a failure for as
- * long as there is a connection. Each new connection starts every chore anyway.
+ * long as there is a connection. Each new connection starts every task anyway.
  */
-export function createChore({ socket, timings }: SyncContext, work: () => Promise<void>) {
+export function createSyncTask({ socket, timings }: SyncContext, work: () => Promise<void>) {
   let last = Promise.resolve();
   let queued = false;
   let failures = 0;
