@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { ScrollView, View } from 'react-native';
 import { makeStyles } from '../theme';
 import { AppBar } from './AppBar';
@@ -8,17 +8,25 @@ interface ActionScreenProps {
   /** Without a title there is no bar. */
   title?: string;
   actions: ReactNode;
+  scrollRef?: Ref<ScrollView>;
+  bodyRef?: Ref<View>;
   children: ReactNode;
 }
 
 /** A scrolling body over buttons that stay in reach, above the keyboard too. */
-export function ActionScreen({ title, actions, children }: ActionScreenProps) {
+export function ActionScreen({ title, actions, scrollRef, bodyRef, children }: ActionScreenProps) {
   const styles = useStyles();
   return (
     <Screen>
       {title !== undefined && <AppBar title={title} />}
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
-        {children}
+      <ScrollView
+        ref={scrollRef}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.fill}
+      >
+        <View ref={bodyRef} collapsable={false} style={styles.body}>
+          {children}
+        </View>
       </ScrollView>
       <View style={styles.actions}>{actions}</View>
     </Screen>
@@ -26,6 +34,7 @@ export function ActionScreen({ title, actions, children }: ActionScreenProps) {
 }
 
 const useStyles = makeStyles(({ space }) => ({
+  fill: { flexGrow: 1 },
   body: { flexGrow: 1, gap: space.xl, padding: space.xxl },
   actions: {
     gap: space.sm,

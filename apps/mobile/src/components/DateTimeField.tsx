@@ -1,10 +1,14 @@
-import { lightFormat, parseISO } from 'date-fns';
+import { isValid, lightFormat, parseISO } from 'date-fns';
+import { useState } from 'react';
 import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
 import { View } from 'react-native';
 import { DateTimeInput } from '../native/DateTimeInput';
 import { makeStyles, useTheme } from '../theme';
 import { IconButton } from './IconButton';
 import { Labelled } from './Labelled';
+
+/** Stands for a date without its time, or the like. No schema accepts it. */
+const INCOMPLETE = 'incomplete';
 
 interface DateTimeFieldProps<Input extends FieldValues, Output> {
   control: Control<Input, unknown, Output>;
@@ -27,16 +31,31 @@ export function DateTimeField<Input extends FieldValues, Output>({
   const styles = useStyles();
   const { colors, scheme } = useTheme();
   const { field, fieldState } = useController({ control, name });
-  const write = (date: Date) =>
-    mode === 'date' ? lightFormat(date, 'yyyy-MM-dd') : date.toISOString();
+  const [timesCleared, setTimesCleared] = useState(0);
+  const incomplete = field.value === INCOMPLETE;
+  const missing = mode === 'date' ? 'Give the day, month and year' : 'Give both a date and a time';
+  const error = fieldState.error && (incomplete ? missing : fieldState.error.message);
+
+  function write(date: Date) {
+    if (!isValid(date)) return INCOMPLETE;
+    return mode === 'date' ? lightFormat(date, 'yyyy-MM-dd') : date.toISOString();
+  }
+
+  function clear() {
+    field.onChange(null);
+    // Only a new input forgets a partly typed date.
+    setTimesCleared(timesCleared + 1);
+  }
+
   return (
-    <Labelled label={label} hint={hint} error={fieldState.error?.message}>
+    <Labelled label={label} hint={hint} error={error}>
       <View style={[styles.line, fieldState.invalid && styles.invalid]}>
         <View style={styles.input}>
           <DateTimeInput
+            key={timesCleared}
             mode={mode}
             label={label}
-            value={field.value ? parseISO(field.value) : null}
+            value={field.value && !incomplete ? parseISO(field.value) : null}
             onChange={(date) => field.onChange(date && write(date))}
             onBlur={field.onBlur}
             placeholder={mode === 'date' ? 'choose a date' : 'choose a date and time'}
@@ -46,12 +65,7 @@ export function DateTimeField<Input extends FieldValues, Output>({
           />
         </View>
         {optional && field.value ? (
-          <IconButton
-            icon="close"
-            label={`Clear ${label}`}
-            color="muted"
-            onPress={() => field.onChange(null)}
-          />
+          <IconButton icon="close" label={`Clear ${label}`} color="muted" onPress={clear} />
         ) : null}
       </View>
     </Labelled>

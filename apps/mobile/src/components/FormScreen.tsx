@@ -1,17 +1,17 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { ActionScreen } from './ActionScreen';
 import { Button } from './Button';
 import { Notice } from './Notice';
 import { useDiscardGuard } from './use-discard-guard';
-import { SubmitContext, useSubmit } from './use-submit';
+import { InvalidControls, useScrollToError } from './use-scroll-to-error';
+import { SubmitContext, useSubmit, type Save, type SubmitOptions } from './use-submit';
 
-interface FormScreenProps<Input extends FieldValues, Output> {
-  title: string;
+interface FormScreenProps<Input extends FieldValues, Output> extends SubmitOptions<Output> {
   form: UseFormReturn<Input, unknown, Output>;
   submitLabel: string;
   /** Saves and moves on. Whatever it throws is shown in the form. */
-  onSubmit: (values: Output) => Promise<unknown>;
+  onSubmit: Save<Output>;
   submitDisabled?: boolean;
   /** Leaves without asking, for a form that holds nothing worth keeping. */
   disposable?: boolean;
@@ -20,18 +20,20 @@ interface FormScreenProps<Input extends FieldValues, Output> {
   children: ReactNode;
 }
 
-export function FormScreen<Input extends FieldValues, Output>({
+export function FormScreen<Input extends FieldValues, Output extends FieldValues>({
   form,
   ...props
 }: FormScreenProps<Input, Output>) {
-  const { errors, isDirty, isSubmitting, isSubmitSuccessful } = useFormState({
-    control: form.control,
-  });
-  const submit = useSubmit(form, props.onSubmit);
-  useDiscardGuard(!props.disposable && isDirty && !isSubmitting && !isSubmitSuccessful);
+  const { errors, isDirty, isSubmitting, submitCount } = useFormState({ control: form.control });
+  const submit = useSubmit(form, props.onSubmit, props);
+  const { scrollRef, bodyRef, invalid, scrollToError } = useScrollToError();
+  useEffect(() => void scrollToError(), [scrollToError, submitCount]);
+  useDiscardGuard(!props.disposable && isDirty && !isSubmitting);
   return (
     <ActionScreen
       title={props.title}
+      scrollRef={scrollRef}
+      bodyRef={bodyRef}
       actions={
         <>
           {errors.root?.message ? <Notice tone="error">{errors.root.message}</Notice> : null}
@@ -46,7 +48,7 @@ export function FormScreen<Input extends FieldValues, Output>({
       }
     >
       <SubmitContext value={props.submitDisabled ? undefined : submit}>
-        {props.children}
+        <InvalidControls value={invalid}>{props.children}</InvalidControls>
       </SubmitContext>
     </ActionScreen>
   );

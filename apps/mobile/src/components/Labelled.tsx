@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react';
+import { useContext, useEffect, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { makeStyles } from '../theme';
 import { Text } from './Text';
+import { InvalidControls } from './use-scroll-to-error';
 
 interface LabelledProps {
   label?: string;
@@ -9,30 +10,36 @@ interface LabelledProps {
   error?: string;
   /** Lets the control name the hint or error as its description. */
   noteId?: string;
-  children: ReactNode;
+  children?: ReactNode;
 }
 
-/** A form control with its label above, and its error or hint below. */
+/** A form control with its label above, and its error and hint below. */
 export function Labelled({ label, hint, error, noteId, children }: LabelledProps) {
   const styles = useStyles();
-  const note = error ?? hint;
+  const invalid = useContext(InvalidControls);
+  const ref = useRef<View>(null);
+  useEffect(() => {
+    const view = ref.current;
+    if (!error || !view) return;
+    invalid?.add(view);
+    return () => void invalid?.delete(view);
+  }, [error, invalid]);
   return (
-    <View style={styles.field}>
+    <View ref={ref} collapsable={false} style={styles.field}>
       {label ? (
         <Text aria-hidden variant="label" color="muted">
           {label}
         </Text>
       ) : null}
       {children}
-      {note ? (
-        <Text
-          id={noteId}
-          role={error ? 'alert' : undefined}
-          aria-live="polite"
-          variant="caption"
-          color={error ? 'danger' : 'muted'}
-        >
-          {note}
+      {error ? (
+        <Text id={noteId} role="alert" aria-live="polite" variant="caption" color="danger">
+          {error}
+        </Text>
+      ) : null}
+      {hint ? (
+        <Text id={error ? undefined : noteId} aria-live="polite" variant="caption" color="muted">
+          {hint}
         </Text>
       ) : null}
     </View>

@@ -16,7 +16,7 @@ function formatter(options: Intl.DateTimeFormatOptions) {
 function dateFormatter(options: Intl.DateTimeFormatOptions) {
   const thisYear = formatter(options);
   const anyYear = formatter({ ...options, year: 'numeric' });
-  return (instant: string) => (isSameYear(instant, Date.now()) ? thisYear : anyYear)(instant);
+  return (instant: string, now: number) => (isSameYear(instant, now) ? thisYear : anyYear)(instant);
 }
 
 export const clockTime = formatter({ hour: 'numeric', minute: '2-digit' });
@@ -24,17 +24,18 @@ const weekday = formatter({ weekday: 'short' });
 const date = dateFormatter({ day: 'numeric', month: 'short' });
 const weekdayAndDate = dateFormatter({ weekday: 'short', day: 'numeric', month: 'short' });
 
-const daysAgo = (instant: string) => differenceInCalendarDays(Date.now(), instant);
+/** Here and below, `now` comes from `useNow`, so that the words follow the clock. */
+export const dayName = (instant: string, now: number) =>
+  ['Tomorrow', 'Today', 'Yesterday'][differenceInCalendarDays(now, instant) + 1] ??
+  weekdayAndDate(instant, now);
 
-export const dayName = (instant: string) =>
-  ['Tomorrow', 'Today', 'Yesterday'][daysAgo(instant) + 1] ?? weekdayAndDate(instant);
-
-export const dayAndTime = (instant: string) => `${dayName(instant)}, ${clockTime(instant)}`;
+export const dayAndTime = (instant: string, now: number) =>
+  `${dayName(instant, now)}, ${clockTime(instant)}`;
 
 /** When something happened, as short as a list row needs: a time, a weekday or a date. */
-export function shortTime(instant: string): string {
-  const days = daysAgo(instant);
+export function shortTime(instant: string, now: number): string {
+  const days = differenceInCalendarDays(now, instant);
   if (days === 0) return clockTime(instant);
-  if (days === 1) return dayName(instant);
-  return days > 1 && days < 7 ? weekday(instant) : date(instant);
+  if (days === 1) return dayName(instant, now);
+  return days > 1 && days < 7 ? weekday(instant) : date(instant, now);
 }

@@ -15,6 +15,7 @@ import { size } from '../theme/metrics';
 export interface DateTimeInputProps {
   mode: 'date' | 'datetime';
   value: Date | null;
+  /** Gets an invalid date while a browser's field is only partly filled in. */
   onChange: (value: Date | null) => void;
   onBlur?: () => void;
   label: string;

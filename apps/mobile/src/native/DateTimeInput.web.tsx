@@ -1,6 +1,6 @@
 import { format } from 'date-fns/format';
-import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
+import type { SyntheticEvent } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import type { DateTimeInputProps } from './DateTimeInput';
 
@@ -16,6 +16,8 @@ const LAST_DAY = new Date(9999, 11, 31);
 export function DateTimeInput(props: DateTimeInputProps) {
   const { value, onChange, colorScheme } = props;
   const { type, pattern } = kinds[props.mode];
+  const report = ({ currentTarget: input }: SyntheticEvent<HTMLInputElement>) =>
+    onChange(input.value || input.validity.badInput ? parseISO(input.value) : null);
   return (
     <Text style={[props.textStyle, styles.frame]}>
       <input
@@ -24,11 +26,13 @@ export function DateTimeInput(props: DateTimeInputProps) {
         value={value ? format(value, pattern) : ''}
         min={props.minimum && format(props.minimum, pattern)}
         max={format(props.maximum ?? LAST_DAY, pattern)}
-        onChange={({ target }) => {
-          const chosen = parseISO(target.value);
-          onChange(isValid(chosen) ? chosen : null);
+        onChange={report}
+        // Filling in or clearing part of the field leaves its value empty, and fires no change.
+        onKeyUp={report}
+        onBlur={(event) => {
+          report(event);
+          props.onBlur?.();
         }}
-        onBlur={props.onBlur}
         style={{ ...bareInput, colorScheme, color: value ? 'inherit' : props.placeholderColor }}
       />
     </Text>

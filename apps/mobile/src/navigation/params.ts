@@ -3,6 +3,7 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
+import { useMemo } from 'react';
 
 export type HomeTabParams = Record<'Groups' | 'Threads' | 'Activity' | 'Profile', undefined>;
 
@@ -67,4 +68,32 @@ export type StackParams = {
 export type ScreenName = keyof StackParams;
 export type ScreenProps<Name extends ScreenName> = NativeStackScreenProps<StackParams, Name>;
 
-export const useAppNavigation = () => useNavigation<NativeStackNavigationProp<StackParams>>();
+type AppNavigation = NativeStackNavigationProp<StackParams>;
+
+const MOVES = [
+  'navigate',
+  'push',
+  'replace',
+  'reset',
+  'goBack',
+  'pop',
+  'popTo',
+  'popToTop',
+] as const;
+
+/**
+ * Only the screen in front can move the person, so a late answer or a second tap goes nowhere.
+ * A screen's `navigation` prop is this too.
+ */
+export function useAppNavigation(): AppNavigation {
+  const navigation = useNavigation<AppNavigation>();
+  return useMemo(() => {
+    const guarded = { ...navigation };
+    for (const move of MOVES) {
+      guarded[move] = (...args: unknown[]) => {
+        if (navigation.isFocused()) Reflect.apply(navigation[move], navigation, args);
+      };
+    }
+    return guarded;
+  }, [navigation]);
+}

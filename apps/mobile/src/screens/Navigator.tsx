@@ -54,9 +54,10 @@ export function Navigator({ signedIn }: { signedIn: boolean }) {
               <Stack.Screen
                 key={name}
                 name={name}
-                component={screen as ComponentType}
                 getId={({ params }) => params?.[identifyingParam[name] ?? '']}
-              />
+              >
+                {({ route }) => <Routed screen={screen as ComponentType<object>} route={route} />}
+              </Stack.Screen>
             ))}
           </Stack.Navigator>
         </BehindSheets>
@@ -65,6 +66,11 @@ export function Navigator({ signedIn }: { signedIn: boolean }) {
       </PortalProvider>
     </NavigationContainer>
   );
+}
+
+function Routed({ screen: Component, route }: { screen: ComponentType<object>; route: object }) {
+  const props = { route, navigation: useAppNavigation() };
+  return <Component {...props} />;
 }
 
 /** While a sheet is open, neither a screen reader nor the Tab key reaches the screen behind it. */

@@ -8,6 +8,7 @@ import {
   PagedList,
   shortTime,
   Text,
+  useNow,
 } from '../../components';
 import { useOpenTarget } from '../../navigation/use-open-target';
 import { usePagedEndpoint } from '../../store';
@@ -43,6 +44,7 @@ export function ActivityTab() {
 
 function ActivityRow({ activity }: { activity: Activity }) {
   const openTarget = useOpenTarget();
+  const now = useNow();
   const { actor, kind, group, excerpt } = activity;
   return (
     <ListRow
@@ -51,7 +53,7 @@ function ActivityRow({ activity }: { activity: Activity }) {
       subtitle={[group?.name ?? '', excerpt].filter(Boolean).map(isolate).join(' · ')}
       trailing={
         <Text variant="micro" color="muted">
-          {shortTime(activity.created_at)}
+          {shortTime(activity.created_at, now)}
         </Text>
       }
       onPress={() => openTarget(activity.target)}

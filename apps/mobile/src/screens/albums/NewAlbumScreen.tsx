@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { AlbumForm, endpoints } from '@pgc/shared';
 import { useForm } from 'react-hook-form';
-import { Field, FormScreen, toastError } from '../../components';
+import { AlreadyCreatedError, Field, FormScreen, toastError } from '../../components';
 import type { ScreenProps } from '../../navigation/params';
 import { useEndpointMutation } from '../../store';
 
@@ -15,8 +15,11 @@ export function NewAlbumScreen({ navigation, route }: ScreenProps<'NewAlbum'>) {
       title="New album"
       form={form}
       submitLabel="Create album"
-      onSubmit={async (body) => {
-        const { id } = await createAlbum.run({ params: { id: groupId }, body });
+      resumable
+      onSubmit={async (values, { clientId, revised }) => {
+        const body = { ...values, client_id: clientId };
+        const { id, title } = await createAlbum.run({ params: { id: groupId }, body });
+        if (revised && title !== values.title) throw new AlreadyCreatedError('album');
         if (photoIds) {
           await addPhotos
             .run({ params: { id }, body: { photo_ids: photoIds.split(',') } })

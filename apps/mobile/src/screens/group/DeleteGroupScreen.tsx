@@ -25,7 +25,7 @@ export function DeleteGroupScreen({ navigation, route }: ScreenProps<'DeleteGrou
           submitLabel="Delete for everyone"
           onSubmit={async (body) => {
             await deleteGroup.run({ params: { id }, body });
-            if (navigation.isFocused()) navigation.popToTop();
+            navigation.popToTop();
           }}
         >
           <Notice>

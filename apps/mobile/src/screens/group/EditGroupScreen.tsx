@@ -17,8 +17,8 @@ export function EditGroupScreen({ navigation, route }: ScreenProps<'EditGroup'>)
           title={TITLE}
           submitLabel="Save"
           group={group}
-          onSubmit={async (body) => {
-            await update.run({ params: { id: group.id }, body });
+          onSubmit={async (_values, { changes }) => {
+            await update.run({ params: { id: group.id }, body: changes });
             navigation.goBack();
           }}
         />

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { endpoints, JoinMode, type EndpointRequest, type Group } from '@pgc/shared';
 import { useController, useForm, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
-import { ChoiceRow, Field, FormScreen, Labelled, PictureField } from '../../components';
+import { ChoiceRow, Field, FormScreen, Labelled, PictureField, type Save } from '../../components';
 import { makeStyles } from '../../theme';
 import { joinModes } from './group-wording';
 
@@ -10,7 +10,7 @@ interface GroupFormProps {
   title: string;
   submitLabel: string;
   group?: Group;
-  onSubmit: (fields: EndpointRequest<typeof endpoints.createGroup>['body']) => Promise<void>;
+  onSubmit: Save<EndpointRequest<typeof endpoints.createGroup>['body']>;
 }
 
 export function GroupForm({ group, ...screen }: GroupFormProps) {
@@ -28,7 +28,7 @@ export function GroupForm({ group, ...screen }: GroupFormProps) {
   const { field: joinMode } = useController({ control, name: 'join_mode' });
 
   return (
-    <FormScreen {...screen} form={form}>
+    <FormScreen {...screen} form={form} resumable>
       <PictureField
         name={name}
         savedUrl={group?.photo_url ?? null}

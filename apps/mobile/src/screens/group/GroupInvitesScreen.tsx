@@ -1,5 +1,5 @@
 import { DAY, endpoints, limits, type Invite } from '@pgc/shared';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { View } from 'react-native';
 import {
   AppBar,
@@ -13,11 +13,12 @@ import {
   Segments,
   toastError,
 } from '../../components';
+import { newId } from '../../native/new-id';
 import type { ScreenProps } from '../../navigation/params';
 import { useEndpointMutation, usePagedEndpoint } from '../../store';
 import { makeStyles } from '../../theme';
-import { inviteTerms, readableCode } from './invite-wording';
 import { InviteSheet } from './InviteSheet';
+import { inviteTerms, readableCode } from './invite-wording';
 
 const lifetimes = [1, limits.inviteDefaultDays, 30].map((value) => ({
   value,
@@ -39,7 +40,7 @@ export function GroupInvitesScreen({ route }: ScreenProps<'GroupInvites'>) {
         list={invites}
         header={
           <>
-            <NewInvite groupId={groupId} onCreated={setShown} />
+            <NewInvite groupId={groupId} />
             {invites.items.length > 0 && <SectionLabel>Codes that still work</SectionLabel>}
           </>
         }
@@ -59,21 +60,27 @@ export function GroupInvitesScreen({ route }: ScreenProps<'GroupInvites'>) {
   );
 }
 
-function NewInvite({
-  groupId,
-  onCreated,
-}: {
-  groupId: string;
-  onCreated: (invite: Invite) => void;
-}) {
+function NewInvite({ groupId }: { groupId: string }) {
   const styles = useStyles();
   const { run, pending } = useEndpointMutation(endpoints.createInvite);
   const [days, setDays] = useState<number>(limits.inviteDefaultDays);
   const [uses, setUses] = useState<number>(limits.inviteDefaultUses);
+  // The same terms keep their id until its code has been shown and closed.
+  const clientIds = useRef<Record<string, string>>({});
+  const [created, setCreated] = useState<Invite>();
 
   function generate() {
-    const body = { max_uses: uses, expires_at: new Date(Date.now() + days * DAY).toISOString() };
-    run({ params: { id: groupId }, body }).then(onCreated, toastError);
+    const body = {
+      client_id: (clientIds.current[`${days} ${uses}`] ??= newId()),
+      max_uses: uses,
+      expires_at: new Date(Date.now() + days * DAY).toISOString(),
+    };
+    run({ params: { id: groupId }, body }).then(setCreated, toastError);
+  }
+
+  function close() {
+    clientIds.current = {};
+    setCreated(undefined);
   }
 
   return (
@@ -85,6 +92,7 @@ function NewInvite({
         <Segments label="Lets in up to" options={allowances} value={uses} onChange={setUses} />
       </Labelled>
       <Button label="Generate code" busy={pending} onPress={generate} />
+      {created && <InviteSheet invite={created} onClose={close} />}
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import type { Conversation, Message } from '@pgc/shared';
 import { memo } from 'react';
 import { View } from 'react-native';
-import { Avatar, Badge, Icon, shortTime, Text, Touchable } from '../../components';
+import { Avatar, Badge, Icon, shortTime, Text, Touchable, useNow } from '../../components';
 import { useOpenChat } from '../../navigation/use-open-target';
 import { useMe, useOutbox, usePerson } from '../../store';
 import { makeStyles } from '../../theme';
@@ -15,6 +15,7 @@ export const ChatRow = memo(function ChatRow({
   muted: boolean;
 }) {
   const styles = useStyles();
+  const now = useNow();
   const openChat = useOpenChat();
   const unsent = useOutbox(chat.id);
   const failed = unsent.some((entry) => entry.state === 'failed');
@@ -39,7 +40,7 @@ export const ChatRow = memo(function ChatRow({
             </Text>
           ) : (
             <Text variant="micro" color={unread > 0 ? 'accentText' : 'muted'}>
-              {last && shortTime(last.created_at)}
+              {last && shortTime(last.created_at, now)}
             </Text>
           )}
         </View>

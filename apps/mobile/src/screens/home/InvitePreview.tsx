@@ -44,8 +44,8 @@ export function InvitePreview({ invite, fromLink }: { invite: FoundInvite; fromL
     await waitingInvite.forget(serverUrl);
     if (state === 'requested') return setRequested(true);
     if (invite.state !== 'active') toast('Joined');
-    navigation.popToTop();
-    navigation.navigate('Group', { groupId, screen: 'Chat' });
+    const group = { name: 'Group', params: { groupId, screen: 'Chat' } } as const;
+    navigation.reset({ index: 1, routes: [{ name: 'Home' }, group] });
   }
 
   if (requested) {

@@ -12,6 +12,8 @@ import { useAccount } from '../../store';
 import { useTheme } from '../../theme';
 import { InvitePreview, type FoundInvite } from './InvitePreview';
 
+const TITLE = 'Join a group';
+
 export function JoinGroupScreen({ route }: ScreenProps<'JoinGroup'>) {
   const { api, serverUrl } = useAccount();
   const { type } = useTheme();
@@ -25,7 +27,7 @@ export function JoinGroupScreen({ route }: ScreenProps<'JoinGroup'>) {
   async function lookUp(body: { code: string }) {
     setFound({ ...body, ...(await api.call(endpoints.previewInvite, { body })) });
   }
-  const lookUpLinkedCode = useEffectEvent(useSubmit(form, lookUp));
+  const lookUpLinkedCode = useEffectEvent(useSubmit(form, lookUp, { title: TITLE }));
   useEffect(() => {
     if (!linkedCode) return;
     lookUpLinkedCode();
@@ -47,13 +49,7 @@ export function JoinGroupScreen({ route }: ScreenProps<'JoinGroup'>) {
 
   if (found) return <InvitePreview invite={found} fromLink={linkedCode !== ''} />;
   return (
-    <FormScreen
-      title="Join a group"
-      form={form}
-      disposable
-      submitLabel="Find group"
-      onSubmit={lookUp}
-    >
+    <FormScreen title={TITLE} form={form} disposable submitLabel="Find group" onSubmit={lookUp}>
       <Field
         control={form.control}
         name="code"

@@ -14,6 +14,7 @@ import {
   toastError,
   useDiscardGuard,
   useHasPassed,
+  useNow,
 } from '../../components';
 import type { ScreenProps } from '../../navigation/params';
 import { useEndpoint, useEndpointMutation, usePagedEndpoint } from '../../store';
@@ -63,13 +64,14 @@ function Thread({ post, onDeleted }: { post: Post; onDeleted: () => void }) {
 }
 
 function ReplyCard({ reply, groupId }: { reply: PostReply; groupId: string }) {
+  const now = useNow();
   const deleteReply = useEndpointMutation(endpoints.deleteReply);
   return (
     <Card authorId={reply.author.id}>
       <Byline
         author={reply.author}
         groupId={groupId}
-        caption={dayAndTime(reply.created_at)}
+        caption={dayAndTime(reply.created_at, now)}
         noun="reply"
         onDelete={() => deleteReply.run({ params: { id: reply.id } })}
       />

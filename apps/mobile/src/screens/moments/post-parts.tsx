@@ -1,6 +1,6 @@
 import { endpoints, type Post } from '@pgc/shared';
 import { View } from 'react-native';
-import { countOf, dayAndTime, Icon, Text, toastError, Touchable } from '../../components';
+import { countOf, dayAndTime, Icon, Text, toastError, Touchable, useNow } from '../../components';
 import { useEndpointMutation } from '../../store';
 import { makeStyles } from '../../theme';
 import { Byline } from '../group/Byline';
@@ -9,11 +9,12 @@ export const cacheOwnerOf = (post: Post) => ({ scope: post.group_id, expiresAt: 
 
 export function PostByline({ post, onDeleted }: { post: Post; onDeleted?: () => void }) {
   const deletePost = useEndpointMutation(endpoints.deletePost);
+  const now = useNow();
   return (
     <Byline
       author={post.author}
       groupId={post.group_id}
-      caption={dayAndTime(post.created_at)}
+      caption={dayAndTime(post.created_at, now)}
       noun={post.kind === 'story' ? 'story' : 'post'}
       onDelete={() => deletePost.run({ params: { id: post.id } }).then(onDeleted)}
     />

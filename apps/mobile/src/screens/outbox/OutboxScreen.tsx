@@ -13,6 +13,7 @@ import {
   Text,
   toast,
   toastError,
+  useNow,
 } from '../../components';
 import { useOpenChat } from '../../navigation/use-open-target';
 import { localFilesOf } from '../../outbox/entry';
@@ -78,7 +79,8 @@ function UnsentRow({ entry, onMenu }: { entry: OutboxEntry; onMenu: () => void }
   const { conversation_id, body, error } = entry;
   const groupId = useConversation(conversation_id, ({ group }) => group?.id ?? null);
   const failed = entry.state === 'failed';
-  const where = `To ${isolate(entry.chat_name)} · ${shortTime(entry.created_at)}`;
+  const now = useNow();
+  const where = `To ${isolate(entry.chat_name)} · ${shortTime(entry.created_at, now)}`;
   return (
     <ListRow
       title={summariseMessage({ deleted: false, body, attachments: localFilesOf(entry) })}

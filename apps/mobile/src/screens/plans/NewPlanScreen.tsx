@@ -17,7 +17,9 @@ export function NewPlanScreen({ navigation, route }: ScreenProps<'NewPlan'>) {
       title="New plan"
       form={form}
       submitLabel="Create plan"
-      onSubmit={async (body) => {
+      resumable
+      onSubmit={async (values, { clientId }) => {
+        const body = { ...values, client_id: clientId };
         await createPlan.run({ params: { id: route.params.groupId }, body });
         navigation.goBack();
       }}

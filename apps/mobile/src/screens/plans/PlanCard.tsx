@@ -10,6 +10,7 @@ import {
   Segments,
   Text,
   toastError,
+  useNow,
   type IconName,
 } from '../../components';
 import { useEndpointMutation } from '../../store';
@@ -18,14 +19,15 @@ import { Byline } from '../group/Byline';
 
 const answerNames: Record<RsvpAnswer, string> = { going: 'Going', maybe: 'Maybe', no: 'No' };
 
-function describeSpan({ starts_at: start, ends_at: end }: Plan): string {
-  if (!end) return dayAndTime(start);
-  return `${dayAndTime(start)} – ${isSameDay(start, end) ? clockTime(end) : dayAndTime(end)}`;
+function describeSpan({ starts_at: start, ends_at: end }: Plan, now: number): string {
+  if (!end) return dayAndTime(start, now);
+  return `${dayAndTime(start, now)} – ${isSameDay(start, end) ? clockTime(end) : dayAndTime(end, now)}`;
 }
 
 export function PlanCard({ plan, onDeleted }: { plan: Plan; onDeleted?: () => void }) {
   const answerPlan = useEndpointMutation(endpoints.answerPlan);
   const deletePlan = useEndpointMutation(endpoints.deletePlan);
+  const now = useNow();
   const params = { id: plan.id };
   return (
     <Card authorId={plan.author.id}>
@@ -37,7 +39,7 @@ export function PlanCard({ plan, onDeleted }: { plan: Plan; onDeleted?: () => vo
         onDelete={() => deletePlan.run({ params }).then(onDeleted)}
       />
       <Text variant="heading">{plan.title}</Text>
-      <Fact icon="clock" words={describeSpan(plan)} />
+      <Fact icon="clock" words={describeSpan(plan, now)} />
       {plan.location ? <Fact icon="place" words={plan.location} /> : null}
       {plan.note ? <LinkedText body={plan.note} /> : null}
       <Segments

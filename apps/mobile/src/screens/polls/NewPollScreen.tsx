@@ -1,14 +1,15 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { endpoints, limits, PollForm } from '@pgc/shared';
+import { endpoints, limits, PollForm, type Poll } from '@pgc/shared';
 import { useForm, useFormState, useWatch } from 'react-hook-form';
+import type { z } from 'zod';
 import {
+  AlreadyCreatedError,
   Button,
   DateTimeField,
   Field,
   FormScreen,
   IconButton,
   Labelled,
-  Notice,
   Segments,
 } from '../../components';
 import type { ScreenProps } from '../../navigation/params';
@@ -18,6 +19,12 @@ const kinds = [
   { value: false, label: 'One choice' },
   { value: true, label: 'Several choices' },
 ];
+
+const asksTheSame = (poll: Poll, form: z.output<typeof PollForm>) =>
+  poll.question === form.question &&
+  poll.multiple === form.multiple &&
+  poll.closes_at === (form.closes_at ?? null) &&
+  poll.options.map(({ label }) => label).join('\n') === form.options.join('\n');
 
 export function NewPollScreen({ navigation, route }: ScreenProps<'NewPoll'>) {
   const createPoll = useEndpointMutation(endpoints.createPoll);
@@ -37,8 +44,11 @@ export function NewPollScreen({ navigation, route }: ScreenProps<'NewPoll'>) {
       title="New poll"
       form={form}
       submitLabel="Create poll"
-      onSubmit={async (body) => {
-        await createPoll.run({ params: { id: route.params.groupId }, body });
+      resumable
+      onSubmit={async (values, { clientId, revised }) => {
+        const body = { ...values, client_id: clientId };
+        const poll = await createPoll.run({ params: { id: route.params.groupId }, body });
+        if (revised && !asksTheSame(poll, values)) throw new AlreadyCreatedError('poll');
         navigation.goBack();
       }}
     >
@@ -61,7 +71,7 @@ export function NewPollScreen({ navigation, route }: ScreenProps<'NewPoll'>) {
           }
         />
       ))}
-      {optionsError ? <Notice tone="error">{optionsError}</Notice> : null}
+      {optionsError ? <Labelled error={optionsError} /> : null}
       {options.length < limits.pollOptionsMax && (
         <Button
           label="Add an option"

@@ -10,6 +10,7 @@ import {
   toast,
   toastError,
   useHasPassed,
+  useNow,
 } from '../../components';
 import { useAccount, useEndpointMutation } from '../../store';
 import { makeStyles } from '../../theme';
@@ -17,10 +18,10 @@ import { Byline } from '../group/Byline';
 
 const RECHECK_MS = 15 * SECOND;
 
-function describeTerms({ closed, closes_at: closesAt, multiple }: Poll): string {
+function describeTerms({ closed, closes_at: closesAt, multiple }: Poll, now: number): string {
   if (closed) return 'Closed';
   const choice = multiple ? 'Choose any' : 'Choose one';
-  return closesAt ? `${choice} · closes ${dayAndTime(closesAt)}` : choice;
+  return closesAt ? `${choice} · closes ${dayAndTime(closesAt, now)}` : choice;
 }
 
 /** Only the server's clock closes a poll, so the device's merely says when to ask. */
@@ -39,6 +40,7 @@ export function PollCard({ poll, onDeleted }: { poll: Poll; onDeleted?: () => vo
   const styles = useStyles();
   const vote = useEndpointMutation(endpoints.vote);
   const deletePoll = useEndpointMutation(endpoints.deletePoll);
+  const now = useNow();
   const params = { id: poll.id };
   useRefreshAtClose(poll);
   // A second tick must build on the first, even before the server has answered.
@@ -60,7 +62,7 @@ export function PollCard({ poll, onDeleted }: { poll: Poll; onDeleted?: () => vo
       <Byline
         author={poll.author}
         groupId={poll.group_id}
-        caption={describeTerms(poll)}
+        caption={describeTerms(poll, now)}
         noun="poll"
         onDelete={() => deletePoll.run({ params }).then(onDeleted)}
       />

@@ -20,9 +20,9 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>) {
       title="Edit profile"
       form={form}
       submitLabel="Save"
-
-      onSubmit={async (body) => {
-        await update.run({ body });
+      resumable
+      onSubmit={async (_values, { changes }) => {
+        await update.run({ body: changes });
         navigation.goBack();
       }}
     >

@@ -9,6 +9,7 @@ import {
   PagedList,
   shortTime,
   Text,
+  useNow,
   type IconName,
 } from '../../components';
 import { DocumentCard } from '../../components/media/DocumentCard';
@@ -102,6 +103,7 @@ interface SharedRowProps extends Pick<SharedListProps, 'showInChat'> {
 
 function SharedRow({ origin, showInChat, children }: SharedRowProps) {
   const styles = useStyles();
+  const now = useNow();
   const sender = usePerson(origin.sender_id);
   return (
     <FoldedIfBlocked authorId={origin.sender_id}>
@@ -109,7 +111,7 @@ function SharedRow({ origin, showInChat, children }: SharedRowProps) {
         <View style={styles.content}>
           {children}
           <Text variant="caption" color="muted" align="left" numberOfLines={1}>
-            {`${shortTime(origin.created_at)} · ${isolate(sender?.display_name ?? '')}`}
+            {`${shortTime(origin.created_at, now)} · ${isolate(sender?.display_name ?? '')}`}
           </Text>
         </View>
         <IconButton

@@ -1,10 +1,10 @@
 import { memo, useState } from 'react';
 import { View } from 'react-native';
-import { Avatar, dayName, FoldedIfBlocked, Icon, Text, Touchable } from '../../../components';
+import { Avatar, FoldedIfBlocked, Icon, Text, Touchable } from '../../../components';
 import { useAccount, usePerson } from '../../../store';
 import { makeStyles, ThemeProvider, useTheme } from '../../../theme';
 import { useChat } from '../chat-context';
-import { Divider } from '../timeline/Divider';
+import { DayDivider, Divider } from '../timeline/Divider';
 import { isStored, type ChatRow } from '../timeline/rows';
 import { Bubble } from './Bubble';
 import { Reactions } from './Reactions';
@@ -25,7 +25,7 @@ export const MessageRow = memo(function MessageRow({ row, highlighted }: Message
 
   return (
     <>
-      {row.startsDay && <Divider label={dayName(item.created_at)} />}
+      {row.startsDay && <DayDivider instant={item.created_at} />}
       {row.startsUnread && <Divider label="New messages" accent />}
       <FoldedIfBlocked authorId={senderId}>
         <View

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { Text } from '../../../components';
+import { dayName, Text, useNow } from '../../../components';
 import { makeStyles } from '../../../theme';
 
 /** Marks a new day or, with `accent`, where the unread messages start. */
@@ -15,6 +15,10 @@ export function Divider({ label, accent }: { label: string; accent?: boolean }) 
       {rule}
     </View>
   );
+}
+
+export function DayDivider({ instant }: { instant: string }) {
+  return <Divider label={dayName(instant, useNow())} />;
 }
 
 const useStyles = makeStyles(({ colors, line, space }) => ({
