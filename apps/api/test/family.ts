@@ -3,7 +3,7 @@ import { eq } from 'drizzle-orm';
 import { accounts, files, notificationPrefs, users } from '../src/db/schema';
 import { hashPassword } from '../src/features/accounts/secrets';
 import { startSession } from '../src/features/accounts/sessions';
-import { contentKey, thumbnailKey } from '../src/features/media/loose-blobs';
+import { contentKey, thumbnailKey, tileKey } from '../src/features/media/loose-blobs';
 import { makePhoto } from './fixtures';
 import { clientOf, newGroup, PASSWORD, type TestServer, type TestUser } from './harness';
 
@@ -42,7 +42,7 @@ export const uploadPhoto = async (user: TestUser) =>
 
 export async function isErased({ ctx }: TestServer, { id }) {
   const blobs = await Promise.all(
-    [contentKey(id), thumbnailKey(id)].map((key) => ctx.blobs.read(key)),
+    [contentKey(id), thumbnailKey(id), tileKey(id)].map((key) => ctx.blobs.read(key)),
   );
   blobs.forEach((blob) => blob?.destroy());
   return (

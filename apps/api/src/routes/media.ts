@@ -1,6 +1,6 @@
 import multipart from '@fastify/multipart';
 import { Attachment, byId, endpoints, ErrorBody, UPLOAD_PATH, UploadStatus } from '@pgc/shared';
-import { openFile, openThumbnail } from '../features/media/download';
+import { openFile, openThumbnail, openTile } from '../features/media/download';
 import { receiveUpload } from '../features/media/receive';
 import { withScratch } from '../features/media/scratch';
 import { sendDownload } from '../features/media/send-download';
@@ -16,9 +16,10 @@ const downloads = [
   },
   {
     path: `${UPLOAD_PATH}/:id/thumbnail`,
-    summary: "A small JPEG of a photo or of a PDF's first page",
+    summary: "A 720 px JPEG of a photo or of a document's first page",
     open: openThumbnail,
   },
+  { path: `${UPLOAD_PATH}/:id/tile`, summary: 'The thumbnail as a 384 px WebP', open: openTile },
 ];
 
 export const mediaRoutes: Routes = async (router, ctx) => {

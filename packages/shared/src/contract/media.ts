@@ -15,11 +15,16 @@ export const Attachment = z.object({
   width: z.int().nullable(),
   height: z.int().nullable(),
   thumbnail_url: z.string().nullable(),
+  /** The thumbnail at 384 px, in a third of the bytes, for grids and lists. */
+  tile_url: z.string().nullish(),
   /** Base64 ThumbHash, shown until the thumbnail arrives. */
   thumbhash: z.string().nullable(),
   /** For a photo with transparency: the colour to draw behind it, so that its lines show. */
   backdrop: z.string().nullish(),
+  /** Pages, sheets or slides. */
   page_count: z.int().nullable(),
+  /** The first lines of a document that has no thumbnail. Tabs separate a sheet's cells. */
+  excerpt: z.string().nullish(),
 });
 export type Attachment = z.infer<typeof Attachment>;
 

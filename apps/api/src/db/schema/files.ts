@@ -27,6 +27,7 @@ export const files = pgTable(
     hasThumbnail: boolean().notNull(),
     thumbhash: text(),
     backdrop: text(),
+    excerpt: text(),
     createdAt: instant().notNull(),
   },
   (table) => [

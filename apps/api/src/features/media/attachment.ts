@@ -5,8 +5,8 @@ export type FileRow = typeof files.$inferSelect;
 
 export const fileUrl = (fileId: string) => `${UPLOAD_PATH}/${fileId}`;
 
-export function thumbnailUrl(fileId: string | null): string | null {
-  return fileId && `${fileUrl(fileId)}/thumbnail`;
+export function tileUrl(fileId: string | null): string | null {
+  return fileId && `${fileUrl(fileId)}/tile`;
 }
 
 export function toAttachment(file: Omit<FileRow, 'createdAt'>): Attachment {
@@ -19,9 +19,11 @@ export function toAttachment(file: Omit<FileRow, 'createdAt'>): Attachment {
     name: file.name,
     width: file.width,
     height: file.height,
-    thumbnail_url: file.hasThumbnail ? thumbnailUrl(file.id) : null,
+    thumbnail_url: file.hasThumbnail ? `${fileUrl(file.id)}/thumbnail` : null,
+    tile_url: file.hasThumbnail ? tileUrl(file.id) : null,
     thumbhash: file.thumbhash,
     backdrop: file.backdrop,
     page_count: file.pageCount,
+    excerpt: file.excerpt,
   };
 }

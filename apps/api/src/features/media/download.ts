@@ -5,7 +5,8 @@ import { requireReadableFile } from '../../access/files';
 import type { Context } from '../../context';
 import type { ByteRange } from '../../platform/blobs/blob-store';
 import { notFound } from '../../platform/errors';
-import { contentKey, thumbnailKey } from './loose-blobs';
+import { contentKey, thumbnailKey, tileKey } from './loose-blobs';
+import { makeTile } from './tiles';
 
 export interface Download {
   /** Never given to other bytes, so it serves as the entity tag. */
@@ -28,19 +29,35 @@ export async function openFile(ctx: Context, viewerId: string, fileId: string): 
   return { key, name, mime, size, read: (range) => readBlob(ctx, key, range) };
 }
 
+const fromMemory = (bytes: Buffer): Pick<Download, 'size' | 'read'> => ({
+  size: bytes.length,
+  read: ({ start, end }) => Promise.resolve(Readable.from(bytes.subarray(start, end + 1))),
+});
+
+const readThumbnail = async (ctx: Context, fileId: string) =>
+  buffer(await readBlob(ctx, thumbnailKey(fileId)));
+
 export async function openThumbnail(
   ctx: Context,
   viewerId: string,
   fileId: string,
 ): Promise<Download> {
   await requireReadableFile(ctx.db, viewerId, fileId, ctx.clock.now());
-  const key = thumbnailKey(fileId);
-  const bytes = await buffer(await readBlob(ctx, key));
+  const content = fromMemory(await readThumbnail(ctx, fileId));
   return {
-    key,
+    key: thumbnailKey(fileId),
     name: 'thumbnail.jpg',
     mime: fileTypes.jpeg.mime,
-    size: bytes.length,
-    read: ({ start, end }) => Promise.resolve(Readable.from(bytes.subarray(start, end + 1))),
+    ...content,
   };
+}
+
+export async function openTile(ctx: Context, viewerId: string, fileId: string): Promise<Download> {
+  await requireReadableFile(ctx.db, viewerId, fileId, ctx.clock.now());
+  const key = tileKey(fileId);
+  const stored = await ctx.blobs.read(key);
+  const bytes = stored
+    ? await buffer(stored)
+    : await makeTile(ctx, fileId, await readThumbnail(ctx, fileId));
+  return { key, name: 'tile.webp', mime: fileTypes.webp.mime, ...fromMemory(bytes) };
 }

@@ -9,9 +9,11 @@ import { looseBlobs } from '../../db/schema';
 
 export const contentKey = (fileId: string) => fileId;
 export const thumbnailKey = (fileId: string) => `${fileId}.thumbnail`;
+export const tileKey = (fileId: string) => `${fileId}.tile`;
 
 export async function markLoose(db: Db, keys: string[], createdAt: Date): Promise<void> {
-  if (keys.length > 0) await db.insert(looseBlobs).values(keys.map((key) => ({ key, createdAt })));
+  const rows = keys.map((key) => ({ key, createdAt }));
+  if (rows.length > 0) await db.insert(looseBlobs).values(rows).onConflictDoNothing();
 }
 
 async function eraseLooseWhere(ctx: Context, condition: SQL): Promise<void> {

@@ -5,7 +5,13 @@ import type { Context } from '../../context';
 import type { Db } from '../../db/database';
 import { files, uploadPieces } from '../../db/schema';
 import type { Job } from '../job';
-import { contentKey, deleteWithBlobs, eraseLooseBefore, thumbnailKey } from './loose-blobs';
+import {
+  contentKey,
+  deleteWithBlobs,
+  eraseLooseBefore,
+  thumbnailKey,
+  tileKey,
+} from './loose-blobs';
 import { dropPieces } from './pieces';
 
 const KEPT_UNUSED_MS = DAY;
@@ -25,7 +31,7 @@ async function deleteUnreferenced(tx: Db, fileIds: string[]): Promise<string[]> 
     .where(and(inArray(files.id, lockedIds), isUnreferenced))
     .returning({ id: files.id, hasThumbnail: files.hasThumbnail });
   return deleted.flatMap(({ id, hasThumbnail }) =>
-    hasThumbnail ? [contentKey(id), thumbnailKey(id)] : [contentKey(id)],
+    hasThumbnail ? [contentKey(id), thumbnailKey(id), tileKey(id)] : [contentKey(id)],
   );
 }
 

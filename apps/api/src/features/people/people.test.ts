@@ -28,7 +28,7 @@ test('a profile shows shared groups and nothing private, and an edit reaches tho
     id: cat.id,
     display_name: 'Cathy',
     bio: 'Hi',
-    avatar_url: avatar.thumbnail_url,
+    avatar_url: avatar.tile_url,
     blocked: false,
     shared_groups: [{ id: group.id, name: 'Family', photo_url: null }],
   });
@@ -36,7 +36,7 @@ test('a profile shows shared groups and nothing private, and an edit reaches tho
   await own.next(changeOf('me'));
   expect(await received(stranger, 'changed')).toEqual([]);
 
-  expect((await cat.call('updateMe', { body: {} })).avatar_url).toBe(avatar.thumbnail_url);
+  expect((await cat.call('updateMe', { body: {} })).avatar_url).toBe(avatar.tile_url);
   await cat.call('updateMe', { body: { avatar_id: null } });
   expect(await isErased(server, avatar)).toBe(true);
 });

@@ -1,6 +1,6 @@
 import type { GroupLabel, Person } from '@pgc/shared';
 import { groups, users } from '../../db/schema';
-import { thumbnailUrl } from '../media/attachment';
+import { tileUrl } from '../media/attachment';
 
 export const personColumns = {
   id: users.id,
@@ -9,7 +9,7 @@ export const personColumns = {
 };
 
 export function toPerson(row: Pick<typeof users.$inferSelect, keyof typeof personColumns>): Person {
-  return { id: row.id, display_name: row.displayName, avatar_url: thumbnailUrl(row.avatarId) };
+  return { id: row.id, display_name: row.displayName, avatar_url: tileUrl(row.avatarId) };
 }
 
 export const groupLabelColumns = { id: groups.id, name: groups.name, photoId: groups.photoId };
@@ -17,5 +17,5 @@ export const groupLabelColumns = { id: groups.id, name: groups.name, photoId: gr
 export function toGroupLabel(
   row: Pick<typeof groups.$inferSelect, keyof typeof groupLabelColumns>,
 ): GroupLabel {
-  return { id: row.id, name: row.name, photo_url: thumbnailUrl(row.photoId) };
+  return { id: row.id, name: row.name, photo_url: tileUrl(row.photoId) };
 }
