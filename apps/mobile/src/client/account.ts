@@ -24,6 +24,7 @@ import {
   refreshEverything,
   type AccountParts,
 } from './event-handlers';
+import { keepFilesInStep } from './file-events';
 import type { Session } from './keyring';
 
 interface AccountOptions {
@@ -86,6 +87,7 @@ function keepInSync(parts: AccountParts): Unsubscribe {
     chats.events.messageChanged.subscribe((change) =>
       messageChanged(parts, change, change.previous),
     ),
+    ...keepFilesInStep(chats, parts.fileCache),
     chats.events.conversationLost.subscribe((lost) => conversationLost(parts, lost)),
     socket.onFrame((frame) => frameArrived(parts, frame)),
     socket.state.subscribe(({ status }) => {
@@ -139,7 +141,7 @@ export async function openAccount(options: AccountOptions) {
     refreshTopics: (topics: Topic[]) => lists.refreshTopics(topics),
     async close(erase: 'nothing' | 'cache' | 'everything') {
       stopSyncing();
-      for (const part of [outbox, drafts, lists, push]) part.stop();
+      for (const part of [outbox, drafts, lists, push, fileCache]) part.stop();
       await Promise.all([cache.close(), work.close()]);
       if (erase === 'nothing') return;
       // One part that cannot be erased must not keep the others, or keep anyone signed in.

@@ -1,5 +1,4 @@
 import type { Conversation, ServerFrame, Topic } from '@pgc/shared';
-import { urlsOf } from '../attachments/file-cache';
 import type { OutboxContext } from '../outbox/context';
 import type { Drafts } from '../outbox/drafts';
 import type { Outbox } from '../outbox/outbox';
@@ -17,15 +16,11 @@ export interface AccountParts extends OutboxContext {
   push: PushService;
 }
 
-function eraseTraces({ outbox, fileCache, push }: AccountParts, change: Change, previous?: Change) {
+function eraseTraces({ outbox, push }: AccountParts, change: Change, previous?: Change) {
   const { conversation_id: conversationId } = change;
   const seq = change.seq ?? previous?.seq;
   return Promise.allSettled([
     outbox.eraseQuotes(conversationId, change.id),
-    fileCache.forget([
-      ...urlsOf(previous?.attachments ?? []),
-      previous?.link_preview?.image_url ?? null,
-    ]),
     push.dismiss(
       (target) =>
         target.kind === 'message' &&
@@ -53,7 +48,6 @@ export async function conversationLost(parts: AccountParts, { id, group }: Conve
   const ids = group ? [id, group.id] : [id];
   parts.lists.purge(ids);
   await Promise.allSettled([
-    parts.fileCache.purge(ids),
     parts.drafts.discard(id),
     parts.outbox.eraseQuotes(id),
     parts.push.dismiss((target) =>
@@ -63,8 +57,7 @@ export async function conversationLost(parts: AccountParts, { id, group }: Conve
 }
 
 export function dropExpiredStories({ lists, fileCache }: AccountParts) {
-  const photos = lists.dropExpiredStories().flatMap((story) => story.photos);
-  if (photos.length > 0) fileCache.forget(urlsOf(photos)).catch(() => undefined);
+  fileCache.release(lists.dropExpiredStories().map(({ id }) => id)).catch(() => undefined);
 }
 
 /** Unread counts depend on who is blocked, so the profile comes before the chats. */

@@ -6,6 +6,7 @@ import { startProxy } from '../../test/faulty-proxy';
 import { forever } from '../../test/node-device';
 import { bodiesOf, scenesOnOneServer, until } from '../../test/test-app';
 import { createApi } from '../api/create-api';
+import { referrerOf } from '../attachments/referrers';
 
 const newScene = scenesOnOneServer();
 
@@ -43,7 +44,7 @@ test('signing out offline clears everything in every tab, and ends the session l
   await app.account.push.registerDevice('token', 'node');
   const file = await ben.upload(makePdf(), 'a.pdf');
   await ben.say('hello', { attachment_ids: [file.id] });
-  await app.account.fileCache.load(file);
+  await app.account.fileCache.load({ ...file, referrer: referrerOf.draft(chatId) });
   await until(() => app.hardware.notifications.size);
   app.goOffline();
   await app.send(chatId, 'discarded', { 'b.pdf': makePdf() });

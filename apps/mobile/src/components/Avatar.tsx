@@ -1,9 +1,11 @@
+import type { GroupLabel, Person } from '@pgc/shared';
 import { StyleSheet, View } from 'react-native';
+import { referrerOf } from '../attachments/referrers';
 import { makeStyles, useTheme, type TextVariant, type Theme } from '../theme';
 import { Icon } from './Icon';
+import { Text } from './Text';
 import { initialOf } from './initial';
 import { RemoteImage } from './media/RemoteImage';
-import { Text } from './Text';
 
 type AvatarSize = keyof Theme['size']['avatar'];
 
@@ -16,15 +18,28 @@ const lettering: Record<AvatarSize, TextVariant> = {
   large: 'hero',
 };
 
+type PictureOwner =
+  | Pick<Person, 'id' | 'avatar_url'>
+  | Pick<GroupLabel, 'id' | 'photo_url'>
+  | { draftUrl: string | null };
+
+function pictureOf(owner: PictureOwner) {
+  if ('avatar_url' in owner) return { url: owner.avatar_url, referrer: referrerOf.person(owner) };
+  if ('photo_url' in owner) return { url: owner.photo_url, referrer: referrerOf.group(owner) };
+  return { url: owner.draftUrl, referrer: referrerOf.draft('picture') };
+}
+
 interface AvatarProps {
   name: string;
-  url: string | null | undefined;
+  /** Whose picture it is; or a new picture that is not saved yet. */
+  of: PictureOwner | null | undefined;
   size?: AvatarSize;
 }
 
 /** The picture of a person or a group. Its name always stands beside it, so it is not read out. */
-export function Avatar({ name, url, size = 'medium' }: AvatarProps) {
+export function Avatar({ name, of, size = 'medium' }: AvatarProps) {
   const styles = useStyles();
+  const picture = of && pictureOf(of);
   const initial = initialOf(name);
   const side = useTheme().size.avatar[size];
   return (
@@ -36,7 +51,13 @@ export function Avatar({ name, url, size = 'medium' }: AvatarProps) {
       ) : (
         size === 'large' && <Icon name="photo" color="muted" size="large" />
       )}
-      {url ? <RemoteImage url={url} style={StyleSheet.absoluteFill} /> : null}
+      {picture?.url ? (
+        <RemoteImage
+          url={picture.url}
+          referrer={picture.referrer}
+          style={StyleSheet.absoluteFill}
+        />
+      ) : null}
     </View>
   );
 }

@@ -6,11 +6,5 @@ import { ListRow } from './ListRow';
 type GroupRowProps = { group: GroupLabel } & Omit<ComponentProps<typeof ListRow>, 'title'>;
 
 export function GroupRow({ group, ...row }: GroupRowProps) {
-  return (
-    <ListRow
-      {...row}
-      title={group.name}
-      leading={<Avatar name={group.name} url={group.photo_url} />}
-    />
-  );
+  return <ListRow {...row} title={group.name} leading={<Avatar name={group.name} of={group} />} />;
 }

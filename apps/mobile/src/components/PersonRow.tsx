@@ -5,9 +5,7 @@ import { ListRow } from './ListRow';
 
 type PersonRowProps = { person: Person } & Omit<ComponentProps<typeof ListRow>, 'title'>;
 
-export function PersonRow({
-  person: { display_name: name, avatar_url: url },
-  ...row
-}: PersonRowProps) {
-  return <ListRow {...row} title={name} leading={<Avatar name={name} url={url} />} />;
+export function PersonRow({ person, ...row }: PersonRowProps) {
+  const name = person.display_name;
+  return <ListRow {...row} title={name} leading={<Avatar name={name} of={person} />} />;
 }

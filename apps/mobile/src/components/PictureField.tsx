@@ -30,7 +30,7 @@ export function PictureField({ name, savedUrl, onChange }: PictureFieldProps) {
 
   return (
     <View style={styles.field}>
-      <Avatar name={name} url={url} size="large" />
+      <Avatar name={name} of={{ draftUrl: url }} size="large" />
       <View style={styles.actions}>
         <Button
           label={url ? 'Change photo' : 'Add a photo'}

@@ -5,6 +5,7 @@ import { countTo } from '../../../api/test/chatting';
 import { makePhoto } from '../../../api/test/fixtures';
 import { newGroup } from '../../../api/test/harness';
 import { scenesOnOneServer, signedInApp, until } from '../../test/test-app';
+import { referrerOf } from '../attachments/referrers';
 import { endpointQuery, pagedQuery } from './query-options';
 
 const newScene = scenesOnOneServer();
@@ -70,9 +71,9 @@ test('an expired story leaves the cache with its photo, even offline', async () 
   const { app, proxy, ben, group } = await newScene();
   proxy.onFrame = () => 'drop';
   const photo = await ben.upload(await makePhoto(), 'a.jpg');
-  await post(ben, group, 'fleeting', { kind: 'story', photo_ids: [photo.id] });
+  const story = await post(ben, group, 'fleeting', { kind: 'story', photo_ids: [photo.id] });
   await fetchList(app, endpoints.listStories, group);
-  await app.account.fileCache.load(photo);
+  await app.account.fileCache.load({ ...photo, referrer: referrerOf.post(story) });
   await expect.poll(app.storedText).toContain('fleeting');
 
   app.goOffline();
@@ -95,7 +96,7 @@ test.each(['online', 'offline'])(
     await app.account.push.registerDevice('token', 'node');
     const photo = await ann.upload(await makePhoto(), 'a.jpg');
     await ann.say('private message', { attachment_ids: [photo.id] });
-    await app.account.fileCache.load({ ...photo, scope: chatId });
+    await app.account.fileCache.load({ ...photo, referrer: referrerOf.draft(chatId) });
     await fetchList(app, endpoints.listPosts, ownGroup);
     await fetchList(app, endpoints.listPosts, group);
     await fetchList(app, endpoints.listReplies, moment);

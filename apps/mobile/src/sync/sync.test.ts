@@ -4,6 +4,7 @@ import { countTo } from '../../../api/test/chatting';
 import { makePdf } from '../../../api/test/fixtures';
 import { forever } from '../../test/node-device';
 import { bodiesOf, newGate, scenesOnOneServer, signedInApp, until } from '../../test/test-app';
+import { referrerOf } from '../attachments/referrers';
 
 const newScene = scenesOnOneServer();
 
@@ -106,7 +107,10 @@ test.each([0, 250])(
     const secret = await ben.say('the secret', { attachment_ids: [file.id] });
     await ben.say('a reply', { reply_to: secret.message_id });
     await expect.poll(() => app.messages(chatId)).toHaveLength(2);
-    await app.account.fileCache.load({ ...file, scope: chatId });
+    await app.account.fileCache.load({
+      ...file,
+      referrer: referrerOf.message(app.messages(chatId)[0]),
+    });
     const reply = toQuote(app.messages(chatId)[0]);
     proxy.onFrame = ({ type }) => type === 'message.send' && 'drop';
     await app.account.drafts.update(chatId, { reply });

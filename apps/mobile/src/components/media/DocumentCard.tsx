@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import type { Referrer } from '../../attachments/referrers';
 import { makeStyles } from '../../theme';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
@@ -17,7 +18,7 @@ export interface FileTransfer {
 
 interface DocumentCardProps {
   file: ShownFile;
-  scope: string;
+  referrer: Referrer;
   upload?: FileTransfer | null;
   withFirstPage?: boolean;
   onLongPress?: () => void;
@@ -25,13 +26,13 @@ interface DocumentCardProps {
 
 export function DocumentCard({
   file,
-  scope,
+  referrer,
   upload,
   withFirstPage,
   onLongPress,
 }: DocumentCardProps) {
   const styles = useStyles();
-  const { opening, open, cancel } = useOpenDocument(file, scope);
+  const { opening, open, cancel } = useOpenDocument(file, referrer);
   const transfer: FileTransfer | null | undefined =
     opening?.stage === 'downloading'
       ? {
@@ -47,7 +48,7 @@ export function DocumentCard({
           <RemoteImage
             url={file.thumbnail_url}
             thumbhash={file.thumbhash}
-            scope={scope}
+            referrer={referrer}
             anchor="top"
             style={styles.firstPage}
           />

@@ -1,11 +1,12 @@
 import type { LinkPreview } from '@pgc/shared';
 import { View } from 'react-native';
+import type { Referrer } from '../../attachments/referrers';
 import { makeStyles } from '../../theme';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
+import { RemoteImage } from './RemoteImage';
 import { followLink } from './follow-link';
 import { aspectRatioOf, croppedAspectRatio } from './grid-layout';
-import { RemoteImage } from './RemoteImage';
 
 /** Narrower or squarer pictures are mostly logos, which look better small. */
 const BANNER = { pixels: 300, aspectRatio: 1.2 };
@@ -14,13 +15,13 @@ export const hasCard = (link: LinkPreview) => Boolean(link.title ?? link.image_u
 
 interface LinkCardProps {
   link: LinkPreview;
-  scope: string;
+  referrer: Referrer;
   /** Keeps the picture small, beside the words. */
   compact?: boolean;
   onLongPress?: () => void;
 }
 
-export function LinkCard({ link, scope, compact, onLongPress }: LinkCardProps) {
+export function LinkCard({ link, referrer, compact, onLongPress }: LinkCardProps) {
   const styles = useStyles();
   const { title, description, domain, image_url: imageUrl } = link;
   const shape = { width: link.image_width, height: link.image_height };
@@ -41,7 +42,7 @@ export function LinkCard({ link, scope, compact, onLongPress }: LinkCardProps) {
         <RemoteImage
           url={imageUrl}
           thumbhash={link.image_thumbhash}
-          scope={scope}
+          referrer={referrer}
           style={isBanner ? { aspectRatio: croppedAspectRatio(shape) } : styles.smallPicture}
         />
       )}

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import type { Referrer } from '../../attachments/referrers';
 import { makeStyles } from '../../theme';
 import { Touchable } from '../Touchable';
-import { layOutGrid } from './grid-layout';
-import type { CacheOwner } from './RemoteImage';
 import { Thumbnail, type ShownFile } from './Thumbnail';
+import { layOutGrid } from './grid-layout';
 
-interface PhotoGridProps extends CacheOwner {
+interface PhotoGridProps {
+  referrer: Referrer;
   photos: readonly ShownFile[];
   onPress: (index: number) => void;
   onLongPress?: () => void;
@@ -19,7 +20,7 @@ export function PhotoGrid({
   onPress,
   onLongPress,
   renderOverlay,
-  ...owner
+  referrer,
 }: PhotoGridProps) {
   const styles = useStyles();
   if (photos.length === 0) return null;
@@ -36,7 +37,7 @@ export function PhotoGrid({
                 onLongPress={onLongPress}
                 style={styles.tile}
               >
-                <Thumbnail photo={photo} {...owner} />
+                <Thumbnail photo={photo} referrer={referrer} />
               </Touchable>
               {renderOverlay?.(photo)}
             </View>

@@ -1,5 +1,6 @@
 import type { Attachment } from '@pgc/shared';
 import { StyleSheet, View } from 'react-native';
+import type { Referrer } from '../../attachments/referrers';
 import { makeStyles } from '../../theme';
 import { FoldedIfBlocked } from '../FoldedIfBlocked';
 import { Touchable } from '../Touchable';
@@ -9,13 +10,13 @@ export const TILES_ACROSS = 3;
 
 interface PhotoTileProps {
   photo: Attachment;
-  scope: string;
+  referrer: Referrer;
   authorId: string;
   onPress: () => void;
 }
 
 /** One square of a wall of photos. */
-export function PhotoTile({ photo, scope, authorId, onPress }: PhotoTileProps) {
+export function PhotoTile({ photo, referrer, authorId, onPress }: PhotoTileProps) {
   const styles = useStyles();
   return (
     <View style={styles.tile}>
@@ -26,7 +27,7 @@ export function PhotoTile({ photo, scope, authorId, onPress }: PhotoTileProps) {
           onPress={onPress}
           style={StyleSheet.absoluteFill}
         >
-          <Thumbnail photo={photo} scope={scope} />
+          <Thumbnail photo={photo} referrer={referrer} />
         </Touchable>
       </FoldedIfBlocked>
     </View>

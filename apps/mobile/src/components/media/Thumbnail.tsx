@@ -2,24 +2,31 @@ import type { Attachment } from '@pgc/shared';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { LocalFile } from '../../attachments/local-file';
+import { referrerOf, type Referrer } from '../../attachments/referrers';
 import { useAccount } from '../../store';
 import { makeStyles } from '../../theme';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { Picture } from './Picture';
-import { RemoteImage, type CacheOwner } from './RemoteImage';
+import { RemoteImage } from './RemoteImage';
 
 /** A file on the server, or one that is still only on this device. */
 export type ShownFile = Attachment | LocalFile;
 
 export const isUploaded = (file: ShownFile): file is Attachment => 'url' in file;
 
+interface ThumbnailProps {
+  photo: ShownFile;
+  /** Left out for a photo that is not sent yet. */
+  referrer?: Referrer;
+}
+
 /** The small copy of a photo, filling its parent. */
-export function Thumbnail({ photo, ...owner }: CacheOwner & { photo: ShownFile }) {
+export function Thumbnail({ photo, referrer = referrerOf.draft(photo.id) }: ThumbnailProps) {
   if (!isUploaded(photo)) return <LocalThumbnail key={photo.id} photo={photo} />;
   return (
     <RemoteImage
-      {...owner}
+      referrer={referrer}
       url={photo.thumbnail_url ?? photo.url}
       thumbhash={photo.thumbhash}
       style={StyleSheet.absoluteFill}

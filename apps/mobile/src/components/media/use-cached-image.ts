@@ -1,38 +1,35 @@
-import { SECOND } from '@pgc/shared';
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import type { LoadOutcome, RemoteFile } from '../../attachments/file-cache';
 import { useAccount, useConnection } from '../../store';
+import { defaultTimings, retryDelay } from '../../ws/timings';
 
-const RETRY_DELAYS = [SECOND, 5 * SECOND, 30 * SECOND];
-
-/** Brings a picture into the file cache. It tries again after a failure and on reconnecting. */
-export function useCachedImage({ url, name, scope, expiresAt }: RemoteFile) {
+/** Brings a picture into the file cache, and keeps trying for as long as it is shown. */
+export function useCachedImage(file: RemoteFile) {
+  const { url, referrer } = file;
   const { fileCache } = useAccount();
   const { offline } = useConnection();
   const [latest, setLatest] = useState<{ url: string; outcome: LoadOutcome } | null>(null);
   const outcome = latest?.url === url ? latest.outcome : null;
   const uri = fileCache.peek(url) ?? (outcome?.status === 'ready' ? outcome.uri : null);
-  const loaded = uri !== null;
+  const loadOnce = useEffectEvent((signal: AbortSignal) => fileCache.load(file, { signal }));
 
   useEffect(() => {
-    if (loaded) return;
     const unwanted = new AbortController();
     let retry: ReturnType<typeof setTimeout> | undefined;
-    async function load([delay, ...laterDelays]: number[]) {
-      const { signal } = unwanted;
-      const result = await fileCache.load({ url, name, scope, expiresAt }, { signal });
-      if (signal.aborted) return;
+    async function load(failures: number) {
+      const result = await loadOnce(unwanted.signal);
+      if (unwanted.signal.aborted) return;
       setLatest({ url, outcome: result });
-      if (delay && result.status === 'failed' && result.reason !== 'gone' && !offline) {
-        retry = setTimeout(() => void load(laterDelays), delay);
+      if (result.status === 'failed' && result.reason !== 'gone' && !offline) {
+        retry = setTimeout(() => void load(failures + 1), retryDelay(failures, defaultTimings));
       }
     }
-    void load(RETRY_DELAYS);
+    void load(0);
     return () => {
       unwanted.abort();
       clearTimeout(retry);
     };
-  }, [fileCache, url, name, scope, expiresAt, offline, loaded]);
+  }, [url, referrer.id, offline]);
 
-  return { uri, problem: !loaded && outcome?.status === 'failed' ? outcome.message : null };
+  return { uri, problem: !uri && outcome?.status === 'failed' ? outcome.message : null };
 }

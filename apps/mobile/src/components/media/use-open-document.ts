@@ -1,12 +1,13 @@
 import { useEffect, useRef, useState } from 'react';
 import { describeError } from '../../api/request-error';
 import type { LoadOutcome } from '../../attachments/file-cache';
+import type { Referrer } from '../../attachments/referrers';
 import { openFile } from '../../native/open-file';
 import type { DeviceFile } from '../../native/outcomes';
 import { useAccount } from '../../store';
 import { confirmThen } from '../confirm';
-import { offerFile } from './offer-file';
 import { isUploaded, type ShownFile } from './Thumbnail';
+import { offerFile } from './offer-file';
 
 export type Opening =
   | { stage: 'downloading'; fraction: number }
@@ -27,7 +28,7 @@ async function showInViewer(file: DeviceFile): Promise<Opening> {
 }
 
 /** Downloads a document, unless it is on this device already, and hands it to the system. */
-export function useOpenDocument(file: ShownFile, scope: string) {
+export function useOpenDocument(file: ShownFile, referrer: Referrer) {
   const { fileCache, localFiles } = useAccount();
   const [opening, setOpening] = useState<Opening>(null);
   const download = useRef<AbortController>(null);
@@ -42,7 +43,7 @@ export function useOpenDocument(file: ShownFile, scope: string) {
     const onProgress = (bytes: number) =>
       setOpening({ stage: 'downloading', fraction: bytes / file.size });
     if (!fileCache.peek(file.url)) onProgress(0);
-    return fileCache.load({ url: file.url, name: file.name, scope }, { signal, onProgress });
+    return fileCache.load({ url: file.url, name: file.name, referrer }, { signal, onProgress });
   }
 
   async function loadAndShow(signal: AbortSignal): Promise<Opening> {

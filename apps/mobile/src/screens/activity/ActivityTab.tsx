@@ -48,7 +48,7 @@ function ActivityRow({ activity }: { activity: Activity }) {
   const { actor, kind, group, excerpt } = activity;
   return (
     <ListRow
-      leading={<Avatar name={actor.display_name} url={actor.avatar_url} />}
+      leading={<Avatar name={actor.display_name} of={actor} />}
       title={`${isolate(actor.display_name)} ${deeds[kind]}`}
       subtitle={[group?.name ?? '', excerpt].filter(Boolean).map(isolate).join(' · ')}
       trailing={

@@ -1,4 +1,5 @@
 import { endpoints, limits, type Album } from '@pgc/shared';
+import { referrerOf } from '../../attachments/referrers';
 import {
   AppBar,
   confirmThen,
@@ -62,8 +63,10 @@ function AlbumPhotos({ album, onDeleted }: { album: Album; onDeleted: () => void
   }
 
   const openViewer = useViewer({
-    photos: list.items.map(({ photo }) => photo),
-    scope: groupId,
+    photos: list.items.map((item) => ({
+      ...item.photo,
+      referrer: referrerOf.albumPhoto(item, album),
+    })),
     hasMore: list.hasMore,
     loadMore: list.loadMore,
     actionsFor,
@@ -87,10 +90,10 @@ function AlbumPhotos({ album, onDeleted }: { album: Album; onDeleted: () => void
       <PagedList
         list={list}
         numColumns={TILES_ACROSS}
-        renderItem={({ photo, uploader_id: uploaderId }, index) => (
+        renderItem={({ id, photo, uploader_id: uploaderId }, index) => (
           <PhotoTile
             photo={photo}
-            scope={groupId}
+            referrer={referrerOf.albumPhoto({ id }, album)}
             authorId={uploaderId}
             onPress={() => openViewer(index)}
           />

@@ -1,5 +1,6 @@
 import { endpoints, type Album } from '@pgc/shared';
 import { View } from 'react-native';
+import { referrerOf } from '../../attachments/referrers';
 import {
   countOf,
   EmptyState,
@@ -57,7 +58,7 @@ function AlbumTile({ album }: { album: Album }) {
         >
           <View style={styles.cover}>
             {album.cover ? (
-              <Thumbnail photo={album.cover} scope={album.group_id} />
+              <Thumbnail photo={album.cover} referrer={referrerOf.album(album)} />
             ) : (
               <Icon name="album" color="muted" size="large" />
             )}

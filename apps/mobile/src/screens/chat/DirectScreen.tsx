@@ -30,7 +30,7 @@ export function DirectScreen({ navigation, route }: ScreenProps<'Direct'>) {
       <AppBar
         title={name}
         subtitle="Direct"
-        avatar={<Avatar name={name} url={peer.avatar_url} />}
+        avatar={<Avatar name={name} of={peer} />}
         titleAction={{
           label: 'Profile',
           onPress: () => navigation.push('Person', { userId: peer.id }),

@@ -35,7 +35,7 @@ export function Byline({ author, groupId, caption, noun, onDelete }: BylineProps
         onPress={() => navigation.push('Person', { userId: author.id })}
         style={styles.author}
       >
-        <Avatar name={author.display_name} url={author.avatar_url} />
+        <Avatar name={author.display_name} of={author} />
         <View style={styles.words}>
           <Text variant="strong" align="left" numberOfLines={1}>
             {author.display_name}

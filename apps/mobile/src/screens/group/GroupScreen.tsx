@@ -75,7 +75,7 @@ function GroupBar({
     <AppBar
       title={name}
       subtitle={group ? countOf(group.member_count, 'member') + waiting : 'Group'}
-      avatar={<Avatar name={name} url={photo} />}
+      avatar={<Avatar name={name} of={{ id: groupId, photo_url: photo }} />}
       titleAction={{
         label: 'Group settings',
         onPress: () => navigation.navigate('GroupSettings', { groupId }),

@@ -44,7 +44,7 @@ function GroupSettings({ group }: { group: Group }) {
       <AppBar title={TITLE} />
       <ScrollView>
         <Portrait
-          picture={<Avatar name={name} url={group.photo_url} size="large" />}
+          picture={<Avatar name={name} of={group} size="large" />}
           name={name}
           facts={`${joinModes[group.join_mode].title} · ${standing[role]}`}
           about={group.description}

@@ -28,7 +28,7 @@ export const ChatRow = memo(function ChatRow({
       onPress={() => openChat({ conversation_id: chat.id, group_id: group?.id ?? null })}
       style={styles.row}
     >
-      <Avatar name={name} url={group?.photo_url ?? peer?.avatar_url} size="row" />
+      <Avatar name={name} of={group ?? peer} size="row" />
       <View style={styles.lines}>
         <View style={styles.line}>
           <Text variant="strong" align="left" numberOfLines={1} style={styles.fill}>

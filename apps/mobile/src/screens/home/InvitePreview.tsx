@@ -83,7 +83,7 @@ export function InvitePreview({ invite, fromLink }: { invite: FoundInvite; fromL
             photo ? (
               <Image aria-hidden source={{ uri: photo }} style={styles.photo} />
             ) : (
-              <Avatar name={name} url={null} size="large" />
+              <Avatar name={name} of={null} size="large" />
             )
           }
           name={name}

@@ -1,9 +1,10 @@
 import type { Post } from '@pgc/shared';
 import { Pressable } from 'react-native';
+import { referrerOf } from '../../attachments/referrers';
 import { Card, LinkedText } from '../../components';
 import { PhotoGrid } from '../../components/media/PhotoGrid';
 import { useViewer } from '../viewer/use-viewer';
-import { cacheOwnerOf, PostByline, PostResponses } from './post-parts';
+import { PostByline, PostResponses } from './post-parts';
 
 interface PostCardProps {
   post: Post;
@@ -13,14 +14,14 @@ interface PostCardProps {
 }
 
 export function PostCard({ post, onOpen, onDeleted }: PostCardProps) {
-  const photos = { photos: post.photos, ...cacheOwnerOf(post) };
-  const openViewer = useViewer(photos);
+  const referrer = referrerOf.post(post);
+  const openViewer = useViewer({ photos: post.photos.map((photo) => ({ ...photo, referrer })) });
   return (
     <Pressable accessible={false} tabIndex={-1} onPress={onOpen}>
       <Card authorId={post.author.id}>
         <PostByline post={post} onDeleted={onDeleted} />
         {post.text !== '' && <LinkedText body={post.text} />}
-        <PhotoGrid {...photos} onPress={openViewer} />
+        <PhotoGrid photos={post.photos} referrer={referrer} onPress={openViewer} />
         <PostResponses post={post} onReplies={onOpen} />
       </Card>
     </Pressable>

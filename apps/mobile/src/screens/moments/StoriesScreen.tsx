@@ -1,6 +1,7 @@
 import { endpoints, type Post } from '@pgc/shared';
 import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
+import { referrerOf } from '../../attachments/referrers';
 import {
   AppBar,
   FoldedIfBlocked,
@@ -10,13 +11,13 @@ import {
   Screen,
   useHasPassed,
 } from '../../components';
-import { aspectRatioOf, fitInside, type Size } from '../../components/media/grid-layout';
 import { RemoteImage } from '../../components/media/RemoteImage';
+import { aspectRatioOf, fitInside, type Size } from '../../components/media/grid-layout';
 import type { ScreenProps } from '../../navigation/params';
 import { usePagedEndpoint } from '../../store';
 import { makeStyles, ThemeProvider } from '../../theme';
 import { StoryEnded } from './MomentScreen';
-import { cacheOwnerOf, PostByline, PostResponses } from './post-parts';
+import { PostByline, PostResponses } from './post-parts';
 
 /** The most of the stage's height that a photo takes, so that the words under it begin in view. */
 const SHARE_ABOVE_WORDS = 0.8;
@@ -91,7 +92,7 @@ function Story({
       >
         {photo && stage.width > 0 && (
           <RemoteImage
-            {...cacheOwnerOf(story)}
+            referrer={referrerOf.post(story)}
             url={photo.url}
             thumbhash={photo.thumbhash}
             backdrop={photo.backdrop}

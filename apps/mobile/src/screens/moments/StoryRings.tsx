@@ -1,12 +1,12 @@
 import { endpoints, type Post } from '@pgc/shared';
 import type { ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
+import { referrerOf } from '../../attachments/referrers';
 import { Avatar, Icon, Text, Touchable, useHasPassed } from '../../components';
 import { Thumbnail } from '../../components/media/Thumbnail';
 import { useAppNavigation } from '../../navigation/params';
 import { useMe, usePagedEndpoint } from '../../store';
 import { makeStyles } from '../../theme';
-import { cacheOwnerOf } from './post-parts';
 
 export function StoryRings({ groupId }: { groupId: string }) {
   const styles = useStyles();
@@ -50,9 +50,9 @@ function StoryRing({ story }: { story: Post }) {
   const name = blocked ? 'Blocked' : author.display_name;
   const open = () => navigation.navigate('Stories', { groupId: story.group_id, postId: story.id });
   const picture = photo ? (
-    <Thumbnail photo={photo} {...cacheOwnerOf(story)} />
+    <Thumbnail photo={photo} referrer={referrerOf.post(story)} />
   ) : (
-    <Avatar name={name} url={author.avatar_url} size="tile" />
+    <Avatar name={name} of={author} size="tile" />
   );
   return (
     <Ring caption={name} label="Story by" lit onPress={open}>

@@ -5,8 +5,6 @@ import { useEndpointMutation } from '../../store';
 import { makeStyles } from '../../theme';
 import { Byline } from '../group/Byline';
 
-export const cacheOwnerOf = (post: Post) => ({ scope: post.group_id, expiresAt: post.expires_at });
-
 export function PostByline({ post, onDeleted }: { post: Post; onDeleted?: () => void }) {
   const deletePost = useEndpointMutation(endpoints.deletePost);
   const now = useNow();

@@ -32,7 +32,7 @@ export function PersonScreen({ route }: ScreenProps<'Person'>) {
       <Screen>
         <AppBar title={TITLE} />
         <Portrait
-          picture={<Avatar name={known.display_name} url={known.avatar_url} size="large" />}
+          picture={<Avatar name={known.display_name} of={known} size="large" />}
           name={known.display_name}
           facts="No longer in any of your groups"
         />
@@ -65,7 +65,7 @@ function PersonDetails({ profile }: { profile: Profile }) {
       <AppBar title={TITLE} />
       <ScrollView>
         <Portrait
-          picture={<Avatar name={name} url={profile.avatar_url} size="large" />}
+          picture={<Avatar name={name} of={profile} size="large" />}
           name={name}
           facts={blocked ? 'You blocked this person' : undefined}
           about={profile.bio}

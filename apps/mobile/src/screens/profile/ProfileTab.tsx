@@ -12,7 +12,7 @@ export function ProfileTab() {
       <AppBar home title="Profile" />
       <ScrollView>
         <Portrait
-          picture={<Avatar name={me.display_name} url={me.avatar_url} size="large" />}
+          picture={<Avatar name={me.display_name} of={me} size="large" />}
           name={me.display_name}
           facts={me.email}
           about={me.bio}

@@ -59,7 +59,7 @@ export function NotificationsScreen() {
                   title={group.name}
                   label={`Mute ${group.name}`}
                   subtitle={muted ? 'Muted, mentions too' : 'Not muted'}
-                  leading={<Avatar name={group.name} url={group.photo_url} />}
+                  leading={<Avatar name={group.name} of={group} />}
                   value={muted}
                   onChange={(on) => setMuted(group.id, on)}
                 />

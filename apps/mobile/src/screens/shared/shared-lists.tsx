@@ -1,6 +1,7 @@
 import { endpoints, type SharedLink } from '@pgc/shared';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { referrerOf } from '../../attachments/referrers';
 import {
   EmptyState,
   FoldedIfBlocked,
@@ -26,18 +27,24 @@ interface SharedListProps {
   showInChat: (seq: number) => void;
 }
 
+const referrerIn = (conversationId: string, item: Omit<SharedLink, 'link'>) =>
+  referrerOf.message({ ...item, id: item.message_id, conversation_id: conversationId });
+
 function useSharedFiles({ conversationId: id, q }: SharedListProps, kind: 'photo' | 'document') {
   const list = usePagedEndpoint(endpoints.listSharedFiles, { params: { id }, query: { kind, q } });
-  const items = list.items.map((one) => ({ ...one, id: one.message_id + one.attachment.id }));
+  const items = list.items.map((one) => ({
+    ...one,
+    id: one.message_id + one.attachment.id,
+    referrer: referrerIn(id, one),
+  }));
   return { ...list, items };
 }
 
 export function SharedPhotos(props: SharedListProps) {
-  const { conversationId: scope, showInChat } = props;
+  const { showInChat } = props;
   const list = useSharedFiles(props, 'photo');
   const openViewer = useViewer({
-    photos: list.items.map(({ attachment }) => attachment),
-    scope,
+    photos: list.items.map(({ attachment, referrer }) => ({ ...attachment, referrer })),
     albumGroupId: props.groupId,
     hasMore: list.hasMore,
     loadMore: list.loadMore,
@@ -53,10 +60,10 @@ export function SharedPhotos(props: SharedListProps) {
     <PagedList
       list={list}
       numColumns={TILES_ACROSS}
-      renderItem={({ attachment, sender_id }, index) => (
+      renderItem={({ attachment, referrer, sender_id }, index) => (
         <PhotoTile
           photo={attachment}
-          scope={scope}
+          referrer={referrer}
           authorId={sender_id}
           onPress={() => openViewer(index)}
         />
@@ -72,7 +79,7 @@ export function SharedFiles(props: SharedListProps) {
       list={useSharedFiles(props, 'document')}
       renderItem={(item) => (
         <SharedRow origin={item} showInChat={props.showInChat}>
-          <DocumentCard file={item.attachment} scope={props.conversationId} />
+          <DocumentCard file={item.attachment} referrer={item.referrer} />
         </SharedRow>
       )}
       empty={<Nothing icon="file" things="files" q={props.q} />}
@@ -82,13 +89,17 @@ export function SharedFiles(props: SharedListProps) {
 
 export function SharedLinks({ conversationId: id, q, showInChat }: SharedListProps) {
   const list = usePagedEndpoint(endpoints.listSharedLinks, { params: { id }, query: { q } });
-  const items = list.items.map((one) => ({ ...one, id: one.message_id + one.link.url }));
+  const items = list.items.map((one) => ({
+    ...one,
+    id: one.message_id + one.link.url,
+    referrer: referrerIn(id, one),
+  }));
   return (
     <PagedList
       list={{ ...list, items }}
       renderItem={(item) => (
         <SharedRow origin={item} showInChat={showInChat}>
-          <LinkCard link={item.link} scope={id} compact />
+          <LinkCard link={item.link} referrer={item.referrer} compact />
         </SharedRow>
       )}
       empty={<Nothing icon="link" things="links" q={q} />}

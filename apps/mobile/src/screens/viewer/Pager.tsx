@@ -1,24 +1,23 @@
-import type { Attachment } from '@pgc/shared';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { Spinner, Text } from '../../components';
-import { aspectRatioOf, fitInside, type Size } from '../../components/media/grid-layout';
 import { Picture } from '../../components/media/Picture';
 import { Thumbnail } from '../../components/media/Thumbnail';
+import { aspectRatioOf, fitInside, type Size } from '../../components/media/grid-layout';
 import { useCachedImage } from '../../components/media/use-cached-image';
 import { makeStyles } from '../../theme';
 import { usePagerGestures, type PagerMotion } from './use-pager-gestures';
-import type { ViewerSource } from './use-viewer';
+import type { ViewedPhoto, ViewerSource } from './use-viewer';
 
 interface PlacedPhoto {
-  source: ViewerSource;
-  photo: Attachment;
+  photo: ViewedPhoto;
   index: number;
   frame: Size;
 }
 
 interface PagerProps extends PlacedPhoto {
+  source: ViewerSource;
   onTurn: (step: number) => void;
   onClose: () => void;
 }
@@ -41,7 +40,6 @@ export function Pager({ source, photo, index, frame, onTurn, onClose }: PagerPro
         {source.photos.slice(first, index + 2).map((shown, offset) => (
           <Page
             key={shown.id}
-            source={source}
             photo={shown}
             index={first + offset}
             frame={frame}
@@ -55,7 +53,6 @@ export function Pager({ source, photo, index, frame, onTurn, onClose }: PagerPro
 }
 
 function Page({
-  source,
   photo,
   index,
   frame,
@@ -63,8 +60,7 @@ function Page({
   motion,
 }: PlacedPhoto & { current: boolean; motion: PagerMotion }) {
   const styles = useStyles();
-  const owner = { scope: source.scope, expiresAt: source.expiresAt };
-  const { uri, problem } = useCachedImage({ url: photo.url, name: photo.name, ...owner });
+  const { uri, problem } = useCachedImage(photo);
   const { position, scale, x, y } = motion;
   const { width } = frame;
   const placed = useAnimatedStyle(
@@ -80,7 +76,7 @@ function Page({
   return (
     <View aria-hidden={!current} style={[StyleSheet.absoluteFill, styles.page]}>
       <Animated.View style={[fitInside(aspectRatioOf(photo), frame), placed]}>
-        <Thumbnail photo={photo} {...owner} />
+        <Thumbnail photo={photo} referrer={photo.referrer} />
         {uri && (
           <Picture
             uri={uri}

@@ -1,19 +1,18 @@
-import type { Attachment } from '@pgc/shared';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Icon, Text, toast, toastError, Touchable } from '../../components';
-import { offerFile } from '../../components/media/offer-file';
 import { PermissionSheet } from '../../components/media/PermissionSheet';
+import { offerFile } from '../../components/media/offer-file';
 import type { DeviceFile } from '../../native/outcomes';
 import { savePhoto } from '../../native/save-photo';
 import { useAccount } from '../../store';
 import { makeStyles } from '../../theme';
 import { AddToAlbumSheet } from '../albums/AddToAlbumSheet';
-import type { ViewerAction, ViewerSource } from './use-viewer';
+import type { ViewedPhoto, ViewerAction, ViewerSource } from './use-viewer';
 
 interface PhotoActionsProps {
   source: ViewerSource;
-  photo: Attachment;
+  photo: ViewedPhoto;
   index: number;
 }
 
@@ -22,11 +21,11 @@ export function PhotoActions({ source, photo, index }: PhotoActionsProps) {
   const { fileCache } = useAccount();
   const [denial, setDenial] = useState<string | null>(null);
   const [forAlbum, setForAlbum] = useState<string | null>(null);
-  const { scope, expiresAt, albumGroupId } = source;
+  const { albumGroupId } = source;
 
   async function withFullSize(act: (file: DeviceFile) => Promise<void>) {
-    const { url, name, mime } = photo;
-    const loaded = await fileCache.load({ url, name, scope, expiresAt });
+    const { url, name, mime, referrer } = photo;
+    const loaded = await fileCache.load({ url, name, referrer });
     if (loaded.status === 'ready') await act({ uri: loaded.uri, name, mime });
     if (loaded.status === 'failed') toast(loaded.message);
   }

@@ -1,8 +1,8 @@
 import type { Attachment } from '@pgc/shared';
 import { useCallback, useEffect, useId, useLayoutEffect, useState } from 'react';
 import { create } from 'zustand';
+import type { Referrer } from '../../attachments/referrers';
 import type { IconName } from '../../components';
-import type { CacheOwner } from '../../components/media/RemoteImage';
 import { useAppNavigation } from '../../navigation/params';
 
 export interface ViewerAction {
@@ -11,8 +11,10 @@ export interface ViewerAction {
   onPress: () => void;
 }
 
-export interface ViewerSource extends CacheOwner {
-  photos: readonly Attachment[];
+export type ViewedPhoto = Attachment & { referrer: Referrer };
+
+export interface ViewerSource {
+  photos: readonly ViewedPhoto[];
   /** Offers "Add to album", among this group's albums. */
   albumGroupId?: string;
   actionsFor?: (index: number) => ViewerAction[];

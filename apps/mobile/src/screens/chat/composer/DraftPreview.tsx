@@ -1,4 +1,5 @@
 import { endpoints, limits } from '@pgc/shared';
+import { referrerOf } from '../../../attachments/referrers';
 import { useSettled } from '../../../components';
 import { hasCard, LinkCard } from '../../../components/media/LinkCard';
 import { firstLink } from '../../../outbox/draft';
@@ -22,7 +23,7 @@ export function DraftPreview({ conversationId }: { conversationId: string }) {
   const dismiss = () => update({ dismissedPreviewUrl: url });
   return (
     <Strip dismiss={{ label: 'Remove preview', onPress: dismiss }}>
-      <LinkCard link={link} scope={conversationId} compact />
+      <LinkCard link={link} referrer={referrerOf.draft(conversationId)} compact />
     </Strip>
   );
 }

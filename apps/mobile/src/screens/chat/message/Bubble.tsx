@@ -1,11 +1,12 @@
 import { Pressable, View } from 'react-native';
+import { referrerOf } from '../../../attachments/referrers';
 import { clockTime, LinkedText, Text, toastError, Touchable } from '../../../components';
 import { hasCard, LinkCard } from '../../../components/media/LinkCard';
 import { onSecondaryClick } from '../../../native/desktop-input';
 import { useAccount } from '../../../store';
 import { makeStyles } from '../../../theme';
-import { useChat } from '../chat-context';
 import { QuoteText } from '../QuoteText';
+import { useChat } from '../chat-context';
 import { isStored, type ChatItem } from '../timeline/rows';
 import { BubbleFiles } from './BubbleFiles';
 
@@ -33,6 +34,7 @@ export function Bubble({ item, own, onMenu }: BubbleProps) {
   const { conversationId, jumpTo } = useChat();
   const { files, mentionIds, link, deleted, entry } = contentOf(item);
   const { body, quote } = item;
+  const referrer = isStored(item) ? referrerOf.message(item) : referrerOf.draft(conversationId);
   const card = link && hasCard(link) && link;
   const retry = () => void outbox.retry(item.client_id).catch(toastError);
 
@@ -54,8 +56,10 @@ export function Bubble({ item, own, onMenu }: BubbleProps) {
           <QuoteText quote={quote} />
         </Touchable>
       )}
-      {files.length > 0 && <BubbleFiles files={files} entry={entry} onMenu={onMenu} />}
-      {card && <LinkCard link={card} scope={conversationId} onLongPress={onMenu} />}
+      {files.length > 0 && (
+        <BubbleFiles files={files} referrer={referrer} entry={entry} onMenu={onMenu} />
+      )}
+      {card && <LinkCard link={card} referrer={referrer} onLongPress={onMenu} />}
       <View style={styles.words}>
         {deleted && <Text color="muted">Message deleted</Text>}
         {body !== '' && <LinkedText body={body} mentionIds={mentionIds} onLongPress={onMenu} />}

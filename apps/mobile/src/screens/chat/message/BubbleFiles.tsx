@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import type { Referrer } from '../../../attachments/referrers';
 import { IconButton, toastError } from '../../../components';
 import { DocumentCard, type FileTransfer } from '../../../components/media/DocumentCard';
 import { PhotoGrid } from '../../../components/media/PhotoGrid';
@@ -14,10 +15,14 @@ interface FileOfBubble {
   entry: OutboxEntry | null;
 }
 
-type BubbleFilesProps = Pick<FileOfBubble, 'entry'> & { files: ShownFile[]; onMenu: () => void };
+type BubbleFilesProps = Pick<FileOfBubble, 'entry'> & {
+  files: ShownFile[];
+  referrer: Referrer;
+  onMenu: () => void;
+};
 
-export function BubbleFiles({ files, entry, onMenu }: BubbleFilesProps) {
-  const { conversationId, openPhoto } = useChat();
+export function BubbleFiles({ files, referrer, entry, onMenu }: BubbleFilesProps) {
+  const { openPhoto } = useChat();
   const photos = files.filter(({ kind }) => kind === 'photo');
   const documents = files.filter(({ kind }) => kind === 'document');
   function open(photo: ShownFile | undefined) {
@@ -28,13 +33,13 @@ export function BubbleFiles({ files, entry, onMenu }: BubbleFilesProps) {
     <>
       <PhotoGrid
         photos={photos}
-        scope={conversationId}
+        referrer={referrer}
         onPress={(index) => open(photos[index])}
         onLongPress={onMenu}
         renderOverlay={(photo) => entry && <PhotoUpload file={photo} entry={entry} />}
       />
       {documents.map((file) => (
-        <Document key={file.id} file={file} entry={entry} onMenu={onMenu} />
+        <Document key={file.id} file={file} referrer={referrer} entry={entry} onMenu={onMenu} />
       ))}
     </>
   );
@@ -56,11 +61,11 @@ function useUpload({ file: { id, name }, entry }: FileOfBubble): FileTransfer | 
       };
 }
 
-function Document({ onMenu, ...props }: FileOfBubble & { onMenu: () => void }) {
+function Document({ referrer, onMenu, ...props }: FileOfBubble & Omit<BubbleFilesProps, 'files'>) {
   return (
     <DocumentCard
       file={props.file}
-      scope={useChat().conversationId}
+      referrer={referrer}
       upload={useUpload(props)}
       withFirstPage
       onLongPress={onMenu}

@@ -56,7 +56,7 @@ function Sender({ id }: { id: string }) {
   const name = person?.display_name ?? '';
   return (
     <View style={styles.sender}>
-      <Avatar name={name} url={person?.avatar_url} size="tiny" />
+      <Avatar name={name} of={person} size="tiny" />
       <Text variant="caption" color="muted" numberOfLines={1} style={styles.name}>
         {name}
       </Text>

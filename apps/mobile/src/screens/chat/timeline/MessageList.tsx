@@ -9,8 +9,8 @@ import { ChatContext, type ChatActions } from '../chat-context';
 import { MessageRow } from '../message/MessageRow';
 import { MessageSheet } from '../message/MessageSheet';
 import { JumpToLatest } from './JumpToLatest';
-import { leastHeightOf } from './least-height';
 import { PagingStatus } from './PagingStatus';
+import { leastHeightOf } from './least-height';
 import { isStored, toRows, type ChatRow } from './rows';
 import { useChatViewer } from './use-chat-viewer';
 import { usePlace, type JumpRequest } from './use-place';
@@ -26,7 +26,7 @@ export function MessageList({ conversationId, groupId, ...request }: MessageList
   const { messages, unsent, hasOlder, hasNewer, error } = timeline;
   const { place, highlighted, jumpTo, jumpToLatest } = usePlace(timeline, request);
   const { unreadAfter, sawUpTo } = useReading(conversationId);
-  const openPhoto = useChatViewer(messages, conversationId, groupId);
+  const openPhoto = useChatViewer(messages, groupId);
   const [menuKey, setMenuKey] = useState<string>();
   const [scrolledInTurn, setScrolledInTurn] = useState<number | null>(null);
   const isAway = hasNewer || scrolledInTurn === place?.turn;

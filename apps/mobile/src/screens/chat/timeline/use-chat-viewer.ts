@@ -1,10 +1,11 @@
 import type { Attachment, Message } from '@pgc/shared';
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { referrerOf } from '../../../attachments/referrers';
 import { useMe } from '../../../store';
 import { useViewer } from '../../viewer/use-viewer';
 
 /** Opens a photo in the viewer, which then swipes through those of the loaded messages. */
-export function useChatViewer(messages: Message[], scope: string, albumGroupId?: string) {
+export function useChatViewer(messages: Message[], albumGroupId?: string) {
   const blockedIds = useMe().blocked_user_ids;
   const [tapped, setTapped] = useState<Pick<Attachment, 'id'>>();
 
@@ -13,9 +14,13 @@ export function useChatViewer(messages: Message[], scope: string, albumGroupId?:
       !blockedIds.includes(sender_id) || attachments.some(({ id }) => id === tapped?.id);
     const photos = messages
       .filter(isShown)
-      .flatMap(({ attachments }) => attachments.filter(({ kind }) => kind === 'photo'));
-    return { photos, scope, albumGroupId };
-  }, [messages, blockedIds, tapped, scope, albumGroupId]);
+      .flatMap((message) =>
+        message.attachments
+          .filter(({ kind }) => kind === 'photo')
+          .map((photo) => ({ ...photo, referrer: referrerOf.message(message) })),
+      );
+    return { photos, albumGroupId };
+  }, [messages, blockedIds, tapped, albumGroupId]);
 
   const openViewer = useViewer(source);
   const open = useEffectEvent((id: string) =>

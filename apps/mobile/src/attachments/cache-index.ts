@@ -1,0 +1,119 @@
+import { z } from 'zod';
+import { parseJson } from '../storage/json';
+import { tabChannel } from '../storage/tab-channel';
+import { accountFolder, toSegment, type FileContext } from './file-context';
+import { Referrer } from './referrers';
+
+const CacheEntry = z.object({
+  url: z.string(),
+  referrers: z.array(Referrer),
+  usedAt: z.number(),
+  /** Null until the whole file is here. */
+  size: z.number().nullable(),
+});
+export type CacheEntry = z.infer<typeof CacheEntry>;
+
+export type CacheIndex = ReturnType<typeof createCacheIndex>;
+
+/**
+ * What is known of each cached file. An entry is written before its file and removed after it.
+ * Each has its own key and lock, so that tabs never overwrite each other's.
+ */
+export function createCacheIndex(context: FileContext) {
+  const { files, storage, tabs } = context.device;
+  const root = `${accountFolder(context)}/cache`;
+  const keyOf = (url: string) => `${root}/${toSegment(url)}.dat`;
+  const entries = new Map<string, CacheEntry>();
+  const urlsByReferrer = new Map<string, Set<string>>();
+  const listeners = new Set<(url: string) => void>();
+  const channel = tabChannel<string>(tabs, root);
+  const stopListening = channel.listen(
+    (url) => void update(url, (same) => same).catch(console.warn),
+  );
+  let opening: Promise<void> | undefined;
+
+  const parse = (text: string | null | undefined) => CacheEntry.safeParse(parseJson(text)).data;
+  const storedKeys = async () =>
+    (await storage.getAllKeys()).filter((key) => key.startsWith(`${root}/`));
+
+  function remember(url: string, entry: CacheEntry | undefined) {
+    for (const { id } of entries.get(url)?.referrers ?? []) urlsByReferrer.get(id)?.delete(url);
+    for (const { id } of entry?.referrers ?? []) {
+      urlsByReferrer.set(id, (urlsByReferrer.get(id) ?? new Set<string>()).add(url));
+    }
+    if (entry) entries.set(url, entry);
+    else entries.delete(url);
+    for (const listener of listeners) listener(url);
+  }
+
+  async function erase(key: string) {
+    await files.remove(key);
+    await storage.removeMany([key]);
+  }
+
+  const locked = <Result>(key: string, work: (stored?: CacheEntry) => Promise<Result>) =>
+    tabs.exclusively(key, async () => work(parse((await storage.getMany([key]))[key])));
+
+  /** No deletion could ever find a file without referrers, such as those that 0.1.0 cached. */
+  async function eraseOrphans(keys: string[]) {
+    const known = new Set([...entries.keys()].map(keyOf));
+    const found = (await files.list(root)).map(({ key }) => key);
+    for (const key of new Set([...keys, ...found])) {
+      if (!known.has(key)) await locked(key, async (stored) => stored ?? erase(key));
+    }
+  }
+
+  async function readAll() {
+    const keys = await storedKeys();
+    for (const text of Object.values(keys.length > 0 ? await storage.getMany(keys) : {})) {
+      const entry = parse(text);
+      if (entry) remember(entry.url, entry);
+    }
+    eraseOrphans(keys).catch(console.warn);
+  }
+
+  const open = () =>
+    (opening ??= readAll().catch((error: unknown) => {
+      opening = undefined;
+      throw error;
+    }));
+
+  /** An entry that is left without referrers is erased, with its file. */
+  async function update(url: string, change: (stored?: CacheEntry) => CacheEntry | undefined) {
+    await open();
+    const key = keyOf(url);
+    return locked(key, async (stored) => {
+      const changed = change(stored);
+      const next = changed?.referrers.length ? changed : undefined;
+      // A new entry must not take over an orphan's bytes.
+      if (Boolean(next) !== Boolean(stored)) await erase(key);
+      if (next && next !== stored) await storage.setMany({ [key]: JSON.stringify(next) });
+      if (next !== stored) channel.tell(url);
+      remember(url, next);
+      return next;
+    });
+  }
+
+  return {
+    keyOf,
+    open,
+    update,
+    close: stopListening,
+    get: (url: string) => entries.get(url),
+    all: () => [...entries.values()],
+    urlsReferredBy: (id: string) => [...(urlsByReferrer.get(id) ?? [])],
+    subscribe(listener: (url: string) => void) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+    async clear() {
+      await opening?.catch(() => undefined);
+      await files.remove(root);
+      await storage.removeMany(await storedKeys());
+      for (const url of [...entries.keys()]) {
+        remember(url, undefined);
+        channel.tell(url);
+      }
+    },
+  };
+}
