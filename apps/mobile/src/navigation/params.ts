@@ -1,9 +1,13 @@
-import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
+import {
+  NavigationRouteContext,
+  useNavigation,
+  type NavigatorScreenParams,
+} from '@react-navigation/native';
 import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
-import { useMemo } from 'react';
+import { useContext, useMemo } from 'react';
 
 export type HomeTabParams = Record<'Groups' | 'Threads' | 'Activity' | 'Profile', undefined>;
 
@@ -83,17 +87,24 @@ const MOVES = [
 
 /**
  * Only the screen in front can move the person, so a late answer or a second tap goes nowhere.
- * A screen's `navigation` prop is this too.
+ * `dispatch` is exempt. A screen's `navigation` prop is this too.
  */
 export function useAppNavigation(): AppNavigation {
   const navigation = useNavigation<AppNavigation>();
+  const key = useContext(NavigationRouteContext)?.key;
   return useMemo(() => {
+    // The photo viewer shows the actions of the screen that opened it.
+    function isUnderViewer() {
+      const [below, top] = navigation.getState().routes.slice(-2);
+      return top?.name === 'Viewer' && below?.key === key;
+    }
     const guarded = { ...navigation };
     for (const move of MOVES) {
       guarded[move] = (...args: unknown[]) => {
-        if (navigation.isFocused()) Reflect.apply(navigation[move], navigation, args);
+        if (navigation.isFocused() || isUnderViewer())
+          Reflect.apply(navigation[move], navigation, args);
       };
     }
     return guarded;
-  }, [navigation]);
+  }, [navigation, key]);
 }

@@ -4,6 +4,7 @@ import {
   type BottomTabBarProps,
   type BottomTabScreenProps,
 } from '@react-navigation/bottom-tabs';
+import { StackActions } from '@react-navigation/native';
 import { memo, useEffect, useRef } from 'react';
 import {
   AppBar,
@@ -44,7 +45,7 @@ export function GroupScreen({ navigation, route }: ScreenProps<'Group'>) {
   useEffect(() => {
     if (shownName.current && !name) {
       toast(`You're no longer in ${isolate(shownName.current)}`);
-      navigation.popToTop();
+      navigation.dispatch(StackActions.popToTop());
     }
     shownName.current = name;
   }, [name, navigation]);

@@ -130,16 +130,17 @@ function LeaveRow({ group }: { group: Group }) {
   const leaveGroup = useEndpointMutation(endpoints.leaveGroup);
   const unsent = useOutbox(group.conversation_id).length;
   const warning = unsent > 0 ? ` ${countOf(unsent, 'unsent message')} won't go out.` : '';
+  const invites = group.role === 'admin' ? ' The invite codes you made stop working.' : '';
   const leave = () =>
     confirmThen(
       {
         title: `Leave ${isolate(group.name)}?`,
-        message: `What you sent stays in the group. You'll need an invite to come back.${warning}`,
+        message: `What you sent stays in the group. You'll need an invite to come back.${invites}${warning}`,
         action: 'Leave',
       },
       async () => {
         await leaveGroup.run({ params: { id: group.id } });
-        if (navigation.isFocused()) navigation.popToTop();
+        navigation.popToTop();
       },
     );
   return <ListRow icon="leave" title="Leave group" destructive onPress={leave} />;
