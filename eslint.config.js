@@ -13,7 +13,7 @@ const layers = {
   'apps/api/src':
     'cli server.ts open-context.ts jobs.ts routes ws http features context.ts access db platform',
   'apps/api/src/features': `backup accounts search invitations albums plans polls moments groups
-    conversations messages notifications activity people links media`,
+    conversations messages notifications activity people links media mail`,
   'apps/mobile/src': `App.tsx screens navigation components store services.ts client outbox push sync
     attachments ws api storage native theme`,
 };

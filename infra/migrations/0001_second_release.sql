@@ -1,1 +1,30 @@
-ALTER TABLE "files" ADD COLUMN "excerpt" text;
+CREATE TABLE "client_ids" (
+	"user_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"client_id" uuid NOT NULL,
+	"item_id" uuid NOT NULL,
+	CONSTRAINT "client_ids_user_id_kind_client_id_pk" PRIMARY KEY("user_id","kind","client_id")
+);
+--> statement-breakpoint
+CREATE TABLE "jobs" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"key" text,
+	"payload" jsonb,
+	"run_at" timestamp (3) with time zone NOT NULL,
+	"locked_until" timestamp (3) with time zone,
+	"attempts" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "jobs_key" UNIQUE("name","key")
+);
+--> statement-breakpoint
+ALTER TABLE "message_links" ALTER COLUMN "pending" SET DEFAULT false;--> statement-breakpoint
+ALTER TABLE "accounts" ADD COLUMN "last_active_at" timestamp (3) with time zone;--> statement-breakpoint
+ALTER TABLE "files" ADD COLUMN "excerpt" text;--> statement-breakpoint
+ALTER TABLE "messages" ADD COLUMN "forwarded" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "messages" ADD COLUMN "edited_at" timestamp (3) with time zone;--> statement-breakpoint
+ALTER TABLE "client_ids" ADD CONSTRAINT "client_ids_user_id_accounts_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."accounts"("user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "jobs_name_run_at_index" ON "jobs" USING btree ("name","run_at");--> statement-breakpoint
+INSERT INTO "jobs" ("name", "key", "payload", "run_at", "created_at")
+SELECT 'link-cards', "message_id", jsonb_build_object('messageId', "message_id"), now(), now()
+FROM "message_links" WHERE "pending";

@@ -3,6 +3,7 @@ import type { Db } from './db/database';
 import type { BlobStore } from './platform/blobs/blob-store';
 import type { Bus } from './platform/bus/bus';
 import type { Clock } from './platform/clock';
+import type { JobRunner } from './platform/jobs/job-runner';
 import type { Mailer } from './platform/mail/mailer';
 import type { RateLimiter } from './platform/ratelimit/rate-limiter';
 import type { Settings } from './platform/settings/settings';
@@ -15,6 +16,7 @@ export interface Context {
   db: Db;
   blobs: BlobStore;
   bus: Bus;
+  jobs: JobRunner;
   mailer: Mailer;
   limiter: RateLimiter;
   /** For files on their way into `blobs`; emptied at start. */

@@ -1,8 +1,21 @@
 import { forgetLapsed } from './features/accounts/clean-up';
 import { eraseAccounts } from './features/accounts/erasure';
+import { mailResetLink } from './features/accounts/passwords';
+import { mailVerificationLink } from './features/accounts/sign-up';
 import type { Job } from './features/job';
+import { sendMail } from './features/mail/send-mail';
 import { sweepFiles } from './features/media/sweep';
-import { finishPreviews } from './features/messages/link-cards';
+import { fetchLinkCards } from './features/messages/link-cards';
 import { expireStories } from './features/moments/expire-stories';
 
-export const jobs: Job[] = [eraseAccounts, forgetLapsed, expireStories, finishPreviews, sweepFiles];
+/** Every kind of job that a server runs. */
+export const jobs: Job<unknown>[] = [
+  sendMail,
+  mailVerificationLink,
+  mailResetLink,
+  fetchLinkCards,
+  eraseAccounts,
+  forgetLapsed,
+  expireStories,
+  sweepFiles,
+];

@@ -1,5 +1,6 @@
 import { join } from 'node:path';
 import type { Context } from './context';
+import { createJobStore } from './db/job-store';
 import { migrateDatabase } from './db/migrate';
 import { openStorage } from './db/open-storage';
 import { createLocalBus } from './platform/bus/local-bus';
@@ -7,9 +8,10 @@ import { connectRedis } from './platform/bus/redis';
 import { openRedisBus } from './platform/bus/redis-bus';
 import type { Clock } from './platform/clock';
 import type { Closers } from './platform/closers';
+import { JobRunner } from './platform/jobs/job-runner';
 import { createLog } from './platform/log';
 import { openFileMailer } from './platform/mail/file-mailer';
-import { openSmtpMailer } from './platform/mail/smtp-mailer';
+import { createSmtpMailer } from './platform/mail/smtp-mailer';
 import { createRateLimiter } from './platform/ratelimit/rate-limiter';
 import type { Settings } from './platform/settings/settings';
 
@@ -26,7 +28,7 @@ export async function openContext(options: ContextOptions, closers: Closers) {
   const { dataDir, redisUrl, smtpUrl, mailFrom: from } = settings;
   const log = createLog(settings.logLevel);
 
-  const { db, blobs, workDir, scratchDir } = await openStorage(settings, log, closers);
+  const { db, blobs, scratchDir } = await openStorage(settings, log, closers);
   await migrateDatabase(db.$client);
 
   const redis = redisUrl ? await connectRedis(redisUrl, log, closers) : undefined;
@@ -34,14 +36,7 @@ export async function openContext(options: ContextOptions, closers: Closers) {
   closers.use(bus);
   const limiter = createRateLimiter(settings.rateLimitFactor, redis?.commands);
   const mailer = smtpUrl
-    ? await openSmtpMailer({
-        folder: join(workDir, 'unsent-mail'),
-        scratchDir,
-        from,
-        smtpUrl,
-        clock,
-        log,
-      })
+    ? createSmtpMailer(smtpUrl, from, log)
     : await openFileMailer({ folder: join(dataDir, 'mail'), scratchDir, from, print });
   closers.use(mailer);
 
@@ -64,6 +59,7 @@ export async function openContext(options: ContextOptions, closers: Closers) {
     db,
     blobs,
     bus,
+    jobs: new JobRunner(createJobStore(db), clock, log),
     mailer,
     limiter,
     scratchDir,

@@ -1,5 +1,6 @@
 import type { AddressInfo } from 'node:net';
 import type { Job } from './features/job';
+import { importUnsentMail } from './features/mail/import-unsent-mail';
 import { createApp } from './http/create-app';
 import { createRouter } from './http/router';
 import { openContext, type ContextOptions } from './open-context';
@@ -8,15 +9,15 @@ import { browserBuildDir } from './platform/paths';
 import { failSetup, SetupError } from './platform/settings/setup-error';
 import { unsafeSettings } from './platform/settings/unsafe-settings';
 import { routes } from './routes';
-import { scheduleJobs } from './scheduler';
 
 interface ServerOptions extends ContextOptions {
-  jobs: readonly Job[];
+  jobs: readonly Job<unknown>[];
   browserBuildDir?: string;
 }
 
 async function assemble(options: ServerOptions, closers: Closers) {
   const { ctx, finishBackgroundWork } = await openContext(options, closers);
+  await importUnsentMail(ctx);
   const app = closers.use(await createApp(ctx, options.browserBuildDir ?? browserBuildDir));
   const router = createRouter(app);
   for (const addRoutes of routes) await addRoutes(router, ctx);
@@ -49,7 +50,8 @@ export async function buildServer(options: ServerOptions) {
       // With PORT=0 the system has only now chosen the port.
       const { port } = app.server.address() as AddressInfo;
       settings.publicUrl = settings.publicUrl.replace(/:0$/, `:${port}`);
-      closers.add(scheduleJobs(ctx, options.jobs));
+      const handlers = options.jobs.map((job) => ({ ...job, run: job.run.bind(job, ctx) }));
+      closers.add(ctx.jobs.start(handlers));
     },
     close: () => closers.close(),
   };

@@ -6,7 +6,9 @@ import { newPlace, type Env } from './place';
 
 export type TestServer = Awaited<ReturnType<typeof startServer>>;
 
-/** The real server in this process. Jobs run only through `runJob`, unless `options` lists some. */
+const oneOffJobs = jobs.filter((job) => !job.everyMs);
+
+/** The real server in this process. Recurring jobs run only through `runJob`. */
 export async function startServer(
   env: Env = {},
   options: Partial<Parameters<typeof buildServer>[0]> = {},
@@ -20,7 +22,7 @@ export async function startServer(
 
   async function listen() {
     const settings = readSettings(place.env);
-    const built = await buildServer({ settings, clock, jobs: [], print() {}, ...options });
+    const built = await buildServer({ settings, clock, jobs: oneOffJobs, print() {}, ...options });
     await built.listen();
     return built;
   }

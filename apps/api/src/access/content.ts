@@ -34,7 +34,7 @@ export async function requireItem(db: Db, userId: string, { kind, id, part }: It
   return access;
 }
 
-/** Each must be a photo from this chat or an upload of the caller's own. */
+/** Each must be a photo from this chat or an upload of the caller's own. Holds off the sweep. */
 export async function requireAlbumPhotos(
   db: Db,
   userId: string,
@@ -42,10 +42,11 @@ export async function requireAlbumPhotos(
   photoIds: string[],
 ) {
   const inChat = await db
-    .selectDistinct({ id: files.id })
+    .select({ id: files.id })
     .from(messageAttachments)
     .innerJoin(files, and(eq(files.id, messageAttachments.fileId), eq(files.kind, 'photo')))
-    .where(and(eq(messageAttachments.conversationId, conversationId), inArray(files.id, photoIds)));
+    .where(and(eq(messageAttachments.conversationId, conversationId), inArray(files.id, photoIds)))
+    .for('key share', { of: files });
   const rest = photoIds.filter((id) => !inChat.some((photo) => photo.id === id));
   await requireOwnPhotos(db, userId, rest);
 }

@@ -88,6 +88,12 @@ export async function requireMayDeleteMessage(
   await requireAdmin(db, userId, roster.groupId);
 }
 
+export function requireMayEditMessage(roster: Roster, userId: string, senderId: string): void {
+  requireSeesMessage(roster, userId);
+  if (userId !== senderId) throw forbidden('You can edit only your own messages');
+  if (roster.closed) throw cannotMessage();
+}
+
 /** Holds for someone else who is active in one of `userId`'s groups. */
 function sharesGroup(userId: string, other: SQLWrapper) {
   const mine = alias(memberships, 'mine');

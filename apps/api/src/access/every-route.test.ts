@@ -126,6 +126,8 @@ const table = {
   listMessages: [MEMBERS, onChat()],
   listChanges: [MEMBERS, ({ chat }) => ({ params: chat, query: { after: 0 } })],
   cancelSend: [MEMBERS, ({ chat }) => ({ params: { ...chat, client_id: randomUUID() } })],
+  sendMessage: [MEMBERS, ({ chat }) => at(chat, sendFrame(chat.id))],
+  editMessage: [[404, 404, 404, 403, 403, 403], onA('message', { body: 'Hello' })],
   deleteMessage: [ADMINS, onA('message')],
   addReaction: [MEMBERS, onReaction],
   removeReaction: [MEMBERS, onReaction],

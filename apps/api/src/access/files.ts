@@ -1,7 +1,7 @@
 import { and, eq, inArray, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { Db } from '../db/database';
-import { preparedOnce } from '../db/prepared';
+import { isAmong, preparedOnce } from '../db/prepared';
 import {
   albumPhotos,
   albums,
@@ -85,22 +85,41 @@ export const isUnreferenced = sql.join(
   sql` and `,
 );
 
-const readableFile = preparedOnce((db) => {
-  const [viewerId, now] = [sql.placeholder('viewerId'), sql.placeholder('now')];
-  const grounds = [
+/** Of a `files` row. It is its uploader's until something refers to it, then that thing's readers'. */
+function isReadableBy(viewerId: SQLWrapper): SQL {
+  const now = sql.placeholder('now');
+  const reasons = [
     ...references.map(({ column, isVisible }) => refersToFile(column, isVisible(viewerId, now))),
     sql`(${files.uploaderId} = ${viewerId} and ${isUnreferenced})`,
   ];
-  return db
+  return sql`(${sql.join(reasons, sql` or `)})`;
+}
+
+const selectReadable = (db: Db) =>
+  db
     .select()
     .from(files)
-    .where(and(eq(files.id, sql.placeholder('fileId')), sql`(${sql.join(grounds, sql` or `)})`))
-    .prepare('readable_file');
-});
+    .where(and(isAmong(files.id, 'fileIds'), isReadableBy(sql.placeholder('viewerId'))));
 
-/** A file is its uploader's until something refers to it, and then that thing's readers'. */
+const readableFiles = preparedOnce((db) => selectReadable(db).prepare('readable_files'));
+const lockedReadableFiles = preparedOnce((db) =>
+  selectReadable(db).for('key share').prepare('locked_readable_files'),
+);
+
+/** In a transaction, `lock` keeps the sweep off the files until the commit. */
+export function findReadableFiles(
+  db: Db,
+  viewerId: string,
+  fileIds: string[],
+  now: Date,
+  { lock = false } = {},
+) {
+  const query = (lock ? lockedReadableFiles : readableFiles)(db);
+  return query.execute({ viewerId, fileIds, now: now.toISOString() });
+}
+
 export async function requireReadableFile(db: Db, viewerId: string, fileId: string, now: Date) {
-  const [file] = await readableFile(db).execute({ viewerId, fileId, now: now.toISOString() });
+  const [file] = await findReadableFiles(db, viewerId, [fileId], now);
   if (!file) throw notFound('file');
   return file;
 }

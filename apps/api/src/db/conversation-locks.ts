@@ -13,13 +13,19 @@ export async function lockConversation(tx: Db, conversationId: string): Promise<
     .where(eq(conversations.id, conversationId));
 }
 
-/** Locks in id order, so that two servers cannot deadlock. Resolves to the ids that exist. */
-export async function lockForSending(tx: Db, conversationIds: string[]): Promise<string[]> {
-  const locked = await tx
-    .select({ id: conversations.id })
-    .from(conversations)
-    .where(inArray(conversations.id, conversationIds))
-    .orderBy(conversations.id)
-    .for('no key update');
-  return locked.map(({ id }) => id);
+/**
+ * Without `wait`, the conversations that another transaction holds are left out, as `busyIds`. An
+ * id in neither list does not exist.
+ */
+export async function lockForSending(tx: Db, conversationIds: string[], { wait = false } = {}) {
+  const select = (ids: string[]) =>
+    tx.select({ id: conversations.id }).from(conversations).where(inArray(conversations.id, ids));
+  const locked = await select(conversationIds).for(
+    'no key update',
+    wait ? {} : { skipLocked: true },
+  );
+  const lockedIds = locked.map(({ id }) => id);
+  const rest = conversationIds.filter((id) => !lockedIds.includes(id));
+  const busy = rest.length > 0 ? await select(rest) : [];
+  return { lockedIds, busyIds: busy.map(({ id }) => id) };
 }

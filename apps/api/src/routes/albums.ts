@@ -5,7 +5,7 @@ import type { Routes } from '../http/router';
 
 export const albumRoutes: Routes = (router, ctx) => {
   router.serve(endpoints.createAlbum, ({ caller, params, body }) =>
-    createAlbum(ctx, caller.userId, params.id, body.title),
+    createAlbum(ctx, caller.userId, params.id, body),
   );
   router.serve(endpoints.listAlbums, ({ caller, params, query }) =>
     listAlbums(ctx, caller.userId, params.id, query.cursor),

@@ -1,19 +1,19 @@
 import type { Routes } from '../http/router';
-import { conversationRoutes } from './conversations';
-import { messageRoutes } from './messages';
 import { accountRoutes } from './accounts';
 import { albumRoutes } from './albums';
+import { conversationRoutes } from './conversations';
 import { groupRoutes } from './groups';
 import { invitationRoutes } from './invitations';
+import { linkRoutes } from './links';
+import { mediaRoutes } from './media';
+import { messageRoutes } from './messages';
 import { momentRoutes } from './moments';
 import { notificationRoutes } from './notifications';
 import { peopleRoutes } from './people';
 import { planRoutes } from './plans';
 import { pollRoutes } from './polls';
+import { sendingRoutes } from './sending';
 import { serverRoutes } from './server';
-import { socketRoutes } from './socket';
-import { linkRoutes } from './links';
-import { mediaRoutes } from './media';
 
 export const routes: Routes[] = [
   accountRoutes,
@@ -27,7 +27,7 @@ export const routes: Routes[] = [
   notificationRoutes,
   conversationRoutes,
   messageRoutes,
-  socketRoutes,
+  sendingRoutes,
   mediaRoutes,
   linkRoutes,
   serverRoutes,

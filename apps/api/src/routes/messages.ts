@@ -1,5 +1,6 @@
 import { endpoints } from '@pgc/shared';
 import { cancelSend, deleteMessage } from '../features/messages/delete';
+import { editMessage } from '../features/messages/edit';
 import { listChanges, listMessages } from '../features/messages/history';
 import { addReaction, removeReaction } from '../features/messages/reactions';
 import type { Routes } from '../http/router';
@@ -13,6 +14,9 @@ export const messageRoutes: Routes = (router, ctx) => {
   );
   router.serve(endpoints.cancelSend, ({ caller, params }) =>
     cancelSend(ctx, caller.userId, params.id, params.client_id),
+  );
+  router.serve(endpoints.editMessage, ({ caller, params, body }) =>
+    editMessage(ctx, caller.userId, params.id, body),
   );
   router.serve(endpoints.deleteMessage, ({ caller, params }) =>
     deleteMessage(ctx, caller.userId, params.id),

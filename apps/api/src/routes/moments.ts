@@ -25,7 +25,7 @@ export const momentRoutes: Routes = (router, ctx) => {
     listReplies(ctx, caller.userId, params.id, query.cursor),
   );
   router.serve(endpoints.createReply, ({ caller, params, body }) =>
-    createReply(ctx, caller.userId, params.id, body.text),
+    createReply(ctx, caller.userId, params.id, body),
   );
   router.serve(endpoints.deleteReply, ({ caller, params }) =>
     deleteReply(ctx, caller.userId, params.id),

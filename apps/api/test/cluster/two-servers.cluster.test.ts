@@ -1,6 +1,5 @@
 import { HOUR } from '@pgc/shared';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
-import { runIfDue } from '../../src/scheduler';
 import { answerTo, countTo, received, sendFrame } from '../chatting';
 import { newGroup, startServer } from '../harness';
 import { at, chatAcross, startPair } from './cluster';
@@ -74,7 +73,7 @@ test('a job runs once each time it is due', async () => {
   await expect.poll(() => job.run).toHaveBeenCalled();
 
   for (const turn of countTo(5)) {
-    await Promise.all([...servers, ...servers].map(({ ctx }) => runIfDue(ctx, job)));
+    await Promise.all([...servers, ...servers].map(({ ctx }) => ctx.jobs.drain()));
     expect(job.run).toHaveBeenCalledTimes(turn);
     for (const { clock } of servers) clock.advance(HOUR);
   }

@@ -1,7 +1,16 @@
 import { z } from 'zod';
 import { limits } from '../limits';
 import type { Endpoints } from './endpoint';
-import { byId, distinctIds, id, instant, pageOf, pageQuery, requiredLine } from './fields';
+import {
+  byId,
+  clientId,
+  distinctIds,
+  id,
+  instant,
+  pageOf,
+  pageQuery,
+  requiredLine,
+} from './fields';
 import { Attachment } from './media';
 
 export const Album = z.object({
@@ -18,7 +27,10 @@ export type Album = z.infer<typeof Album>;
 export const AlbumPhoto = z.object({ id, photo: Attachment, uploader_id: id, created_at: instant });
 export type AlbumPhoto = z.infer<typeof AlbumPhoto>;
 
-export const AlbumForm = z.object({ title: requiredLine('The title', limits.albumTitle) });
+export const AlbumForm = z.object({
+  title: requiredLine('The title', limits.albumTitle),
+  client_id: clientId,
+});
 
 const topics = ['albums'] as const;
 

@@ -4,6 +4,9 @@ import { limits } from '../limits';
 export const id = z.guid('That id is not valid').toLowerCase();
 export const byId = z.object({ id });
 
+/** Chosen by the client. A repeat of a create answers with what it made the first time. */
+export const clientId = id.optional();
+
 export const instant = z.iso
   .datetime({
     offset: true,

@@ -1,8 +1,7 @@
 import { z } from 'zod';
-import { limits } from '../limits';
 import { ErrorDetail, Topic } from './endpoint';
-import { distinctIds, id, verbatimText } from './fields';
-import { Message, Reaction } from './messages';
+import { id } from './fields';
+import { Message, MessageAck, MessageForm, Reaction } from './messages';
 import { NotificationPayload } from './notifications';
 
 export const SOCKET_PATH = '/ws';
@@ -10,22 +9,10 @@ export const SOCKET_PATH = '/ws';
 /** A browser cannot set headers on a socket, so it offers `[SOCKET_PROTOCOL, token]`. */
 export const SOCKET_PROTOCOL = 'bearer';
 
-export const SendFrame = z
-  .object({
-    type: z.literal('message.send'),
-    client_id: id,
-    conversation_id: id,
-    body: verbatimText('A message', limits.messageBody),
-    attachment_ids: distinctIds('attachments', limits.attachmentsPerMessage).optional(),
-    mention_ids: distinctIds('mentions', limits.mentionsPerMessage).optional(),
-    reply_to: id.nullish(),
-    /** False when the sender wants no preview fetched. */
-    link_preview: z.boolean().optional(),
-  })
-  .refine((send) => send.body.trim() !== '' || Boolean(send.attachment_ids?.length), {
-    path: ['body'],
-    error: 'A message needs text or an attachment',
-  });
+export const SendFrame = MessageForm.safeExtend({
+  type: z.literal('message.send'),
+  conversation_id: id,
+});
 export type SendFrame = z.infer<typeof SendFrame>;
 
 export const ClientFrame = z.discriminatedUnion(
@@ -42,7 +29,7 @@ function frame<Type extends string, Shape extends z.ZodRawShape>(type: Type, sha
 const stamp = z.int();
 
 export const ServerFrame = z.discriminatedUnion('type', [
-  frame('message.ack', { client_id: id, message_id: id, seq: z.int() }),
+  frame('message.ack', MessageAck.shape),
   frame('message.rejected', { client_id: z.string(), error: ErrorDetail }),
   frame('message.new', { stamp, message: Message }),
   frame('message.updated', { stamp, message: Message }),
@@ -68,6 +55,6 @@ export const retryableSendCodes = {
   rateLimited: 'rate_limited',
   /** The server could not store it just now. */
   unavailable: 'unavailable',
-  /** An attachment was swept, or was never the sender's: upload it again. */
+  /** An attachment was swept, or the sender may not read it: upload it again. */
   attachmentMissing: 'attachment_missing',
 } as const;

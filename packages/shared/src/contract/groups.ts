@@ -3,6 +3,7 @@ import { limits } from '../limits';
 import type { Endpoints } from './endpoint';
 import {
   byId,
+  clientId,
   id,
   instant,
   pageOf,
@@ -77,7 +78,7 @@ export const groupEndpoints = {
     method: 'POST',
     path: '/groups',
     summary: 'Create a group',
-    body: groupFields,
+    body: groupFields.extend({ client_id: clientId }),
     response: Group,
   },
   listGroups: {
@@ -153,6 +154,7 @@ export const groupEndpoints = {
         .max(limits.inviteMaxUses, usesMessage)
         .optional(),
       expires_at: instant.optional(),
+      client_id: clientId,
     }),
     response: Invite,
   },

@@ -1,6 +1,7 @@
 import { z } from 'zod';
+import { limits } from '../limits';
 import type { Endpoints } from './endpoint';
-import { byId, counterParam, id, instant, requiredText } from './fields';
+import { byId, counterParam, distinctIds, id, instant, requiredText, verbatimText } from './fields';
 import { LinkPreview } from './links';
 import { Attachment, AttachmentKind } from './media';
 
@@ -32,12 +33,37 @@ export const Message = z.object({
   reply_to: id.nullable(),
   quote: Quote.nullable(),
   created_at: instant,
+  edited_at: instant.nullable().default(null),
+  forwarded: z.boolean().default(false),
   deleted: z.boolean(),
   attachments: z.array(Attachment),
   link_preview: LinkPreview.nullable(),
   reactions: z.array(Reaction),
 });
 export type Message = z.infer<typeof Message>;
+
+const body = verbatimText('A message', limits.messageBody);
+/** False when the sender wants no preview fetched. */
+const wantsPreview = z.boolean().optional();
+
+export const EMPTY_MESSAGE = 'A message needs text or an attachment';
+
+export const MessageForm = z
+  .object({
+    client_id: id,
+    body,
+    attachment_ids: distinctIds('attachments', limits.attachmentsPerMessage).optional(),
+    mention_ids: distinctIds('mentions', limits.mentionsPerMessage).optional(),
+    reply_to: id.nullish(),
+    link_preview: wantsPreview,
+    forwarded: z.boolean().optional(),
+  })
+  .refine((send) => send.body.trim() !== '' || Boolean(send.attachment_ids?.length), {
+    path: ['body'],
+    error: EMPTY_MESSAGE,
+  });
+
+export const MessageAck = z.object({ client_id: id, message_id: id, seq: z.int() });
 
 const byReaction = byId.extend({ emoji: requiredText('The emoji', 16) });
 
@@ -68,6 +94,22 @@ export const messageEndpoints = {
       /** The next `after`. */
       cursor: z.int(),
     }),
+  },
+  sendMessage: {
+    method: 'POST',
+    path: '/conversations/:id/messages',
+    summary: 'Send a message. One `client_id` is one message, by this route or by the socket',
+    params: byId,
+    body: MessageForm,
+    response: MessageAck,
+  },
+  editMessage: {
+    method: 'PATCH',
+    path: '/messages/:id',
+    summary: "Change a message's text (its sender)",
+    params: byId,
+    body: z.object({ body, link_preview: wantsPreview }),
+    response: Message,
   },
   cancelSend: {
     method: 'DELETE',

@@ -3,6 +3,7 @@ import { limits } from '../limits';
 import type { Endpoints } from './endpoint';
 import {
   byId,
+  clientId,
   distinctIds,
   id,
   instant,
@@ -39,6 +40,7 @@ const PostForm = z
     kind: PostKind,
     text: trimmedText('The text', limits.postText).default(''),
     photo_ids: distinctIds('photos', limits.photosPerPost).default([]),
+    client_id: clientId,
   })
   .refine((post) => post.text !== '' || post.photo_ids.length > 0, {
     path: ['text'],
@@ -114,7 +116,7 @@ export const momentEndpoints = {
     path: '/posts/:id/replies',
     summary: 'Reply to a post',
     params: byId,
-    body: z.object({ text: requiredText('A reply', limits.replyText) }),
+    body: z.object({ text: requiredText('A reply', limits.replyText), client_id: clientId }),
     response: PostReply,
   },
   deleteReply: {

@@ -1,7 +1,16 @@
 import { z } from 'zod';
 import { limits } from '../limits';
 import type { Endpoints } from './endpoint';
-import { byId, id, instant, pageOf, pageQuery, requiredLine, trimmedText } from './fields';
+import {
+  byId,
+  clientId,
+  id,
+  instant,
+  pageOf,
+  pageQuery,
+  requiredLine,
+  trimmedText,
+} from './fields';
 import { Person } from './people';
 
 export const RsvpAnswer = z.enum(['going', 'maybe', 'no']);
@@ -28,6 +37,7 @@ export const PlanForm = z
     ends_at: instant.nullish(),
     location: trimmedText('The location', limits.planLocation).nullish(),
     note: trimmedText('The note', limits.planNote).nullish(),
+    client_id: clientId,
   })
   .refine((plan) => !plan.ends_at || Date.parse(plan.ends_at) > Date.parse(plan.starts_at), {
     path: ['ends_at'],

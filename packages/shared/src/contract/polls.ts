@@ -3,6 +3,7 @@ import { limits } from '../limits';
 import type { Endpoints } from './endpoint';
 import {
   byId,
+  clientId,
   distinctIds,
   id,
   instant,
@@ -49,6 +50,7 @@ export const PollForm = z.object({
     .refine((labels) => new Set(labels).size === labels.length, 'Two options are the same'),
   multiple: z.boolean().default(false),
   closes_at: instant.nullish(),
+  client_id: clientId,
 });
 
 const topics = ['polls', 'people'] as const;

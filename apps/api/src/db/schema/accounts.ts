@@ -27,6 +27,8 @@ export const accounts = pgTable('accounts', {
   passwordHash: text().notNull(),
   birthDate: date().notNull(),
   deletionRequestedAt: instant(),
+  /** When a session was last used, to within an hour. */
+  lastActiveAt: instant(),
 });
 
 export const accountReference = () =>

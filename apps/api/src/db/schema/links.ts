@@ -9,8 +9,7 @@ export const messageLinks = pgTable(
   {
     ...messagePartColumns(),
     url: text().notNull(),
-    /** Stored with the message, so that a restart cannot lose a preview still to be fetched. */
-    pending: boolean().notNull(),
+    pending: boolean().notNull().default(false),
     title: text(),
     description: text(),
     imageId: fileReference(),

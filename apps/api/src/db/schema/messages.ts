@@ -59,6 +59,8 @@ export const messages = pgTable(
     mentionIds: uuid().array(),
     replyTo: uuid(),
     deleted: boolean().notNull().default(false),
+    forwarded: boolean().notNull().default(false),
+    editedAt: instant(),
     createdAt: instant().notNull(),
   },
   (table) => [

@@ -1,5 +1,5 @@
 import { DELETED_USER_NAME, MINUTE } from '@pgc/shared';
-import { and, eq, lte, or } from 'drizzle-orm';
+import { and, eq, inArray, lte, or } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { lockConversation } from '../../db/conversation-locks';
 import type { Db } from '../../db/database';
@@ -16,6 +16,7 @@ import {
   readMarkers,
   users,
 } from '../../db/schema';
+import { single } from '../../db/single';
 import { announce } from '../../platform/bus/announce';
 import { changeGroup } from '../groups/change-group';
 import type { Job } from '../job';
@@ -44,17 +45,21 @@ function blankProfile(ctx: Context, { userId, email }: Account): Promise<boolean
 
 /** Each message is stamped anew, so that the copies on other people's phones follow. */
 async function stripMessages(ctx: Context, userId: string) {
+  const uploads = ctx.db.select({ id: files.id }).from(files).where(eq(files.uploaderId, userId));
+  const isTheirFile = inArray(messageAttachments.fileId, uploads);
+  // Other people's forwards hold their files too.
   const withFiles = await ctx.db
-    .selectDistinct({ id: messages.id, body: messages.body })
-    .from(messages)
-    .innerJoin(messageAttachments, eq(messageAttachments.messageId, messages.id))
-    .where(eq(messages.senderId, userId));
-  for (const { id, body } of withFiles) {
-    await changeMessage(ctx, id, (tx) =>
-      body.trim()
-        ? tx.delete(messageAttachments).where(eq(messageAttachments.messageId, id))
-        : emptyMessage(tx, id),
-    );
+    .selectDistinct({ id: messageAttachments.messageId })
+    .from(messageAttachments)
+    .where(isTheirFile);
+  for (const { id } of withFiles) {
+    await changeMessage(ctx, id, async (tx) => {
+      const isAttached = eq(messageAttachments.messageId, id);
+      await tx.delete(messageAttachments).where(and(isAttached, isTheirFile));
+      const { body } = single(await tx.select().from(messages).where(eq(messages.id, id)));
+      if (!body.trim() && !(await tx.$count(messageAttachments, isAttached)))
+        await emptyMessage(tx, id);
+    });
   }
 
   const isTheirs = eq(reactions.userId, userId);

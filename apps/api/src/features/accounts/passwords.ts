@@ -5,6 +5,7 @@ import type { Caller, Context } from '../../context';
 import { accounts, passwordResets, pendingSignUps } from '../../db/schema';
 import { ApiError, invalid } from '../../platform/errors';
 import type { BodyOf } from '../inputs';
+import { mailJob, queueMail } from '../mail/send-mail';
 import { confirmPassword, findAccount, wrongPassword, type Account } from './account';
 import { forgetFailures, lockThrottle } from './email-throttle';
 import { neverVerifiedMail, resetMail } from './mails';
@@ -15,22 +16,23 @@ export const RESET_LIFETIME_MS = HOUR;
 /** Longer than storing and queueing a mail takes, so an unknown address answers no sooner. */
 const RESET_ANSWER_MS = 200;
 
-async function mailResetLink(ctx: Context, email: string) {
-  const account = await findAccount(ctx.db, email);
-  if (account) {
-    const { token, tokenHash } = newToken();
-    await ctx.db
-      .insert(passwordResets)
-      .values({ tokenHash, userId: account.userId, createdAt: ctx.clock.now() });
-    await ctx.mailer.send(resetMail(ctx.settings.publicUrl, email, token));
-  } else if (await ctx.db.$count(pendingSignUps, eq(pendingSignUps.email, email))) {
-    await ctx.mailer.send(neverVerifiedMail(ctx.settings.publicUrl, email));
-  }
+export async function createResetToken(ctx: Context, userId: string): Promise<string> {
+  const { token, tokenHash } = newToken();
+  await ctx.db.insert(passwordResets).values({ tokenHash, userId, createdAt: ctx.clock.now() });
+  return token;
 }
+
+export const mailResetLink = mailJob<{ email: string }>('reset-mail', async (ctx, { email }) => {
+  const { publicUrl } = ctx.settings;
+  const account = await findAccount(ctx.db, email);
+  if (account) return resetMail(publicUrl, email, await createResetToken(ctx, account.userId));
+  const isUnverified = await ctx.db.$count(pendingSignUps, eq(pendingSignUps.email, email));
+  return isUnverified ? neverVerifiedMail(publicUrl, email) : null;
+});
 
 export async function requestReset(ctx: Context, email: string): Promise<void> {
   await ctx.limiter.take('mail', digest(email));
-  await Promise.all([mailResetLink(ctx, email), delay(RESET_ANSWER_MS)]);
+  await Promise.all([queueMail(ctx, mailResetLink, { email }), delay(RESET_ANSWER_MS)]);
 }
 
 const deadLink = () =>

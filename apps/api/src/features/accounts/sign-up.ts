@@ -6,6 +6,7 @@ import type { Db } from '../../db/database';
 import { accounts, notificationPrefs, pendingSignUps, users } from '../../db/schema';
 import { ApiError } from '../../platform/errors';
 import type { BodyOf } from '../inputs';
+import { mailJob, queueMail } from '../mail/send-mail';
 import { findAccount } from './account';
 import { lockThrottle, refuseDuringCooldown, startCooldown } from './email-throttle';
 import { alreadyRegisteredMail, verificationMail } from './mails';
@@ -17,17 +18,21 @@ const SIGN_UPS_CHECKED = 3;
 
 type Details = Omit<typeof pendingSignUps.$inferSelect, 'tokenHash' | 'createdAt'>;
 
-async function mailLink(ctx: Context, details: Details) {
+/** Resolves to the token that verifies these details. */
+async function storeSignUp(ctx: Context, details: Details): Promise<string> {
   const { token, tokenHash } = newToken();
   await ctx.db.insert(pendingSignUps).values({ ...details, tokenHash, createdAt: ctx.clock.now() });
-  // The row is written for a taken address too, for equal work; its token is never sent.
-  const { publicUrl } = ctx.settings;
-  await ctx.mailer.send(
-    (await findAccount(ctx.db, details.email))
-      ? alreadyRegisteredMail(publicUrl, details.email)
-      : verificationMail(publicUrl, details.email, token),
-  );
+  return token;
 }
+
+export const mailVerificationLink = mailJob<Details>('verification-mail', async (ctx, details) => {
+  // The row is written for a taken address too, for equal work; its token is never sent.
+  const token = await storeSignUp(ctx, details);
+  const { publicUrl } = ctx.settings;
+  return (await findAccount(ctx.db, details.email))
+    ? alreadyRegisteredMail(publicUrl, details.email)
+    : verificationMail(publicUrl, details.email, token);
+});
 
 export async function signUp(ctx: Context, form: BodyOf<'signUp'>): Promise<void> {
   const { email, display_name: displayName, birth_date: birthDate } = form;
@@ -37,7 +42,10 @@ export async function signUp(ctx: Context, form: BodyOf<'signUp'>): Promise<void
   await ctx.limiter.take('mail', digest(email));
   const passwordHash = await hashPassword(form.password);
   await startCooldown(ctx.db, await lockThrottle(ctx.db, email, now), now);
-  await mailLink(ctx, { email, passwordHash, displayName, birthDate });
+  const details = { email, passwordHash, displayName, birthDate };
+  // So that signing in says "unverified" while the mail still waits.
+  await storeSignUp(ctx, details);
+  await queueMail(ctx, mailVerificationLink, details);
 }
 
 /** The unverified sign-up that was made with this password, even if its link has expired. */
@@ -61,7 +69,7 @@ export async function resendVerification(ctx: Context, credentials: BodyOf<'sign
     await startCooldown(tx, throttle, now);
   });
   const details = await findSignUp(ctx.db, credentials);
-  if (details) await mailLink(ctx, details);
+  if (details) await queueMail(ctx, mailVerificationLink, details);
 }
 
 const deadLink = () =>

@@ -1,15 +1,16 @@
-import { randomUUID } from 'node:crypto';
 import type { Album, Page } from '@pgc/shared';
 import { and, desc, eq } from 'drizzle-orm';
 import { requireItem } from '../../access/content';
 import { requireAuthorOrAdmin, requireMember } from '../../access/groups';
 import type { Context } from '../../context';
+import { createOnce } from '../../db/create-once';
 import type { Db } from '../../db/database';
 import { keyset } from '../../db/paging';
 import { albumPhotos, albums, files } from '../../db/schema';
 import { notFound } from '../../platform/errors';
 import { changeGroup } from '../groups/change-group';
 import { changeItem } from '../groups/change-item';
+import type { BodyOf } from '../inputs';
 import { toAttachment } from '../media/attachment';
 
 function selectAlbums(db: Db) {
@@ -62,15 +63,22 @@ export async function listAlbums(
   return { ...page, items: page.items.map(toAlbum) };
 }
 
-export async function createAlbum(ctx: Context, callerId: string, groupId: string, title: string) {
-  const id = randomUUID();
-  await changeGroup(ctx, groupId, async (change) => {
+export async function createAlbum(
+  ctx: Context,
+  callerId: string,
+  groupId: string,
+  form: BodyOf<'createAlbum'>,
+) {
+  const { title } = form;
+  const albumId = await changeGroup(ctx, groupId, async (change) => {
     const { tx, now } = change;
     await requireMember(tx, callerId, groupId);
-    await tx.insert(albums).values({ id, groupId, authorId: callerId, title, createdAt: now });
-    change.invalidate(['albums']);
+    return createOnce(tx, 'album', callerId, form, async (id) => {
+      await tx.insert(albums).values({ id, groupId, authorId: callerId, title, createdAt: now });
+      change.invalidate(['albums']);
+    });
   });
-  return getAlbum(ctx, callerId, id);
+  return getAlbum(ctx, callerId, albumId);
 }
 
 export function deleteAlbum(ctx: Context, callerId: string, id: string) {

@@ -2,9 +2,8 @@ import type { ServerFrame, Topic } from '@pgc/shared';
 import { and, eq } from 'drizzle-orm';
 import { isActive } from '../../access/groups';
 import type { Context } from '../../context';
-import { lockConversation } from '../../db/conversation-locks';
 import type { Db } from '../../db/database';
-import { conversations, memberships } from '../../db/schema';
+import { conversations, groups, memberships } from '../../db/schema';
 import { announce } from '../../platform/bus/announce';
 import { notFound } from '../../platform/errors';
 import { releaseFiles } from '../media/sweep';
@@ -24,8 +23,8 @@ export interface GroupChange {
 }
 
 /**
- * Every write to a group goes through here and takes the lock that sends take. So its access
- * checks still hold at the commit, and two writes never interleave.
+ * Every write to a group goes through here and locks the group's row. So its access checks still
+ * hold at the commit, and two writes never interleave. Sends to the group's chat go on meanwhile.
  */
 export async function changeGroup<Result>(
   ctx: Context,
@@ -41,10 +40,11 @@ export async function changeGroup<Result>(
   const { result, members } = await ctx.db.transaction(async (tx) => {
     const [chat] = await tx
       .select({ id: conversations.id })
-      .from(conversations)
-      .where(eq(conversations.groupId, groupId));
+      .from(groups)
+      .innerJoin(conversations, eq(conversations.groupId, groups.id))
+      .where(eq(groups.id, groupId))
+      .for('no key update', { of: groups });
     if (!chat) throw notFound('group');
-    await lockConversation(tx, chat.id);
     return {
       result: await apply({
         tx,

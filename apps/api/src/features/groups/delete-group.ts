@@ -2,6 +2,7 @@ import { and, eq, inArray } from 'drizzle-orm';
 import { union } from 'drizzle-orm/pg-core';
 import { requireOwner } from '../../access/groups';
 import type { Context } from '../../context';
+import { lockConversation } from '../../db/conversation-locks';
 import {
   albumPhotos,
   albums,
@@ -43,6 +44,7 @@ function filesInGroup({ tx, groupId, conversationId }: GroupChange) {
 
 export async function eraseGroup(change: GroupChange): Promise<void> {
   const { tx, groupId } = change;
+  await lockConversation(tx, change.conversationId);
   const affected = await tx
     .select()
     .from(memberships)

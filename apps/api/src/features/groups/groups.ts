@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import type { Group, Page } from '@pgc/shared';
 import { and, eq, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
@@ -11,6 +10,7 @@ import {
   type Membership,
 } from '../../access/groups';
 import type { Context } from '../../context';
+import { createOnce } from '../../db/create-once';
 import type { Db } from '../../db/database';
 import { keyset } from '../../db/paging';
 import { conversations, groups, memberships } from '../../db/schema';
@@ -77,18 +77,19 @@ export async function listGroups(
 
 export async function createGroup(ctx: Context, callerId: string, form: BodyOf<'createGroup'>) {
   const { name, description, join_mode: joinMode, photo_id: photoId } = form;
-  const groupId = randomUUID();
   const createdAt = ctx.clock.now();
-  await ctx.db.transaction(async (tx) => {
-    if (photoId) await requireOwnPhotos(tx, callerId, [photoId]);
-    await tx
-      .insert(groups)
-      .values({ id: groupId, name, description, joinMode, photoId, createdAt });
-    await tx.insert(conversations).values({ groupId, createdAt });
-    await tx
-      .insert(memberships)
-      .values({ groupId, userId: callerId, role: 'owner', state: 'active', joinedAt: createdAt });
-  });
+  const groupId = await ctx.db.transaction((tx) =>
+    createOnce(tx, 'group', callerId, form, async (groupId) => {
+      if (photoId) await requireOwnPhotos(tx, callerId, [photoId]);
+      await tx
+        .insert(groups)
+        .values({ id: groupId, name, description, joinMode, photoId, createdAt });
+      await tx.insert(conversations).values({ groupId, createdAt });
+      await tx
+        .insert(memberships)
+        .values({ groupId, userId: callerId, role: 'owner', state: 'active', joinedAt: createdAt });
+    }),
+  );
   announce(ctx.bus, [callerId], { type: 'changed', topics: ['conversations'], group_id: groupId });
   return getGroup(ctx, callerId, groupId);
 }

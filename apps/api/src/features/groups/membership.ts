@@ -1,6 +1,7 @@
 import type { Role, Topic } from '@pgc/shared';
 import { and, eq } from 'drizzle-orm';
 import { membershipOf } from '../../access/groups';
+import { lockConversation } from '../../db/conversation-locks';
 import { activity, invites, memberships } from '../../db/schema';
 import { startReadingAtEnd } from '../conversations/read-markers';
 import type { GroupChange } from './change-group';
@@ -16,6 +17,7 @@ export async function addMembership(
   state: 'active' | 'requested',
 ) {
   const { tx, groupId, now } = change;
+  if (state === 'active') await lockConversation(tx, change.conversationId);
   await tx
     .insert(memberships)
     .values({ groupId, userId, role: 'member', state, joinedAt: now })
@@ -48,6 +50,7 @@ export async function endMembership(
   state: 'removed' | 'left',
 ) {
   const { tx, groupId } = change;
+  await lockConversation(tx, change.conversationId);
   await assignRole(change, userId, 'member');
   await tx
     .update(memberships)

@@ -3,10 +3,10 @@ import { DAY, limits, linkPaths, type Invite, type Page } from '@pgc/shared';
 import { and, eq, gt, lt, type SQL } from 'drizzle-orm';
 import { requireAdmin } from '../../access/groups';
 import type { Context } from '../../context';
+import { createOnce } from '../../db/create-once';
 import type { Db } from '../../db/database';
 import { keyset } from '../../db/paging';
 import { groups, invites } from '../../db/schema';
-import { single } from '../../db/single';
 import { invalid, notFound } from '../../platform/errors';
 import { changeGroup } from '../groups/change-group';
 import type { BodyOf } from '../inputs';
@@ -44,13 +44,13 @@ function toInvite(ctx: Context, { invite, group }: InviteRow): Invite {
 async function insertWithFreeCode(
   tx: Db,
   invite: Omit<typeof invites.$inferInsert, 'code'>,
-): Promise<string> {
+): Promise<void> {
   const [inserted] = await tx
     .insert(invites)
     .values({ ...invite, code: newCode() })
     .onConflictDoNothing()
     .returning({ id: invites.id });
-  return inserted?.id ?? insertWithFreeCode(tx, invite);
+  if (!inserted) await insertWithFreeCode(tx, invite);
 }
 
 export function createInvite(
@@ -62,18 +62,23 @@ export function createInvite(
   return changeGroup(ctx, groupId, async (change) => {
     const { tx, now } = change;
     await requireAdmin(tx, callerId, groupId);
-    const expiresAt = new Date(form.expires_at ?? now.getTime() + limits.inviteDefaultDays * DAY);
-    if (expiresAt <= now) throw invalid('Choose an expiry time in the future', 'expires_at');
-    const maxUses = form.max_uses ?? limits.inviteDefaultUses;
-    const id = await insertWithFreeCode(tx, {
-      groupId,
-      createdBy: callerId,
-      expiresAt,
-      maxUses,
-      createdAt: now,
+    const inviteId = await createOnce(tx, 'invite', callerId, form, async (id) => {
+      const expiresAt = new Date(form.expires_at ?? now.getTime() + limits.inviteDefaultDays * DAY);
+      if (expiresAt <= now) throw invalid('Choose an expiry time in the future', 'expires_at');
+      const maxUses = form.max_uses ?? limits.inviteDefaultUses;
+      await insertWithFreeCode(tx, {
+        id,
+        groupId,
+        createdBy: callerId,
+        expiresAt,
+        maxUses,
+        createdAt: now,
+      });
+      change.invalidate(['invitations']);
     });
-    change.invalidate(['invitations']);
-    return toInvite(ctx, single(await selectInvites(tx).where(eq(invites.id, id))));
+    const [row] = await selectInvites(tx).where(eq(invites.id, inviteId));
+    if (!row) throw notFound('invite');
+    return toInvite(ctx, row);
   });
 }
 

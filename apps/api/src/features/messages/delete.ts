@@ -20,7 +20,14 @@ import { restamp } from './restamp';
 export async function emptyMessage(tx: Db, messageId: string) {
   await tx
     .update(messages)
-    .set({ deleted: true, body: '', mentionIds: null, replyTo: null })
+    .set({
+      deleted: true,
+      body: '',
+      mentionIds: null,
+      replyTo: null,
+      forwarded: false,
+      editedAt: null,
+    })
     .where(eq(messages.id, messageId));
   await tx.delete(reactions).where(eq(reactions.messageId, messageId));
   const attached = await tx

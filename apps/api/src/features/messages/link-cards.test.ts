@@ -61,7 +61,7 @@ test('opting out fetches nothing, and a failed fetch leaves the plain link and i
   await ann.say(site.page('/unwanted'), { link_preview: false });
   await ann.say(`${site.url}/gone`);
   for (let round = 0; round < 2; round++) {
-    await server.runJob('finish-previews');
+    await server.ctx.jobs.drain();
     server.clock.advance(MINUTE);
   }
   expect([site.hits('/unwanted'), site.hits('/gone')]).toEqual([0, 1]);

@@ -9,7 +9,8 @@ type FileRow = typeof files.$inferSelect;
 type MessageRow = typeof messages.$inferSelect;
 type AsJson<Row> = Omit<Row, 'createdAt'> & { createdAt: string };
 
-export interface MessageJson extends AsJson<MessageRow> {
+export interface MessageJson extends Omit<AsJson<MessageRow>, 'editedAt'> {
+  editedAt: string | null;
   quoted: Quotable | null;
   files: AsJson<FileRow>[] | null;
   link: (typeof messageLinks.$inferSelect & { image: AsJson<FileRow> | null }) | null;
@@ -82,6 +83,8 @@ export function toMessage({ link, ...json }: MessageJson): Message {
     reply_to: json.replyTo,
     quote: json.quoted && toQuote(json.quoted),
     created_at: new Date(json.createdAt).toISOString(),
+    edited_at: json.editedAt && new Date(json.editedAt).toISOString(),
+    forwarded: json.forwarded,
     deleted: json.deleted,
     attachments: json.files?.map((file) => toAttachment(toFileRow(file))) ?? [],
     link_preview: link && toLinkPreview(link, link.image && toFileRow(link.image)),

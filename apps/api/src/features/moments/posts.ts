@@ -1,9 +1,9 @@
-import { randomUUID } from 'node:crypto';
 import { limits } from '@pgc/shared';
 import { and, eq, type SQL } from 'drizzle-orm';
 import { requireOwnPhotos } from '../../access/files';
 import { requireAuthorOrAdmin, requireMember } from '../../access/groups';
 import type { Context } from '../../context';
+import { createOnce } from '../../db/create-once';
 import { postPhotos, posts } from '../../db/schema';
 import { excerpt } from '../activity/excerpt';
 import { changeGroup, type GroupChange } from '../groups/change-group';
@@ -26,28 +26,29 @@ export async function createPost(
   form: BodyOf<'createPost'>,
 ) {
   const { kind, text, photo_ids: photoIds } = form;
-  const id = randomUUID();
-  await changeGroup(ctx, groupId, async (change) => {
+  const postId = await changeGroup(ctx, groupId, async (change) => {
     const { tx, now } = change;
     await requireMember(tx, callerId, groupId);
-    await requireOwnPhotos(tx, callerId, photoIds);
-    const expiresAt = kind === 'story' ? new Date(now.getTime() + limits.storyLifetimeMs) : null;
-    await tx
-      .insert(posts)
-      .values({ id, groupId, authorId: callerId, kind, text, expiresAt, createdAt: now });
-    const photos = photoIds.map((fileId, position) => ({ postId: id, fileId, position }));
-    if (photos.length > 0) await tx.insert(postPhotos).values(photos);
+    return createOnce(tx, 'post', callerId, form, async (id) => {
+      await requireOwnPhotos(tx, callerId, photoIds);
+      const expiresAt = kind === 'story' ? new Date(now.getTime() + limits.storyLifetimeMs) : null;
+      await tx
+        .insert(posts)
+        .values({ id, groupId, authorId: callerId, kind, text, expiresAt, createdAt: now });
+      const photos = photoIds.map((fileId, position) => ({ postId: id, fileId, position }));
+      if (photos.length > 0) await tx.insert(postPhotos).values(photos);
 
-    change.invalidate(['posts']);
-    notifyGroup(ctx, change, {
-      id,
-      type: 'moments',
-      actorId: callerId,
-      action: describePosting(form),
-      target: { kind: 'post', group_id: groupId, id },
+      change.invalidate(['posts']);
+      notifyGroup(ctx, change, {
+        id,
+        type: 'moments',
+        actorId: callerId,
+        action: describePosting(form),
+        target: { kind: 'post', group_id: groupId, id },
+      });
     });
   });
-  return getPost(ctx, callerId, id);
+  return getPost(ctx, callerId, postId);
 }
 
 /** Deletes the group's posts that match, with their photos, likes, replies and Activity. */

@@ -1,19 +1,19 @@
-import { randomUUID } from 'node:crypto';
 import type { Page, PostReply } from '@pgc/shared';
 import { and, eq } from 'drizzle-orm';
 import { requireItem } from '../../access/content';
 import { requireAuthorOrAdmin } from '../../access/groups';
 import type { Context } from '../../context';
+import { createOnce } from '../../db/create-once';
 import type { Db } from '../../db/database';
 import { keyset } from '../../db/paging';
 import { activity, likes, memberships, postReplies, users } from '../../db/schema';
-import { single } from '../../db/single';
 import { notFound } from '../../platform/errors';
 import { excerpt } from '../activity/excerpt';
 import type { GroupChange } from '../groups/change-group';
 import { changeItem } from '../groups/change-item';
 import { notifyGroup } from '../groups/notify-group';
 import { recordGroupActivity } from '../groups/record-activity';
+import type { BodyOf } from '../inputs';
 import { personColumns, toPerson } from '../people/person';
 import { getPost } from './read-posts';
 
@@ -95,20 +95,29 @@ export async function listReplies(
   return { ...page, items: page.items.map(toReply) };
 }
 
-export function createReply(ctx: Context, callerId: string, postId: string, text: string) {
+export function createReply(
+  ctx: Context,
+  callerId: string,
+  postId: string,
+  form: BodyOf<'createReply'>,
+) {
+  const { text } = form;
   return changeItem(ctx, callerId, { kind: 'post', id: postId }, async (change, { authorId }) => {
     const { tx, now } = change;
-    const id = randomUUID();
-    await tx.insert(postReplies).values({ id, postId, authorId: callerId, text, createdAt: now });
-    change.invalidate(['posts']);
-    await tellAuthor(ctx, change, authorId, {
-      kind: 'post_reply',
-      actorId: callerId,
-      postId,
-      replyId: id,
-      action: `replied to your moment: ${excerpt(text)}`,
+    const replyId = await createOnce(tx, 'reply', callerId, form, async (id) => {
+      await tx.insert(postReplies).values({ id, postId, authorId: callerId, text, createdAt: now });
+      change.invalidate(['posts']);
+      await tellAuthor(ctx, change, authorId, {
+        kind: 'post_reply',
+        actorId: callerId,
+        postId,
+        replyId: id,
+        action: `replied to your moment: ${excerpt(text)}`,
+      });
     });
-    return toReply(single(await selectReplies(tx).where(eq(postReplies.id, id))));
+    const [row] = await selectReplies(tx).where(eq(postReplies.id, replyId));
+    if (!row) throw notFound('reply');
+    return toReply(row);
   });
 }
 

@@ -1,8 +1,8 @@
-import { randomUUID } from 'node:crypto';
 import type { RsvpAnswer } from '@pgc/shared';
 import { eq } from 'drizzle-orm';
 import { requireAuthorOrAdmin, requireMember } from '../../access/groups';
 import type { Context } from '../../context';
+import { createOnce } from '../../db/create-once';
 import { plans, rsvps } from '../../db/schema';
 import { announceItem } from '../groups/announce-item';
 import { changeGroup } from '../groups/change-group';
@@ -16,23 +16,24 @@ export async function createPlan(
   groupId: string,
   form: BodyOf<'createPlan'>,
 ) {
-  const id = randomUUID();
-  await changeGroup(ctx, groupId, async (change) => {
+  const planId = await changeGroup(ctx, groupId, async (change) => {
     await requireMember(change.tx, callerId, groupId);
-    await change.tx.insert(plans).values({
-      id,
-      groupId,
-      authorId: callerId,
-      title: form.title,
-      startsAt: new Date(form.starts_at),
-      endsAt: form.ends_at ? new Date(form.ends_at) : null,
-      location: form.location || null,
-      note: form.note || null,
-      createdAt: change.now,
+    return createOnce(change.tx, 'plan', callerId, form, async (id) => {
+      await change.tx.insert(plans).values({
+        id,
+        groupId,
+        authorId: callerId,
+        title: form.title,
+        startsAt: new Date(form.starts_at),
+        endsAt: form.ends_at ? new Date(form.ends_at) : null,
+        location: form.location || null,
+        note: form.note || null,
+        createdAt: change.now,
+      });
+      await announceItem(ctx, change, { kind: 'plan', id, actorId: callerId, heading: form.title });
     });
-    await announceItem(ctx, change, { kind: 'plan', id, actorId: callerId, heading: form.title });
   });
-  return getPlan(ctx, callerId, id);
+  return getPlan(ctx, callerId, planId);
 }
 
 export async function answerPlan(ctx: Context, callerId: string, id: string, answer: RsvpAnswer) {

@@ -1,7 +1,7 @@
-import { randomUUID } from 'node:crypto';
 import { and, eq, inArray } from 'drizzle-orm';
 import { requireAuthorOrAdmin, requireMember } from '../../access/groups';
 import type { Context } from '../../context';
+import { createOnce } from '../../db/create-once';
 import { pollOptions, polls, votes } from '../../db/schema';
 import { single } from '../../db/single';
 import { ApiError, invalid } from '../../platform/errors';
@@ -18,20 +18,21 @@ export async function createPoll(
   form: BodyOf<'createPoll'>,
 ) {
   const { question, multiple } = form;
-  const id = randomUUID();
   const closesAt = form.closes_at ? new Date(form.closes_at) : null;
-  const options = form.options.map((label, position) => ({ pollId: id, label, position }));
-  await changeGroup(ctx, groupId, async (change) => {
+  const pollId = await changeGroup(ctx, groupId, async (change) => {
     const { tx, now } = change;
     await requireMember(tx, callerId, groupId);
-    if (hasClosed(closesAt, now)) throw invalid('Choose a close time in the future', 'closes_at');
-    await tx
-      .insert(polls)
-      .values({ id, groupId, authorId: callerId, question, multiple, closesAt, createdAt: now });
-    await tx.insert(pollOptions).values(options);
-    await announceItem(ctx, change, { kind: 'poll', id, actorId: callerId, heading: question });
+    return createOnce(tx, 'poll', callerId, form, async (id) => {
+      if (hasClosed(closesAt, now)) throw invalid('Choose a close time in the future', 'closes_at');
+      await tx
+        .insert(polls)
+        .values({ id, groupId, authorId: callerId, question, multiple, closesAt, createdAt: now });
+      const options = form.options.map((label, position) => ({ pollId: id, label, position }));
+      await tx.insert(pollOptions).values(options);
+      await announceItem(ctx, change, { kind: 'poll', id, actorId: callerId, heading: question });
+    });
   });
-  return getPoll(ctx, callerId, id);
+  return getPoll(ctx, callerId, pollId);
 }
 
 export async function vote(ctx: Context, callerId: string, id: string, optionIds: string[]) {

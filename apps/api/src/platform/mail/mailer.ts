@@ -7,7 +7,7 @@ export interface Mail {
 }
 
 export interface Mailer {
-  /** Resolves once the mail is accepted for delivery; it never waits for an SMTP server. */
+  /** Waits for the SMTP server, so call it from a job. Rejects if a later try may do better. */
   send(mail: Mail): Promise<void>;
   close(): Promise<void>;
 }

@@ -4,28 +4,34 @@ import type { Db } from '../../../db/database';
 import {
   cancelledSends,
   conversations,
+  jobs,
   messageAttachments,
   messageLinks,
   messages,
 } from '../../../db/schema';
 import { groupBy } from '../../../platform/group-by';
 import { insertActivity } from '../../activity/record';
+import { fetchLinkCards } from '../link-cards';
 import type { Accepted } from './send';
 
 const chatIds = sql`${sql.placeholder('chatIds')}::uuid[]`;
 const runLength = sql`(${sql.placeholder('runLengths')}::int[])[array_position(${chatIds}, id)]`;
 
+const lockTimeoutIsSet = sql`(
+  select set_config('lock_timeout', ${sql.placeholder('lockTimeoutMs')}, true)) is not null`;
+
 // A row lock yields the row as last committed, even when that is newer than the statement's
 // snapshot. So this sees every removal, block, cancellation or deletion that came first.
 const rostersAreCurrent = sql`${sql.placeholder('rosterVersions')}::bigint[] = array(
   select roster_version from ${conversations}
-  where id = any(${chatIds}) order by id for no key update)`;
+  where ${lockTimeoutIsSet} and id = any(${chatIds}) order by id for no key update)`;
 
 const storeTexts = sql`
   with sends as (
     select * from json_to_recordset(${sql.placeholder('sends')}::text::json) as send(
       id uuid, conversation_id uuid, place int, sender_id uuid, client_id uuid, body text,
-      mention_ids uuid[], reply_to uuid, created_at timestamptz, file_ids uuid[], links json)
+      mention_ids uuid[], reply_to uuid, forwarded boolean, created_at timestamptz,
+      file_ids uuid[], links text[], wants_card boolean)
   ), advanced as (
     update ${conversations} set stamp = stamp + ${runLength}
     where id = any(${chatIds}) and ${rostersAreCurrent}
@@ -35,9 +41,9 @@ const storeTexts = sql`
     select sends.*, start + place as seq from sends join advanced using (conversation_id)
   ), new_messages as (
     insert into ${messages} (id, conversation_id, seq, stamp, sender_id, client_id, body,
-      mention_ids, reply_to, created_at)
+      mention_ids, reply_to, forwarded, created_at)
     select id, conversation_id, seq, seq, sender_id, client_id, body,
-      mention_ids, reply_to, created_at
+      mention_ids, reply_to, forwarded is true, created_at
     from placed
   )`;
 
@@ -47,10 +53,13 @@ const storeParts = sql`
     select id, conversation_id, seq, ordinality - 1, file_id
     from placed, unnest(file_ids) with ordinality as file_id where file_ids is not null
   ), new_links as (
-    insert into ${messageLinks} (message_id, conversation_id, seq, position, url, pending)
-    select id, conversation_id, seq, link.*
-    from placed, json_to_recordset(links) as link(position int, url text, pending boolean)
-    where links is not null
+    insert into ${messageLinks} (message_id, conversation_id, seq, position, url)
+    select id, conversation_id, seq, ordinality - 1, url
+    from placed, unnest(links) with ordinality as url where links is not null
+  ), new_jobs as (
+    insert into ${jobs} (name, key, payload, run_at, created_at)
+    select ${fetchLinkCards.name}, id, jsonb_build_object('messageId', id), created_at, created_at
+    from placed where wants_card
   ), new_activity as (${insertActivity(sql.placeholder('activity'), sql`exists (table advanced)`)})`;
 
 const hasParts = ({ message, links, activity }: Accepted) =>
@@ -58,7 +67,7 @@ const hasParts = ({ message, links, activity }: Accepted) =>
 
 const unlessEmpty = <Item>(items: Item[]) => (items.length > 0 ? items : undefined);
 
-const toRow = ({ message, links }: Accepted) => ({
+const toRow = ({ message, links, wantsCard }: Accepted) => ({
   id: message.id,
   conversation_id: message.conversation_id,
   place: message.seq,
@@ -67,16 +76,22 @@ const toRow = ({ message, links }: Accepted) => ({
   body: message.body,
   mention_ids: unlessEmpty(message.mention_ids),
   reply_to: message.reply_to ?? undefined,
+  forwarded: message.forwarded || undefined,
   created_at: message.created_at,
   file_ids: unlessEmpty(message.attachments.map(({ id }) => id)),
   links: unlessEmpty(links),
+  wants_card: wantsCard || undefined,
 });
 
 /**
  * Stores and numbers all the messages in one statement. It stores none, and resolves to false, if
- * a roster they were validated by is out of date or one of them was cancelled. A repeat makes it throw.
+ * a roster they were validated by is out of date or one of them was cancelled. A repeat makes it throw,
+ * and so does waiting longer than `lockTimeoutMs` for a lock, unless that is 0.
  */
-export function prepareInsert(db: Db): (accepted: Accepted[]) => Promise<boolean> {
+export function prepareInsert(
+  db: Db,
+  lockTimeoutMs: number,
+): (accepted: Accepted[]) => Promise<boolean> {
   const prepare = (name: string, writes: SQL) =>
     prepareSql<{ conversation_id: string; start: string }>(db, name, sql`${writes} table advanced`);
   // An insert costs time even with no rows, and most batches are bare text.
@@ -89,6 +104,7 @@ export function prepareInsert(db: Db): (accepted: Accepted[]) => Promise<boolean
     runs.sort(([a], [b]) => (a.conversationId < b.conversationId ? -1 : 1));
     for (const [, run] of runs) run.forEach(({ message }, index) => (message.seq = index + 1));
     const advanced = await (accepted.some(hasParts) ? withParts : textsOnly)({
+      lockTimeoutMs,
       chatIds: runs.map(([roster]) => roster.conversationId),
       rosterVersions: runs.map(([roster]) => roster.version),
       runLengths: runs.map(([, run]) => run.length),

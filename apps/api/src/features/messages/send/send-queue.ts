@@ -1,28 +1,34 @@
 import { setImmediate } from 'node:timers/promises';
-import type { ServerFrame } from '@pgc/shared';
+import pLimit from 'p-limit';
 import type { Context } from '../../../context';
 import { unavailable } from '../../../platform/errors';
-import { groupBy } from '../../../platform/group-by';
-import { BatchStore } from './batch-store';
-import type { Accepted, Send, SendResult } from './send';
+import { createAfterSend } from './after-send';
+import { BatchStore, type StoredBatch } from './batch-store';
+import type { Send, SendResult } from './send';
 
 const LARGEST_BATCH = 256;
+/** Each holds a database connection while it waits, and the other chats need theirs. */
+const LOCK_WAITS_AT_ONCE = 3;
 
 interface Waiting extends Send {
   settle(result: SendResult): void;
 }
 
-/** Stores sends in the order given. Those that arrive during one commit share the next. */
+/**
+ * Stores each conversation's sends in the order given. Those that arrive during one commit share
+ * the next. A conversation that is locked gets a queue of its own, so that it holds up no other.
+ */
 export class SendQueue {
   private readonly batches;
+  private readonly afterSend;
   private readonly waiting: Waiting[] = [];
+  private readonly waitingForLock = new Map<string, Waiting[]>();
+  private readonly limitLockWaits = pLimit(LOCK_WAITS_AT_ONCE);
   private draining = false;
 
-  constructor(
-    private readonly ctx: Context,
-    private readonly afterStoring: (stored: Accepted[]) => void,
-  ) {
+  constructor(private readonly ctx: Context) {
     this.batches = new BatchStore(ctx);
+    this.afterSend = createAfterSend(ctx);
   }
 
   /** Resolves once the message is on disk, or refused. */
@@ -38,37 +44,59 @@ export class SendQueue {
     try {
       // Lets the other sockets that are readable in this turn of the event loop join the batch.
       await setImmediate();
-      while (this.waiting.length > 0) await this.commit(this.waiting.splice(0, LARGEST_BATCH));
+      while (this.waiting.length > 0) {
+        const batch: Waiting[] = [];
+        for (const send of this.waiting.splice(0, LARGEST_BATCH))
+          (this.waitingForLock.get(send.frame.conversation_id) ?? batch).push(send);
+        if (batch.length > 0) await this.commit(batch, (sends) => this.batches.store(sends));
+      }
     } finally {
       this.draining = false;
     }
   }
 
-  private async commit(sends: Waiting[]): Promise<void> {
-    const batch = await this.batches.store(sends).catch((err: unknown) => {
-      this.ctx.log.warn({ err, sends: sends.length }, 'Could not store messages');
-    });
-    if (batch) {
-      batch.results.forEach((result, index) => sends[index]?.settle(result));
-      this.publish(batch.stored);
-      this.afterStoring(batch.stored);
-    } else if (sends.length > 1) {
-      for (const send of sends) await this.commit([send]);
-    } else {
-      sends[0]?.settle(unavailable());
+  private waitForLock(send: Waiting): void {
+    const chatId = send.frame.conversation_id;
+    const queue = this.waitingForLock.get(chatId);
+    if (queue) queue.push(send);
+    else this.ctx.inBackground(this.drainLocked(chatId, [send]));
+  }
+
+  private async drainLocked(chatId: string, queue: Waiting[]): Promise<void> {
+    const store = (sends: Send[]) =>
+      this.limitLockWaits(() => this.batches.storeWhenUnlocked(sends));
+    this.waitingForLock.set(chatId, queue);
+    try {
+      while (queue.length > 0) await this.commit(queue.splice(0, LARGEST_BATCH), store);
+    } finally {
+      this.waitingForLock.delete(chatId);
     }
   }
 
-  private publish(stored: Accepted[]): void {
-    for (const [{ userIds }, run] of groupBy(stored, ({ roster }) => roster)) {
-      const frames = run.map(({ message }) =>
-        JSON.stringify({
-          type: 'message.new',
-          stamp: message.stamp,
-          message,
-        } satisfies ServerFrame),
-      );
-      this.ctx.bus.publish({ kind: 'to-users', userIds, frames });
+  /** Resolves to false if any of the sends has to wait for a lock. */
+  private async commit(
+    sends: Waiting[],
+    store: (sends: Send[]) => Promise<StoredBatch>,
+  ): Promise<boolean> {
+    const batch = await store(sends).catch((err: unknown) => {
+      this.ctx.log.warn({ err, sends: sends.length }, 'Could not store messages');
+    });
+    if (!batch && sends.length > 1) {
+      // One at a time, so that a send which the database cannot take fails alone.
+      const lockedIds = new Set<string>();
+      for (const send of sends) {
+        const chatId = send.frame.conversation_id;
+        if (lockedIds.has(chatId)) this.waitForLock(send);
+        else if (!(await this.commit([send], store))) lockedIds.add(chatId);
+      }
+      return lockedIds.size === 0;
     }
+    for (const [index, send] of sends.entries()) {
+      const result = batch?.results[index] ?? unavailable();
+      if (result === 'busy') this.waitForLock(send);
+      else send.settle(result);
+    }
+    if (batch) this.afterSend(batch.stored);
+    return !batch?.results.includes('busy');
   }
 }

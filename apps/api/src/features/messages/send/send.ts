@@ -2,17 +2,17 @@ import type { Message, SendFrame } from '@pgc/shared';
 import type { Roster } from '../../../access/conversations';
 import type { ApiError } from '../../../platform/errors';
 import type { ActivityEntry } from '../../activity/record';
-import type { linkRows } from '../../links/message-links';
 
 export interface Send {
   senderId: string;
-  frame: SendFrame;
+  frame: Omit<SendFrame, 'type'>;
 }
 
 /** A send that passed every check. Its message gets its `seq` and `stamp` when it is stored. */
 export interface Accepted {
   message: Message;
-  links: ReturnType<typeof linkRows>;
+  links: string[];
+  wantsCard: boolean;
   activity: ActivityEntry[];
   roster: Roster;
 }

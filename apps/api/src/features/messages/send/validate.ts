@@ -2,30 +2,42 @@ import { randomUUID } from 'node:crypto';
 import { retryableSendCodes, toQuote, type Attachment, type Message } from '@pgc/shared';
 import { inArray } from 'drizzle-orm';
 import { refusalToWrite, type Roster } from '../../../access/conversations';
+import { findReadableFiles } from '../../../access/files';
 import type { Db } from '../../../db/database';
-import { files } from '../../../db/schema';
 import { ApiError, invalid, notFound } from '../../../platform/errors';
+import { groupBy } from '../../../platform/group-by';
 import { activityOfMessage } from '../../activity/message-activity';
-import { linkRows } from '../../links/message-links';
+import { linksOf } from '../../links/message-links';
 import { toAttachment } from '../../media/attachment';
 import { quoted, quotedJson } from '../message-json';
 import type { Accepted, Send } from './send';
 
 const byId = <Row extends { id: string }>(rows: Row[]) => new Map(rows.map((row) => [row.id, row]));
 
-function selectFiles(db: Db, ids: string[], holds: boolean) {
-  const query = db.select().from(files).where(inArray(files.id, ids));
-  return holds ? query.for('key share') : query;
+/** The attached files that each sender may read. */
+async function loadAttachments(db: Db, sends: Send[], now: Date, lock: boolean) {
+  const attaching = sends.filter(({ frame }) => frame.attachment_ids?.length);
+  const bySender = new Map<string, Map<string, Attachment>>();
+  for (const [senderId, theirs] of groupBy(attaching, (send) => send.senderId)) {
+    const fileIds = theirs.flatMap(({ frame }) => frame.attachment_ids ?? []);
+    const files = await findReadableFiles(db, senderId, fileIds, now, { lock });
+    bySender.set(senderId, byId(files.map(toAttachment)));
+  }
+  return bySender;
 }
 
 /**
  * The files and messages that the sends name. Plain text and links need no query. In a transaction,
  * `holdsFiles` keeps the sweep off the files until the commit.
  */
-export async function loadReferences(db: Db, sends: Send[], { holdsFiles = false } = {}) {
-  const fileIds = sends.flatMap(({ frame }) => frame.attachment_ids ?? []);
+export async function loadReferences(
+  db: Db,
+  sends: Send[],
+  now: Date,
+  { holdsFiles = false } = {},
+) {
   const originalIds = sends.flatMap(({ frame }) => frame.reply_to ?? []);
-  const fileRows = fileIds.length > 0 ? await selectFiles(db, fileIds, holdsFiles) : [];
+  const attachments = await loadAttachments(db, sends, now, holdsFiles);
   const originals =
     originalIds.length > 0
       ? await db
@@ -33,7 +45,7 @@ export async function loadReferences(db: Db, sends: Send[], { holdsFiles = false
           .from(quoted)
           .where(inArray(quoted.id, originalIds))
       : [];
-  return { files: byId(fileRows), originals: byId(originals) };
+  return { attachments, originals: byId(originals) };
 }
 
 export function validate(
@@ -52,14 +64,14 @@ export function validate(
 
   const attachments: Attachment[] = [];
   for (const fileId of frame.attachment_ids ?? []) {
-    const file = references.files.get(fileId);
-    if (file?.uploaderId !== senderId)
+    const attachment = references.attachments.get(senderId)?.get(fileId);
+    if (!attachment)
       return new ApiError(
         404,
         retryableSendCodes.attachmentMissing,
         "An attached file isn't on the server. Upload it again",
       );
-    attachments.push(toAttachment(file));
+    attachments.push(attachment);
   }
 
   const message: Message = {
@@ -74,15 +86,19 @@ export function validate(
     reply_to: original?.id ?? null,
     quote: original ? toQuote(original.json) : null,
     created_at: createdAt,
+    edited_at: null,
+    forwarded: frame.forwarded ?? false,
     deleted: false,
     attachments,
     link_preview: null,
     reactions: [],
   };
+  const links = linksOf(frame.body);
   return {
     roster,
     message,
-    links: linkRows(frame.body, frame.link_preview ?? true),
+    links,
+    wantsCard: links.length > 0 && frame.link_preview !== false,
     activity: activityOfMessage(message, roster),
   };
 }

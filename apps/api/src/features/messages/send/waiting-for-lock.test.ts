@@ -1,9 +1,11 @@
 import { and, eq, sql } from 'drizzle-orm';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { answerTo, newChat, received, sendFrame } from '../../../../test/chatting';
+import { at } from '../../../../test/family';
 import { startServer, type TestServer } from '../../../../test/harness';
 import { lockConversation } from '../../../db/conversation-locks';
-import { cancelledSends, files, memberships, messages } from '../../../db/schema';
+import { cancelledSends, conversations, files, memberships, messages } from '../../../db/schema';
+import { changeGroup } from '../../groups/change-group';
 
 let server: TestServer;
 beforeAll(async () => void (server = await startServer()));
@@ -83,4 +85,39 @@ test('a send overtaken by the erasure of its file is told to upload it again', a
     await expect.poll(() => isSomeoneWaiting(tx)).toBe(true);
   });
   expect((await answer).error.code).toBe('attachment_missing');
+});
+
+test("likes and votes leave a chat's sends on the short path", async () => {
+  const { ann, group, chatId } = await newChat(server);
+  const chatRow = () =>
+    server.ctx.db.select().from(conversations).where(eq(conversations.id, chatId));
+  const before = await chatRow();
+  const post = await ann.call('createPost', at(group, { kind: 'update', text: 'Hello' }));
+  await ann.call('likePost', at(post, { liked: true }));
+  const poll = await ann.call('createPoll', at(group, { question: 'When?', options: ['a', 'b'] }));
+  await ann.call('vote', at(poll, { option_ids: [poll.options[0].id] }));
+  expect(await chatRow()).toEqual(before);
+});
+
+// The embedded database runs one transaction at a time, so nothing there ever meets a lock.
+const onPostgres = test.runIf(process.env.TEST_DATABASE_URL);
+
+onPostgres('a chat goes on while its group is being changed', async () => {
+  const { ann, group } = await newChat(server);
+  expect((await changeGroup(server.ctx, group.id, () => ann.say())).seq).toBe(1);
+});
+
+onPostgres('a locked chat holds up no other, and keeps its own order', async () => {
+  const [locked, free] = await Promise.all([newChat(server), newChat(server)]);
+  await Promise.all([locked.ann.say(), free.ann.say()]);
+  const held = [];
+  await server.ctx.db.transaction(async (tx) => {
+    await lockConversation(tx, locked.chatId);
+    for (const seq of [2, 3, 4]) {
+      held.push(locked.ann.say());
+      expect((await free.ann.say()).seq).toBe(seq);
+    }
+  });
+  held.push(locked.ann.say());
+  expect((await Promise.all(held)).map(({ seq }) => seq)).toEqual([2, 3, 4, 5]);
 });

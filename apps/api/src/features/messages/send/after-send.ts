@@ -1,0 +1,28 @@
+import type { ServerFrame } from '@pgc/shared';
+import type { Context } from '../../../context';
+import { groupBy } from '../../../platform/group-by';
+import { announceActivity } from '../../activity/record';
+import { createMessageNotifier } from '../../notifications/message-notices';
+import { fetchLinkCards } from '../link-cards';
+import type { Accepted } from './send';
+
+function publish({ bus }: Context, stored: Accepted[]): void {
+  for (const [{ userIds }, run] of groupBy(stored, ({ roster }) => roster)) {
+    const frames = run.map(({ message }) =>
+      JSON.stringify({ type: 'message.new', stamp: message.stamp, message } satisfies ServerFrame),
+    );
+    bus.publish({ kind: 'to-users', userIds, frames });
+  }
+}
+
+/** Gives the function that sets off all that follows the commit of a batch. It waits for nothing. */
+export function createAfterSend(ctx: Context): (stored: Accepted[]) => void {
+  const notify = createMessageNotifier(ctx);
+  return (stored) => {
+    publish(ctx, stored);
+    notify(stored);
+    const addressed = stored.flatMap(({ activity }) => activity.map(({ userId }) => userId));
+    announceActivity(ctx, [...new Set(addressed)]);
+    if (stored.some(({ wantsCard }) => wantsCard)) ctx.jobs.wake(fetchLinkCards.name);
+  };
+}
