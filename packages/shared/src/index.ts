@@ -18,6 +18,7 @@ export * from './contract/server';
 export * from './contract/shared-items';
 export * from './limits';
 export * from './rules/age';
+export * from './rules/byte-ranges';
 export * from './rules/password';
 export * from './rules/describe-files';
 export * from './rules/domains';

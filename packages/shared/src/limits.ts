@@ -32,7 +32,8 @@ export const limits = {
   photoEdge: 2048,
   photoBytes: 10 * MB,
   uploadBytes: 25 * MB,
-  uploadPieceBytes: 2 * MB,
+  /** With its form around it, this stays under the 1 MB that nginx accepts by default. */
+  uploadPieceBytes: 960 * 1024,
   url: 2048,
   postText: 2000,
   photosPerPost: 10,

@@ -1,3 +1,4 @@
+import compress from '@fastify/compress';
 import { MINUTE } from '@pgc/shared';
 import Fastify, { LogController, type FastifyInstance } from 'fastify';
 import { serializerCompiler } from 'fastify-type-provider-zod';
@@ -45,6 +46,8 @@ export async function createApp(ctx: Context, browserBuildDir: string): Promise<
   if (isBehindProxy) requireHttpsBehindProxy(app);
   guardRoutes(app, ctx);
   readJsonInput(app);
+  // Only the router's JSON routes ask for it, so files keep their length, ranges and ETag.
+  await app.register(compress, { global: false, encodings: ['br', 'gzip'] });
   await serveApiDocs(app);
   await serveBrowserBuild(app, browserBuildDir);
   followRenewals(app, settings);

@@ -24,6 +24,7 @@ export function createRouter(app: FastifyInstance): Router {
         method: endpoint.method,
         url: endpoint.path,
         config: { public: endpoint.public, rate: endpoint.rate },
+        compress: {},
         schema: {
           summary: endpoint.summary,
           ...(endpoint.params && { params: endpoint.params }),

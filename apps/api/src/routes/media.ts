@@ -2,10 +2,9 @@ import multipart from '@fastify/multipart';
 import { Attachment, byId, endpoints, ErrorBody, UPLOAD_PATH, UploadStatus } from '@pgc/shared';
 import { openFile, openThumbnail, openTile } from '../features/media/download';
 import { receiveUpload } from '../features/media/receive';
-import { withScratch } from '../features/media/scratch';
 import { sendDownload } from '../features/media/send-download';
 import { listSharedFiles } from '../features/media/shared-files';
-import { acceptUpload, discardUpload, getUploadStatus } from '../features/media/upload';
+import { createUploadRequests } from '../features/media/upload-requests';
 import type { Routes } from '../http/router';
 
 const downloads = [
@@ -24,6 +23,7 @@ const downloads = [
 
 export const mediaRoutes: Routes = async (router, ctx) => {
   await router.app.register(multipart);
+  const uploads = createUploadRequests(ctx);
 
   router.app.post(UPLOAD_PATH, {
     config: { rate: 'upload' },
@@ -34,8 +34,8 @@ export const mediaRoutes: Routes = async (router, ctx) => {
       response: { 200: Attachment, 202: UploadStatus, default: ErrorBody },
     },
     async handler(request, reply) {
-      const status = await withScratch(ctx, async (folder) =>
-        acceptUpload(ctx, request.caller.userId, await receiveUpload(request, folder)),
+      const status = await uploads.accept(request.caller.userId, (folder) =>
+        receiveUpload(request, folder),
       );
       return reply.code(status.attachment ? 200 : 202).send(status.attachment ?? status);
     },
@@ -51,10 +51,10 @@ export const mediaRoutes: Routes = async (router, ctx) => {
   }
 
   router.serve(endpoints.getUploadStatus, ({ params, caller }) =>
-    getUploadStatus(ctx, { uploaderId: caller.userId, uploadId: params.id }),
+    uploads.status({ uploaderId: caller.userId, uploadId: params.id }),
   );
   router.serve(endpoints.discardUpload, ({ params, caller }) =>
-    discardUpload(ctx, { uploaderId: caller.userId, uploadId: params.id }),
+    uploads.discard({ uploaderId: caller.userId, uploadId: params.id }),
   );
   router.serve(endpoints.listSharedFiles, ({ params, query, caller }) =>
     listSharedFiles(ctx, caller.userId, { ...params, ...query }),

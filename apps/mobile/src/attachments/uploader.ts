@@ -1,17 +1,15 @@
-import { Attachment, endpoints, limits, SECOND, UPLOAD_PATH, UploadStatus } from '@pgc/shared';
-import axios from 'axios';
-import { createApi } from '../api/create-api';
-import { errorFromAnswer, RequestError, serverAnswered } from '../api/request-error';
-import type { HttpAnswer } from '../native/ports';
-import { authorised, type FileContext } from './file-context';
+import { MB, SECOND, type Attachment } from '@pgc/shared';
+import { RequestError, serverAnswered } from '../api/request-error';
+import { defaultTimings, type Timings } from '../ws/timings';
+import type { FileContext } from './file-context';
+import { createFileUpload } from './file-upload';
 import type { LocalFile } from './local-file';
-import { createSlots } from './slots';
-import { guardAgainstStall, STALL_MS } from './stall-guard';
+import { createPieceScheduler } from './piece-scheduler';
+import { createUploadRequests, wentUnanswered } from './upload-requests';
 
-const UPLOAD_SLOTS = 3;
 const DEFAULT_WAIT_MS = 5 * SECOND;
-/** Progress ends when the system takes the last byte: sending and converting are still to come. */
-const ANSWER_PATIENCE = 4;
+/** For a smaller file the round trip costs too much, and its first piece's answer says the same. */
+const ASK_FIRST_BYTES = MB;
 
 export type UploadOutcome =
   | { status: 'done'; attachment: Attachment }
@@ -24,7 +22,7 @@ export type UploadOutcome =
   | { status: 'interrupted'; message: string; advanced: boolean };
 
 export interface UploadOptions {
-  /** Slots rotate between lanes, piece by piece. */
+  /** Lanes take turns piece by piece. The files of one lane go in the order of their calls. */
   lane?: string;
   signal?: AbortSignal;
   onProgress?: (sentBytes: number) => void;
@@ -32,17 +30,8 @@ export interface UploadOptions {
 
 export type Uploader = ReturnType<typeof createUploader>;
 
-function readAnswer({ status, body }: HttpAnswer): UploadStatus {
-  const attachment = Attachment.safeParse(body).data;
-  const stored = attachment
-    ? { received: attachment.size, attachment }
-    : UploadStatus.safeParse(body).data;
-  if (status >= 300 || !stored) throw errorFromAnswer(status, body);
-  return stored;
-}
-
 function outcomeOfError(error: unknown, advanced: boolean): UploadOutcome {
-  if (!(error instanceof RequestError)) {
+  if (!(error instanceof RequestError) || wentUnanswered(error)) {
     return { status: 'interrupted', message: 'The upload was interrupted', advanced };
   }
   const { status, code, message, retryAfterMs = DEFAULT_WAIT_MS } = error;
@@ -55,87 +44,47 @@ function outcomeOfError(error: unknown, advanced: boolean): UploadOutcome {
     : { status: 'interrupted', message, advanced };
 }
 
-/** The server's count is the only record of an upload, so resuming needs no state here. */
-export function createUploader(
-  context: FileContext,
-  { stallMs = STALL_MS }: { stallMs?: number } = {},
-) {
-  const { files } = context.device;
-  const inSlot = createSlots(UPLOAD_SLOTS);
+/** The server holds the only record of an upload, so resuming needs no stored state here. */
+export function createUploader(context: FileContext, timings: Timings = defaultTimings) {
+  const requests = createUploadRequests(context, timings);
+  const scheduler = createPieceScheduler();
+  const running = new Map<AbortController, string>();
   /** Shows at the next try that a piece arrived, when its answer was lost. */
-  const lastHeld = new Map<string, number>();
-
-  function askWhatIsStored(file: LocalFile, options: UploadOptions) {
-    const { url, headers } = authorised(
-      context,
-      endpoints.getUploadStatus.path.replace(':id', file.id),
-    );
-    return guardAgainstStall(stallMs, options.signal, async ({ signal }) => {
-      const { status, data } = await axios.get<unknown>(url, {
-        headers,
-        signal,
-        validateStatus: null,
-      });
-      return readAnswer({ status, body: data });
-    });
-  }
-
-  async function sendPiece(file: LocalFile, start: number, options: UploadOptions) {
-    if ((await files.sizeOf(file.key)) !== file.size) {
-      throw new RequestError(400, {
-        code: 'file_missing',
-        message: 'This file is no longer on this device',
-      });
-    }
-    const end = Math.min(file.size, start + limits.uploadPieceBytes);
-    const position = end - start < file.size && { offset: start, total_size: file.size };
-    const fields = { name: file.name, upload_id: file.id, ...position };
-    const answer = await guardAgainstStall(stallMs, options.signal, ({ signal, moved }) =>
-      files.upload(
-        file.key,
-        { start, end, fields },
-        {
-          ...authorised(context, UPLOAD_PATH),
-          signal,
-          onProgress(bytes) {
-            moved(start + bytes >= end ? ANSWER_PATIENCE * stallMs : stallMs);
-            if (!signal.aborted) options.onProgress?.(Math.min(end, start + bytes));
-          },
-        },
-      ),
-    );
-    // A conflict means that another tab got further, or that the earlier pieces were swept.
-    return answer.status === 409 ? askWhatIsStored(file, options) : readAnswer(answer);
-  }
+  const lastStored = new Map<string, number>();
 
   return {
-    /** Erases the server's copy unless something refers to it. Never rejects. */
-    async discard({ id }: Pick<LocalFile, 'id'>): Promise<void> {
-      await createApi(context.serverUrl, { token: context.token })
-        .call(endpoints.discardUpload, { params: { id } })
-        .catch(() => undefined);
-    },
+    /** Rides out brief drops by itself, for as long as it gets further between them. */
     async upload(file: LocalFile, options: UploadOptions = {}): Promise<UploadOutcome> {
-      let advanced = false;
+      if (options.signal?.aborted) return { status: 'cancelled' };
+      const controller = new AbortController();
+      const cancel = () => controller.abort();
+      options.signal?.addEventListener('abort', cancel);
+      running.set(controller, file.id);
+      const { lane = '', onProgress } = options;
+      const { signal } = controller;
+      const upload = createFileUpload(requests, scheduler, file, { lane, signal, onProgress });
+      let storedBefore = lastStored.get(file.id);
       try {
-        let stored = await inSlot(options, () => askWhatIsStored(file, options));
-        const heldBefore = Math.min(stored.received, lastHeld.get(file.id) ?? Infinity);
-        // Enough to start over once, yet a server that keeps losing pieces cannot hold us forever.
-        let piecesLeft = 2 * Math.ceil(file.size / limits.uploadPieceBytes);
-        while (!stored.attachment) {
-          if (piecesLeft-- === 0) return outcomeOfError(null, false);
-          const start = stored.received;
-          advanced = start > heldBefore;
-          lastHeld.set(file.id, start);
-          options.onProgress?.(start);
-          stored = await inSlot(options, () => sendPiece(file, start, options));
-        }
-        lastHeld.delete(file.id);
-        options.onProgress?.(file.size);
-        return { status: 'done', attachment: stored.attachment };
+        if (storedBefore !== undefined || file.size > ASK_FIRST_BYTES) await upload.ask();
+        storedBefore = Math.min(upload.storedBytes(), storedBefore ?? Infinity);
+        const attachment = await upload.finish();
+        lastStored.delete(file.id);
+        return { status: 'done', attachment };
       } catch (error) {
-        return options.signal?.aborted ? { status: 'cancelled' } : outcomeOfError(error, advanced);
+        const [stored, before] = [upload.storedBytes(), storedBefore ?? 0];
+        lastStored.set(file.id, Math.max(stored, before));
+        return signal.aborted ? { status: 'cancelled' } : outcomeOfError(error, stored > before);
+      } finally {
+        options.signal?.removeEventListener('abort', cancel);
+        running.delete(controller);
+        upload.leave();
       }
+    },
+
+    /** Stops the upload and erases the server's copy, unless that is in use. */
+    discard({ id }: Pick<LocalFile, 'id'>): Promise<void> {
+      for (const [controller, fileId] of running) if (fileId === id) controller.abort();
+      return requests.discard(id);
     },
   };
 }

@@ -54,7 +54,7 @@ async function assemble(options: AccountOptions) {
     prefix,
     work,
     localFiles: createLocalFiles(files),
-    uploader: createUploader(files, { stallMs: timings.uploadStallMs }),
+    uploader: createUploader(files, timings),
     fileCache: createFileCache(files),
     chats: createChats(sync, people.me),
   };

@@ -2,10 +2,13 @@ import { ServerFrame, type ClientFrame } from '@pgc/shared';
 import { parseJson } from '../storage/json';
 import type { Timings } from './timings';
 
+const SERVER_GOODBYES = [1001, 1012];
+
 interface ConnectionEvents {
   onOpen(): void;
   onFrame(frame: ServerFrame): void;
-  onLost(): void;
+  /** `byServer`: the server said goodbye, which it does to all of its sockets at once. */
+  onLost(byServer: boolean): void;
 }
 
 export type Connection = ReturnType<typeof watchConnection>;
@@ -44,9 +47,9 @@ export function watchConnection(socket: WebSocket, timings: Timings, events: Con
     settle(false);
   }
 
-  function lose() {
+  function lose(byServer = false) {
     close();
-    events.onLost();
+    events.onLost(byServer);
   }
 
   socket.onopen = () => {
@@ -60,7 +63,7 @@ export function watchConnection(socket: WebSocket, timings: Timings, events: Con
     const frame = ServerFrame.safeParse(parseJson(String(data))).data;
     if (frame) events.onFrame(frame);
   };
-  socket.onclose = lose;
+  socket.onclose = ({ code }) => lose(SERVER_GOODBYES.includes(code ?? 0));
   // A close follows every error.
   socket.onerror = () => undefined;
 

@@ -2,9 +2,10 @@ import { SOCKET_PATH, type ClientFrame, type ServerFrame } from '@pgc/shared';
 import { createStore } from 'zustand/vanilla';
 import type { Device, Unsubscribe } from '../native/ports';
 import { watchConnection, type Connection } from './connection';
-import { retryDelay, type Timings } from './timings';
+import { reconnectDelay } from './reconnect-delay';
+import type { Timings } from './timings';
 
-/** `connecting` lasts until one try has failed, so that a brief drop shows no banner. */
+/** `connecting` outlasts a brief drop, so that one shows no banner. */
 type SocketStatus = 'connecting' | 'online' | 'offline';
 
 interface SocketParts {
@@ -31,7 +32,9 @@ export function createSocket({
   let subscriptions: Unsubscribe[] = [];
   let connection: Connection | undefined;
   let nextTry: ReturnType<typeof setTimeout> | undefined;
-  let failures = 0;
+  /** Unset while the last connection is one that worked. */
+  let failingSince: number | undefined;
+  let droppedAt = -Infinity;
 
   const isOnline = () => state.getState().status === 'online';
 
@@ -47,24 +50,34 @@ export function createSocket({
   function connect() {
     disconnect();
     const url = serverUrl.replace(/^http/, 'ws') + SOCKET_PATH;
+    let openedAt = Infinity;
     connection = watchConnection(device.openSocket(url, token), timings, {
-      onOpen: () => setStatus('online'),
+      onOpen() {
+        openedAt = performance.now();
+        setStatus('online');
+      },
       onFrame(frame) {
-        // Opening proves little: a server in trouble accepts sockets and closes them again.
-        failures = 0;
+        failingSince = undefined;
         for (const listener of frameListeners) listener(frame);
       },
-      onLost() {
-        const wasOnline = isOnline();
-        nextTry = setTimeout(connect, retryDelay(failures++, timings));
-        setStatus(wasOnline ? 'connecting' : 'offline');
-        if (!wasOnline) onHandshakeFailed();
+      onLost(byServer) {
+        const now = performance.now();
+        // Opening proves little: a server in trouble accepts sockets and closes them again.
+        if (now - openedAt > timings.firstRetryMs) failingSince = now;
+        failingSince ??= now;
+        nextTry = setTimeout(connect, reconnectDelay(now - failingSince, byServer, timings));
+        if (isOnline()) {
+          droppedAt = now;
+          return setStatus('connecting');
+        }
+        if (now - droppedAt > 1.5 * timings.firstRetryMs) setStatus('offline');
+        onHandshakeFailed();
       },
     });
   }
 
   function checkNow() {
-    failures = 0;
+    failingSince = undefined;
     if (isOnline()) void connection?.answers();
     else connect();
   }

@@ -5,7 +5,7 @@ export const defaultTimings = {
   heartbeatMs: 20 * SECOND,
   /** For a handshake, a pong or an ack. */
   answerDeadlineMs: 10 * SECOND,
-  uploadStallMs: 30 * SECOND,
+  uploadStallMs: 12 * SECOND,
   firstRetryMs: SECOND,
   longestRetryMs: 20 * SECOND,
   /** The least time from the first of an Outbox job's attempts to its last. */

@@ -35,17 +35,25 @@ const byteCount = z.coerce.number<number>().int().nonnegative();
 /**
  * The text fields of multipart `POST /media`, which come before `file`. `upload_id` is chosen by
  * the client and makes a repeat harmless. With `offset` and `total_size`, `file` is one piece:
- * the answer is 202 `UploadStatus` until the last piece, and 409 `wrong_offset` after a gap.
+ * the answer is 202 `UploadStatus` until the last piece, and 409 `wrong_offset` after a gap,
+ * unless `any_order` is set.
  */
 export const UploadFields = z.object({
   name: z.string().optional(),
   upload_id: id.optional(),
   offset: byteCount.optional(),
   total_size: byteCount.optional(),
+  any_order: z.stringbool().optional(),
 });
 export type UploadFields = z.infer<typeof UploadFields>;
 
-export const UploadStatus = z.object({ received: z.int(), attachment: Attachment.nullable() });
+export const UploadStatus = z.object({
+  /** The bytes that are stored from the start on, with no gap. */
+  received: z.int(),
+  /** What is stored beyond a gap, if anything: each stretch's first byte and the one after it. */
+  ahead: z.array(z.tuple([z.int(), z.int()])).optional(),
+  attachment: Attachment.nullable(),
+});
 export type UploadStatus = z.infer<typeof UploadStatus>;
 
 export const mediaEndpoints = {

@@ -1,10 +1,13 @@
 import { randomBytes, randomUUID } from 'node:crypto';
+import { stat } from 'node:fs/promises';
+import { connect } from 'node:net';
+import { join } from 'node:path';
 import { HOUR, limits, MB } from '@pgc/shared';
 import fc from 'fast-check';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import { makePdf, makePhoto } from '../../../test/fixtures';
 import { newGroup, startServer } from '../../../test/harness';
-import { blobKeys, download, refusalOf } from '../../../test/stored';
+import { blobKeys, download, refusalOf, scratchFiles } from '../../../test/stored';
 
 const QUOTA = 30 * MB;
 const pdf = makePdf({ size: 30_000 });
@@ -72,6 +75,70 @@ it('puts the file together however it is cut and whichever pieces come twice at 
     ),
     { seed: 4, numRuns: 15 },
   );
+});
+
+it('with any_order, also when the pieces overlap and all come at once', async () => {
+  const cuts = fc.uniqueArray(fc.integer({ min: 1, max: pdf.length - 1 }), { maxLength: 5 });
+  await fc.assert(
+    fc.asyncProperty(cuts, fc.nat(9000), async (points, overlap) => {
+      keysBefore = await blobKeys(server);
+      const upload = newUpload();
+      const endAfter = (start) => Math.min(...points.filter((at) => at > start), pdf.length);
+      const answers = await Promise.all(
+        [...points, 0].map((at) => upload.send(at, endAfter(at) + overlap, { any_order: true })),
+      );
+      const { body } = answers.find(({ status }) => status === 200);
+      expect(pdf.equals(await download(ann, body.url))).toBe(true);
+      expect((await newKeys()).filter((key) => !key.startsWith(body.id))).toEqual([]);
+    }),
+    { seed: 2, numRuns: 10 },
+  );
+  const { body } = await newUpload().send(5000, 6000, { any_order: true });
+  expect(body).toEqual({ received: 0, ahead: [[5000, 6000]], attachment: null });
+});
+
+describe('a piece that is cut off', () => {
+  /** Resolves with the way to cut it, once the server has read 12,000 of its 20,000 bytes. */
+  async function beginPiece({ id }) {
+    const fields = Object.entries({ upload_id: id, offset: 0, total_size: pdf.length });
+    const part = (name) => `--edge\r\nContent-Disposition: form-data; name=${name}\r\n\r\n`;
+    const head =
+      fields.map(([name, value]) => `${part(`"${name}"`)}${value}\r\n`).join('') +
+      part('"file"; filename="a.pdf"');
+    const socket = connect(Number(new URL(server.url).port), '127.0.0.1').on('error', () => {});
+    socket.write(
+      `POST /media HTTP/1.1\r\nHost: localhost\r\nAuthorization: Bearer ${ann.token}\r\n` +
+        'Content-Type: multipart/form-data; boundary=edge\r\n' +
+        `Content-Length: ${head.length + 20_012}\r\n\r\n${head}`,
+    );
+    socket.write(pdf.subarray(0, 12_000));
+    const written = async () => {
+      const [folder] = await scratchFiles(server);
+      return (await stat(join(server.ctx.scratchDir, folder, 'upload'))).size;
+    };
+    await expect.poll(written).toBe(12_000);
+    return async () => {
+      socket.destroy();
+      await expect.poll(() => scratchFiles(server)).toEqual([]);
+    };
+  }
+
+  it('is kept as far as it came, and may still be repeated whole', async () => {
+    const upload = newUpload();
+    const cut = await beginPiece(upload);
+    await cut();
+    expect((await upload.status()).received).toBe(12_000);
+    expect((await upload.send(0, 20_000)).body.received).toBe(20_000);
+    expect(pdf.equals(await download(ann, (await upload.send(20_000)).body.url))).toBe(true);
+  });
+
+  it('is not kept when its upload was discarded meanwhile', async () => {
+    const upload = newUpload();
+    const cut = await beginPiece(upload);
+    await ann.call('discardUpload', { params: { id: upload.id } });
+    await cut();
+    expect(await newKeys()).toEqual([]);
+  });
 });
 
 it('refuses a gap, an overlap and figures that contradict each other, losing nothing', async () => {

@@ -5,7 +5,7 @@ import type {} from '@fastify/multipart';
 import { limits, SECOND, tooLarge, UploadFields } from '@pgc/shared';
 import type { FastifyRequest } from 'fastify';
 import { ApiError, invalid } from '../../platform/errors';
-import { refuse } from './examine';
+import { checkStart, refuse } from './examine';
 import type { ScratchFile } from './scratch';
 
 export type ReceivedUpload = UploadFields & { name: string; file: ScratchFile };
@@ -33,6 +33,13 @@ export async function receiveUpload(
   const file = { path: join(folder, 'upload'), size: 0 };
   const partNames: string[] = [];
 
+  /** A video would be refused at any size, so its type is the better reason. */
+  async function refuseOversize(): Promise<never> {
+    const name = UploadFields.shape.name.safeParse(fields.get('name')).data || partNames[0];
+    await checkStart(name ?? '', { path: file.path, size: limits.uploadBytes });
+    throw refuse(tooLarge(null, limits.uploadBytes));
+  }
+
   async function* readForm() {
     try {
       // The parser would wait for ever for an end that has already passed.
@@ -46,11 +53,13 @@ export async function receiveUpload(
         if (partNames.push(part.filename || '') > 1) throw invalid('Send one file in each request');
         for await (const chunk of part.file as AsyncIterable<Buffer>) {
           file.size += chunk.length;
-          if (file.size > limits.uploadBytes) throw refuse(tooLarge(null, limits.uploadBytes));
+          if (file.size > limits.uploadBytes) await refuseOversize();
           yield chunk;
         }
       }
     } catch (error) {
+      // A piece says where it belongs, so whatever arrived before a cut is a shorter piece.
+      if (request.raw.readableAborted && fields.has('total_size') && file.size > 0) return;
       throw error instanceof ApiError ? error : invalid('Send the file as a whole multipart form');
     }
   }

@@ -1,0 +1,41 @@
+import { limits, SECOND } from '@pgc/shared';
+
+const KB = 1024;
+/** 100 kbit/s, in bytes a millisecond. A faster link shows itself with the first answer. */
+const FIRST_GUESS = 13;
+const SMALLEST_PIECE = 12 * KB;
+/** Long enough that headers cost little, short enough that little is lost with it. */
+const LONGEST_PIECE_MS = 2.5 * SECOND;
+const SHORTEST_PIECE_MS = 0.6 * SECOND;
+const GROWTH_PER_PIECE = 1.12;
+const MEMORY_MS = 3 * SECOND;
+
+export type LinkSpeed = ReturnType<typeof createLinkSpeed>;
+
+/**
+ * Goes by the server's answers alone. Progress events count what the system has buffered, which on
+ * a slow link is far more than it has sent.
+ */
+export function createLinkSpeed() {
+  let recent = { bytes: FIRST_GUESS, ms: 1 };
+  let pieceMs = LONGEST_PIECE_MS;
+  const bytesPerMs = () => recent.bytes / recent.ms;
+
+  return {
+    msFor: (bytes: number) => bytes / bytesPerMs(),
+    pieceBytes() {
+      const bytes = Math.round(bytesPerMs() * pieceMs);
+      return Math.min(Math.max(bytes, SMALLEST_PIECE), limits.uploadPieceBytes);
+    },
+    delivered(bytes: number, ms: number) {
+      const weight = Math.exp(-ms / MEMORY_MS);
+      recent = { bytes: recent.bytes * weight + bytes, ms: recent.ms * weight + ms };
+      pieceMs = Math.min(pieceMs * GROWTH_PER_PIECE, LONGEST_PIECE_MS);
+    },
+    /** That many bytes went unanswered for that long, so the link is no faster than that. */
+    lost(bytes: number, ms: number) {
+      if (bytes < bytesPerMs() * ms) recent = { bytes: bytes / ms, ms: 1 };
+      pieceMs = Math.max(pieceMs / 2, SHORTEST_PIECE_MS);
+    },
+  };
+}
