@@ -1,4 +1,5 @@
-import type { Message, Quote, ServerFrame } from '@pgc/shared';
+import { toQuote, type Message, type Quote, type ServerFrame } from '@pgc/shared';
+import { replaceEqualDeep } from '@tanstack/react-query';
 
 /** A whole message, or the fields of one that an event changed. */
 export type Change = Pick<Message, 'id' | 'conversation_id' | 'stamp'> & Partial<Message>;
@@ -30,16 +31,20 @@ export function erasedQuote(quote: Quote): Quote {
   return { ...quote, excerpt: '', attachment_kind: null, deleted: true };
 }
 
+/** Follows an edit or a deletion of the quoted message. Otherwise returns the same object. */
+export function changedQuote(quote: Quote, change: Change): Quote {
+  if (quote.id !== change.id || quote.deleted) return quote;
+  if (change.deleted) return erasedQuote(quote);
+  return isWhole(change) ? replaceEqualDeep(quote, toQuote(change)) : quote;
+}
+
 /** Returns the same object when the change leaves the message as it is. */
 export function changed(message: Message, change: Change): Message {
-  const { quote } = message;
   if (message.id === change.id) {
     return change.stamp > message.stamp ? { ...message, ...change } : message;
   }
-  if (change.deleted && quote?.id === change.id && !quote.deleted) {
-    return { ...message, quote: erasedQuote(quote) };
-  }
-  return message;
+  const quote = message.quote && changedQuote(message.quote, change);
+  return quote === message.quote ? message : { ...message, quote };
 }
 
 const REMEMBERED_CHANGES = 200;

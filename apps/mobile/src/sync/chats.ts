@@ -1,17 +1,25 @@
-import { endpoints, type Conversation, type Me, type Message, type ServerFrame } from '@pgc/shared';
+import {
+  chatListChecksum,
+  conversationChecksum,
+  endpoints,
+  type Conversation,
+  type Me,
+  type Message,
+  type ServerFrame,
+} from '@pgc/shared';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { createStore } from 'zustand/vanilla';
 import { noAnswerError, toRequestError, type RequestError } from '../api/request-error';
 import { changeOf, type Change } from './changes';
-import { createChat, type Chat, type StoredChat } from './chat';
+import { createChat, type Chat, type ChatOwner, type Progress, type StoredChat } from './chat';
 import type { SyncContext } from './context';
 import { createEmitter } from './emitter';
-import type { ChangeListener, StoredHistory } from './history';
-import { latestFirst } from './summary';
 import { createSyncTask } from './sync-task';
 
 /** So many of the most recent chats are fetched unopened, to be readable offline. */
 const PREFETCHED_CHATS = 30;
+/** Chats that are not open catch up a few at a time, and leave the link to the one that is. */
+const BACKGROUND_CATCH_UPS = 3;
 
 interface ChatList {
   byId: Record<string, Conversation>;
@@ -20,57 +28,75 @@ interface ChatList {
   error: RequestError | null;
 }
 
+/** What held when the list was last compared with the server's. */
+interface LastSync {
+  epoch: string;
+  /** Who was left out of the unread counts. */
+  blocked: string;
+}
+
+const lastActivity = (chat: Conversation) =>
+  Date.parse(chat.last_message?.created_at ?? chat.created_at);
+
+export const latestFirst = (a: Conversation, b: Conversation) => lastActivity(b) - lastActivity(a);
+
 export type Chats = ReturnType<typeof createChats>;
 
+/** The device's copy of every conversation of the account. */
 export function createChats(context: SyncContext, me: () => Me) {
   const { api, cache, socket } = context;
   const events = {
-    /** Each change at least once, also to a message that the device does not hold. */
-    messageChanged: createEmitter<Change & { previous?: Change }>(),
+    /** Each edit and deletion at least once, also of a message that the device does not hold. */
+    messageChanged: createEmitter<Change>(),
     /** The chat stays cached until every listener has finished. */
     conversationLost: createEmitter<Conversation>(),
+    /** The server has lost part of this conversation, and the device's copy has been dropped. */
+    conversationReset: createEmitter<Conversation>(),
     /** The server was put back in time, so anything cached may never have happened. */
     serverRewound: createEmitter(),
   };
-  const onChange: ChangeListener = (change, previous) =>
-    void events.messageChanged.emit({ ...change, previous });
+  const sync = createSyncTask(context, () =>
+    syncWithServer().catch((error: unknown) => {
+      list.setState({ error: toRequestError(error) });
+      throw error;
+    }),
+  );
+  const owner: ChatOwner = {
+    me,
+    show,
+    epoch: () => lastSync?.epoch ?? null,
+    publish: (change) => void events.messageChanged.emit(change),
+    syncSoon: sync.runSoon,
+  };
   const chats = new Map<string, Chat>();
-  const comparison = createSyncTask(context, compareWithServer);
-  const list = createStore<ChatList>(restore);
+  let lastSync = cache.restore<LastSync>('chat-list').get('last-sync');
+  /** Taken as a connection opens, since its events may come from a later epoch. */
+  let progressAtConnect: Map<string, Progress> | null = null;
+  let waiting: Chat[] = [];
 
-  function restore(): ChatList {
-    const histories = cache.restore<StoredHistory>('history');
+  const list = createStore<ChatList>(() => {
     const byId: ChatList['byId'] = {};
     for (const [id, stored] of cache.restore<StoredChat>('chat')) {
-      byId[id] = add(id, stored, histories.get(id)).shownSummary() ?? stored.summary;
+      byId[id] = add(id, stored).shownSummary() ?? stored.summary;
     }
-    for (const id of histories.keys()) if (!byId[id]) cache.save('history', id, () => undefined);
-    return { byId, loaded: cache.restore('chat-list').has('loaded'), error: null };
-  }
+    return { byId, loaded: lastSync !== undefined, error: null };
+  });
 
-  function add(id: string, stored?: StoredChat, storedHistory?: StoredHistory): Chat {
-    const onNotFound = comparison.runSoon;
-    const added = createChat(context, {
-      id,
-      stored,
-      storedHistory,
-      me,
-      onChange,
-      onSummary,
-      onNotFound,
-    });
+  function add(id: string, stored?: StoredChat): Chat {
+    const added = createChat(context, owner, id, stored);
     chats.set(id, added);
     return added;
   }
 
   const chat = (id: string) => chats.get(id) ?? add(id);
+  const listed = () => Object.values(list.getState().byId);
+  const expectedSummaries = () => listed().flatMap(({ id }) => chat(id).expectedSummary() ?? []);
+  const takeProgress = () => new Map(listed().map(({ id }) => [id, chat(id).progress()]));
 
-  function onSummary(fresh: Conversation) {
+  function show(fresh: Conversation) {
     const { byId } = list.getState();
     const summary = replaceEqualDeep(byId[fresh.id], fresh);
-    if (summary === byId[fresh.id]) return;
-    chat(fresh.id).save();
-    list.setState({ byId: { ...byId, [fresh.id]: summary } });
+    if (summary !== byId[fresh.id]) list.setState({ byId: { ...byId, [fresh.id]: summary } });
   }
 
   async function lose(conversation: Conversation) {
@@ -81,37 +107,71 @@ export function createChats(context: SyncContext, me: () => Me) {
     list.setState({ byId });
   }
 
-  async function fetchAll(): Promise<Conversation[]> {
-    const conversations: Conversation[] = [];
-    let cursor: string | undefined;
-    do {
-      const page = await api.call(endpoints.listConversations, { query: { cursor } });
-      conversations.push(...page.items);
-      cursor = page.next_cursor ?? undefined;
-    } while (cursor);
-    return conversations;
+  /**
+   * Where several servers run, one's start ends an epoch while the others carry on. So a copy that
+   * got further is still sound if the server has the message that it got to.
+   */
+  async function hasDiverged({ id }: Conversation, intactStamp: number, progress?: Progress) {
+    if (!progress || progress.stamp <= intactStamp) return false;
+    if (!progress.messageId) return true;
+    const query = { after: progress.stamp - 1 };
+    const { messages } = await api.call(endpoints.listMessages, { params: { id }, query });
+    return messages[0]?.id !== progress.messageId;
   }
 
-  async function compareWithServer() {
-    const stampsBefore = new Map([...chats].map(([id, one]) => [id, one.newestStamp()]));
-    const conversations = await fetchAll().catch((error: unknown) => {
-      list.setState({ error: toRequestError(error) });
-      throw error;
+  async function syncWithServer() {
+    const blocked = [...me().blocked_user_ids].sort().join();
+    const keepsItsCount = ({ last_message, read_seq }: Conversation) =>
+      blocked === lastSync?.blocked || read_seq >= (last_message?.seq ?? 0);
+    const offered = expectedSummaries().filter(keepsItsCount);
+    const takers = new Map(listed().map(({ id }) => [id, chat(id).expectSummary()]));
+    const progressAtRequest = takeProgress();
+    const answer = await api.call(endpoints.syncConversations, {
+      body: { epoch: owner.epoch(), checksums: offered.map(conversationChecksum) },
     });
-    conversations.sort(latestFirst).forEach((summary, rank) => {
-      // A counter only goes back when the server was restored from a backup.
-      if (summary.stamp < (stampsBefore.get(summary.id) ?? 0)) chat(summary.id).startOver();
-      chat(summary.id).receiveSummary(summary, rank < PREFETCHED_CHATS);
-    });
-    if (!list.getState().loaded) cache.save('chat-list', 'loaded', () => true);
+
+    const progress = progressAtConnect ?? progressAtRequest;
+    const diverged: Conversation[] = [];
+    for (const { conversation, intact_stamp } of answer.changed) {
+      if (await hasDiverged(conversation, intact_stamp, progress.get(conversation.id))) {
+        diverged.push(conversation);
+      }
+    }
+
+    // With no wait in between, so that the epoch is stored in one batch with what it vouches for.
+    for (const { id } of diverged) chat(id).reset();
+    lastSync = { epoch: answer.epoch, blocked };
+    cache.save('chat-list', 'last-sync', () => lastSync);
+    if (progress === progressAtConnect) progressAtConnect = null;
+    const changed = answer.changed.map(({ conversation }) => conversation);
+    for (const fresh of changed) (takers.get(fresh.id) ?? chat(fresh.id).expectSummary())(fresh);
     list.setState({ loaded: true, error: null });
 
-    const kept = new Set(conversations.map(({ id }) => id));
-    await Promise.all(
-      Object.values(list.getState().byId)
-        .filter(({ id }) => !kept.has(id))
-        .map(lose),
-    );
+    for (const conversation of diverged) void events.conversationReset.emit(conversation);
+    if (answer.rewound || diverged.length > 0) void events.serverRewound.emit();
+    // A reset also drops the events that came after the answer.
+    if (diverged.length > 0) sync.runSoon();
+
+    const unmatched = new Set(answer.unmatched);
+    const unchanged = offered.filter((summary) => !unmatched.has(conversationChecksum(summary)));
+    const kept = new Set([...unchanged, ...changed].map(({ id }) => id));
+    const lost = listed().filter(({ id }) => !kept.has(id));
+    await Promise.all(lost.map(lose));
+    catchUpAll();
+  }
+
+  function catchUpAll() {
+    const all = listed()
+      .sort(latestFirst)
+      .map(({ id }) => chat(id));
+    for (const recent of all.slice(0, PREFETCHED_CHATS)) recent.keepHistory();
+    for (const open of all.filter((one) => one.isOpen())) void open.retry();
+
+    const queue = (waiting = all.filter((one) => !one.isOpen() && one.isBehind()));
+    async function work() {
+      while (queue === waiting && queue.length > 0) await queue.shift()?.catchUp();
+    }
+    for (let worker = 0; worker < BACKGROUND_CATCH_UPS; worker++) void work();
   }
 
   function requireConnection() {
@@ -122,25 +182,49 @@ export function createChats(context: SyncContext, me: () => Me) {
     list,
     chat,
     events,
-    /** Whether the cache has what the server stored at `seq`. If not, it is fetched. */
-    ensureCached(conversationId: string, seq: number): boolean {
-      const { byId, loaded } = list.getState();
-      if (!byId[conversationId]) return loaded;
-      if ((chat(conversationId).history.getState().latest?.stamp ?? 0) >= seq) return true;
-      chat(conversationId).receive(seq);
-      return false;
+    /** One request, which brings only the conversations that differ. */
+    refresh: sync.run,
+    /** Fetches a group's chat, or the direct thread with a person, and nothing else. */
+    async refreshOne(subject: { group_id: string } | { user_id: string }) {
+      const found = listed().find(({ group, peer }) =>
+        'group_id' in subject ? group?.id === subject.group_id : peer?.id === subject.user_id,
+      );
+      if (found) await chat(found.id).refetch();
+      else if ('group_id' in subject) await sync.run();
     },
-    /** Takes a message that the server answered a request with. */
-    receiveMessage: (message: Message) =>
-      chat(message.conversation_id).receive(message.stamp, message),
-    refresh: comparison.run,
+    /** Call it as the socket opens, before any of its frames. */
+    connected() {
+      progressAtConnect = takeProgress();
+      return sync.run();
+    },
+    /** Finds out, in a few bytes, whether an event was lost. */
+    check: () => socket.send({ type: 'checksum.get' }),
     receive(frame: ServerFrame) {
       if ('stamp' in frame) {
         const change = changeOf(frame);
         chat(change.conversation_id).receive(frame.stamp, change);
-        if (!list.getState().byId[change.conversation_id]) comparison.runSoon();
+        if (!list.getState().byId[change.conversation_id]) sync.runSoon();
       } else if (frame.type === 'read.changed') {
         chat(frame.conversation_id).serverReadTo(frame.read_seq);
+      } else if (frame.type === 'checksum') {
+        if (frame.checksum !== chatListChecksum(owner.epoch(), expectedSummaries())) sync.runSoon();
+      }
+    },
+    /** Takes a message that the server answered a request with. */
+    receiveMessage: (message: Message) =>
+      chat(message.conversation_id).receive(message.stamp, message),
+    /** Whether the cache has what the server stored at `seq`. If not, it is fetched. */
+    ensureCached(conversationId: string, seq: number): boolean {
+      const { byId, loaded } = list.getState();
+      if (!byId[conversationId]) return loaded;
+      if (chat(conversationId).cachedStamp() >= seq) return true;
+      chat(conversationId).receive(seq);
+      return false;
+    },
+    /** Every message that the device holds, a chat at a time, the most recent chat first. */
+    async walkMessages(visit: (messages: Message[], conversation: Conversation) => void) {
+      for (const conversation of listed().sort(latestFirst)) {
+        visit(await chat(conversation.id).heldMessages(), conversation);
       }
     },
     markRead: (conversationId: string, seq: number) => chat(conversationId).markRead(seq),

@@ -1,142 +1,272 @@
 import { endpoints, type Message } from '@pgc/shared';
 import { createStore } from 'zustand/vanilla';
-import type { RequestError } from '../api/request-error';
+import { toRequestError, type RequestError } from '../api/request-error';
 import type { Change, ChangeLog } from './changes';
 import type { SyncContext } from './context';
-import { bounded, forStorage, windowOf, withChange, type MessageWindow } from './message-window';
+import { createHistoryPages, type PageIndex } from './history-pages';
+import {
+  continuesFrom,
+  detachedIfFull,
+  trimForCache,
+  trimWhileOpen,
+  windowOf,
+  withChange,
+  withNewerPage,
+  withOlderPage,
+  type MessageWindow,
+} from './message-window';
+import { createSyncTask } from './sync-task';
+
+/** Further behind than this, new messages are left to be paged in. Revisions never are. */
+const LONGEST_CATCH_UP = 600;
+
+type Direction = 'older' | 'newer';
 
 interface HistoryState {
   /** The end of the conversation, which is what gets cached. */
   latest: MessageWindow | null;
   /** What the reader paged or jumped to. While there is one, it is shown instead of `latest`. */
   browsed: MessageWindow | null;
-  loading: 'older' | 'newer' | null;
+  loading: boolean;
   error: RequestError | null;
+  /** Messages up to here came by catching up, so nobody watched them arrive. */
+  missedSeq: number;
+  /** Rises when everything held is dropped. An answer to an earlier generation is ignored. */
+  generation: number;
 }
 
 export interface StoredHistory {
-  latest: MessageWindow;
-  /** Stamps that were leapt over after a long absence, and may hide deletions. */
-  skipped: { after: number; until: number } | null;
+  pages: PageIndex | null;
+  /** Every edit and deletion up to this stamp has been published, held here or not. */
+  publishedStamp: number | null;
 }
-
-/** Hears of each change at least once, with the cached copy that it is about to replace. */
-export type ChangeListener = (change: Change, previous: Message | undefined) => void;
 
 interface HistoryParts {
   id: string;
   log: ChangeLog;
   stored: StoredHistory | undefined;
-  onChange: ChangeListener;
+  readSeq: () => number;
+  publish: (change: Change) => void;
+  /** What `toStored` or `isBehind` gives may have changed. */
+  onUpdate: () => void;
 }
 
-export type History = ReturnType<typeof createHistory>;
-
-/** The messages held for one conversation, kept current by events and by catching up. */
-export function createHistory({ api, cache }: SyncContext, parts: HistoryParts) {
-  const { id, log, stored, onChange } = parts;
+/** The messages held for one conversation: restoring, catching up and paging. */
+export function createHistory(context: SyncContext, parts: HistoryParts) {
+  const { api, cache } = context;
+  const { id, log, stored, readSeq, publish } = parts;
+  const params = { id };
+  const pages = createHistoryPages(cache, id, stored?.pages ?? null);
   const state = createStore<HistoryState>(() => ({
-    latest: stored?.latest ?? null,
+    latest: null,
     browsed: null,
-    loading: null,
+    loading: false,
     error: null,
+    missedSeq: 0,
+    generation: 0,
   }));
-  let skipped = stored?.skipped ?? null;
-  let leftBehind: Message[] = [];
+  const paging = createSyncTask(context, loadWantedPage);
+  let publishedStamp = stored?.publishedStamp ?? null;
+  let isKept = pages.index() !== null;
+  let restored: Promise<void> | undefined;
+  /** A page at one edge, or the messages that follow a place. It stays wanted until it has come. */
+  let wantedPage: Direction | number | null = null;
+  let jumps = 0;
   let readers = 0;
 
+  const shown = () => state.getState().browsed ?? state.getState().latest;
+  const windows = () => [state.getState().latest ?? [], state.getState().browsed ?? []].flat();
+  const lowestStamp = (among: MessageWindow[]) => Math.min(...among.map(({ stamp }) => stamp));
   const fetchPage = (query: { before?: number; after?: number }) =>
-    api.call(endpoints.listMessages, { params: { id }, query });
-  const fetchChanges = (after: number) =>
-    api.call(endpoints.listChanges, { params: { id }, query: { after } });
+    api.call(endpoints.listMessages, { params, query });
 
-  function save() {
-    cache.save('history', id, (): StoredHistory | undefined => {
-      const { latest } = state.getState();
-      return latest ? { latest: forStorage(latest), skipped } : undefined;
-    });
+  async function unlessCleared<Answer>(request: Promise<Answer>, use: (answer: Answer) => void) {
+    const { generation } = state.getState();
+    const answer = await request;
+    if (generation === state.getState().generation) use(answer);
   }
 
   /** Every update passes through the log, so no window stays behind an event that arrived. */
   function update(changes: Partial<HistoryState> = {}) {
     const before = state.getState();
     const next = { ...before, ...changes };
-    const advance = (window: MessageWindow | null) =>
-      window && bounded(log.replay(window, withChange), readers > 0);
-    const latest = advance(next.latest);
-    if (latest !== before.latest) save();
-    state.setState({ ...next, latest, browsed: readers > 0 ? advance(next.browsed) : null });
+    let latest = next.latest && log.replay(next.latest, withChange);
+    let browsed: MessageWindow | null = null;
+    if (readers > 0) {
+      const onScreen = next.browsed ? log.replay(next.browsed, withChange) : latest;
+      browsed =
+        onScreen &&
+        (detachedIfFull(onScreen, readSeq()) ?? (next.browsed && trimWhileOpen(onScreen)));
+    }
+    latest &&= readers > 0 ? trimWhileOpen(latest) : trimForCache(latest, readSeq());
+    if (latest && latest !== before.latest) pages.save(trimForCache(latest, readSeq()));
+    if (publishedStamp !== null) {
+      publishedStamp = log.replay({ stamp: publishedStamp }, (cursor) => cursor).stamp;
+    }
+    state.setState({ ...next, latest, browsed });
+    parts.onUpdate();
   }
 
-  function report(change: Change) {
-    const { latest, browsed } = state.getState();
-    const copyIn = (messages: Message[] = []) => messages.find((one) => one.id === change.id);
-    onChange(change, copyIn(latest?.messages) ?? copyIn(browsed?.messages) ?? copyIn(leftBehind));
+  function restore(): Promise<void> {
+    restored ??= unlessCleared(pages.read(), (latest) => {
+      if (latest) update({ latest });
+      else if (pages.index()) pages.clear();
+    });
+    return restored;
   }
 
-  function cursor(): number | null {
-    const { latest, browsed } = state.getState();
-    return latest && Math.min(latest.stamp, browsed?.stamp ?? Infinity);
+  function loadNewest() {
+    return unlessCleared(fetchPage({}), (page) => {
+      page.messages.forEach(publish);
+      // Whoever is reading keeps their place, and pages on from it.
+      const reading = shown()?.messages.length ? shown() : null;
+      const isLeftBehind = reading && page.stamp - reading.stamp > LONGEST_CATCH_UP;
+      const browsed = isLeftBehind ? { ...reading, hasNewer: true } : state.getState().browsed;
+      update({ latest: windowOf(page), browsed, missedSeq: page.stamp, error: null });
+    });
   }
 
-  async function leapToNewest(after: number) {
-    const latest = windowOf(await fetchPage({}));
-    leftBehind = state.getState().latest?.messages ?? [];
-    skipped = { after: Math.min(after, skipped?.after ?? after), until: latest.stamp };
-    latest.messages.forEach(report);
-    update({ latest, browsed: null, error: null });
+  /** A window that was fetched meanwhile has a cursor of its own, and is left alone. */
+  function applyChanges(after: number, cursor: number, changes: Message[], hasNew: boolean) {
+    changes.forEach(publish);
+    if (publishedStamp !== null && publishedStamp >= after) {
+      publishedStamp = Math.max(publishedStamp, cursor);
+    }
+    const caughtUp = (window: MessageWindow | null) =>
+      window && (hasNew || window.hasNewer) && window.stamp >= after && window.stamp < cursor
+        ? changes.reduce(withChange, { ...window, stamp: cursor })
+        : window;
+    const { latest, browsed, missedSeq } = state.getState();
+    update({
+      latest: caughtUp(latest),
+      browsed: caughtUp(browsed),
+      missedSeq: hasNew ? cursor : missedSeq,
+    });
+  }
+
+  /** Changes come in stamp order, so showing only some of them could leave a hole between places. */
+  async function fetchAllChanges(after: number): Promise<{ messages: Message[]; cursor: number }> {
+    const page = await api.call(endpoints.listChanges, { params, query: { after } });
+    if (!page.has_more) return page;
+    const rest = await fetchAllChanges(page.cursor);
+    return { ...rest, messages: [...page.messages, ...rest.messages] };
+  }
+
+  /** The cursor of the windows that take new messages, and that of all that takes only revisions. */
+  const changeCursor = () => lowestStamp(windows().filter(({ hasNewer }) => !hasNewer));
+  const revisionCursor = () =>
+    Math.min(publishedStamp ?? Infinity, lowestStamp(windows().filter(({ hasNewer }) => hasNewer)));
+
+  function isBehind(): boolean {
+    const cachedStamp = isKept ? (pages.index()?.stamp ?? -1) : Infinity;
+    return Math.min(cachedStamp, changeCursor(), revisionCursor()) < log.newestStamp();
   }
 
   async function catchUp() {
-    const after = cursor();
-    if (after === null) {
-      const latest = windowOf(await fetchPage({}));
-      latest.messages.forEach(report);
-      return update({ latest, error: null });
+    if (!isBehind()) return;
+    await restore();
+    const distance = log.newestStamp() - (state.getState().latest?.stamp ?? -Infinity);
+    if (isKept && distance > LONGEST_CATCH_UP) await loadNewest();
+
+    const from = changeCursor();
+    if (from < log.newestStamp()) {
+      await unlessCleared(fetchAllChanges(from), ({ messages, cursor }) =>
+        applyChanges(from, cursor, messages, true),
+      );
     }
-    if (after >= log.newestStamp()) return;
-
-    const page = await fetchChanges(after);
-    page.messages.forEach(report);
-    // Changes come in stamp order, so showing only some of them could leave a hole between places.
-    if (page.has_more) return leapToNewest(page.cursor);
-
-    const caughtUp = (window: MessageWindow | null) =>
-      // A window that was fetched meanwhile has a cursor of its own.
-      window && window.stamp >= after && window.stamp < page.cursor
-        ? page.messages.reduce(withChange, { ...window, stamp: page.cursor })
-        : window;
-    const { latest, browsed } = state.getState();
-    update({ latest: caughtUp(latest), browsed: caughtUp(browsed) });
+    const after = revisionCursor();
+    if (after < log.newestStamp()) {
+      const request = api.call(endpoints.listRevisions, { params, query: { after } });
+      await unlessCleared(request, (page) => applyChanges(after, page.cursor, page.messages, false));
+    }
   }
 
-  /** Reads one page of what was leapt over, so that deletions still reach files and drafts. */
-  async function reviewSkipped() {
-    if (!skipped) return;
-    const { after, until } = skipped;
-    const page = await fetchChanges(after);
-    page.messages.forEach(report);
-    skipped = page.has_more && page.cursor < until ? { after: page.cursor, until } : null;
-    if (!skipped) leftBehind = [];
-    save();
+  function edge(direction: Direction): number | undefined {
+    const window = shown();
+    if (direction === 'older') return window?.hasOlder ? window.messages[0]?.seq : undefined;
+    return window?.hasNewer ? (window.messages.at(-1)?.seq ?? 0) : undefined;
+  }
+
+  async function loadBeyondEdge(direction: Direction) {
+    const seq = edge(direction);
+    if (seq === undefined) return;
+    const [query, join] =
+      direction === 'older' ? [{ before: seq }, withOlderPage] : [{ after: seq }, withNewerPage];
+    await unlessCleared(fetchPage(query), (page) => {
+      const window = shown();
+      // After a jump the page no longer touches what is shown.
+      if (window && edge(direction) === seq) update({ browsed: join(window, page) });
+    });
+  }
+
+  async function loadAround(seq: number, isHeld: (window: MessageWindow) => boolean) {
+    const jump = ++jumps;
+    await restore();
+    const held = [shown(), state.getState().latest].find((window) => window && isHeld(window));
+    if (held) return held === shown() ? undefined : update({ browsed: null });
+    const both = Promise.all([fetchPage({ before: seq + 1 }), fetchPage({ after: seq })]);
+    await unlessCleared(both, ([upTo, after]) => {
+      if (jump === jumps) update({ browsed: withNewerPage(windowOf(upTo), after), error: null });
+    });
+  }
+
+  async function loadWantedPage() {
+    const page = wantedPage;
+    if (page === null) return;
+    try {
+      await (typeof page === 'number'
+        ? loadAround(page, (window) => continuesFrom(window, page))
+        : loadBeyondEdge(page));
+    } catch (error) {
+      if (page === wantedPage) update({ loading: false, error: toRequestError(error) });
+      throw error;
+    }
+    if (page === wantedPage) void want(null);
+  }
+
+  function want(page: typeof wantedPage): Promise<void> {
+    wantedPage = page;
+    update({ loading: page !== null, error: null });
+    return paging.run();
   }
 
   return {
     state,
     update,
-    report,
-    fetchPage,
+    restore,
     catchUp,
-    reviewSkipped,
-    isBehind: () => skipped !== null || (cursor() ?? -1) < log.newestStamp(),
+    isBehind,
+    toStored: (): StoredHistory => ({ pages: pages.index(), publishedStamp }),
+    cachedStamp: () => pages.index()?.stamp ?? 0,
+    heldMessages: async () => (state.getState().latest ?? (await pages.read()))?.messages ?? [],
+    isOpen: () => readers > 0,
+    /** From now on the end of the conversation is fetched and cached. */
+    keep: () => void (isKept = true),
+    /** The device holds nothing from before it learnt of the conversation. */
+    startAt: (stamp: number) => void (publishedStamp ??= stamp),
     addReaders(count: 1 | -1) {
       readers += count;
-      update({ error: null });
+      if (readers === 0) void want(null);
     },
-    clear() {
-      skipped = null;
-      leftBehind = [];
-      update({ latest: null, browsed: null });
+    load: async (direction: Direction) => {
+      if (edge(direction) !== undefined && !state.getState().loading) await want(direction);
+    },
+    loadAfter: (seq: number) => want(seq),
+    loadAgain: () => want(wantedPage),
+    jumpTo(seq: number) {
+      void want(null);
+      return loadAround(seq, ({ messages }) => messages.some((message) => message.seq === seq));
+    },
+    jumpToLatest() {
+      jumps++;
+      void want(null);
+      if (shown()?.hasNewer) update({ browsed: null });
+    },
+    clear(keepsAgain: boolean) {
+      isKept &&= keepsAgain;
+      publishedStamp = wantedPage = null;
+      pages.clear();
+      state.setState({ ...state.getInitialState(), generation: state.getState().generation + 1 });
     },
   };
 }

@@ -1,5 +1,4 @@
 import { limits, type EndpointResponse, type endpoints, type Message } from '@pgc/shared';
-import { LONGEST_CACHED_VALUE } from '../storage/cache';
 import { changed, isWhole, type Change } from './changes';
 
 /** An unbroken run of a conversation's messages, oldest first. */
@@ -14,6 +13,7 @@ export interface MessageWindow {
 type MessagePage = EndpointResponse<typeof endpoints.listMessages>;
 
 const CACHED_MESSAGES = 2 * limits.pageSize;
+const MESSAGES_ABOVE_MARKER = 20;
 const PAGED_MESSAGES = 12 * limits.pageSize;
 /** Above the paging bound, so that an arrival does not trim away what someone is reading. */
 const OPEN_MESSAGES = 20 * limits.pageSize;
@@ -22,7 +22,7 @@ export function windowOf(page: MessagePage): MessageWindow {
   return { messages: page.messages, stamp: page.stamp, hasOlder: page.has_more, hasNewer: false };
 }
 
-function covers({ messages, hasOlder, hasNewer }: MessageWindow, seq: number): boolean {
+function covers({ messages, hasOlder, hasNewer }: Omit<MessageWindow, 'stamp'>, seq: number): boolean {
   const aboveStart = !hasOlder || seq >= (messages[0]?.seq ?? Infinity);
   return aboveStart && (!hasNewer || seq <= (messages.at(-1)?.seq ?? 0));
 }
@@ -42,17 +42,28 @@ function keepNewest(window: MessageWindow, count: number): MessageWindow {
   return { ...window, messages: window.messages.slice(-count), hasOlder: true };
 }
 
-export function bounded(window: MessageWindow, isOpen: boolean): MessageWindow {
-  return keepNewest(window, isOpen ? OPEN_MESSAGES : CACHED_MESSAGES);
+const countAbove = ({ messages }: MessageWindow, seq: number) =>
+  messages.filter((message) => message.seq > seq).length;
+
+/** What the device keeps of a chat: its end, reaching back to where the reader left off. */
+export function trimForCache(window: MessageWindow, readSeq: number): MessageWindow {
+  const fromMarker = countAbove(window, readSeq) + MESSAGES_ABOVE_MARKER;
+  const count = fromMarker > PAGED_MESSAGES ? 0 : fromMarker;
+  return keepNewest(window, Math.max(count, CACHED_MESSAGES));
 }
 
-/** The newest messages that fit in one stored value. */
-export function forStorage(window: MessageWindow): MessageWindow {
-  let kept = bounded(window, false);
-  while (kept.messages.length > 1 && JSON.stringify(kept).length > LONGEST_CACHED_VALUE) {
-    kept = keepNewest(kept, Math.floor(kept.messages.length / 2));
-  }
-  return kept;
+export const trimWhileOpen = (window: MessageWindow) => keepNewest(window, OPEN_MESSAGES);
+
+/** A full window stops growing when its reader is far from its end. Otherwise this gives null. */
+export function detachedIfFull(window: MessageWindow, readSeq: number): MessageWindow | null {
+  if (window.messages.length <= OPEN_MESSAGES) return null;
+  if (countAbove(window, readSeq) < limits.pageSize) return null;
+  return { ...window, messages: window.messages.slice(0, OPEN_MESSAGES), hasNewer: true };
+}
+
+/** Whether the window holds whatever directly follows `seq`. */
+export function continuesFrom(window: Omit<MessageWindow, 'stamp'>, seq: number): boolean {
+  return covers(window, seq + 1);
 }
 
 // A joined window is only as current as its older part, hence the lower stamp in both.

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import type { Endpoints } from './endpoint';
-import { byId, id, instant, pageOf, pageQuery, searchQuery } from './fields';
+import { byId, counterParam, id, instant, pageOf, pageQuery, searchQuery } from './fields';
 import { Role } from './groups';
-import { Message } from './messages';
+import { Message, messageEndpoints } from './messages';
 import { GroupLabel, Person } from './people';
 
 export const Conversation = z.object({
@@ -29,6 +29,40 @@ export const conversationEndpoints = {
     summary: "The caller's chats, in id order so that paging misses none",
     query: pageQuery,
     response: pageOf(Conversation),
+  },
+  syncConversations: {
+    method: 'POST',
+    path: '/conversations/sync',
+    summary: "Those of the caller's chats that differ from a device's copies",
+    rate: 'read',
+    body: z.object({
+      /** From the last answer that the device had; null before its first. */
+      epoch: id.nullable(),
+      /** The `conversationChecksum` of each copy. */
+      checksums: z.array(z.uint32()),
+    }),
+    response: z.object({
+      epoch: id,
+      /** The server was put back to before the device's epoch. */
+      rewound: z.boolean(),
+      changed: z.array(
+        z.object({
+          conversation: Conversation,
+          /** A copy that got beyond this stamp in its epoch may hold what the server has lost. */
+          intact_stamp: z.int(),
+        }),
+      ),
+      /** The checksums of copies that have changed, or that the caller may no longer read. */
+      unmatched: z.array(z.uint32()),
+    }),
+  },
+  listRevisions: {
+    method: 'GET',
+    path: '/conversations/:id/revisions',
+    summary: 'Like `changes`, without the messages that are still as they were sent',
+    params: byId,
+    query: z.object({ after: counterParam }),
+    response: messageEndpoints.listChanges.response,
   },
   getConversation: {
     method: 'GET',
@@ -57,6 +91,10 @@ export const conversationEndpoints = {
     path: '/conversations/:id/read',
     summary: "Move the caller's read marker forward",
     params: byId,
-    body: z.object({ seq: z.int().nonnegative() }),
+    body: z.object({
+      seq: z.int().nonnegative(),
+      /** Answers 409 `epoch_ended` unless it is current, since `seq` may now be another message. */
+      epoch: id.nullish(),
+    }),
   },
 } as const satisfies Endpoints;

@@ -1,10 +1,10 @@
-import { limits, type Conversation, type Page } from '@pgc/shared';
+import { limits, type Conversation, type ConversationState, type Page } from '@pgc/shared';
 import { and, desc, eq, gt, ne, not, sql, type SQL } from 'drizzle-orm';
 import { hasNotBlocked } from '../../access/people';
 import type { Context } from '../../context';
 import type { Db } from '../../db/database';
 import { keyset } from '../../db/paging';
-import { fixedLimit, preparedOnce } from '../../db/prepared';
+import { fixedLimit, isAmong, preparedOnce } from '../../db/prepared';
 import {
   conversations,
   groups,
@@ -17,18 +17,47 @@ import {
 import { notFound } from '../../platform/errors';
 import { messageJson, toMessage, type MessageJson } from '../messages/message-json';
 import { groupLabelColumns, personColumns, toGroupLabel, toPerson } from '../people/person';
+import { stampAtEndOf } from './epochs';
+
+const reader = sql.placeholder('userId');
+const readSeq = sql`coalesce(${readMarkers.seq}, 0)`;
+const peerId = sql`coalesce(nullif(${conversations.userA}, ${reader}), ${conversations.userB})`;
+
+const mineAmong = (db: Db, which?: SQL) =>
+  db
+    .select({ id: participants.conversationId })
+    .from(participants)
+    .where(and(eq(participants.userId, reader), which))
+    .$dynamic();
+
+/** Each conversation's state as its reader sees it, with one `detail` that the caller works out. */
+function selectStates<Detail>(db: Db, ids: ReturnType<typeof mineAmong>, detail: SQL<Detail>) {
+  const mine = ids.as('mine');
+  return db
+    .select({
+      id: conversations.id,
+      stamp: conversations.stamp,
+      createdAt: conversations.createdAt,
+      group: groupLabelColumns,
+      role: memberships.role,
+      peer: personColumns,
+      readSeq: readSeq.mapWith(Number),
+      detail,
+    })
+    .from(mine)
+    .innerJoin(conversations, eq(conversations.id, mine.id))
+    .leftJoin(groups, eq(groups.id, conversations.groupId))
+    .leftJoin(memberships, and(eq(memberships.groupId, groups.id), eq(memberships.userId, reader)))
+    .leftJoin(users, eq(users.id, peerId))
+    .leftJoin(
+      readMarkers,
+      and(eq(readMarkers.conversationId, conversations.id), eq(readMarkers.userId, reader)),
+    )
+    .orderBy(conversations.id);
+}
 
 /** One statement, so that each count and last message agrees with its conversation's stamp. */
 function selectConversations(db: Db, which: SQL | undefined, limit: number) {
-  const userId = sql.placeholder('userId');
-  const mine = db
-    .select({ id: participants.conversationId })
-    .from(participants)
-    .where(and(eq(participants.userId, userId), which))
-    .orderBy(participants.conversationId)
-    .limit(fixedLimit(limit))
-    .as('mine');
-  const readSeq = sql`coalesce(${readMarkers.seq}, 0)`;
   const newest = (value: SQL, count: number, condition?: SQL) =>
     db
       .select({ value })
@@ -39,47 +68,35 @@ function selectConversations(db: Db, which: SQL | undefined, limit: number) {
   const isUnread = and(
     gt(messages.seq, readSeq),
     not(messages.deleted),
-    ne(messages.senderId, userId),
-    hasNotBlocked(userId, messages.senderId),
+    ne(messages.senderId, reader),
+    hasNotBlocked(reader, messages.senderId),
   );
-  const unread = newest(sql`1`, limits.unreadCount, isUnread);
-  const peerId = sql`coalesce(nullif(${conversations.userA}, ${userId}), ${conversations.userB})`;
-
-  return db
-    .select({
-      id: conversations.id,
-      stamp: conversations.stamp,
-      createdAt: conversations.createdAt,
-      group: groupLabelColumns,
-      role: memberships.role,
-      peer: personColumns,
-      readSeq: readSeq.mapWith(Number),
-      unreadCount: sql`(select count(*) from ${unread} unread)`.mapWith(Number),
-      last: sql<MessageJson | null>`${newest(sql`${messageJson}`, 1)}`,
-    })
-    .from(mine)
-    .innerJoin(conversations, eq(conversations.id, mine.id))
-    .leftJoin(groups, eq(groups.id, conversations.groupId))
-    .leftJoin(memberships, and(eq(memberships.groupId, groups.id), eq(memberships.userId, userId)))
-    .leftJoin(users, eq(users.id, peerId))
-    .leftJoin(
-      readMarkers,
-      and(eq(readMarkers.conversationId, conversations.id), eq(readMarkers.userId, userId)),
-    )
-    .orderBy(conversations.id);
+  return selectStates(
+    db,
+    mineAmong(db, which).orderBy(participants.conversationId).limit(fixedLimit(limit)),
+    sql<{ unreadCount: number; last: MessageJson | null }>`json_build_object(
+      'unreadCount', (select count(*) from ${newest(sql`1`, limits.unreadCount, isUnread)} unread),
+      'last', ${newest(sql`${messageJson}`, 1)})`,
+  );
 }
 
 type ConversationRow = Awaited<ReturnType<typeof selectConversations>>[number];
 
-const toConversation = ({ group, role, peer, last, ...row }: ConversationRow): Conversation => ({
-  id: row.id,
-  kind: group ? 'group' : 'direct',
-  group: group && role && { ...toGroupLabel(group), role },
-  peer: peer && toPerson(peer),
-  stamp: row.stamp,
-  read_seq: row.readSeq,
-  unread_count: row.unreadCount,
-  last_message: last && toMessage(last),
+function toState({ group, role, peer, ...row }: Omit<ConversationRow, 'detail'>): ConversationState {
+  return {
+    id: row.id,
+    group: group && role && { ...toGroupLabel(group), role },
+    peer: peer && toPerson(peer),
+    stamp: row.stamp,
+    read_seq: row.readSeq,
+  };
+}
+
+const toConversation = ({ detail, ...row }: ConversationRow): Conversation => ({
+  ...toState(row),
+  kind: row.group ? 'group' : 'direct',
+  unread_count: detail.unreadCount,
+  last_message: detail.last && toMessage(detail.last),
   created_at: row.createdAt.toISOString(),
 });
 
@@ -108,4 +125,31 @@ export async function getConversation({ db }: Context, userId: string, conversat
   const [row] = await conversationById(db).execute({ userId, conversationId });
   if (!row) throw notFound('chat');
   return toConversation(row);
+}
+
+const conversationsByIds = preparedOnce((db) => {
+  const which = isAmong(participants.conversationId, 'ids');
+  return selectConversations(db, which, limits.pageSize).prepare('conversations_by_ids');
+});
+
+/** A page at a time, so that no query is long. */
+export async function readConversations(db: Db, userId: string, conversationIds: string[]) {
+  const found: Conversation[] = [];
+  for (let start = 0; start < conversationIds.length; start += limits.pageSize) {
+    const ids = conversationIds.slice(start, start + limits.pageSize);
+    found.push(...(await conversationsByIds(db).execute({ userId, ids })).map(toConversation));
+  }
+  return found;
+}
+
+const allStates = preparedOnce((db) =>
+  selectStates(db, mineAmong(db), stampAtEndOf(sql.placeholder('epoch'))).prepare(
+    'conversation_states',
+  ),
+);
+
+/** Every conversation of the user's. It reads no message, and so is cheap however many there are. */
+export async function readStates(db: Db, userId: string, epoch: number | null) {
+  const rows = await allStates(db).execute({ userId, epoch });
+  return rows.map((row) => ({ ...toState(row), stampAtEndOfEpoch: row.detail }));
 }

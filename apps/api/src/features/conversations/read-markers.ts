@@ -4,6 +4,9 @@ import type { Context } from '../../context';
 import type { Db } from '../../db/database';
 import { conversations, readMarkers } from '../../db/schema';
 import { announce } from '../../platform/bus/announce';
+import { ApiError } from '../../platform/errors';
+import type { BodyOf } from '../inputs';
+import { findEpoch } from './epochs';
 
 /** Returns whether the marker moved; it never moves back. */
 async function advanceMarker(db: Db, conversationId: string, userId: string, seq: number | SQL) {
@@ -29,8 +32,10 @@ export async function startReadingAtEnd(tx: Db, conversationId: string, userId: 
   await advanceMarker(tx, conversationId, userId, sql`${end}`);
 }
 
-export async function markRead(ctx: Context, userId: string, conversationId: string, seq: number) {
+export async function markRead(ctx: Context, userId: string, conversationId: string, { seq, epoch }: BodyOf<'markRead'>) {
   const { stamp } = await requireParticipant(ctx.db, userId, conversationId);
+  if (epoch && epoch !== (await findEpoch(ctx.db, epoch)).currentId)
+    throw new ApiError(409, 'epoch_ended', 'The server has restarted. Catch up, then try again.');
   // A marker beyond the end would hide messages that are yet to come.
   const readSeq = Math.min(seq, stamp);
   if (await advanceMarker(ctx.db, conversationId, userId, readSeq))

@@ -1,0 +1,58 @@
+import { and, desc, eq, lte, max, ne, sql, type SQLWrapper } from 'drizzle-orm';
+import { QueryBuilder } from 'drizzle-orm/pg-core';
+import type { Db } from '../../db/database';
+import { fixedLimit, preparedOnce } from '../../db/prepared';
+import { conversations, epochs, epochStamps } from '../../db/schema';
+import { single } from '../../db/single';
+
+/** The stamp that a row of `conversations` had when the epoch with this number ended. */
+export function stampAtEndOf(epoch: number | SQLWrapper) {
+  const recorded = new QueryBuilder()
+    .select({ stamp: epochStamps.stamp })
+    .from(epochStamps)
+    .where(and(eq(epochStamps.conversationId, conversations.id), lte(epochStamps.epoch, epoch)))
+    .orderBy(desc(epochStamps.epoch))
+    .limit(fixedLimit(1));
+  return sql`coalesce(${recorded}, 0)`.mapWith(Number);
+}
+
+/**
+ * A server cannot know that it starts on an older copy of its data. So it records how far the last
+ * epoch got in this copy, and a device that saw that epoch get further knows what was lost.
+ */
+export function beginEpoch(db: Db): Promise<void> {
+  return db.transaction(async (tx) => {
+    await tx.execute(sql`select pg_advisory_xact_lock(hashtext('epochs'))`);
+    const ended = single(await tx.select({ last: max(epochs.number) }).from(epochs)).last ?? 0;
+    const changed = tx
+      .select({
+        conversationId: conversations.id,
+        epoch: sql<number>`${ended}::integer`.as('epoch'),
+        stamp: conversations.stamp,
+      })
+      .from(conversations)
+      .where(ne(conversations.stamp, stampAtEndOf(ended)))
+      // Another server may be deleting one.
+      .for('key share');
+    await tx.insert(epochStamps).select(changed);
+    await tx.insert(epochs).values({ number: ended + 1 });
+  });
+}
+
+const currentAndGiven = preparedOnce((db) => {
+  const given = db
+    .select({ number: epochs.number })
+    .from(epochs)
+    .where(eq(epochs.id, sql.placeholder('epochId')));
+  return db
+    .select({ currentId: epochs.id, number: sql<number | null>`${given}` })
+    .from(epochs)
+    .orderBy(desc(epochs.number))
+    .limit(fixedLimit(1))
+    .prepare('current_and_given_epoch');
+});
+
+/** `number` is null for an epoch that this database never had. */
+export async function findEpoch(db: Db, epochId: string | null) {
+  return single(await currentAndGiven(db).execute({ epochId }));
+}

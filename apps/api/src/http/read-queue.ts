@@ -1,0 +1,39 @@
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import PQueue from 'p-queue';
+import { unavailable } from '../platform/errors';
+
+/** Few enough that a send never waits behind a crowd of reads for a database connection. */
+const READS_AT_ONCE = 8;
+
+/** A request that has been let in is finished before another is begun. */
+const priorities = { authentication: 0, handler: 1 };
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    /** Runs one step of the request: a write's at once, and a read's when its turn comes. */
+    inTurn<Result>(step: keyof typeof priorities, work: () => Promise<Result>): Promise<Result>;
+  }
+}
+
+export function bucketOf({ routeOptions, method }: FastifyRequest) {
+  return routeOptions.config.rate ?? (['GET', 'HEAD'].includes(method) ? 'read' : 'write');
+}
+
+/**
+ * After a restart every app asks at once. Reads wait here and not in the database's own queue, so
+ * that those whose callers have given up meanwhile cost nothing.
+ */
+export function queueReads(app: FastifyInstance): void {
+  const queue = new PQueue({ concurrency: READS_AT_ONCE });
+  app.decorateRequest('inTurn', function <
+    Result,
+  >(this: FastifyRequest, step: keyof typeof priorities, work: () => Promise<Result>) {
+    const isRead = ['read', 'connect'].includes(bucketOf(this));
+    if (!isRead || this.routeOptions.config.public) return work();
+    const { socket } = this;
+    return queue.add(
+      () => (socket.destroyed || socket.readableEnded ? Promise.reject(unavailable()) : work()),
+      { priority: priorities[step], throwOnTimeout: true },
+    );
+  });
+}
