@@ -1,4 +1,5 @@
 import type { AddressInfo } from 'node:net';
+import { beginEpoch } from './features/conversations/epochs';
 import type { Job } from './features/job';
 import { importUnsentMail } from './features/mail/import-unsent-mail';
 import { createApp } from './http/create-app';
@@ -18,6 +19,7 @@ interface ServerOptions extends ContextOptions {
 async function assemble(options: ServerOptions, closers: Closers) {
   const { ctx, finishBackgroundWork } = await openContext(options, closers);
   await importUnsentMail(ctx);
+  await beginEpoch(ctx.db);
   const app = closers.use(await createApp(ctx, options.browserBuildDir ?? browserBuildDir));
   const router = createRouter(app);
   for (const addRoutes of routes) await addRoutes(router, ctx);

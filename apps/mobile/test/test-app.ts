@@ -51,11 +51,15 @@ async function openTab(hardware: Hardware, serverUrl: string, timings: Timings) 
     get account() {
       return tab.session().account;
     },
-    launch() {
+    /** The chats' cached messages are read at once, as if each had been opened. */
+    async launch() {
       const run = hardware.boot();
       powerOff = run.powerOff;
       tab.client = createClient(run.device, serverUrl, timings);
-      return tab.client.start();
+      await tab.client.start();
+      const chats = tab.account?.chats;
+      const ids = Object.keys(chats?.list.getState().byId ?? {});
+      await Promise.all(ids.map((id) => chats.chat(id).restore()));
     },
     /** The app gets no chance to save anything. Stopping it afterwards only ends its timers. */
     kill() {

@@ -5,6 +5,7 @@ import type { Caller, Context } from '../context';
 import { authenticate } from '../features/accounts/sessions';
 import { ApiError } from '../platform/errors';
 import { networkOf } from '../platform/ratelimit/network-of';
+import { bucketOf, queueReads } from './read-queue';
 import type { Bucket } from '../platform/ratelimit/rate-limiter';
 
 declare module 'fastify' {
@@ -29,13 +30,14 @@ export function bearerToken(headers: IncomingHttpHeaders): string | undefined {
 /** Every route needs a session and has a rate limit, both checked before its body is read. */
 export function guardRoutes(app: FastifyInstance, ctx: Context): void {
   app.decorateRequest('caller');
+  queueReads(app);
   app.addHook('onRequest', async (request) => {
     const { config } = request.routeOptions;
-    const bucket = config.rate ?? (['GET', 'HEAD'].includes(request.method) ? 'read' : 'write');
+    const bucket = bucketOf(request);
     if (config.public || request.is404) return ctx.limiter.take(bucket, networkOf(request.ip));
 
     const token = bearerToken(request.headers);
-    const caller = token && (await authenticate(ctx, token));
+    const caller = token && (await request.inTurn('authentication', () => authenticate(ctx, token)));
     if (!caller) throw new ApiError(401, 'unauthorized', 'Sign in to continue');
     request.caller = caller;
     await ctx.limiter.take(bucket, caller.userId);

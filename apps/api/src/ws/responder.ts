@@ -1,5 +1,6 @@
 import type { ServerFrame } from '@pgc/shared';
 import type { Context } from '../context';
+import { checksumOfChatList } from '../features/conversations/sync';
 import type { SendQueue } from '../features/messages/send/send-queue';
 import { ApiError, unavailable } from '../platform/errors';
 import type { Connection } from './connection';
@@ -49,6 +50,9 @@ export class Responder {
       this.countFrame(senderId);
       if (frame instanceof ApiError) throw frame;
       if (frame.type === 'ping') return { type: 'pong' };
+      if (frame.type === 'checksum.get') {
+        return { type: 'checksum', checksum: await checksumOfChatList(this.ctx, senderId) };
+      }
       const result = await this.sends.submit({ senderId, frame });
       if (result instanceof ApiError) throw result;
       const { id, seq } = result;

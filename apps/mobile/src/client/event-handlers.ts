@@ -16,9 +16,8 @@ export interface AccountParts extends OutboxContext {
   push: PushService;
 }
 
-function eraseTraces({ outbox, push }: AccountParts, change: Change, previous?: Change) {
-  const { conversation_id: conversationId } = change;
-  const seq = change.seq ?? previous?.seq;
+function eraseTraces({ outbox, push }: AccountParts, change: Change) {
+  const { conversation_id: conversationId, seq } = change;
   return Promise.allSettled([
     outbox.eraseQuotes(conversationId, change.id),
     push.dismiss(
@@ -30,7 +29,7 @@ function eraseTraces({ outbox, push }: AccountParts, change: Change, previous?: 
   ]);
 }
 
-export function messageChanged(parts: AccountParts, change: Change, previous?: Change) {
+export function messageChanged(parts: AccountParts, change: Change) {
   const { people, outbox, lists } = parts;
   if (isWhole(change)) {
     // Looked up now, so that a chat that is first opened offline still shows names.
@@ -38,7 +37,7 @@ export function messageChanged(parts: AccountParts, change: Change, previous?: C
     // If this cannot be stored, the entry is sent again and the server repeats its ack.
     if (change.sender_id === people.me().id) outbox.confirm(change).catch(() => undefined);
   }
-  if (change.deleted) void eraseTraces(parts, change, previous);
+  if (change.deleted) void eraseTraces(parts, change);
   if (change.deleted || change.attachments?.length || change.link_preview) {
     lists.sharedItemsChanged(change.conversation_id, change.deleted === true);
   }
@@ -79,7 +78,9 @@ function topicsChanged(
   lists.refreshTopics(frame.topics, frame.group_id);
   if (concerns('people')) people.refresh(frame.user_id);
   if (concerns('me', 'blocks')) void refreshMeAndChats(parts);
-  else if (concerns('conversations', 'group', 'members', 'people')) void chats.refresh();
+  else if (concerns('conversations') && frame.group_id) void chats.refreshOne({ group_id: frame.group_id });
+  else if (concerns('people') && frame.user_id) void chats.refreshOne({ user_id: frame.user_id });
+  else if (concerns('conversations')) void chats.refresh();
 }
 
 export function frameArrived(parts: AccountParts, frame: ServerFrame) {

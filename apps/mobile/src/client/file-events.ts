@@ -9,6 +9,7 @@ export const keepFilesInStep = ({ events }: Chats, fileCache: FileCache): Unsubs
     if (change.deleted) await fileCache.release([change.id]);
     else if (isWhole(change)) await fileCache.retainMessage(change);
   }),
+  events.conversationReset.subscribe(({ id }) => fileCache.release([id])),
   events.conversationLost.subscribe(({ id, group }) =>
     fileCache.release(group ? [id, group.id] : [id]),
   ),

@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { Fragment, useCallback, useRef, useState, type ReactElement } from 'react';
-import type { NativeScrollEvent } from 'react-native';
+import type { LayoutChangeEvent, NativeScrollEvent } from 'react-native';
 
 export interface ChatScrollerProps<Row extends { key: string }> {
   label: string;
@@ -15,6 +15,7 @@ export interface ChatScrollerProps<Row extends { key: string }> {
   onNearStart: () => void;
   onNearEnd: () => void;
   onLowestInView: (row: Row) => void;
+  /** The last of the rows is the end only while `followsEnd` holds. */
   onAtEndChange: (atEnd: boolean) => void;
 }
 
@@ -30,21 +31,36 @@ export function ChatScroller<Row extends { key: string }>({
   ...props
 }: ChatScrollerProps<Row>) {
   const [startIndex] = useState(props.startIndex);
-  const wasAtEnd = useRef<boolean>(null);
+  const list = useRef<FlashListRef<Row>>(null);
+  const wasAtEnd = useRef(startIndex === undefined ? true : null);
+  const height = useRef<number>(null);
   // The list reuses its views. The key keeps one row's state from passing to another.
   const renderItem = useCallback(
     ({ item }: { item: Row }) => <Fragment key={item.key}>{renderRow(item)}</Fragment>,
     [renderRow],
   );
 
-  function scrolled({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent) {
-    const atEnd = contentSize.height - contentOffset.y <= layoutMeasurement.height * (1 + END_ZONE);
+  function report(atEnd: boolean) {
     if (atEnd !== wasAtEnd.current) props.onAtEndChange(atEnd);
     wasAtEnd.current = atEnd;
   }
 
+  function scrolled({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent) {
+    // A scroll event can tell of a smaller height before `onLayout` does, and the reader has not moved.
+    const visible = Math.max(layoutMeasurement.height, height.current ?? 0);
+    report(props.followsEnd && contentSize.height - contentOffset.y <= visible * (1 + END_ZONE));
+  }
+
+  /** FlashList reads its height before it has measured it, so the keyboard would hide the end. */
+  function resized({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    const hasShrunk = layout.height < (height.current ?? 0);
+    height.current = layout.height;
+    if (hasShrunk && wasAtEnd.current) void list.current?.scrollToEnd({ animated: false });
+  }
+
   return (
     <FlashList
+      ref={list}
       aria-label={props.label}
       data={rows}
       keyExtractor={keyOf}
@@ -63,11 +79,11 @@ export function ChatScroller<Row extends { key: string }>({
         // The report comes after a delay, in which its row may have gone.
         if (!lowest?.item) return;
         props.onLowestInView(lowest.item);
-        // A list that opens at its very first row never reports a scroll.
-        if (startIndex === 0 && wasAtEnd.current === null)
-          props.onAtEndChange(lowest.item === rows.at(-1));
+        // A list that needs no scrolling to reach its starting row never reports a scroll.
+        if (wasAtEnd.current === null) report(props.followsEnd && lowest.item === rows.at(-1));
       }}
       onScroll={(event) => scrolled(event.nativeEvent)}
+      onLayout={resized}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
     />

@@ -43,12 +43,12 @@ export function ChatScroller<Row extends { key: string }>({
     const lowest = rows[bottom];
     if (!view || !lowest) return;
 
-    const atEnd = view.atEnd && bottom === rows.length - 1;
+    const atEnd = props.followsEnd && view.atEnd && bottom === rows.length - 1;
     props.onLowestInView(lowest);
     props.onAtEndChange(atEnd);
     if (plan.isNearStart(top)) props.onNearStart();
     if (plan.isNearEnd(bottom)) props.onNearEnd();
-    const next = plan.around(run, top, bottom, atEnd && props.followsEnd);
+    const next = plan.around(run, top, bottom, atEnd);
     if (next !== run) startTransition(() => setRun(next));
   });
 

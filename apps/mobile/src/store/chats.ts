@@ -1,9 +1,9 @@
 import type { Conversation, Message } from '@pgc/shared';
-import { useEffect, useMemo } from 'react';
+import { useLayoutEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { bubblesBelow } from '../outbox/queue';
-import { latestFirst } from '../sync/summary';
+import { latestFirst } from '../sync/chats';
 import { statusOf, type Paged } from './endpoints';
 import { useEntries } from './outbox';
 import { useAccount } from './providers';
@@ -56,32 +56,29 @@ export type Timeline = ReturnType<typeof useTimeline>;
 export function useTimeline(conversationId: string) {
   const { chats, userId } = useAccount();
   const chat = chats.chat(conversationId);
-  const { latest, browsed, loading, error } = useStore(chat.history);
+  const { latest, browsed, error, ...progress } = useStore(chat.history);
   const entries = useEntries(conversationId);
 
-  useEffect(() => chat.open(), [chat]);
+  // Before the list's own effects, which may ask for a page.
+  useLayoutEffect(() => chat.open(), [chat]);
 
-  const actions = useMemo(
-    () => ({
-      loadOlder: () => void chat.load('older'),
-      loadNewer: () => void chat.load('newer'),
-      retry: () => void (chat.history.getState().latest ? chat.loadAgain() : chat.reload()),
-      jumpTo: chat.jumpTo,
-      jumpToLatest: chat.jumpToLatest,
-    }),
-    [chat],
-  );
   const window = browsed ?? latest;
   const unsent = useMemo(() => bubblesBelow(window, entries, userId), [window, entries, userId]);
 
   return {
-    ...actions,
+    ...progress,
+    chat,
+    latest: latest?.messages,
     messages: window?.messages ?? NO_MESSAGES,
     unsent,
     status: statusOf(window !== null, error),
     error,
     hasOlder: window?.hasOlder ?? false,
     hasNewer: window?.hasNewer ?? false,
-    loading,
+    /** Its messages are being read from storage, which is too quick for a spinner. */
+    isRestoring: !window && chat.cachedStamp() > 0,
+    loadOlder: () => void chat.load('older'),
+    loadNewer: () => void chat.load('newer'),
+    retry: () => void chat.retry(),
   };
 }

@@ -4,7 +4,7 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 /** A whole message, or the fields of one that an event changed. */
 export type Change = Pick<Message, 'id' | 'conversation_id' | 'stamp'> & Partial<Message>;
 
-export const isWhole = (change: Change): change is Message => change.seq !== undefined;
+export const isWhole = (change: Change): change is Message => change.sender_id !== undefined;
 
 export function changeOf(frame: Extract<ServerFrame, { stamp: number }>): Change {
   if ('message' in frame) return frame.message;
@@ -16,6 +16,7 @@ export function changeOf(frame: Extract<ServerFrame, { stamp: number }>): Change
     id,
     conversation_id,
     stamp,
+    seq: frame.seq,
     deleted: true,
     body: '',
     mention_ids: [],

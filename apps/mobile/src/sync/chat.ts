@@ -61,6 +61,7 @@ export function createChat(context: SyncContext, owner: ChatOwner, id: string, s
     readSeq: () => readSeq,
     publish,
     onUpdate: settle,
+    onPageLoaded: catchUpIfBehind,
   });
   const catchUp = createSyncTask(context, bringUpToDate);
   let summary = stored?.summary ?? null;
@@ -107,6 +108,9 @@ export function createChat(context: SyncContext, owner: ChatOwner, id: string, s
     const shown = shownSummary();
     if (shown) owner.show(shown);
     cache.save('chat', id, toStored);
+  }
+
+  function catchUpIfBehind() {
     if (isBehind()) catchUp.runSoon();
   }
 
@@ -117,6 +121,7 @@ export function createChat(context: SyncContext, owner: ChatOwner, id: string, s
     if (unread === undefined) refetchesAsked++;
     summary = { ...summary, read_seq: seq, unread_count: unread ?? summary.unread_count };
     settle();
+    catchUpIfBehind();
   }
 
   function takeSummary(fresh: Conversation, refetchesAnswered: number) {
@@ -145,8 +150,11 @@ export function createChat(context: SyncContext, owner: ChatOwner, id: string, s
   async function refetchSummary() {
     const [asked, expectedStamp] = [refetchesAsked, log.newestStamp()];
     const fresh = await api.call(endpoints.getConversation, { params });
-    if (fresh.stamp < expectedStamp) owner.syncSoon();
-    else if (summary) takeSummary(fresh, asked);
+    if (fresh.stamp < expectedStamp) {
+      owner.syncSoon();
+      throw new Error('The server has lost part of this chat');
+    }
+    if (summary) takeSummary(fresh, asked);
   }
 
   async function bringUpToDate() {
@@ -154,7 +162,7 @@ export function createChat(context: SyncContext, owner: ChatOwner, id: string, s
       await history.catchUp();
       if (hasUnsentMarker()) await sendMarker();
       if (summaryIsBehind()) await refetchSummary();
-      if (isBehind()) catchUp.runSoon();
+      catchUpIfBehind();
     } catch (error) {
       if (!latest() && history.isOpen()) history.state.setState({ error: toRequestError(error) });
       if (!serverAnswered(error, 404) && !serverAnswered(error, 409)) throw error;
@@ -206,7 +214,7 @@ export function createChat(context: SyncContext, owner: ChatOwner, id: string, s
       if (change) publish(change);
       log.note(stamp, change);
       history.update();
-      void history.restore();
+      void history.restore().then(catchUpIfBehind);
     },
     /** Call it before asking for a summary, and give the answer to the function that it returns. */
     expectSummary() {
@@ -221,6 +229,7 @@ export function createChat(context: SyncContext, owner: ChatOwner, id: string, s
       if (seq <= readSeq) return;
       readSeq = seq;
       settle();
+      catchUpIfBehind();
     },
     open(): Unsubscribe {
       history.keep();

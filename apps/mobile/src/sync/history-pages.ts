@@ -46,11 +46,8 @@ export function createHistoryPages(cache: Cache, conversationId: string, stored:
     return { messages, checksum: checksumOf(messages) };
   }
 
-  return {
-    index: () => index,
-
     /** Another tab may have rewritten a page. Only the newest pages that still fit are taken. */
-    async read(): Promise<MessageWindow | null> {
+    async function read(keep: boolean): Promise<MessageWindow | null> {
       const listed = index;
       if (!listed) return null;
       const ids = listed.pages.map(({ id }) => id);
@@ -61,7 +58,7 @@ export function createHistoryPages(cache: Cache, conversationId: string, stored:
         if (checksumOf(messages) === page.checksum) fitting.set(page.id, { ...page, messages });
         else fitting.clear();
       }
-      if (index === listed && saved.size === 0) saved = fitting;
+      if (keep && index === listed) saved = fitting;
 
       const isWhole = fitting.size === ids.length;
       if (!isWhole && fitting.size === 0) return null;
@@ -71,7 +68,14 @@ export function createHistoryPages(cache: Cache, conversationId: string, stored:
         hasOlder: listed.hasOlder || !isWhole,
         hasNewer: false,
       };
-    },
+    }
+
+  return {
+    index: () => index,
+
+    read: () => read(false),
+    /** Also remembers the pages, so that `save` writes only those that change. */
+    restore: () => read(true),
 
     save({ messages, stamp, hasOlder }: MessageWindow) {
       const firstBefore = index?.pages[0]?.id;

@@ -47,8 +47,9 @@ interface HistoryParts {
   stored: StoredHistory | undefined;
   readSeq: () => number;
   publish: (change: Change) => void;
-  /** What `toStored` or `isBehind` gives may have changed. */
   onUpdate: () => void;
+  /** A page that was slow to come may have some catching up to do. */
+  onPageLoaded: () => void;
 }
 
 /** The messages held for one conversation: restoring, catching up and paging. */
@@ -108,7 +109,7 @@ export function createHistory(context: SyncContext, parts: HistoryParts) {
   }
 
   function restore(): Promise<void> {
-    restored ??= unlessCleared(pages.read(), (latest) => {
+    restored ??= unlessCleared(pages.restore(), (latest) => {
       if (latest) update({ latest });
       else if (pages.index()) pages.clear();
     });
@@ -181,6 +182,11 @@ export function createHistory(context: SyncContext, parts: HistoryParts) {
     }
   }
 
+  function browse(browsed: MessageWindow) {
+    update({ browsed, error: null });
+    parts.onPageLoaded();
+  }
+
   function edge(direction: Direction): number | undefined {
     const window = shown();
     if (direction === 'older') return window?.hasOlder ? window.messages[0]?.seq : undefined;
@@ -195,7 +201,7 @@ export function createHistory(context: SyncContext, parts: HistoryParts) {
     await unlessCleared(fetchPage(query), (page) => {
       const window = shown();
       // After a jump the page no longer touches what is shown.
-      if (window && edge(direction) === seq) update({ browsed: join(window, page) });
+      if (window && edge(direction) === seq) browse(join(window, page));
     });
   }
 
@@ -206,7 +212,7 @@ export function createHistory(context: SyncContext, parts: HistoryParts) {
     if (held) return held === shown() ? undefined : update({ browsed: null });
     const both = Promise.all([fetchPage({ before: seq + 1 }), fetchPage({ after: seq })]);
     await unlessCleared(both, ([upTo, after]) => {
-      if (jump === jumps) update({ browsed: withNewerPage(windowOf(upTo), after), error: null });
+      if (jump === jumps) browse(withNewerPage(windowOf(upTo), after));
     });
   }
 
@@ -253,11 +259,11 @@ export function createHistory(context: SyncContext, parts: HistoryParts) {
     },
     loadAfter: (seq: number) => want(seq),
     loadAgain: () => want(wantedPage),
-    jumpTo(seq: number) {
+    jumpTo: async (seq: number) => {
+      await loadAround(seq, ({ messages }) => messages.some((message) => message.seq === seq));
       void want(null);
-      return loadAround(seq, ({ messages }) => messages.some((message) => message.seq === seq));
     },
-    jumpToLatest() {
+    jumpToLatest: () => {
       jumps++;
       void want(null);
       if (shown()?.hasNewer) update({ browsed: null });

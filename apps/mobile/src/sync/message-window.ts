@@ -48,8 +48,8 @@ const countAbove = ({ messages }: MessageWindow, seq: number) =>
 /** What the device keeps of a chat: its end, reaching back to where the reader left off. */
 export function trimForCache(window: MessageWindow, readSeq: number): MessageWindow {
   const fromMarker = countAbove(window, readSeq) + MESSAGES_ABOVE_MARKER;
-  const count = fromMarker > PAGED_MESSAGES ? 0 : fromMarker;
-  return keepNewest(window, Math.max(count, CACHED_MESSAGES));
+  const reachesMarker = fromMarker <= PAGED_MESSAGES && continuesFrom(window, readSeq);
+  return keepNewest(window, Math.max(reachesMarker ? fromMarker : 0, CACHED_MESSAGES));
 }
 
 export const trimWhileOpen = (window: MessageWindow) => keepNewest(window, OPEN_MESSAGES);

@@ -17,7 +17,7 @@ export type SendFrame = z.infer<typeof SendFrame>;
 
 export const ClientFrame = z.discriminatedUnion(
   'type',
-  [SendFrame, z.object({ type: z.literal('ping') })],
+  [SendFrame, z.object({ type: z.literal('ping') }), z.object({ type: z.literal('checksum.get') })],
   'Unknown frame type',
 );
 export type ClientFrame = z.infer<typeof ClientFrame>;
@@ -33,7 +33,7 @@ export const ServerFrame = z.discriminatedUnion('type', [
   frame('message.rejected', { client_id: z.string(), error: ErrorDetail }),
   frame('message.new', { stamp, message: Message }),
   frame('message.updated', { stamp, message: Message }),
-  frame('message.deleted', { stamp, conversation_id: id, message_id: id }),
+  frame('message.deleted', { stamp, conversation_id: id, message_id: id, seq: z.int() }),
   frame('reaction.changed', {
     stamp,
     conversation_id: id,
@@ -45,6 +45,8 @@ export const ServerFrame = z.discriminatedUnion('type', [
   frame('changed', { topics: z.array(Topic), group_id: id.optional(), user_id: id.optional() }),
   frame('notification', { notification: NotificationPayload }),
   frame('pong', {}),
+  /** Answers `checksum.get` with the `chatListChecksum` of the user's conversations. */
+  frame('checksum', { checksum: z.uint32() }),
   frame('error', { error: ErrorDetail }),
 ]);
 export type ServerFrame = z.infer<typeof ServerFrame>;

@@ -2,6 +2,7 @@ export * from './accounts';
 export * from './activity';
 export * from './client-ids';
 export * from './content';
+export * from './epochs';
 export * from './files';
 export * from './groups';
 export * from './jobs';

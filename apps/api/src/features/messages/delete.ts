@@ -59,11 +59,12 @@ export async function deleteMessage(ctx: Context, userId: string, messageId: str
       removed = await emptyMessage(tx, messageId);
       return true;
     },
-    describe: ({ stamp, conversation_id, id }) => ({
+    describe: ({ stamp, conversation_id, id, seq }) => ({
       type: 'message.deleted',
       stamp,
       conversation_id,
       message_id: id,
+      seq,
     }),
   });
   if (!found) throw notFound('message');

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { makeStyles } from '../../theme';
 import { Composer } from './composer/Composer';
 import { MessageList } from './timeline/MessageList';
-import type { JumpRequest } from './timeline/use-place';
+import type { JumpRequest } from './timeline/use-position';
 
 interface ChatViewProps extends JumpRequest {
   conversationId: string;

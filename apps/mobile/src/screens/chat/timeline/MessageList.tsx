@@ -1,9 +1,11 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 import { EmptyState, Pending } from '../../../components';
 import { ChatScroller } from '../../../native/ChatScroller';
-import { useAccount, useMe, useTimeline } from '../../../store';
-import { firstUnreadOf } from '../../../sync/summary';
+import { useAccount, useInForeground, useMe, useTimeline, type Timeline } from '../../../store';
+import { isUnread } from '../../../sync/chat';
+import { continuesFrom } from '../../../sync/message-window';
 import { makeStyles } from '../../../theme';
 import { ChatContext, type ChatActions } from '../chat-context';
 import { MessageRow } from '../message/MessageRow';
@@ -13,26 +15,42 @@ import { PagingStatus } from './PagingStatus';
 import { leastHeightOf } from './least-height';
 import { isStored, toRows, type ChatRow } from './rows';
 import { useChatViewer } from './use-chat-viewer';
-import { usePlace, type JumpRequest } from './use-place';
+import { usePosition, type JumpRequest } from './use-position';
 import { useReading } from './use-reading';
 
 type MessageListProps = JumpRequest & Pick<ChatActions, 'conversationId' | 'groupId'>;
 
-export function MessageList({ conversationId, groupId, ...request }: MessageListProps) {
+export function MessageList(props: MessageListProps) {
+  const timeline = useTimeline(props.conversationId);
+  // A position means nothing once the messages that it was among have been dropped.
+  return <Messages key={timeline.generation} timeline={timeline} {...props} />;
+}
+
+function Messages({ timeline, conversationId, groupId, ...request }: MessageListProps & { timeline: Timeline }) {
   const styles = useStyles();
   const { drafts } = useAccount();
   const me = useMe();
-  const timeline = useTimeline(conversationId);
+  const focused = useIsFocused();
+  const looking = useInForeground() && focused;
   const { messages, unsent, hasOlder, hasNewer, error } = timeline;
-  const { place, highlighted, jumpTo, jumpToLatest } = usePlace(timeline, request);
-  const { unreadAfter, sawUpTo } = useReading(conversationId);
+  const position = usePosition(timeline, looking, request);
+  const { at, unreadAfter, lacksUnread, highlighted, jumpTo, jumpToLatest } = position;
+  const listKey = `${position.turn} ${lacksUnread} ${timeline.status === 'ready'}`;
+  const sawUpTo = useReading(conversationId, looking, listKey);
   const openPhoto = useChatViewer(messages, groupId);
   const [menuKey, setMenuKey] = useState<string>();
-  const [scrolledInTurn, setScrolledInTurn] = useState<number | null>(null);
-  const isAway = hasNewer || scrolledInTurn === place?.turn;
+  const isAway = hasNewer || lacksUnread || position.isAway;
+  const [failedKey, setFailedKey] = useState<string>();
+  const hasFailed = failedKey === listKey;
+  if (lacksUnread && error && !hasFailed) setFailedKey(listKey);
 
-  const firstUnread = unreadAfter === null ? undefined : firstUnreadOf(timeline, unreadAfter, me);
-  const startSeq = place?.at === 'unread' ? firstUnread?.seq : place?.at;
+  const aboveMarker =
+    unreadAfter !== null && continuesFrom(timeline, unreadAfter)
+      ? messages.filter(({ seq }) => seq > unreadAfter)
+      : [];
+  const firstUnread = aboveMarker.find((message) => isUnread(message, 0, me));
+  const unreadStart = lacksUnread && !hasNewer ? messages[0] : (firstUnread ?? aboveMarker[0]);
+  const startSeq = at === 'unread' ? unreadStart?.seq : at;
   // The oldest row's heading depends on the page above it, whose arrival would move what is read.
   const holdsBackOldest = hasOlder && messages.length > 1 && messages[0]?.seq !== startSeq;
   const rows = useMemo(
@@ -56,20 +74,22 @@ export function MessageList({ conversationId, groupId, ...request }: MessageList
   const showWhatWasSent = useEffectEvent(() => isAway && jumpToLatest());
   useEffect(() => drafts.onSend(conversationId, () => showWhatWasSent()), [drafts, conversationId]);
 
-  if (timeline.status !== 'ready' || !place) {
-    return <Pending error={error} onRetry={timeline.retry} />;
+  // Without a connection, what the device does hold is shown: some messages, or only unsent ones.
+  const isWaiting = timeline.status === 'ready' ? lacksUnread && !hasFailed : unsent.length === 0;
+  if (isWaiting || at === null) {
+    return timeline.isRestoring ? null : <Pending error={error} onRetry={timeline.retry} />;
   }
   if (rows.length === 0) {
     const message = 'Say hello, or send a photo, a link or a document.';
     return <EmptyState icon="chat" title="No messages yet" message={message} />;
   }
 
-  const start = rows.findIndex(({ item }) => item.seq === startSeq);
+  const start = rows.findIndex(({ item }) => isStored(item) && item.seq === startSeq);
   return (
     <ChatContext value={actions}>
       <View style={styles.list}>
         <ChatScroller
-          key={place.turn}
+          key={listKey}
           label="Messages"
           rows={rows}
           renderRow={renderRow}
@@ -78,10 +98,11 @@ export function MessageList({ conversationId, groupId, ...request }: MessageList
           followsEnd={!hasNewer}
           onNearStart={() => error ?? timeline.loadOlder()}
           onNearEnd={() => error ?? timeline.loadNewer()}
-          onLowestInView={({ item }) =>
-            sawUpTo((isStored(item) ? item : messages.at(-1))?.seq ?? 0)
-          }
-          onAtEndChange={(atEnd) => setScrolledInTurn(atEnd ? null : place.turn)}
+          onLowestInView={({ item }) => {
+            // The marker is one place, so moving it would also pass the messages that are lacking.
+            if (!lacksUnread) sawUpTo((isStored(item) ? item : messages.at(-1))?.seq ?? 0);
+          }}
+          onAtEndChange={(atEnd) => position.setAway(!atEnd)}
         />
         <PagingStatus timeline={timeline} />
         {isAway && <JumpToLatest onPress={jumpToLatest} />}

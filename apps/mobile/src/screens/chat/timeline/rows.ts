@@ -14,7 +14,8 @@ export interface ChatRow {
   item: ChatItem;
   senderId: string;
   sentAt: number;
-  day: string;
+  /** The local midnight before `sentAt`. */
+  day: number;
   startsDay: boolean;
   startsRun: boolean;
   startsUnread: boolean;
@@ -25,13 +26,15 @@ const lastRowOf = new WeakMap<ChatItem, ChatRow>();
 
 export function toRows(items: ChatItem[], userId: string, firstUnread?: Message): ChatRow[] {
   let above: ChatRow | undefined;
+  let latestDay = -Infinity;
   return items.map((item) => {
     const last = lastRowOf.get(item);
     const senderId = isStored(item) ? item.sender_id : userId;
     const sentAt = last?.sentAt ?? Date.parse(item.created_at);
-    const ownDay = last?.day ?? new Date(sentAt).toDateString();
+    const day = last?.day ?? new Date(sentAt).setHours(0, 0, 0, 0);
     // A message that has waited in the Outbox since yesterday still stands under today.
-    const startsDay = !above || (ownDay !== above.day && sentAt > above.sentAt);
+    const startsDay = day > latestDay;
+    latestDay = Math.max(latestDay, day);
     const startsUnread = item === firstUnread;
     const startsRun =
       startsDay ||
@@ -44,11 +47,8 @@ export function toRows(items: ChatItem[], userId: string, firstUnread?: Message)
       last.startsRun === startsRun &&
       last.startsUnread === startsUnread;
     const key = `${senderId}/${item.client_id}`;
-    const row = isSame
-      ? last
-      : { key, item, senderId, sentAt, day: ownDay, startsDay, startsRun, startsUnread };
-    lastRowOf.set(item, row);
-    above = above && sentAt < above.sentAt ? { ...above, senderId } : row;
-    return row;
+    above = isSame ? last : { key, item, senderId, sentAt, day, startsDay, startsRun, startsUnread };
+    lastRowOf.set(item, above);
+    return above;
   });
 }

@@ -1,37 +1,25 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useCallback, useEffect, useRef, useState } from 'react';
-import { useAccount, useInForeground } from '../../../store';
+import { useEffect, useRef } from 'react';
+import { useAccount } from '../../../store';
 
-/** Marks as read what comes into view, and silences the chat, while someone is looking at it. */
-export function useReading(conversationId: string) {
+/**
+ * Marks as read what comes into view, and silences the chat, while someone is looking at it.
+ * `listKey` changes when the list is drawn afresh, after which what it showed before does not count.
+ */
+export function useReading(conversationId: string, looking: boolean, listKey: string) {
   const { chats, push } = useAccount();
-  const focused = useIsFocused();
-  const looking = useInForeground() && focused;
-  const lowestInView = useRef(0);
-
-  function unreadStart() {
-    const chat = chats.list.getState().byId[conversationId];
-    return chat?.unread_count ? chat.read_seq : null;
-  }
-  // The marker stays where it was when the reader arrived, while the messages under it are read.
-  const [visit, setVisit] = useState(() => ({ looking, unreadAfter: unreadStart() }));
-  if (visit.looking !== looking) {
-    setVisit({ looking, unreadAfter: (looking ? unreadStart() : null) ?? visit.unreadAfter });
-  }
+  const lowestInView = useRef({ listKey, seq: 0 });
 
   useEffect(() => {
-    if (!looking) return;
-    chats.markRead(conversationId, lowestInView.current);
-    return push.watchConversation(conversationId);
-  }, [chats, push, conversationId, looking]);
+    if (looking) return push.watchConversation(conversationId);
+  }, [push, conversationId, looking]);
 
-  const sawUpTo = useCallback(
-    (seq: number) => {
-      lowestInView.current = seq;
-      if (looking) chats.markRead(conversationId, seq);
-    },
-    [chats, conversationId, looking],
-  );
+  useEffect(() => {
+    const lowest = lowestInView.current;
+    if (looking && lowest.listKey === listKey) chats.markRead(conversationId, lowest.seq);
+  }, [chats, conversationId, looking, listKey]);
 
-  return { unreadAfter: visit.unreadAfter, sawUpTo };
+  return function sawUpTo(seq: number) {
+    lowestInView.current = { listKey, seq };
+    if (looking) chats.markRead(conversationId, seq);
+  };
 }
