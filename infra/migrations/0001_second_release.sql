@@ -6,6 +6,19 @@ CREATE TABLE "client_ids" (
 	CONSTRAINT "client_ids_user_id_kind_client_id_pk" PRIMARY KEY("user_id","kind","client_id")
 );
 --> statement-breakpoint
+CREATE TABLE "epoch_stamps" (
+	"conversation_id" uuid NOT NULL,
+	"epoch" integer NOT NULL,
+	"stamp" bigint NOT NULL,
+	CONSTRAINT "epoch_stamps_conversation_id_epoch_pk" PRIMARY KEY("conversation_id","epoch")
+);
+--> statement-breakpoint
+CREATE TABLE "epochs" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"number" integer NOT NULL,
+	CONSTRAINT "epochs_number_unique" UNIQUE("number")
+);
+--> statement-breakpoint
 CREATE TABLE "jobs" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"name" text NOT NULL,
@@ -24,6 +37,7 @@ ALTER TABLE "files" ADD COLUMN "excerpt" text;--> statement-breakpoint
 ALTER TABLE "messages" ADD COLUMN "forwarded" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "messages" ADD COLUMN "edited_at" timestamp (3) with time zone;--> statement-breakpoint
 ALTER TABLE "client_ids" ADD CONSTRAINT "client_ids_user_id_accounts_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."accounts"("user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "epoch_stamps" ADD CONSTRAINT "epoch_stamps_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "jobs_name_run_at_index" ON "jobs" USING btree ("name","run_at");--> statement-breakpoint
 INSERT INTO "jobs" ("name", "key", "payload", "run_at", "created_at")
 SELECT 'link-cards', "message_id", jsonb_build_object('messageId', "message_id"), now(), now()

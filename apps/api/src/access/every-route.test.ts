@@ -124,6 +124,8 @@ const table = {
   openDirect: [MEMBERS, ({ dan }) => ({ body: { user_id: dan.id } })],
   markRead: [MEMBERS, onChat({ seq: 0 })],
   listMessages: [MEMBERS, onChat()],
+  syncConversations: [ANYONE, () => ({ body: { epoch: null, checksums: [] } })],
+  listRevisions: [MEMBERS, ({ chat }) => ({ params: chat, query: { after: 0 } })],
   listChanges: [MEMBERS, ({ chat }) => ({ params: chat, query: { after: 0 } })],
   cancelSend: [MEMBERS, ({ chat }) => ({ params: { ...chat, client_id: randomUUID() } })],
   sendMessage: [MEMBERS, ({ chat }) => at(chat, sendFrame(chat.id))],

@@ -32,9 +32,10 @@ export function createRouter(app: FastifyInstance): Router {
           ...(endpoint.body && { body: endpoint.body }),
           response: { [status]: endpoint.response ?? z.undefined(), default: ErrorBody },
         },
-        async handler({ params, query, body, caller }, reply) {
-          const request = { params, query, body, caller };
-          const answer = await handler(request as unknown as Parameters<typeof handler>[0]);
+        async handler(request, reply) {
+          const { params, query, body, caller } = request;
+          const input = { params, query, body, caller } as unknown as Parameters<typeof handler>[0];
+          const answer = await request.inTurn('handler', async () => handler(input));
           return reply.code(status).send(endpoint.response ? answer : undefined);
         },
       });

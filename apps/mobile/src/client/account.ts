@@ -79,19 +79,20 @@ function keepInSync(parts: AccountParts): Unsubscribe {
   function compare() {
     dropExpiredStories(parts);
     work.readAll().catch(() => undefined);
-    if (socket.isOnline()) void chats.refresh();
+    if (socket.isOnline()) chats.check();
   }
 
   const timer = setInterval(compare, timings.compareMs);
   const subscriptions = [
     chats.events.messageChanged.subscribe((change) =>
-      messageChanged(parts, change, change.previous),
+      messageChanged(parts, change),
     ),
     ...keepFilesInStep(chats, parts.fileCache),
     chats.events.conversationLost.subscribe((lost) => conversationLost(parts, lost)),
     socket.onFrame((frame) => frameArrived(parts, frame)),
     socket.state.subscribe(({ status }) => {
       if (status === 'online') {
+        void chats.connected();
         push.connected();
         people.refresh();
         void refreshEverything(parts);

@@ -19,6 +19,8 @@ export function changeOf(frame: Extract<ServerFrame, { stamp: number }>): Change
     seq: frame.seq,
     deleted: true,
     body: '',
+    forwarded: false,
+    edited_at: null,
     mention_ids: [],
     reply_to: null,
     quote: null,
