@@ -5,8 +5,8 @@ import type { Caller, Context } from '../context';
 import { authenticate } from '../features/accounts/sessions';
 import { ApiError } from '../platform/errors';
 import { networkOf } from '../platform/ratelimit/network-of';
-import { bucketOf, queueReads } from './read-queue';
 import type { Bucket } from '../platform/ratelimit/rate-limiter';
+import { bucketOf, queueReads } from './read-queue';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
@@ -37,7 +37,8 @@ export function guardRoutes(app: FastifyInstance, ctx: Context): void {
     if (config.public || request.is404) return ctx.limiter.take(bucket, networkOf(request.ip));
 
     const token = bearerToken(request.headers);
-    const caller = token && (await request.inTurn('authentication', () => authenticate(ctx, token)));
+    const caller =
+      token && (await request.inTurn('authentication', () => authenticate(ctx, token)));
     if (!caller) throw new ApiError(401, 'unauthorized', 'Sign in to continue');
     request.caller = caller;
     await ctx.limiter.take(bucket, caller.userId);

@@ -84,9 +84,7 @@ function keepInSync(parts: AccountParts): Unsubscribe {
 
   const timer = setInterval(compare, timings.compareMs);
   const subscriptions = [
-    chats.events.messageChanged.subscribe((change) =>
-      messageChanged(parts, change),
-    ),
+    chats.events.messageChanged.subscribe((change) => messageChanged(parts, change)),
     ...keepFilesInStep(chats, parts.fileCache),
     chats.events.conversationLost.subscribe((lost) => conversationLost(parts, lost)),
     socket.onFrame((frame) => frameArrived(parts, frame)),

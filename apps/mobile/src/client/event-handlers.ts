@@ -78,7 +78,8 @@ function topicsChanged(
   lists.refreshTopics(frame.topics, frame.group_id);
   if (concerns('people')) people.refresh(frame.user_id);
   if (concerns('me', 'blocks')) void refreshMeAndChats(parts);
-  else if (concerns('conversations') && frame.group_id) void chats.refreshOne({ group_id: frame.group_id });
+  else if (concerns('conversations') && frame.group_id)
+    void chats.refreshOne({ group_id: frame.group_id });
   else if (concerns('people') && frame.user_id) void chats.refreshOne({ user_id: frame.user_id });
   else if (concerns('conversations')) void chats.refresh();
 }

@@ -49,7 +49,12 @@ function withChange(summary: Conversation, change: Change, me: Me): Conversation
 export type Chat = ReturnType<typeof createChat>;
 
 /** One conversation: its row in the chat list, its read marker and its messages. */
-export function createChat(context: SyncContext, owner: ChatOwner, id: string, stored?: StoredChat) {
+export function createChat(
+  context: SyncContext,
+  owner: ChatOwner,
+  id: string,
+  stored?: StoredChat,
+) {
   const { api, cache } = context;
   const { me, publish } = owner;
   const params = { id };

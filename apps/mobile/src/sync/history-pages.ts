@@ -46,29 +46,29 @@ export function createHistoryPages(cache: Cache, conversationId: string, stored:
     return { messages, checksum: checksumOf(messages) };
   }
 
-    /** Another tab may have rewritten a page. Only the newest pages that still fit are taken. */
-    async function read(keep: boolean): Promise<MessageWindow | null> {
-      const listed = index;
-      if (!listed) return null;
-      const ids = listed.pages.map(({ id }) => id);
-      const found = await cache.read<Message[]>('history', ids);
-      const fitting: typeof saved = new Map();
-      for (const page of listed.pages) {
-        const messages = found.get(page.id) ?? [];
-        if (checksumOf(messages) === page.checksum) fitting.set(page.id, { ...page, messages });
-        else fitting.clear();
-      }
-      if (keep && index === listed) saved = fitting;
-
-      const isWhole = fitting.size === ids.length;
-      if (!isWhole && fitting.size === 0) return null;
-      return {
-        messages: [...fitting.values()].flatMap((page) => page.messages),
-        stamp: listed.stamp,
-        hasOlder: listed.hasOlder || !isWhole,
-        hasNewer: false,
-      };
+  /** Another tab may have rewritten a page. Only the newest pages that still fit are taken. */
+  async function read(keep: boolean): Promise<MessageWindow | null> {
+    const listed = index;
+    if (!listed) return null;
+    const ids = listed.pages.map(({ id }) => id);
+    const found = await cache.read<Message[]>('history', ids);
+    const fitting: typeof saved = new Map();
+    for (const page of listed.pages) {
+      const messages = found.get(page.id) ?? [];
+      if (checksumOf(messages) === page.checksum) fitting.set(page.id, { ...page, messages });
+      else fitting.clear();
     }
+    if (keep && index === listed) saved = fitting;
+
+    const isWhole = fitting.size === ids.length;
+    if (!isWhole && fitting.size === 0) return null;
+    return {
+      messages: [...fitting.values()].flatMap((page) => page.messages),
+      stamp: listed.stamp,
+      hasOlder: listed.hasOlder || !isWhole,
+      hasNewer: false,
+    };
+  }
 
   return {
     index: () => index,

@@ -178,7 +178,9 @@ export function createHistory(context: SyncContext, parts: HistoryParts) {
     const after = revisionCursor();
     if (after < log.newestStamp()) {
       const request = api.call(endpoints.listRevisions, { params, query: { after } });
-      await unlessCleared(request, (page) => applyChanges(after, page.cursor, page.messages, false));
+      await unlessCleared(request, (page) =>
+        applyChanges(after, page.cursor, page.messages, false),
+      );
     }
   }
 

@@ -22,7 +22,10 @@ export function windowOf(page: MessagePage): MessageWindow {
   return { messages: page.messages, stamp: page.stamp, hasOlder: page.has_more, hasNewer: false };
 }
 
-function covers({ messages, hasOlder, hasNewer }: Omit<MessageWindow, 'stamp'>, seq: number): boolean {
+function covers(
+  { messages, hasOlder, hasNewer }: Omit<MessageWindow, 'stamp'>,
+  seq: number,
+): boolean {
   const aboveStart = !hasOlder || seq >= (messages[0]?.seq ?? Infinity);
   return aboveStart && (!hasNewer || seq <= (messages.at(-1)?.seq ?? 0));
 }

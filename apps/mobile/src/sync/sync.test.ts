@@ -58,10 +58,10 @@ describe('catching up', () => {
 
   test('does not wait for a request that hangs on the old network', async () => {
     const { app, proxy, ben, chatId } = await newScene({ requestTimeoutMs: 600_000 });
-    const asked = proxy.count('GET /conversations');
+    const asked = proxy.count('POST /conversations/sync');
     proxy.onRequest = forever;
     void app.account.chats.refresh();
-    await until(() => proxy.count('GET /conversations') > asked);
+    await until(() => proxy.count('POST /conversations/sync') > asked);
     proxy.stall();
     await ben.say('hi');
     proxy.heal();
@@ -175,13 +175,13 @@ test('a second tap takes a reaction back, and a fourth emoji is refused', async 
 describe('a long history', () => {
   test('is cached only at its end, which opens offline with names', async () => {
     const { app, ben, chatId } = await newScene();
-    await sayMany(ben, 150);
+    await sayMany(ben, 650);
     await until(
-      () => app.storedText().split('m150').length === 3 && app.storedText().includes('Ben'),
+      () => app.storedText().split('m650').length === 3 && app.storedText().includes('Ben'),
     );
     app.goOffline();
     await app.restart();
-    expect(app.bubbles(chatId)).toEqual(countTo(100).map((n) => `m${n + 50}`));
+    expect(app.bubbles(chatId)).toEqual(countTo(100).map((n) => `m${n + 550}`));
     expect(app.account.people.state.getState().byId[ben.id].display_name).toBe('Ben');
   });
 
@@ -209,8 +209,8 @@ describe('a long history', () => {
 
   test('ignores an older page that is answered after a jump', async () => {
     const { app, proxy, ben, chatId, stored } = await newScene();
-    await sayMany(ben, 300);
-    await expect.poll(() => app.window(chatId).stamp).toBe(300);
+    await sayMany(ben, 650);
+    await expect.poll(() => app.window(chatId).stamp).toBe(650);
     const chat = app.account.chats.chat(chatId);
     chat.open();
     const gate = newGate();

@@ -82,7 +82,12 @@ function selectConversations(db: Db, which: SQL | undefined, limit: number) {
 
 type ConversationRow = Awaited<ReturnType<typeof selectConversations>>[number];
 
-function toState({ group, role, peer, ...row }: Omit<ConversationRow, 'detail'>): ConversationState {
+function toState({
+  group,
+  role,
+  peer,
+  ...row
+}: Omit<ConversationRow, 'detail'>): ConversationState {
   return {
     id: row.id,
     group: group && role && { ...toGroupLabel(group), role },

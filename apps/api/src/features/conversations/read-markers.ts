@@ -32,7 +32,12 @@ export async function startReadingAtEnd(tx: Db, conversationId: string, userId: 
   await advanceMarker(tx, conversationId, userId, sql`${end}`);
 }
 
-export async function markRead(ctx: Context, userId: string, conversationId: string, { seq, epoch }: BodyOf<'markRead'>) {
+export async function markRead(
+  ctx: Context,
+  userId: string,
+  conversationId: string,
+  { seq, epoch }: BodyOf<'markRead'>,
+) {
   const { stamp } = await requireParticipant(ctx.db, userId, conversationId);
   if (epoch && epoch !== (await findEpoch(ctx.db, epoch)).currentId)
     throw new ApiError(409, 'epoch_ended', 'The server has restarted. Catch up, then try again.');

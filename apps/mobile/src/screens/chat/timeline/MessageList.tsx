@@ -26,7 +26,12 @@ export function MessageList(props: MessageListProps) {
   return <Messages key={timeline.generation} timeline={timeline} {...props} />;
 }
 
-function Messages({ timeline, conversationId, groupId, ...request }: MessageListProps & { timeline: Timeline }) {
+function Messages({
+  timeline,
+  conversationId,
+  groupId,
+  ...request
+}: MessageListProps & { timeline: Timeline }) {
   const styles = useStyles();
   const { drafts } = useAccount();
   const me = useMe();

@@ -47,7 +47,9 @@ export function toRows(items: ChatItem[], userId: string, firstUnread?: Message)
       last.startsRun === startsRun &&
       last.startsUnread === startsUnread;
     const key = `${senderId}/${item.client_id}`;
-    above = isSame ? last : { key, item, senderId, sentAt, day, startsDay, startsRun, startsUnread };
+    above = isSame
+      ? last
+      : { key, item, senderId, sentAt, day, startsDay, startsRun, startsUnread };
     lastRowOf.set(item, above);
     return above;
   });

@@ -19,7 +19,12 @@ export function usePosition(timeline: Timeline, looking: boolean, { seq, onJumpe
   const [fadedTurn, setFadedTurn] = useState<number>();
 
   // During the render that brings the messages, so that the list never gets to follow them.
-  const position = nextPosition(last, { looking, latest, missedSeq, unreadAfter: chat.unreadAfter });
+  const position = nextPosition(last, {
+    looking,
+    latest,
+    missedSeq,
+    unreadAfter: chat.unreadAfter,
+  });
   const { at, turn, unreadAfter } = position;
   const [landedTurn, setLandedTurn] = useState<number>();
   const isLanding = at === 'unread' && landedTurn !== turn;
@@ -48,7 +53,9 @@ export function usePosition(timeline: Timeline, looking: boolean, { seq, onJumpe
     setPosition((from) => movedTo(from, 'end'));
   }, [chat]);
   const setAway = (isAway: boolean) =>
-    setPosition((from) => (from.isAway === isAway || from.turn !== turn ? from : { ...from, isAway }));
+    setPosition((from) =>
+      from.isAway === isAway || from.turn !== turn ? from : { ...from, isAway },
+    );
 
   const takeRequest = useEffectEvent((target: number) => {
     jumpTo(target);
