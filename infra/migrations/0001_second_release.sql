@@ -33,12 +33,18 @@ CREATE TABLE "jobs" (
 --> statement-breakpoint
 ALTER TABLE "message_links" ALTER COLUMN "pending" SET DEFAULT false;--> statement-breakpoint
 ALTER TABLE "accounts" ADD COLUMN "last_active_at" timestamp (3) with time zone;--> statement-breakpoint
+ALTER TABLE "activity" ADD COLUMN "seen" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "files" ADD COLUMN "excerpt" text;--> statement-breakpoint
+ALTER TABLE "memberships" ADD COLUMN "was_denied" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "memberships" ADD COLUMN "invite_id" uuid;--> statement-breakpoint
 ALTER TABLE "messages" ADD COLUMN "forwarded" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "messages" ADD COLUMN "edited_at" timestamp (3) with time zone;--> statement-breakpoint
 ALTER TABLE "client_ids" ADD CONSTRAINT "client_ids_user_id_accounts_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."accounts"("user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "epoch_stamps" ADD CONSTRAINT "epoch_stamps_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "jobs_name_run_at_index" ON "jobs" USING btree ("name","run_at");--> statement-breakpoint
+ALTER TABLE "memberships" ADD CONSTRAINT "memberships_invite_id_invites_id_fk" FOREIGN KEY ("invite_id") REFERENCES "public"."invites"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "activity_unseen" ON "activity" USING btree ("user_id") WHERE not seen;--> statement-breakpoint
+CREATE INDEX "memberships_invite_id_index" ON "memberships" USING btree ("invite_id");--> statement-breakpoint
 INSERT INTO "jobs" ("name", "key", "payload", "run_at", "created_at")
 SELECT 'link-cards', "message_id", jsonb_build_object('messageId', "message_id"), now(), now()
 FROM "message_links" WHERE "pending";

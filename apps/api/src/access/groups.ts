@@ -48,4 +48,4 @@ export function requireRankOver(admin: Membership, target: Membership): void {
 }
 
 export const needsApproval = (joinMode: JoinMode, membership: Membership | undefined) =>
-  joinMode === 'request' || membership?.formerState === 'removed';
+  joinMode === 'request' || membership?.formerState === 'removed' || membership?.wasDenied === true;

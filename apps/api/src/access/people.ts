@@ -19,7 +19,7 @@ export const isKnownTo = (viewerId: UserId): SQL => sql`(
     select from ${memberships} theirs
       join ${memberships} mine on mine.group_id = theirs.group_id
     where theirs.user_id = ${users.id} and mine.user_id = ${viewerId} and mine.state = 'active'
-      and (theirs.state <> 'requested' or theirs.former_state is not null))
+      and (theirs.state = 'active' or theirs.former_state is not null))
   or not exists (select from ${accounts} account where account.user_id = ${users.id})
   or ${sharesChatWith(viewerId)})`;
 

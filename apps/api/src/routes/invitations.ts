@@ -5,9 +5,10 @@ import {
   listMyInvites,
   revokeInvite,
 } from '../features/invitations/invites';
-import { joinGroup, previewInvite } from '../features/invitations/join';
+import { inspectInvite, joinGroup, previewInvite } from '../features/invitations/join';
 import {
   answerJoinRequest,
+  getStanding,
   listJoinRequests,
   listMyRequests,
   withdrawRequest,
@@ -27,6 +28,7 @@ export const invitationRoutes: Routes = (router, ctx) => {
   router.serve(endpoints.revokeInvite, ({ caller, params }) =>
     revokeInvite(ctx, caller.userId, params.id),
   );
+  router.serve(endpoints.inspectInvite, ({ body }) => inspectInvite(ctx, body.code));
   router.serve(endpoints.previewInvite, ({ caller, body }) =>
     previewInvite(ctx, caller.userId, body.code),
   );
@@ -39,6 +41,9 @@ export const invitationRoutes: Routes = (router, ctx) => {
   );
   router.serve(endpoints.listMyRequests, ({ caller, query }) =>
     listMyRequests(ctx, caller.userId, query.cursor),
+  );
+  router.serve(endpoints.getStanding, ({ caller, params }) =>
+    getStanding(ctx, caller.userId, params.id),
   );
   router.serve(endpoints.withdrawRequest, ({ caller, params }) =>
     withdrawRequest(ctx, caller.userId, params.id),

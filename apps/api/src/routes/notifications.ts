@@ -1,5 +1,5 @@
 import { endpoints } from '@pgc/shared';
-import { listActivity } from '../features/activity/list';
+import { countUnseenActivity, listActivity, markActivitySeen } from '../features/activity/list';
 import {
   getPreferences,
   muteGroup,
@@ -11,6 +11,12 @@ import type { Routes } from '../http/router';
 export const notificationRoutes: Routes = (router, ctx) => {
   router.serve(endpoints.listActivity, ({ caller, query }) =>
     listActivity(ctx, caller.userId, query.cursor),
+  );
+  router.serve(endpoints.countUnseenActivity, ({ caller }) =>
+    countUnseenActivity(ctx, caller.userId),
+  );
+  router.serve(endpoints.markActivitySeen, ({ caller, body }) =>
+    markActivitySeen(ctx, caller.userId, body.through),
   );
   router.serve(endpoints.getNotificationPrefs, ({ caller }) => getPreferences(ctx, caller.userId));
   router.serve(endpoints.updateNotificationPrefs, ({ caller, body }) =>

@@ -46,5 +46,6 @@ export { useDiscardGuard } from './use-discard-guard';
 export { useHasPassed, useNow } from './use-now';
 export { useSearch } from './use-search';
 export { useSettled } from './use-settled';
+export { useSteadyRows } from './use-steady-rows';
 export { AlreadyCreatedError, useSubmit, type Save } from './use-submit';
 export { countOf, isolate } from './wording';

@@ -42,6 +42,8 @@ function pushFor(target: Exclude<Target, { kind: 'message' }>) {
       return StackActions.push('Plan', { planId: target.id });
     case 'poll':
       return StackActions.push('Poll', { pollId: target.id });
+    case 'group':
+      return StackActions.push('Group', { groupId: target.group_id, screen: 'Chat' });
     case 'join_requests':
       return StackActions.push('JoinRequests', { groupId: target.group_id });
   }

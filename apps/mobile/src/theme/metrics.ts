@@ -36,6 +36,7 @@ export const size = {
   checkbox: 22,
   iconBox: 36,
   logo: 72,
+  qrCode: 176,
   icon: { tiny: 12, small: 16, medium: 20, regular: 24, large: 32 },
   avatar: { tiny: 18, small: 28, medium: 36, row: 44, tile: 64, large: 88 },
   toggle: { width: 44, height: 24, thumb: 16 },

@@ -22,6 +22,13 @@ export type Role = z.infer<typeof Role>;
 
 const JoinState = z.enum(['active', 'requested']);
 
+/** Where someone stands with a group. Null for an outsider who has no request on record. */
+export const Standing = z.enum([...JoinState.options, 'denied']).nullable();
+export type Standing = z.infer<typeof Standing>;
+
+export const JoinRequest = Person.extend({ bio: z.string(), requested_at: instant });
+export type JoinRequest = z.infer<typeof JoinRequest>;
+
 export const Group = GroupLabel.extend({
   conversation_id: id,
   description: z.string(),
@@ -181,6 +188,15 @@ export const groupEndpoints = {
     summary: 'Revoke a code (admins)',
     params: byId,
   },
+  inspectInvite: {
+    method: 'POST',
+    path: '/invites/inspect',
+    summary: 'The name of the group that a working code leads to',
+    public: true,
+    rate: 'invite_code',
+    body: z.object({ code: inviteCode }),
+    response: z.object({ group_name: z.string() }),
+  },
   previewInvite: {
     method: 'POST',
     path: '/groups/preview',
@@ -188,13 +204,13 @@ export const groupEndpoints = {
     rate: 'invite_code',
     body: z.object({ code: inviteCode }),
     response: z.object({
+      group_id: id,
       name: z.string(),
       /** A small `data:` URL, because someone outside the group may not fetch its files. */
       photo_data_url: z.string().nullable(),
       member_count: z.int(),
       needs_approval: z.boolean(),
-      /** Where the caller already stands with the group. */
-      state: JoinState.nullable(),
+      state: Standing,
     }),
   },
   joinGroup: {
@@ -211,7 +227,7 @@ export const groupEndpoints = {
     summary: 'People waiting for approval (admins)',
     params: byId,
     query: pageQuery,
-    response: pageOf(Person),
+    response: pageOf(JoinRequest),
     topics: ['members'],
   },
   answerJoinRequest: {
@@ -228,6 +244,14 @@ export const groupEndpoints = {
     query: pageQuery,
     response: pageOf(z.object({ id, name: z.string(), requested_at: instant })),
     topics: ['invitations', 'conversations'],
+  },
+  getStanding: {
+    method: 'GET',
+    path: '/me/requests/:id',
+    summary: "What became of the caller's request to join a group",
+    params: byId,
+    response: z.object({ state: Standing }),
+    topics: ['invitations'],
   },
   withdrawRequest: {
     method: 'DELETE',

@@ -12,7 +12,7 @@ export const Target = z.discriminatedUnion('kind', [
     seq: z.int(),
   }),
   z.object({ kind: z.enum(['post', 'plan', 'poll']), group_id: id, id }),
-  z.object({ kind: z.literal('join_requests'), group_id: id }),
+  z.object({ kind: z.enum(['join_requests', 'group']), group_id: id }),
 ]);
 export type Target = z.infer<typeof Target>;
 
@@ -46,18 +46,28 @@ export const ActivityKind = z.enum([
   'post_reply',
   'like',
   'plan',
+  'plan_changed',
   'poll',
   'join_request',
+  'request_approved',
+  'request_denied',
 ]);
 export type ActivityKind = z.infer<typeof ActivityKind>;
+
+export const requestAnswers = {
+  request_approved: 'Your request to join was approved',
+  request_denied: 'Your request to join was declined',
+};
 
 export const Activity = z.object({
   id,
   kind: ActivityKind,
+  /** In the answer to a request, the applicant. */
   actor: Person,
   group: GroupLabel.nullable(),
   excerpt: z.string(),
   target: Target,
+  seen: z.boolean(),
   created_at: instant,
 });
 export type Activity = z.infer<typeof Activity>;
@@ -70,6 +80,19 @@ export const notificationEndpoints = {
     query: pageQuery,
     response: pageOf(Activity),
     topics: ['activity', 'blocks', 'people', 'conversations', 'posts', 'plans', 'polls', 'members'],
+  },
+  countUnseenActivity: {
+    method: 'GET',
+    path: '/activity/unseen',
+    summary: 'How many Activity entries are new, up to 100',
+    response: z.object({ count: z.int() }),
+    topics: ['activity', 'blocks', 'posts', 'plans', 'polls', 'members'],
+  },
+  markActivitySeen: {
+    method: 'PUT',
+    path: '/activity/seen',
+    summary: 'Mark the Activity entries made up to a time as seen',
+    body: z.object({ through: instant }),
   },
   getNotificationPrefs: {
     method: 'GET',

@@ -1,5 +1,6 @@
 import type { ActivityKind } from '@pgc/shared';
-import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { sql } from 'drizzle-orm';
+import { boolean, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { accountReference } from './accounts';
 import { cascade, instant, primaryId } from './columns';
 import { planReference, pollReference, postReference, postReplies } from './content';
@@ -20,10 +21,14 @@ export const activity = pgTable(
     replyId: uuid().references(() => postReplies.id, cascade),
     planId: planReference(),
     pollId: pollReference(),
+    seen: boolean().notNull().default(false),
     createdAt: instant().notNull(),
   },
   (table) => [
     index().on(table.userId, table.createdAt, table.id),
+    index('activity_unseen')
+      .on(table.userId)
+      .where(sql`not seen`),
     ...[
       table.groupId,
       table.messageId,

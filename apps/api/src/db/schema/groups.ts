@@ -34,15 +34,20 @@ export const memberships = pgTable(
     groupId: groupReference().notNull(),
     userId: userReference(),
     role: text({ enum: ['owner', 'admin', 'member'] }).notNull(),
-    state: text({ enum: ['requested', 'active', 'removed', 'left'] }).notNull(),
+    state: text({ enum: ['requested', 'active', 'removed', 'left', 'denied'] }).notNull(),
     /** What a request falls back to, so that withdrawing one cannot wipe out a removal. */
     formerState: text({ enum: ['removed', 'left'] }),
+    /** Set from a denial until an approval, whatever the state meanwhile. */
+    wasDenied: boolean().notNull().default(false),
+    /** The code of which a waiting request holds one use. */
+    inviteId: uuid().references(() => invites.id, { onDelete: 'set null' }),
     muted: boolean().notNull().default(false),
     joinedAt: instant().notNull(),
   },
   (table) => [
     primaryKey({ columns: [table.groupId, table.userId] }),
     index().on(table.userId),
+    index().on(table.inviteId),
     uniqueIndex('memberships_one_owner')
       .on(table.groupId)
       .where(sql`role = 'owner'`),

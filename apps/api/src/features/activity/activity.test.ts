@@ -80,3 +80,18 @@ test('a block hides entries and stops new ones, and removal takes them all', asy
   await removeBen();
   expect(await activityOf(ben)).toEqual([]);
 });
+
+test('entries count as new until they are seen, or their subject goes', async () => {
+  const { ann, ben, group } = await newChat(server);
+  const unseen = async () => (await ben.call('countUnseenActivity')).count;
+  await ann.call('createPoll', at(group, pollForm));
+  const [{ created_at: through }] = await activityOf(ben);
+  server.clock.advance(1000);
+  const later = await ann.call('createPoll', at(group, pollForm));
+  expect(await unseen()).toBe(2);
+  await ben.call('markActivitySeen', { body: { through } });
+  expect(await activityOf(ben)).toMatchObject([{ seen: false }, { seen: true }]);
+  expect(await unseen()).toBe(1);
+  await ann.call('deletePoll', at(later));
+  expect(await unseen()).toBe(0);
+});

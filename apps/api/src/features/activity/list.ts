@@ -1,5 +1,5 @@
-import type { Activity, Page, Target } from '@pgc/shared';
-import { and, eq, isNull, or, sql } from 'drizzle-orm';
+import { limits, type Activity, type Page, type Target } from '@pgc/shared';
+import { and, eq, isNull, lte, not, or, sql } from 'drizzle-orm';
 import { isUnexpired } from '../../access/content';
 import { isActive, membershipOf } from '../../access/groups';
 import { hasNotBlocked } from '../../access/people';
@@ -19,6 +19,7 @@ import {
 } from '../../db/schema';
 import { groupLabelColumns, personColumns, toGroupLabel, toPerson } from '../people/person';
 import { excerpt } from './excerpt';
+import { announceActivity } from './record';
 
 function selectActivity(db: Db, callerId: string) {
   return db
@@ -52,7 +53,7 @@ function targetOf({ entry, place }: ActivityRow): Target {
   if (postId) return { kind: 'post', group_id, id: postId };
   if (planId) return { kind: 'plan', group_id, id: planId };
   if (pollId) return { kind: 'poll', group_id, id: pollId };
-  return { kind: 'join_requests', group_id };
+  return { kind: entry.kind === 'join_request' ? 'join_requests' : 'group', group_id };
 }
 
 function toActivity(row: ActivityRow): Activity {
@@ -60,11 +61,46 @@ function toActivity(row: ActivityRow): Activity {
     id: row.entry.id,
     kind: row.entry.kind,
     actor: toPerson(row.actor),
-    group: row.group && toGroupLabel(row.group),
+    group:
+      row.group &&
+      toGroupLabel(
+        row.entry.kind === 'request_denied' ? { ...row.group, photoId: null } : row.group,
+      ),
     excerpt: excerpt(row.text),
     target: targetOf(row),
+    seen: row.entry.seen,
     created_at: row.entry.createdAt.toISOString(),
   };
+}
+
+const isShownTo = (callerId: string, now: Date) =>
+  and(
+    eq(activity.userId, callerId),
+    or(isNull(activity.groupId), isActive, eq(activity.kind, 'request_denied')),
+    hasNotBlocked(callerId, activity.actorId),
+    sql`${messages.deleted} is not true`,
+    isUnexpired(now),
+  );
+
+export async function countUnseenActivity({ db, clock }: Context, callerId: string) {
+  const unseen = await selectActivity(db, callerId)
+    .where(and(isShownTo(callerId, clock.now()), not(activity.seen)))
+    .limit(limits.unreadCount);
+  return { count: unseen.length };
+}
+
+export async function markActivitySeen(ctx: Context, callerId: string, through: string) {
+  await ctx.db
+    .update(activity)
+    .set({ seen: true })
+    .where(
+      and(
+        eq(activity.userId, callerId),
+        not(activity.seen),
+        lte(activity.createdAt, new Date(through)),
+      ),
+    );
+  announceActivity(ctx, [callerId]);
 }
 
 export async function listActivity(
@@ -73,14 +109,8 @@ export async function listActivity(
   cursor?: string,
 ): Promise<Page<Activity>> {
   const keys = keyset([activity.createdAt, activity.id], 'desc', cursor);
-  const isStillVisible = and(
-    or(isNull(activity.groupId), isActive),
-    hasNotBlocked(callerId, activity.actorId),
-    sql`${messages.deleted} is not true`,
-    isUnexpired(ctx.clock.now()),
-  );
   const rows = await selectActivity(ctx.db, callerId)
-    .where(and(eq(activity.userId, callerId), isStillVisible, keys.where))
+    .where(and(isShownTo(callerId, ctx.clock.now()), keys.where))
     .orderBy(...keys.orderBy)
     .limit(keys.limit);
   const page = keys.page(rows, ({ entry }) => [entry.createdAt, entry.id]);

@@ -10,7 +10,7 @@ import {
 import type { Context } from '../../context';
 import type { Db } from '../../db/database';
 import { keyset } from '../../db/paging';
-import { memberships, users } from '../../db/schema';
+import { accounts, memberships, users } from '../../db/schema';
 import { containsText } from '../../db/search';
 import { ApiError, invalid } from '../../platform/errors';
 import { personColumns, toPerson } from '../people/person';
@@ -29,10 +29,15 @@ export async function pageOfMembers(
   groupId: string,
   filter: SQL | undefined,
   cursor?: string,
-): Promise<Page<Member>> {
+): Promise<Page<Member & { bio: string }>> {
   const keys = keyset([memberships.joinedAt, memberships.userId], 'asc', cursor);
   const rows = await db
-    .select({ ...personColumns, role: memberships.role, joinedAt: memberships.joinedAt })
+    .select({
+      ...personColumns,
+      bio: users.bio,
+      role: memberships.role,
+      joinedAt: memberships.joinedAt,
+    })
     .from(memberships)
     .innerJoin(users, eq(users.id, memberships.userId))
     .where(and(eq(memberships.groupId, groupId), filter, keys.where))
@@ -41,6 +46,7 @@ export async function pageOfMembers(
   const page = keys.page(rows, (row) => [row.joinedAt, row.id]);
   const items = page.items.map((row) => ({
     ...toPerson(row),
+    bio: row.bio,
     role: row.role,
     joined_at: row.joinedAt.toISOString(),
   }));
@@ -107,6 +113,14 @@ export function transferGroup(
     await requireOwner(change.tx, callerId, groupId);
     if (successorId === callerId) throw invalid('You already own this group', 'user_id');
     await requireMember(change.tx, successorId, groupId, 'member');
+    const [heir] = await change.tx.select().from(accounts).where(eq(accounts.userId, successorId));
+    // The reason stays unsaid: nobody else may learn that an account awaits deletion.
+    if (heir?.deletionRequestedAt !== null)
+      throw new ApiError(
+        409,
+        'cannot_own',
+        "This person can't take the group over. Choose someone else",
+      );
     await assignRole(change, callerId, 'admin');
     await assignRole(change, successorId, 'owner');
     change.invalidate(MEMBERSHIP_TOPICS);

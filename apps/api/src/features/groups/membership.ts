@@ -1,5 +1,5 @@
 import type { Role, Topic } from '@pgc/shared';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 import { membershipOf } from '../../access/groups';
 import { lockConversation } from '../../db/conversation-locks';
 import { activity, invites, memberships } from '../../db/schema';
@@ -15,24 +15,33 @@ export async function addMembership(
   change: GroupChange,
   userId: string,
   state: 'active' | 'requested',
+  inviteId: string | null = null,
 ) {
   const { tx, groupId, now } = change;
   if (state === 'active') await lockConversation(tx, change.conversationId);
   await tx
     .insert(memberships)
-    .values({ groupId, userId, role: 'member', state, joinedAt: now })
+    .values({ groupId, userId, role: 'member', state, inviteId, joinedAt: now })
     .onConflictDoUpdate({
       target: [memberships.groupId, memberships.userId],
-      set: { state, joinedAt: now },
+      set: { state, inviteId, joinedAt: now, ...(state === 'active' && { wasDenied: false }) },
     });
-  if (state === 'requested') return change.invalidate(['members', 'invitations'], [userId]);
   await forgetRequest(change, userId);
+  if (state === 'requested') return change.invalidate(['members', 'invitations'], [userId]);
   await startReadingAtEnd(tx, change.conversationId, userId);
   change.invalidate(MEMBERSHIP_TOPICS);
 }
 
+/** Takes a person's last request, and its answer, out of everyone's Activity. */
 export async function forgetRequest({ tx, groupId }: GroupChange, userId: string) {
-  await tx.delete(activity).where(and(isRequestEntry(groupId), eq(activity.actorId, userId)));
+  const isAboutRequest = inArray(activity.kind, [
+    'join_request',
+    'request_approved',
+    'request_denied',
+  ]);
+  await tx
+    .delete(activity)
+    .where(and(eq(activity.groupId, groupId), isAboutRequest, eq(activity.actorId, userId)));
 }
 
 export async function assignRole(change: GroupChange, userId: string, role: Role) {

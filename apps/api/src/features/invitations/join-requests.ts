@@ -7,6 +7,9 @@ import { notFound } from '../../platform/errors';
 import { changeGroup, type GroupChange } from '../groups/change-group';
 import { pageOfMembers, type MemberPath } from '../groups/members';
 import { addMembership, forgetRequest } from '../groups/membership';
+import { addUses } from './code-uses';
+import { standingOf } from './join';
+import { tellApplicant } from './tell-applicant';
 
 const isRequest = eq(memberships.state, 'requested');
 
@@ -17,7 +20,8 @@ export async function listJoinRequests(
   cursor?: string,
 ) {
   await requireAdmin(ctx.db, callerId, groupId);
-  return pageOfMembers(ctx.db, groupId, isRequest, cursor);
+  const page = await pageOfMembers(ctx.db, groupId, isRequest, cursor);
+  return { ...page, items: page.items.map((one) => ({ ...one, requested_at: one.joined_at })) };
 }
 
 export async function listMyRequests(ctx: Context, callerId: string, cursor?: string) {
@@ -37,10 +41,18 @@ export async function listMyRequests(ctx: Context, callerId: string, cursor?: st
   return { ...page, items };
 }
 
-async function dropRequest(change: GroupChange, { userId, groupId, formerState }: Membership) {
+export async function getStanding(ctx: Context, callerId: string, groupId: string) {
+  return { state: standingOf(await findMembership(ctx.db, callerId, groupId)) };
+}
+
+async function dropRequest(change: GroupChange, request: Membership) {
+  const { userId, groupId, formerState, wasDenied } = request;
   const row = membershipOf(userId, groupId);
-  if (formerState) await change.tx.update(memberships).set({ state: formerState }).where(row);
+  const state = formerState ?? (wasDenied ? 'denied' : null);
+  if (state)
+    await change.tx.update(memberships).set({ state, wasDenied, inviteId: null }).where(row);
   else await change.tx.delete(memberships).where(row);
+  await addUses(change, request.inviteId, -1);
   await forgetRequest(change, userId);
   change.invalidate(['members', 'invitations'], [userId]);
 }
@@ -54,10 +66,16 @@ export function answerJoinRequest(
   return changeGroup(ctx, target.id, async (change) => {
     await requireAdmin(change.tx, callerId, target.id);
     const request = await findMembership(change.tx, target.user_id, target.id);
+    if (standingOf(request) === (approve ? 'active' : 'denied')) return;
     if (request?.state !== 'requested') throw notFound('request');
-    await (approve
-      ? addMembership(change, request.userId, 'active')
-      : dropRequest(change, request));
+    if (approve) await addMembership(change, request.userId, 'active');
+    else await dropRequest(change, { ...request, wasDenied: true });
+    await tellApplicant(
+      ctx,
+      change,
+      request.userId,
+      approve ? 'request_approved' : 'request_denied',
+    );
   });
 }
 

@@ -33,6 +33,7 @@ test('a code previews the group, is taken as people type it, and opens the histo
   const eve = await inChat(await quickUser(server), chatId);
   const typed = { code: ` ${code.slice(0, 4).toLowerCase()} – ${code.slice(4)}\n` };
   expect(await eve.call('previewInvite', { body: typed })).toEqual({
+    group_id: params.id,
     name: 'Family',
     photo_data_url: expect.stringMatching(/^data:image\/jpeg;base64,/),
     member_count: 4,
@@ -98,15 +99,35 @@ test.each([true, false])('in request mode an admin decides (approve: %s)', async
   expect(await outcome(eve, await invite())).toBe('requested');
   expect(await allPages(eve, 'listMyRequests')).toMatchObject([{ name: 'Family' }]);
   expect(await allPages(ben, 'listJoinRequests', { params })).toEqual([
-    { id: eve.id, display_name: 'Eve', avatar_url: null },
+    {
+      id: eve.id,
+      display_name: 'Eve',
+      avatar_url: null,
+      bio: '',
+      requested_at: expect.any(String),
+    },
   ]);
   expect(await allPages(ben, 'listActivity')).toMatchObject([{ kind: 'join_request' }]);
   expect(await allPages(cat, 'listActivity')).toEqual([]);
   expect((await ben.call('getGroup', { params })).request_count).toBe(1);
   expect((await cat.call('getGroup', { params })).request_count).toBe(0);
 
+  await eve.call('registerDevice', { body: { push_token: 'local', platform: 'test' } });
   const socket = await eve.connect();
-  await ben.call('answerJoinRequest', { params: seat(eve), body: { approve } });
+  const answer = (approve) =>
+    ben.attempt('answerJoinRequest', { params: seat(eve), body: { approve } });
+  expect(await statuses([answer(approve), answer(approve)])).toEqual([204, 204]);
+  expect((await answer(!approve)).status).toBe(404);
+  expect((await socket.next('notification')).notification).toMatchObject({
+    title: 'Family',
+    body: expect.stringMatching(approve ? /approved/ : /declined/),
+  });
+  const told = await allPages(eve, 'listActivity');
+  expect(told).toMatchObject([{ kind: approve ? 'request_approved' : 'request_denied' }]);
+  expect(JSON.stringify(told)).not.toContain(ben.id);
+  expect(await eve.call('getStanding', { params })).toEqual({
+    state: approve ? 'active' : 'denied',
+  });
   await socket.next(changeOf('invitations'));
   expect((await eve.attempt('getGroup', { params })).status).toBe(approve ? 200 : 404);
   expect(await allPages(eve, 'listMyRequests')).toEqual([]);
@@ -131,10 +152,57 @@ test('a removed member loses their codes and needs approval, however often they 
   expect(await outcome(ben, general)).toBe('active');
 });
 
-test('guessing codes is rate-limited', async () => {
+test('a denied applicant needs approval in any mode, and no request uses a code up', async () => {
+  const { ann, cat, params, seat, invite } = await newFamily(server);
+  const setMode = (join_mode) => ann.call('updateGroup', { params, body: { join_mode } });
+  const answer = (user, approve) =>
+    ann.call('answerJoinRequest', { params: seat(user), body: { approve } });
+  const [eve, fay, single] = [
+    await quickUser(server),
+    await quickUser(server),
+    await invite({ max_uses: 1 }),
+  ];
+  await setMode('request');
+  await join(eve, single);
+  await answer(eve, false);
+  expect(await cat.call('lookUpPeople', { body: { ids: [eve.id] } })).toEqual({ people: [] });
+
+  await setMode('invite');
+  for (let round = 0; round < 2; round++) {
+    expect(await outcome(eve, single)).toBe('requested');
+    expect(await outcome(fay, single)).toBe('invite_used_up');
+    await eve.call('withdrawRequest', { params });
+  }
+
+  await setMode('request');
+  expect(await outcome(fay, single)).toBe('requested');
+  await setMode('invite');
+  expect(await outcome(fay, single)).toBe('active');
+  expect(await outcome(eve, single)).toBe('invite_used_up');
+
+  const general = await invite();
+  await join(eve, general);
+  await answer(eve, true);
+  await eve.call('leaveGroup', { params });
+  expect(await outcome(eve, general)).toBe('active');
+  expect(await allPages(ann, 'listMyInvites')).toMatchObject([{ uses: 2 }]);
+});
+
+test('before signing in, a working code gives the name of its group and no more', async () => {
+  const { invite } = await newFamily(server);
+  const { code } = await invite({ max_uses: 1 });
+  expect(await server.call('inspectInvite', { body: { code } })).toEqual({ group_name: 'Family' });
+  await join(await quickUser(server), { code });
+  expect((await server.attempt('inspectInvite', { body: { code } })).status).toBe(410);
+});
+
+test('guessing codes is rate-limited, with or without an account', async () => {
   const strict = await startServer({ RATE_LIMIT_FACTOR: '1' });
   const user = await quickUser(strict);
   const answers = await statuses(countTo(70).map(() => join(user, { code: 'AAAAAAAA' })));
+  const inspect = () => strict.attempt('inspectInvite', { body: { code: 'AAAAAAAA' } });
+  const anonymous = await statuses(countTo(70).map(inspect));
   await strict.stop();
+  expect(new Set(anonymous)).toEqual(new Set([404, 429]));
   expect(new Set(answers)).toEqual(new Set([404, 429]));
 });

@@ -49,13 +49,25 @@ const listenersIn = preparedOnce((db) =>
 export const findListeners = (db: Db, conversationIds: string[]) =>
   listenersIn(db).execute({ conversationIds });
 
+/** For news that belongs to no chat of theirs. */
+export const findDevicesOf = (db: Db, userId: string) =>
+  db
+    .select({ sessionId: devices.sessionId })
+    .from(devices)
+    .innerJoin(notificationPrefs, eq(notificationPrefs.userId, devices.userId))
+    .where(and(eq(devices.userId, userId), notificationPrefs.enabled));
+
 /** A null `type` has no switch of its own. */
 export function wants(listener: Listener, type: NotificationType | null, actorId: string): boolean {
   if (listener.userId === actorId || listener.blockedIds?.includes(actorId)) return false;
   return type === null || listener.prefs[type];
 }
 
-export function deliver(ctx: Context, listeners: Listener[], notification: NotificationPayload) {
+export function deliver(
+  ctx: Context,
+  listeners: Pick<Listener, 'sessionId'>[],
+  notification: NotificationPayload,
+) {
   const frame: ServerFrame = { type: 'notification', notification };
   const sessionIds = listeners.map((listener) => listener.sessionId);
   ctx.bus.publish({ kind: 'to-sessions', sessionIds, frames: [JSON.stringify(frame)] });

@@ -4,18 +4,8 @@ import {
   type BottomTabBarProps,
   type BottomTabScreenProps,
 } from '@react-navigation/bottom-tabs';
-import { StackActions } from '@react-navigation/native';
-import { memo, useEffect, useRef } from 'react';
-import {
-  AppBar,
-  Avatar,
-  countOf,
-  IconButton,
-  isolate,
-  Screen,
-  TabBar,
-  toast,
-} from '../../components';
+import { memo } from 'react';
+import { AppBar, Avatar, countOf, IconButton, Screen, TabBar } from '../../components';
 import { useAppNavigation, type GroupTabParams, type ScreenProps } from '../../navigation/params';
 import { useConversation, useGroupConversation } from '../../store';
 import { AlbumsTab } from '../albums/AlbumsTab';
@@ -24,6 +14,7 @@ import { MissingChat } from '../chat/MissingChat';
 import { MomentsTab } from '../moments/MomentsTab';
 import { PlansTab } from '../plans/PlansTab';
 import { PollsTab } from '../polls/PollsTab';
+import { useCloseWhenLost } from './use-close-when-lost';
 import { useGroup } from './use-group';
 
 const Tabs = createBottomTabNavigator<GroupTabParams>();
@@ -35,20 +26,10 @@ const icons = {
   Albums: 'album',
 } as const;
 
-export function GroupScreen({ navigation, route }: ScreenProps<'Group'>) {
+export function GroupScreen({ route }: ScreenProps<'Group'>) {
   const { groupId } = route.params;
   const chat = useGroupConversation(groupId);
-  const name = chat?.group?.name;
-
-  // Losing the group also closes whatever of it is open above this screen.
-  const shownName = useRef(name);
-  useEffect(() => {
-    if (shownName.current && !name) {
-      toast(`You're no longer in ${isolate(shownName.current)}`);
-      navigation.dispatch(StackActions.popToTop());
-    }
-    shownName.current = name;
-  }, [name, navigation]);
+  useCloseWhenLost(groupId, chat?.group?.name);
 
   if (!chat?.group) {
     const message = 'Only members can open it. Ask one of its admins for an invite.';

@@ -1,10 +1,11 @@
 import { endpoints, type Invite } from '@pgc/shared';
 import { View } from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
 import { Button, confirmThen, Sheet, Text, toast, toastError } from '../../components';
 import { copyText } from '../../native/clipboard';
 import { shareText } from '../../native/share';
 import { useEndpointMutation } from '../../store';
-import { makeStyles, ThemeProvider } from '../../theme';
+import { makeStyles, ThemeProvider, useTheme } from '../../theme';
 import { inviteMessage, inviteTerms, readableCode } from './invite-wording';
 
 function copy(text: string) {
@@ -60,11 +61,21 @@ export function InviteSheet({ invite, onClose }: { invite: Invite; onClose: () =
 
 function Ticket({ invite }: { invite: Invite }) {
   const styles = useStyles();
+  const { colors, size, space } = useTheme();
   return (
     <View style={styles.ticket}>
       <Text variant="strong" color="accentText" align="center" numberOfLines={1}>
         {invite.group.name}
       </Text>
+      <View role="img" aria-label="QR code of the invite link" style={styles.qrCode}>
+        <QRCode
+          value={invite.link}
+          size={size.qrCode}
+          quietZone={space.xxl}
+          color={colors.page}
+          backgroundColor={colors.paper}
+        />
+      </View>
       <Text variant="code" align="center" selectable>
         {readableCode(invite)}
       </Text>
@@ -79,9 +90,10 @@ const useStyles = makeStyles(({ colors, space }) => ({
   ticket: {
     gap: space.sm,
     marginBottom: space.sm,
-    padding: space.xxl,
+    padding: space.lg,
     backgroundColor: colors.raised,
   },
+  qrCode: { alignSelf: 'center' },
   pair: { flexDirection: 'row', gap: space.sm },
   half: { flex: 1 },
 }));

@@ -1,26 +1,39 @@
-import { endpoints, type Person } from '@pgc/shared';
+import { endpoints, type JoinRequest } from '@pgc/shared';
+import { useState } from 'react';
+import { View } from 'react-native';
 import {
   AppBar,
+  Avatar,
   Button,
+  dayAndTime,
   EmptyState,
+  isolate,
   PagedList,
-  PersonRow,
+  Portrait,
   Screen,
-  toast,
+  Sheet,
+  Text,
   toastError,
+  Touchable,
+  useNow,
+  useSteadyRows,
 } from '../../components';
 import type { ScreenProps } from '../../navigation/params';
-import { useEndpointMutation, usePagedEndpoint } from '../../store';
+import { useEndpointMutation, useGroupConversation, usePagedEndpoint } from '../../store';
+import { makeStyles } from '../../theme';
 
 export function JoinRequestsScreen({ route }: ScreenProps<'JoinRequests'>) {
   const { groupId } = route.params;
   const requests = usePagedEndpoint(endpoints.listJoinRequests, { params: { id: groupId } });
+  const items = useSteadyRows(requests.items);
   return (
     <Screen>
       <AppBar title="Join requests" />
       <PagedList
-        list={requests}
-        renderItem={(person) => <RequestRow groupId={groupId} person={person} />}
+        list={{ ...requests, items }}
+        renderItem={(request) => (
+          <RequestRow key={request.requested_at} groupId={groupId} request={request} />
+        )}
         empty={
           <EmptyState
             icon="check"
@@ -33,37 +46,95 @@ export function JoinRequestsScreen({ route }: ScreenProps<'JoinRequests'>) {
   );
 }
 
-function RequestRow({ groupId, person }: { groupId: string; person: Person }) {
+interface RequestRowProps {
+  groupId: string;
+  request: JoinRequest & { gone: boolean };
+}
+
+function RequestRow({ groupId, request }: RequestRowProps) {
+  const styles = useStyles();
+  const groupName = useGroupConversation(groupId)?.group?.name ?? '';
+  const when = dayAndTime(request.requested_at, useNow());
+  const [profileOpen, setProfileOpen] = useState(false);
+  const { display_name: name } = request;
+  const facts = `Asked to join ${isolate(groupName)} · ${when}`;
+  return (
+    <View role="article" style={styles.row}>
+      <Touchable onPress={() => setProfileOpen(true)} style={styles.person}>
+        <Avatar name={name} of={request} size="row" />
+        <View style={styles.fill}>
+          <Text variant="strong" align="left">
+            {name}
+          </Text>
+          <Text variant="caption" color="muted" align="left">
+            {facts}
+          </Text>
+        </View>
+      </Touchable>
+      <View style={styles.answer}>
+        <Answer groupId={groupId} request={request} />
+      </View>
+      {profileOpen && (
+        <Sheet title="Who is asking" onClose={() => setProfileOpen(false)}>
+          <Portrait
+            picture={<Avatar name={name} of={request} size="large" />}
+            name={name}
+            facts={facts}
+            about={request.bio}
+          />
+        </Sheet>
+      )}
+    </View>
+  );
+}
+
+function Answer({ groupId, request }: RequestRowProps) {
+  const styles = useStyles();
   const { run, pending } = useEndpointMutation(endpoints.answerJoinRequest);
+  const [given, setGiven] = useState<string>();
+  if (given || (request.gone && !pending)) {
+    return (
+      <Text role="status" variant="strong" color="muted">
+        {given ?? 'No longer waiting'}
+      </Text>
+    );
+  }
+
   function answer(approve: boolean) {
-    run({ params: { id: groupId, user_id: person.id }, body: { approve } }).then(
-      () => toast(approve ? 'Approved' : 'Denied'),
+    run({ params: { id: groupId, user_id: request.id }, body: { approve } }).then(
+      () => setGiven(approve ? 'Approved' : 'Denied'),
       toastError,
     );
   }
-  return (
-    <PersonRow
-      person={person}
-      actions={
-        <>
-          <Button
-            label="Approve"
-            spokenLabel={`Approve ${person.display_name}`}
-            variant="outline"
-            compact
-            disabled={pending}
-            onPress={() => answer(true)}
-          />
-          <Button
-            label="Deny"
-            spokenLabel={`Deny ${person.display_name}`}
-            variant="bare"
-            compact
-            disabled={pending}
-            onPress={() => answer(false)}
-          />
-        </>
-      }
+  return ['Approve', 'Deny'].map((label) => (
+    <Button
+      key={label}
+      label={label}
+      spokenLabel={`${label} ${request.display_name}`}
+      variant="outline"
+      compact
+      disabled={pending}
+      style={styles.fill}
+      onPress={() => answer(label === 'Approve')}
     />
-  );
+  ));
 }
+
+const useStyles = makeStyles(({ colors, line, size, space }) => ({
+  row: { paddingBottom: space.md, borderBottomWidth: line.hair, borderColor: colors.rule },
+  person: {
+    flexDirection: 'row',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+  },
+  fill: { flex: 1 },
+  answer: {
+    minHeight: size.target,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingLeft: space.lg + size.avatar.row + space.md,
+    paddingRight: space.lg,
+  },
+}));

@@ -1,8 +1,8 @@
-import type { Conversation } from '@pgc/shared';
+import { endpoints, type Conversation } from '@pgc/shared';
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { Screen, TabBar } from '../../components';
 import type { HomeTabParams } from '../../navigation/params';
-import { useConversations } from '../../store';
+import { useConversations, useEndpoint } from '../../store';
 import { ActivityTab } from '../activity/ActivityTab';
 import { ProfileTab } from '../profile/ProfileTab';
 import { DirectTab } from './DirectTab';
@@ -31,6 +31,10 @@ const useUnread = (kind: Conversation['kind']) =>
   useConversations(kind).items.reduce((sum, chat) => sum + chat.unread_count, 0);
 
 function HomeTabBar(props: BottomTabBarProps) {
-  const unread = { Groups: useUnread('group'), Threads: useUnread('direct') };
+  const unread = {
+    Groups: useUnread('group'),
+    Threads: useUnread('direct'),
+    Activity: useEndpoint(endpoints.countUnseenActivity).data?.count ?? 0,
+  };
   return <TabBar {...props} icons={icons} unread={unread} />;
 }

@@ -1,4 +1,4 @@
-import { endpoints, type EndpointResponse } from '@pgc/shared';
+import { endpoints, requestAnswers, type EndpointResponse, type Standing } from '@pgc/shared';
 import { useState } from 'react';
 import { Image, View } from 'react-native';
 import { describeError } from '../../api/request-error';
@@ -15,7 +15,7 @@ import {
 } from '../../components';
 import { useAppNavigation } from '../../navigation/params';
 import { waitingInvite } from '../../navigation/waiting-invite';
-import { useAccount, useEndpointMutation } from '../../store';
+import { useAccount, useEndpoint, useEndpointMutation } from '../../store';
 import { makeStyles } from '../../theme';
 import { OpenInApp } from '../auth/OpenInApp';
 
@@ -23,8 +23,14 @@ export type FoundInvite = EndpointResponse<typeof endpoints.previewInvite> & { c
 
 const TITLE = 'Join a group';
 
-function offerOf({ state, needs_approval: needsApproval }: FoundInvite) {
-  if (state === 'active') return { action: 'Open group', about: "You're already a member." };
+function offerOf({ needs_approval: needsApproval, state: before }: FoundInvite, state: Standing) {
+  if (state === 'active')
+    return {
+      action: 'Open group',
+      about: before === 'active' ? "You're already a member." : "You're in.",
+    };
+  if (state === 'denied')
+    return { action: 'Ask again', about: `${requestAnswers.request_denied}.` };
   if (needsApproval) return { action: 'Ask to join', about: 'An admin has to approve you first.' };
   return { action: 'Join group', about: 'Its members will see your name, picture and bio.' };
 }
@@ -34,21 +40,23 @@ export function InvitePreview({ invite, fromLink }: { invite: FoundInvite; fromL
   const navigation = useAppNavigation();
   const { serverUrl } = useAccount();
   const joinGroup = useEndpointMutation(endpoints.joinGroup);
-  const [requested, setRequested] = useState(invite.state === 'requested');
   const [problem, setProblem] = useState<string>();
-  const { name, code, photo_data_url: photo } = invite;
-  const offer = offerOf(invite);
+  const [mustWait, setMustWait] = useState(invite.needs_approval);
+  const { name, code, group_id: groupId, photo_data_url: photo } = invite;
+  const { state } = useEndpoint(endpoints.getStanding, { params: { id: groupId } }).data ?? invite;
+  const offer = offerOf(invite, state);
 
   async function join() {
-    const { state, group_id: groupId } = await joinGroup.run({ body: { code } });
+    setProblem(undefined);
+    const joined = state === 'active' ? null : await joinGroup.run({ body: { code } });
     await waitingInvite.forget(serverUrl);
-    if (state === 'requested') return setRequested(true);
-    if (invite.state !== 'active') toast('Joined');
+    if (joined?.state === 'requested') return setMustWait(true);
+    if (joined) toast('Joined');
     const group = { name: 'Group', params: { groupId, screen: 'Chat' } } as const;
     navigation.reset({ index: 1, routes: [{ name: 'Home' }, group] });
   }
 
-  if (requested) {
+  if (state === 'requested' && mustWait) {
     return (
       <ActionScreen
         title={TITLE}

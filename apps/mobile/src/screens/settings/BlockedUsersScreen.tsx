@@ -7,27 +7,29 @@ import {
   PersonRow,
   Screen,
   toastError,
+  useSteadyRows,
 } from '../../components';
 import { useEndpointMutation, usePagedEndpoint } from '../../store';
 
 export function BlockedUsersScreen() {
   const blocked = usePagedEndpoint(endpoints.listBlocks);
+  const items = useSteadyRows(blocked.items);
   const unblock = useEndpointMutation(endpoints.unblock);
   return (
     <Screen>
       <AppBar title="Blocked users" />
       <PagedList
-        list={blocked}
+        list={{ ...blocked, items }}
         renderItem={(person) => (
           <PersonRow
             person={person}
             actions={
               <Button
-                label="Unblock"
-                spokenLabel={`Unblock ${person.display_name}`}
+                label={person.gone ? 'Unblocked' : 'Unblock'}
+                spokenLabel={person.gone ? undefined : `Unblock ${person.display_name}`}
                 variant="bare"
                 compact
-                disabled={unblock.pending}
+                disabled={person.gone || unblock.pending}
                 onPress={() => void unblock.run({ params: { id: person.id } }).catch(toastError)}
               />
             }
