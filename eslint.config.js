@@ -12,8 +12,8 @@ const tests = ['**/*.test.{ts,tsx}'];
 const layers = {
   'apps/api/src':
     'cli server.ts open-context.ts jobs.ts routes ws http features context.ts access db platform',
-  'apps/api/src/features': `backup accounts search invitations albums plans polls moments groups
-    conversations messages notifications activity people links media mail`,
+  'apps/api/src/features': `backup accounts search catch-up invitations albums plans polls moments groups
+    conversations messages notifications activity people changes links media mail`,
   'apps/mobile/src': `App.tsx screens navigation components store services.ts client outbox push sync
     attachments ws api storage native theme`,
 };

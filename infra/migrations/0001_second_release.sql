@@ -1,3 +1,20 @@
+CREATE TABLE "change_log" (
+	"stamp" bigint NOT NULL,
+	"audience_id" uuid NOT NULL,
+	"topic" text,
+	"kind" text,
+	"item_id" uuid,
+	"parent_id" uuid
+);
+--> statement-breakpoint
+CREATE TABLE "latest_choices" (
+	"session_id" uuid NOT NULL,
+	"subject" text NOT NULL,
+	"sequence" bigint NOT NULL,
+	"made_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "latest_choices_session_id_subject_pk" PRIMARY KEY("session_id","subject")
+);
+--> statement-breakpoint
 CREATE TABLE "client_ids" (
 	"user_id" uuid NOT NULL,
 	"kind" text NOT NULL,
@@ -41,6 +58,8 @@ ALTER TABLE "messages" ADD COLUMN "forwarded" boolean DEFAULT false NOT NULL;-->
 ALTER TABLE "messages" ADD COLUMN "edited_at" timestamp (3) with time zone;--> statement-breakpoint
 ALTER TABLE "client_ids" ADD CONSTRAINT "client_ids_user_id_accounts_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."accounts"("user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "epoch_stamps" ADD CONSTRAINT "epoch_stamps_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "change_log_stamp_index" ON "change_log" USING btree ("stamp");--> statement-breakpoint
+CREATE INDEX "change_log_audience_id_stamp_index" ON "change_log" USING btree ("audience_id","stamp");--> statement-breakpoint
 CREATE INDEX "jobs_name_run_at_index" ON "jobs" USING btree ("name","run_at");--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_invite_id_invites_id_fk" FOREIGN KEY ("invite_id") REFERENCES "public"."invites"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "activity_unseen" ON "activity" USING btree ("user_id") WHERE not seen;--> statement-breakpoint

@@ -1,5 +1,6 @@
 export * from './contract/accounts';
 export * from './contract/albums';
+export * from './contract/changes';
 export * from './contract/conversations';
 export * from './contract/endpoint';
 export * from './contract/endpoints';

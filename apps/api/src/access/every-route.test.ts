@@ -118,6 +118,17 @@ const table = {
   listMyRequests: [ANYONE, none],
   withdrawRequest: [[404, OK, 404, 404, 404, 404], onGroup()],
 
+  catchUp: [
+    ANYONE,
+    async ({ make, dan }) => {
+      const { stamp } = await dan.call('catchUp');
+      await Promise.all([make.reply(), make.plan(), make.poll(), make.albumPhoto()]);
+      await dan.call('updateMe', { body: { bio: SECRET } });
+      return { query: { after: stamp } };
+    },
+  ],
+  findGoneItems: [ANYONE, async ({ make }) => ({ body: { ids: [(await make.post()).id] } })],
+
   listConversations: [ANYONE, afterNews],
   getConversation: [MEMBERS, onChat()],
   listContacts: [ANYONE, none],

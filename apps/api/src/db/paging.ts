@@ -1,4 +1,4 @@
-import { id, limits, type Page } from '@pgc/shared';
+import { fromCursor, id, limits, toCursor, type Page } from '@pgc/shared';
 import { asc, desc, sql, type Column, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { invalid } from '../platform/errors';
 
@@ -41,7 +41,7 @@ export function keyset(by: readonly Key[], direction: 'asc' | 'desc', cursor: st
   }
 
   return {
-    where: cursor ? after(cursor.split('_')) : undefined,
+    where: cursor ? after(fromCursor(cursor)) : undefined,
     orderBy: expressions.map((expression) => (direction === 'asc' ? asc : desc)(expression)),
     /** The extra row tells whether another page follows. */
     limit: limits.pageSize + 1,
@@ -49,7 +49,7 @@ export function keyset(by: readonly Key[], direction: 'asc' | 'desc', cursor: st
       const items = rows.slice(0, limits.pageSize);
       const last = rows.length > items.length ? items.at(-1) : undefined;
       const key = last && keyOf(last).map((value) => value.valueOf());
-      return { items, next_cursor: key ? key.join('_') : null };
+      return { items, next_cursor: key ? toCursor(key) : null };
     },
   };
 }

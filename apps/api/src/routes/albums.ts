@@ -15,7 +15,7 @@ export const albumRoutes: Routes = (router, ctx) => {
     deleteAlbum(ctx, caller.userId, params.id),
   );
   router.serve(endpoints.listAlbumPhotos, ({ caller, params, query }) =>
-    listAlbumPhotos(ctx, caller.userId, params.id, query.cursor),
+    listAlbumPhotos(ctx, caller.userId, params.id, query),
   );
   router.serve(endpoints.addAlbumPhotos, ({ caller, params, body }) =>
     addAlbumPhotos(ctx, caller.userId, params.id, body.photo_ids),

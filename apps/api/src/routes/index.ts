@@ -1,6 +1,7 @@
 import type { Routes } from '../http/router';
 import { accountRoutes } from './accounts';
 import { albumRoutes } from './albums';
+import { changeRoutes } from './changes';
 import { conversationRoutes } from './conversations';
 import { groupRoutes } from './groups';
 import { invitationRoutes } from './invitations';
@@ -25,6 +26,7 @@ export const routes: Routes[] = [
   pollRoutes,
   albumRoutes,
   notificationRoutes,
+  changeRoutes,
   conversationRoutes,
   messageRoutes,
   sendingRoutes,

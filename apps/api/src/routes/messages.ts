@@ -21,10 +21,10 @@ export const messageRoutes: Routes = (router, ctx) => {
   router.serve(endpoints.deleteMessage, ({ caller, params }) =>
     deleteMessage(ctx, caller.userId, params.id),
   );
-  router.serve(endpoints.addReaction, ({ caller, params }) =>
-    addReaction(ctx, caller.userId, params),
+  router.serve(endpoints.addReaction, ({ caller, params, query }) =>
+    addReaction(ctx, { ...caller, ...query }, params),
   );
-  router.serve(endpoints.removeReaction, ({ caller, params }) =>
-    removeReaction(ctx, caller.userId, params),
+  router.serve(endpoints.removeReaction, ({ caller, params, query }) =>
+    removeReaction(ctx, { ...caller, ...query }, params),
   );
 };

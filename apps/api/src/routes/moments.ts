@@ -19,7 +19,7 @@ export const momentRoutes: Routes = (router, ctx) => {
     deletePost(ctx, caller.userId, params.id),
   );
   router.serve(endpoints.likePost, ({ caller, params, body }) =>
-    likePost(ctx, caller.userId, params.id, body.liked),
+    likePost(ctx, { ...caller, sequence: body.sequence }, params.id, body.liked),
   );
   router.serve(endpoints.listReplies, ({ caller, params, query }) =>
     listReplies(ctx, caller.userId, params.id, query.cursor),

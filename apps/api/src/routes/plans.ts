@@ -12,7 +12,7 @@ export const planRoutes: Routes = (router, ctx) => {
   );
   router.serve(endpoints.getPlan, ({ caller, params }) => getPlan(ctx, caller.userId, params.id));
   router.serve(endpoints.answerPlan, ({ caller, params, body }) =>
-    answerPlan(ctx, caller.userId, params.id, body.answer),
+    answerPlan(ctx, { ...caller, sequence: body.sequence }, params.id, body.answer),
   );
   router.serve(endpoints.deletePlan, ({ caller, params }) =>
     deletePlan(ctx, caller.userId, params.id),

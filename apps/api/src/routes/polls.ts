@@ -12,7 +12,7 @@ export const pollRoutes: Routes = (router, ctx) => {
   );
   router.serve(endpoints.getPoll, ({ caller, params }) => getPoll(ctx, caller.userId, params.id));
   router.serve(endpoints.vote, ({ caller, params, body }) =>
-    vote(ctx, caller.userId, params.id, body.option_ids),
+    vote(ctx, { ...caller, sequence: body.sequence }, params.id, body.option_ids),
   );
   router.serve(endpoints.deletePoll, ({ caller, params }) =>
     deletePoll(ctx, caller.userId, params.id),

@@ -234,7 +234,7 @@ export function createChats(context: SyncContext, me: () => Me) {
         (reaction) => reaction.emoji === emoji && reaction.user_ids.includes(me().id),
       );
       const endpoint = isMine ? endpoints.removeReaction : endpoints.addReaction;
-      const updated = await api.call(endpoint, { params: { id: message.id, emoji } });
+      const updated = await api.call(endpoint, { params: { id: message.id, emoji }, query: {} });
       chat(updated.conversation_id).receive(updated.stamp, updated);
     },
     deleteMessage: async ({ id }: Message) => {

@@ -21,10 +21,18 @@ export const Album = z.object({
   /** The newest photo. */
   cover: Attachment.nullable(),
   photo_count: z.int(),
+  created_at: instant,
 });
 export type Album = z.infer<typeof Album>;
 
-export const AlbumPhoto = z.object({ id, photo: Attachment, uploader_id: id, created_at: instant });
+export const AlbumPhoto = z.object({
+  id,
+  /** Rises as photos are added to the album. */
+  position: z.int(),
+  photo: Attachment,
+  uploader_id: id,
+  created_at: instant,
+});
 export type AlbumPhoto = z.infer<typeof AlbumPhoto>;
 
 export const AlbumForm = z.object({
@@ -69,9 +77,9 @@ export const albumEndpoints = {
   listAlbumPhotos: {
     method: 'GET',
     path: '/albums/:id/photos',
-    summary: "An album's photos, newest first",
+    summary: "An album's photos, newest first or in the order added",
     params: byId,
-    query: pageQuery,
+    query: pageQuery.extend({ order: z.enum(['newest', 'oldest']).default('newest') }),
     response: pageOf(AlbumPhoto),
     topics,
   },

@@ -1,17 +1,18 @@
-import { serverEndpoints } from './server';
 import { accountEndpoints } from './accounts';
-import { peopleEndpoints } from './people';
-import { groupEndpoints } from './groups';
+import { albumEndpoints } from './albums';
+import { changeEndpoints } from './changes';
 import { conversationEndpoints } from './conversations';
-import { messageEndpoints } from './messages';
-import { mediaEndpoints } from './media';
+import { groupEndpoints } from './groups';
 import { linkEndpoints } from './links';
-import { sharedItemEndpoints } from './shared-items';
+import { mediaEndpoints } from './media';
+import { messageEndpoints } from './messages';
 import { momentEndpoints } from './moments';
+import { notificationEndpoints } from './notifications';
+import { peopleEndpoints } from './people';
 import { planEndpoints } from './plans';
 import { pollEndpoints } from './polls';
-import { albumEndpoints } from './albums';
-import { notificationEndpoints } from './notifications';
+import { serverEndpoints } from './server';
+import { sharedItemEndpoints } from './shared-items';
 
 export const endpoints = {
   ...serverEndpoints,
@@ -28,4 +29,5 @@ export const endpoints = {
   ...pollEndpoints,
   ...albumEndpoints,
   ...notificationEndpoints,
+  ...changeEndpoints,
 };

@@ -63,6 +63,21 @@ export function distinctIds(label: string, max: number) {
     .refine((ids) => new Set(ids).size === ids.length, `The ${label} must all be different`);
 }
 
+/**
+ * Rises with each like, vote, answer or reaction that a session sends. Of two about the same thing
+ * the higher counts, whichever arrives first.
+ */
+export const choiceSequence = counterParam.optional();
+
+/** Where the request's own change stands in the change log, if it made one. */
+export const changeStamp = { change_stamp: z.int().optional() };
+
+/** What a list is ordered by, with times in milliseconds. */
+export type SortKey = readonly (number | string)[];
+
+export const toCursor = (key: SortKey) => key.join('_');
+export const fromCursor = (cursor: string) => cursor.split('_');
+
 /** `cursor` is the `next_cursor` of the page before. */
 export const pageQuery = z.object({ cursor: verbatimText('The cursor', 200).optional() });
 

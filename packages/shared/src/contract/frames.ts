@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { ErrorDetail, Topic } from './endpoint';
+import { ChangeEvent } from './changes';
+import { ErrorDetail } from './endpoint';
 import { id } from './fields';
 import { Message, MessageAck, MessageForm, Reaction } from './messages';
 import { NotificationPayload } from './notifications';
@@ -42,7 +43,7 @@ export const ServerFrame = z.discriminatedUnion('type', [
   }),
   frame('read.changed', { conversation_id: id, read_seq: z.int() }),
   frame('member.removed', { group_id: id, user_id: id }),
-  frame('changed', { topics: z.array(Topic), group_id: id.optional(), user_id: id.optional() }),
+  frame('changed', ChangeEvent.shape),
   frame('notification', { notification: NotificationPayload }),
   frame('pong', {}),
   /** Answers `checksum.get` with the `chatListChecksum` of the user's conversations. */

@@ -1,7 +1,16 @@
 import { z } from 'zod';
 import { limits } from '../limits';
 import type { Endpoints } from './endpoint';
-import { byId, counterParam, distinctIds, id, instant, requiredText, verbatimText } from './fields';
+import {
+  byId,
+  counterParam,
+  distinctIds,
+  id,
+  instant,
+  requiredText,
+  verbatimText,
+  choiceSequence,
+} from './fields';
 import { LinkPreview } from './links';
 import { Attachment, AttachmentKind } from './media';
 
@@ -66,6 +75,7 @@ export const MessageForm = z
 export const MessageAck = z.object({ client_id: id, message_id: id, seq: z.int() });
 
 const byReaction = byId.extend({ emoji: requiredText('The emoji', 16) });
+const reactionQuery = z.object({ sequence: choiceSequence });
 
 export const messageEndpoints = {
   listMessages: {
@@ -129,6 +139,7 @@ export const messageEndpoints = {
     path: '/messages/:id/reactions/:emoji',
     summary: 'React to a message',
     params: byReaction,
+    query: reactionQuery,
     response: Message,
   },
   removeReaction: {
@@ -136,6 +147,7 @@ export const messageEndpoints = {
     path: '/messages/:id/reactions/:emoji',
     summary: 'Take a reaction back',
     params: byReaction,
+    query: reactionQuery,
     response: Message,
   },
 } as const satisfies Endpoints;

@@ -11,6 +11,8 @@ import {
   pageQuery,
   requiredText,
   trimmedText,
+  changeStamp,
+  choiceSequence,
 } from './fields';
 import { Attachment } from './media';
 import { Person } from './people';
@@ -99,8 +101,8 @@ export const momentEndpoints = {
     path: '/posts/:id/like',
     summary: 'Like a post, or take the like back',
     params: byId,
-    body: z.object({ liked: z.boolean() }),
-    response: Post,
+    body: z.object({ liked: z.boolean(), sequence: choiceSequence }),
+    response: Post.extend(changeStamp),
   },
   listReplies: {
     method: 'GET',

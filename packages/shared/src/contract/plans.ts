@@ -10,6 +10,8 @@ import {
   pageQuery,
   requiredLine,
   trimmedText,
+  changeStamp,
+  choiceSequence,
 } from './fields';
 import { Person } from './people';
 
@@ -23,6 +25,8 @@ export const Plan = z.object({
   title: z.string(),
   starts_at: instant,
   ends_at: instant.nullable(),
+  /** It is listed among the past plans. */
+  ended: z.boolean(),
   location: z.string().nullable(),
   note: z.string().nullable(),
   counts: z.record(RsvpAnswer, z.int()),
@@ -77,8 +81,8 @@ export const planEndpoints = {
     path: '/plans/:id/rsvp',
     summary: 'Answer going, maybe or no',
     params: byId,
-    body: z.object({ answer: RsvpAnswer }),
-    response: Plan,
+    body: z.object({ answer: RsvpAnswer, sequence: choiceSequence }),
+    response: Plan.extend(changeStamp),
   },
   deletePlan: {
     method: 'DELETE',

@@ -11,6 +11,8 @@ import {
   pageQuery,
   requiredLine,
   requiredText,
+  changeStamp,
+  choiceSequence,
 } from './fields';
 import { Person } from './people';
 
@@ -38,6 +40,9 @@ export const Poll = z.object({
   created_at: instant,
 });
 export type Poll = z.infer<typeof Poll>;
+
+export const percentOf = (votes: number, voters: number) =>
+  voters === 0 ? 0 : Math.round((100 * votes) / voters);
 
 const optionCount = `A poll has ${limits.pollOptionsMin} to ${limits.pollOptionsMax} options`;
 
@@ -88,8 +93,9 @@ export const pollEndpoints = {
     params: byId,
     body: z.object({
       option_ids: distinctIds('options', limits.pollOptionsMax).min(1, 'Choose an option'),
+      sequence: choiceSequence,
     }),
-    response: Poll,
+    response: Poll.extend(changeStamp),
   },
   deletePoll: {
     method: 'DELETE',

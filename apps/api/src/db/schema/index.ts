@@ -1,5 +1,6 @@
 export * from './accounts';
 export * from './activity';
+export * from './changes';
 export * from './client-ids';
 export * from './content';
 export * from './epochs';

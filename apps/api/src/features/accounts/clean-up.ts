@@ -1,6 +1,7 @@
 import { DAY, HOUR } from '@pgc/shared';
 import { lt } from 'drizzle-orm';
 import { invites, passwordResets, pendingSignUps } from '../../db/schema';
+import { pruneChanges } from '../changes/prune';
 import type { Job } from '../job';
 import { deleteIdleThrottles } from './email-throttle';
 import { RESET_LIFETIME_MS } from './passwords';
@@ -17,5 +18,6 @@ export const forgetLapsed: Job = {
     await db.delete(pendingSignUps).where(lt(pendingSignUps.createdAt, ago(REMEMBERED_MS)));
     await db.delete(invites).where(lt(invites.expiresAt, ago(REMEMBERED_MS)));
     await deleteIdleThrottles(db, clock.now());
+    await pruneChanges(db, clock.now());
   },
 };

@@ -12,10 +12,12 @@ import {
   posts,
   rsvps,
 } from '../../db/schema';
+import { eraseAlbumPhotos } from '../albums/photos';
 import type { GroupChange } from '../groups/change-group';
 import { eraseGroup } from '../groups/delete-group';
 import { assignRole, endMembership } from '../groups/membership';
 import { erasePosts } from '../moments/posts';
+import { eraseReplies } from '../moments/responses';
 
 /** The longest-serving admin, else the longest-serving member. */
 async function findSuccessor({ tx, groupId }: GroupChange) {
@@ -36,19 +38,25 @@ async function eraseContributions(change: GroupChange, userId: string) {
   const uploads = tx.select({ id: files.id }).from(files).where(eq(files.uploaderId, userId));
 
   await erasePosts(change, eq(posts.authorId, userId));
-  await tx.delete(likes).where(and(eq(likes.userId, userId), inArray(likes.postId, idsOf(posts))));
-  await tx
-    .delete(postReplies)
-    .where(and(eq(postReplies.authorId, userId), inArray(postReplies.postId, idsOf(posts))));
+  const unliked = await tx
+    .delete(likes)
+    .where(and(eq(likes.userId, userId), inArray(likes.postId, idsOf(posts))))
+    .returning({ id: likes.postId });
+  change.itemsChanged({ kind: 'post_counts' }, unliked);
+  await eraseReplies(
+    change,
+    and(eq(postReplies.authorId, userId), inArray(postReplies.postId, idsOf(posts))),
+  );
   await tx.delete(rsvps).where(and(eq(rsvps.userId, userId), inArray(rsvps.planId, idsOf(plans))));
-  await tx
-    .delete(albumPhotos)
-    .where(and(inArray(albumPhotos.fileId, uploads), inArray(albumPhotos.albumId, idsOf(albums))));
+  await eraseAlbumPhotos(
+    change,
+    and(inArray(albumPhotos.fileId, uploads), inArray(albumPhotos.albumId, idsOf(albums))),
+  );
   await tx
     .update(groups)
     .set({ photoId: null })
     .where(and(eq(groups.id, groupId), inArray(groups.photoId, uploads)));
-  change.invalidate(['group', 'members', 'conversations', 'plans', 'albums']);
+  change.invalidate(['group', 'members', 'conversations', 'plans']);
 }
 
 /** Takes an erased account out of a group, whether it is in it, has left or is still waiting. */
@@ -62,5 +70,4 @@ export async function eraseMember(change: GroupChange, userId: string): Promise<
   if (successor) await assignRole(change, successor.userId, 'owner');
   await eraseContributions(change, userId);
   await tx.delete(memberships).where(membershipOf(userId, groupId));
-  change.broadcast({ type: 'changed', topics: ['people'], user_id: userId });
 }

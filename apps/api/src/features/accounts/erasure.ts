@@ -23,24 +23,27 @@ import type { Job } from '../job';
 import { releaseFiles } from '../media/sweep';
 import { emptyMessage } from '../messages/delete';
 import { changeMessage } from '../messages/restamp';
+import { logPersonChanged } from '../people/person-changed';
 import { findAccount, type Account } from './account';
 import { awaitsErasure, graceCutoff } from './deletion';
 import { lockThrottle } from './email-throttle';
 import { eraseMember } from './erase-member';
 
 /** False when a sign-in at the last moment has cancelled the request. */
-function blankProfile(ctx: Context, { userId, email }: Account): Promise<boolean> {
-  return ctx.db.transaction(async (tx) => {
+async function blankProfile(ctx: Context, { userId, email }: Account): Promise<boolean> {
+  const announceChange = await ctx.db.transaction(async (tx) => {
     const now = ctx.clock.now();
     await lockThrottle(tx, email, now);
     const account = await findAccount(tx, email);
-    if (!account || !awaitsErasure(account, now)) return false;
+    if (!account || !awaitsErasure(account, now)) return undefined;
     await tx
       .update(users)
       .set({ displayName: DELETED_USER_NAME, bio: '', avatarId: null })
       .where(eq(users.id, userId));
-    return true;
+    return logPersonChanged(ctx, tx, userId);
   });
+  announceChange?.();
+  return announceChange !== undefined;
 }
 
 /** Each message is stamped anew, so that the copies on other people's phones follow. */
@@ -113,7 +116,7 @@ async function eraseAccount(ctx: Context, account: Account) {
   const peerIds = await ctx.db.transaction((tx) => deleteAccount(tx, account));
   announce(ctx.bus, peerIds, {
     type: 'changed',
-    topics: ['people', 'conversations'],
+    topics: ['conversations'],
     user_id: userId,
   });
 }

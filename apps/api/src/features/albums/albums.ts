@@ -1,5 +1,5 @@
 import type { Album, Page } from '@pgc/shared';
-import { and, desc, eq } from 'drizzle-orm';
+import { and, desc, eq, inArray } from 'drizzle-orm';
 import { requireItem } from '../../access/content';
 import { requireAuthorOrAdmin, requireMember } from '../../access/groups';
 import type { Context } from '../../context';
@@ -37,14 +37,19 @@ function toAlbum({ album, cover, photoCount }: AlbumRow): Album {
     title: album.title,
     cover: cover && toAttachment(cover),
     photo_count: photoCount,
+    created_at: album.createdAt.toISOString(),
   };
+}
+
+export async function readAlbums(ctx: Context, _callerId: string, ids: string[]) {
+  return (await selectAlbums(ctx.db).where(inArray(albums.id, ids))).map(toAlbum);
 }
 
 export async function getAlbum(ctx: Context, callerId: string, id: string): Promise<Album> {
   await requireItem(ctx.db, callerId, { kind: 'album', id }, ctx.clock.now());
-  const [row] = await selectAlbums(ctx.db).where(eq(albums.id, id));
-  if (!row) throw notFound('album');
-  return toAlbum(row);
+  const [album] = await readAlbums(ctx, callerId, [id]);
+  if (!album) throw notFound('album');
+  return album;
 }
 
 export async function listAlbums(
@@ -75,7 +80,7 @@ export async function createAlbum(
     await requireMember(tx, callerId, groupId);
     return createOnce(tx, 'album', callerId, form, async (id) => {
       await tx.insert(albums).values({ id, groupId, authorId: callerId, title, createdAt: now });
-      change.invalidate(['albums']);
+      change.itemChanged({ kind: 'album', id });
     });
   });
   return getAlbum(ctx, callerId, albumId);
@@ -88,6 +93,6 @@ export function deleteAlbum(ctx: Context, callerId: string, id: string) {
     for (const photo of photos) requireAuthorOrAdmin(member, photo.uploaderId);
     await change.tx.delete(albums).where(eq(albums.id, id));
     change.release(photos);
-    change.invalidate(['albums']);
+    change.itemChanged({ kind: 'album', id, deleted: true });
   });
 }

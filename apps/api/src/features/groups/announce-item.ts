@@ -19,7 +19,7 @@ export async function announceItem(
 ): Promise<void> {
   const { kind, id, actorId, heading } = item;
   const reference = kind === 'plan' ? { planId: id } : { pollId: id };
-  change.invalidate([`${kind}s`]);
+  change.itemChanged({ kind, id });
   await recordGroupActivity(ctx, change, { kind, actorId, ...reference });
   notifyGroup(ctx, change, {
     id,

@@ -1,4 +1,4 @@
-import type { ServerFrame, Topic } from '@pgc/shared';
+import { limits, type ItemChange, type ItemKind, type ServerFrame, type Topic } from '@pgc/shared';
 import { and, eq } from 'drizzle-orm';
 import { isActive } from '../../access/groups';
 import type { Context } from '../../context';
@@ -6,7 +6,22 @@ import type { Db } from '../../db/database';
 import { conversations, groups, memberships } from '../../db/schema';
 import { announce } from '../../platform/bus/announce';
 import { notFound } from '../../platform/errors';
+import {
+  changeOfItems,
+  changeWithUpdate,
+  logChanges,
+  type Change,
+  type LogEntry,
+  announceChange,
+} from '../changes/record';
 import { releaseFiles } from '../media/sweep';
+
+interface ItemPlace {
+  kind: ItemKind;
+  /** The post of a reply, or the album of a photo. */
+  parentId?: string;
+  deleted?: boolean;
+}
 
 /** A transaction on one group. What it tells and releases waits for the commit. */
 export interface GroupChange {
@@ -14,10 +29,18 @@ export interface GroupChange {
   now: Date;
   groupId: string;
   conversationId: string;
-  /** Tells the members as of the commit, and `outsiderIds`, which of their reads are outdated. */
+  /** Tells the members that an item was made, edited or deleted, so that they fetch it alone. */
+  itemChanged(item: ItemPlace & { id: string }): void;
+  itemsChanged(place: ItemPlace, items: readonly { id: string }[]): void;
+  /** The same with the item's new state, for one that reads the same to every member. */
+  itemUpdated(update: ItemChange): void;
+  /** Tells the members as of the commit, and `outsiderIds`, which whole reads are outdated. */
   invalidate(topics: Topic[], outsiderIds?: string[]): void;
+  /** The same for these people only. */
+  invalidateFor(userIds: string[], topics: Topic[]): void;
   broadcast(frame: ServerFrame, outsiderIds?: string[]): void;
-  afterCommit(effect: () => void): void;
+  /** `stamp` is the commit's place in the change log, if it announced anything. */
+  afterCommit(effect: (stamp?: number) => void): void;
   /** Erases those of the files that nothing refers to any more. */
   release(references: readonly { fileId: string | null }[]): void;
 }
@@ -31,13 +54,32 @@ export async function changeGroup<Result>(
   groupId: string,
   apply: (change: GroupChange) => Promise<Result>,
 ): Promise<Result> {
-  const effects: ((memberIds: string[]) => void)[] = [];
+  const effects: ((memberIds: string[], stamp?: number) => void)[] = [];
+  const entries: LogEntry[] = [];
   const released = new Set<string>();
   const broadcast: GroupChange['broadcast'] = (frame, outsiderIds = []) => {
     effects.push((memberIds) => announce(ctx.bus, [...memberIds, ...outsiderIds], frame));
   };
 
-  const { result, members } = await ctx.db.transaction(async (tx) => {
+  function publish(change: Change, userIds: string[] = [], toMembers = true) {
+    const audienceIds = toMembers ? [groupId, ...userIds] : userIds;
+    const event = { ...change, group_id: groupId };
+    entries.push({ audienceIds, change: event });
+    effects.push((memberIds, stamp) => {
+      const recipients = toMembers ? [...memberIds, ...userIds] : userIds;
+      announceChange(ctx, recipients, event, stamp);
+    });
+  }
+
+  const itemsChanged: GroupChange['itemsChanged'] = (place, items) => {
+    const { kind, parentId = groupId, deleted = false } = place;
+    for (let start = 0; start < items.length; start += limits.pageSize) {
+      const ids = items.slice(start, start + limits.pageSize).map(({ id }) => id);
+      publish(changeOfItems({ kind, ids, parent_id: parentId, deleted }));
+    }
+  };
+
+  const { result, members, stamp } = await ctx.db.transaction(async (tx) => {
     const [chat] = await tx
       .select({ id: conversations.id })
       .from(groups)
@@ -52,20 +94,24 @@ export async function changeGroup<Result>(
         groupId,
         conversationId: chat.id,
         broadcast,
-        invalidate: (topics, outsiderIds) =>
-          broadcast({ type: 'changed', topics, group_id: groupId }, outsiderIds),
-        afterCommit: (effect) => effects.push(effect),
+        itemsChanged,
+        itemChanged: (item) => itemsChanged(item, [item]),
+        itemUpdated: (update) => publish(changeWithUpdate(update)),
+        invalidate: (topics, outsiderIds) => publish({ topics }, outsiderIds),
+        invalidateFor: (userIds, topics) => publish({ topics }, userIds, false),
+        afterCommit: (effect) => effects.push((_memberIds, stamp) => effect(stamp)),
         release: (references) => references.forEach(({ fileId }) => fileId && released.add(fileId)),
       }),
       members: await tx
         .select({ userId: memberships.userId })
         .from(memberships)
         .where(and(eq(memberships.groupId, groupId), isActive)),
+      stamp: await logChanges(tx, ctx.clock.now(), entries),
     };
   });
 
   const memberIds = members.map((member) => member.userId);
-  for (const effect of effects) effect(memberIds);
+  for (const effect of effects) effect(memberIds, stamp);
   if (released.size > 0) await releaseFiles(ctx, [...released]);
   return result;
 }

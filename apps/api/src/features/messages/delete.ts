@@ -11,8 +11,8 @@ import {
   messages,
   reactions,
 } from '../../db/schema';
-import { announce } from '../../platform/bus/announce';
 import { notFound } from '../../platform/errors';
+import { announceToUsers } from '../changes/record';
 import { releaseFiles } from '../media/sweep';
 import { restamp } from './restamp';
 
@@ -69,7 +69,7 @@ export async function deleteMessage(ctx: Context, userId: string, messageId: str
   });
   if (!found) throw notFound('message');
   if (!removed) return;
-  announce(ctx.bus, removed.noticedBy, { type: 'changed', topics: ['activity'] });
+  await announceToUsers(ctx, removed.noticedBy, { topics: ['activity'] });
   await releaseFiles(ctx, removed.fileIds);
 }
 

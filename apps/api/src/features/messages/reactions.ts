@@ -5,6 +5,7 @@ import type { Context } from '../../context';
 import type { Db } from '../../db/database';
 import { reactions } from '../../db/schema';
 import { ApiError, invalid, notFound } from '../../platform/errors';
+import { claimLatestChoice, type Chooser } from '../changes/latest-choice';
 import { restamp, type LockedMessage } from './restamp';
 
 interface ReactionInput {
@@ -30,14 +31,15 @@ const chosenBy = (userId: string, message: Message) =>
 
 async function changeReactions(
   ctx: Context,
-  userId: string,
-  messageId: string,
+  chooser: Chooser,
+  { id, emoji }: ReactionInput,
   apply: (tx: Db, locked: LockedMessage) => Promise<boolean>,
 ): Promise<Message> {
-  const message = await restamp(ctx, messageId, {
-    apply(tx, locked) {
-      requireSeesMessage(locked.roster, userId);
-      return apply(tx, locked);
+  const message = await restamp(ctx, id, {
+    async apply(tx, locked) {
+      requireSeesMessage(locked.roster, chooser.userId);
+      const isLatest = await claimLatestChoice(tx, chooser, `${id}/${emoji}`, ctx.clock.now());
+      return isLatest && apply(tx, locked);
     },
     describe: (changed) => ({
       type: 'reaction.changed',
@@ -51,27 +53,34 @@ async function changeReactions(
   return message;
 }
 
-export async function addReaction(ctx: Context, userId: string, input: ReactionInput) {
+export async function addReaction(ctx: Context, chooser: Chooser, input: ReactionInput) {
+  const { userId } = chooser;
   const emoji = standardEmoji(input.emoji);
-  return changeReactions(ctx, userId, input.id, async (tx, { message, roster, stamp }) => {
-    const refusal = message.deleted ? notFound('message') : refusalToWrite(roster, userId);
-    if (refusal) throw refusal;
-    const chosen = chosenBy(userId, message);
-    if (chosen.includes(emoji)) return false;
-    if (chosen.length >= limits.reactionsPerPerson)
-      throw new ApiError(
-        409,
-        'too_many_reactions',
-        `You can add up to ${limits.reactionsPerPerson} reactions to a message`,
-      );
-    await tx.insert(reactions).values({ messageId: message.id, userId, emoji, stamp });
-    return true;
-  });
+  return changeReactions(
+    ctx,
+    chooser,
+    { ...input, emoji },
+    async (tx, { message, roster, stamp }) => {
+      const refusal = message.deleted ? notFound('message') : refusalToWrite(roster, userId);
+      if (refusal) throw refusal;
+      const chosen = chosenBy(userId, message);
+      if (chosen.includes(emoji)) return false;
+      if (chosen.length >= limits.reactionsPerPerson)
+        throw new ApiError(
+          409,
+          'too_many_reactions',
+          `You can add up to ${limits.reactionsPerPerson} reactions to a message`,
+        );
+      await tx.insert(reactions).values({ messageId: message.id, userId, emoji, stamp });
+      return true;
+    },
+  );
 }
 
-export async function removeReaction(ctx: Context, userId: string, input: ReactionInput) {
+export async function removeReaction(ctx: Context, chooser: Chooser, input: ReactionInput) {
+  const { userId } = chooser;
   const emoji = standardEmoji(input.emoji);
-  return changeReactions(ctx, userId, input.id, async (tx, { message }) => {
+  return changeReactions(ctx, chooser, { ...input, emoji }, async (tx, { message }) => {
     if (!chosenBy(userId, message).includes(emoji)) return false;
     await tx
       .delete(reactions)

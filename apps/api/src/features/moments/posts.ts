@@ -38,7 +38,7 @@ export async function createPost(
       const photos = photoIds.map((fileId, position) => ({ postId: id, fileId, position }));
       if (photos.length > 0) await tx.insert(postPhotos).values(photos);
 
-      change.invalidate(['posts']);
+      change.itemChanged({ kind: 'post', id });
       notifyGroup(ctx, change, {
         id,
         type: 'moments',
@@ -61,8 +61,8 @@ export async function erasePosts(change: GroupChange, which: SQL): Promise<void>
       .innerJoin(posts, eq(posts.id, postPhotos.postId))
       .where(matches),
   );
-  await change.tx.delete(posts).where(matches);
-  change.invalidate(['posts']);
+  const erased = await change.tx.delete(posts).where(matches).returning({ id: posts.id });
+  change.itemsChanged({ kind: 'post', deleted: true }, erased);
 }
 
 export function deletePost(ctx: Context, callerId: string, id: string) {

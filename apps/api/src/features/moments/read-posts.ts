@@ -1,5 +1,5 @@
 import type { Page, Post } from '@pgc/shared';
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 import { isUnexpired, requireItem } from '../../access/content';
 import { requireMember } from '../../access/groups';
 import type { Context } from '../../context';
@@ -11,16 +11,24 @@ import { groupBy } from '../../platform/group-by';
 import { toAttachment } from '../media/attachment';
 import { personColumns, toPerson } from '../people/person';
 
-function selectPosts(db: Db, callerId: string) {
+function countColumns(db: Db, callerId: string) {
   const likesPost = eq(likes.postId, posts.id);
+  return {
+    like_count: db.$count(likes, likesPost),
+    liked: sql<boolean>`${db.$count(likes, and(likesPost, eq(likes.userId, callerId)))} > 0`,
+    reply_count: db.$count(postReplies, eq(postReplies.postId, posts.id)),
+  };
+}
+
+export const readPostCounts = (db: Db, callerId: string, ids: string[]) =>
+  db
+    .select({ id: posts.id, ...countColumns(db, callerId) })
+    .from(posts)
+    .where(inArray(posts.id, ids));
+
+function selectPosts(db: Db, callerId: string) {
   return db
-    .select({
-      post: posts,
-      author: personColumns,
-      likeCount: db.$count(likes, likesPost),
-      ownLikes: db.$count(likes, and(likesPost, eq(likes.userId, callerId))),
-      replyCount: db.$count(postReplies, eq(postReplies.postId, posts.id)),
-    })
+    .select({ post: posts, author: personColumns, ...countColumns(db, callerId) })
     .from(posts)
     .innerJoin(users, eq(users.id, posts.authorId));
 }
@@ -35,24 +43,27 @@ async function withPhotos(db: Db, rows: Awaited<ReturnType<typeof selectPosts>>)
     .orderBy(postPhotos.position);
   const photos = groupBy(photoRows, ({ postId }) => postId);
 
-  return rows.map(({ post, author, likeCount, ownLikes, replyCount }) => ({
+  return rows.map(({ post, author, ...counts }) => ({
     id: post.id,
     group_id: post.groupId,
     author: toPerson(author),
     kind: post.kind,
     text: post.text,
     photos: photos.get(post.id)?.map(({ file }) => toAttachment(file)) ?? [],
-    like_count: likeCount,
-    liked: ownLikes > 0,
-    reply_count: replyCount,
+    ...counts,
     expires_at: post.expiresAt?.toISOString() ?? null,
     created_at: post.createdAt.toISOString(),
   }));
 }
 
-export async function getPost({ db, clock }: Context, callerId: string, id: string): Promise<Post> {
-  await requireItem(db, callerId, { kind: 'post', id }, clock.now());
-  const [post] = await withPhotos(db, await selectPosts(db, callerId).where(eq(posts.id, id)));
+export async function readPosts({ db, clock }: Context, callerId: string, ids: string[]) {
+  const wanted = and(inArray(posts.id, ids), isUnexpired(clock.now()));
+  return withPhotos(db, await selectPosts(db, callerId).where(wanted));
+}
+
+export async function getPost(ctx: Context, callerId: string, id: string): Promise<Post> {
+  await requireItem(ctx.db, callerId, { kind: 'post', id }, ctx.clock.now());
+  const [post] = await readPosts(ctx, callerId, [id]);
   if (!post) throw notFound('post');
   return post;
 }

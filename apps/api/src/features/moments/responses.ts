@@ -1,5 +1,5 @@
 import type { Page, PostReply } from '@pgc/shared';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, inArray, type SQL } from 'drizzle-orm';
 import { requireItem } from '../../access/content';
 import { requireAuthorOrAdmin } from '../../access/groups';
 import type { Context } from '../../context';
@@ -8,9 +8,12 @@ import type { Db } from '../../db/database';
 import { keyset } from '../../db/paging';
 import { activity, likes, memberships, postReplies, users } from '../../db/schema';
 import { notFound } from '../../platform/errors';
+import { groupBy } from '../../platform/group-by';
 import { excerpt } from '../activity/excerpt';
+import type { Chooser } from '../changes/latest-choice';
+import { announceChange, changeWithUpdate } from '../changes/record';
 import type { GroupChange } from '../groups/change-group';
-import { changeItem } from '../groups/change-item';
+import { changeItem, recordChoice } from '../groups/change-item';
 import { notifyGroup } from '../groups/notify-group';
 import { recordGroupActivity } from '../groups/record-activity';
 import type { BodyOf } from '../inputs';
@@ -41,30 +44,53 @@ async function tellAuthor(
   });
 }
 
-export async function likePost(ctx: Context, callerId: string, postId: string, liked: boolean) {
-  await changeItem(ctx, callerId, { kind: 'post', id: postId }, async (change, { authorId }) => {
-    const { tx } = change;
-    change.invalidate(['posts']);
-    if (!liked) return withdrawLike(tx, callerId, postId);
-    const [added] = await tx
-      .insert(likes)
-      .values({ postId, userId: callerId })
-      .onConflictDoNothing()
-      .returning();
-    if (!added) return;
-    const action = 'liked your moment';
-    await tellAuthor(ctx, change, authorId, { kind: 'like', actorId: callerId, postId, action });
-  });
-  return getPost(ctx, callerId, postId);
+/** The count goes to everyone in the event itself, so a like sets off no requests. */
+async function announceLikes(
+  ctx: Context,
+  change: GroupChange,
+  id: string,
+  userId: string,
+  liked: boolean,
+) {
+  const item = { kind: 'post_counts', id, parent_id: change.groupId } as const;
+  const value = { id, like_count: await change.tx.$count(likes, eq(likes.postId, id)) };
+  const own = changeWithUpdate({ ...item, value: { ...value, liked } });
+  // This goes first, or the liker's app would add its pending like to a count that includes it.
+  change.afterCommit((stamp) =>
+    announceChange(ctx, [userId], { ...own, group_id: change.groupId }, stamp),
+  );
+  change.itemUpdated({ ...item, value });
 }
 
-async function withdrawLike(tx: Db, userId: string, postId: string) {
-  await tx.delete(likes).where(and(eq(likes.postId, postId), eq(likes.userId, userId)));
-  await tx
+async function addLike(tx: Db, userId: string, postId: string): Promise<boolean> {
+  const added = await tx.insert(likes).values({ postId, userId }).onConflictDoNothing().returning();
+  return added.length > 0;
+}
+
+async function withdrawLike(change: GroupChange, userId: string, postId: string) {
+  await change.tx.delete(likes).where(and(eq(likes.postId, postId), eq(likes.userId, userId)));
+  const [entry] = await change.tx
     .delete(activity)
     .where(
       and(eq(activity.postId, postId), eq(activity.actorId, userId), eq(activity.kind, 'like')),
-    );
+    )
+    .returning();
+  if (entry) change.invalidateFor([entry.userId], ['activity']);
+}
+
+export async function likePost(ctx: Context, chooser: Chooser, postId: string, liked: boolean) {
+  const { userId } = chooser;
+  const post = { kind: 'post', id: postId } as const;
+  const outcome = await recordChoice(ctx, chooser, post, async (change, { authorId }) => {
+    if (!liked) {
+      await withdrawLike(change, userId, postId);
+    } else if (await addLike(change.tx, userId, postId)) {
+      const action = 'liked your moment';
+      await tellAuthor(ctx, change, authorId, { kind: 'like', actorId: userId, postId, action });
+    }
+    await announceLikes(ctx, change, postId, userId, liked);
+  });
+  return { ...(await getPost(ctx, userId, postId)), ...outcome };
 }
 
 function selectReplies(db: Db) {
@@ -77,6 +103,10 @@ function selectReplies(db: Db) {
 function toReply({ reply, author }: Awaited<ReturnType<typeof selectReplies>>[number]): PostReply {
   const { id, text, createdAt } = reply;
   return { id, text, author: toPerson(author), created_at: createdAt.toISOString() };
+}
+
+export async function readReplies(db: Db, ids: string[]): Promise<PostReply[]> {
+  return (await selectReplies(db).where(inArray(postReplies.id, ids))).map(toReply);
 }
 
 export async function listReplies(
@@ -106,7 +136,8 @@ export function createReply(
     const { tx, now } = change;
     const replyId = await createOnce(tx, 'reply', callerId, form, async (id) => {
       await tx.insert(postReplies).values({ id, postId, authorId: callerId, text, createdAt: now });
-      change.invalidate(['posts']);
+      change.itemChanged({ kind: 'reply', id, parentId: postId });
+      change.itemChanged({ kind: 'post_counts', id: postId });
       await tellAuthor(ctx, change, authorId, {
         kind: 'post_reply',
         actorId: callerId,
@@ -115,10 +146,18 @@ export function createReply(
         action: `replied to your moment: ${excerpt(text)}`,
       });
     });
-    const [row] = await selectReplies(tx).where(eq(postReplies.id, replyId));
-    if (!row) throw notFound('reply');
-    return toReply(row);
+    const [reply] = await readReplies(tx, [replyId]);
+    if (!reply) throw notFound('reply');
+    return reply;
   });
+}
+
+export async function eraseReplies(change: GroupChange, which: SQL | undefined): Promise<void> {
+  const erased = await change.tx.delete(postReplies).where(which).returning();
+  for (const [postId, replies] of groupBy(erased, (reply) => reply.postId)) {
+    change.itemsChanged({ kind: 'reply', parentId: postId, deleted: true }, replies);
+    change.itemChanged({ kind: 'post_counts', id: postId });
+  }
 }
 
 export async function deleteReply(ctx: Context, callerId: string, replyId: string) {
@@ -127,7 +166,6 @@ export async function deleteReply(ctx: Context, callerId: string, replyId: strin
   const post = { kind: 'post', id: reply.postId, part: 'reply' } as const;
   await changeItem(ctx, callerId, post, async (change, { member }) => {
     requireAuthorOrAdmin(member, reply.authorId);
-    await change.tx.delete(postReplies).where(eq(postReplies.id, replyId));
-    change.invalidate(['posts']);
+    await eraseReplies(change, eq(postReplies.id, replyId));
   });
 }

@@ -4,7 +4,7 @@ import { isActive, membershipOf, requireMember } from '../../access/groups';
 import type { Caller, Context } from '../../context';
 import { devices, memberships, notificationPrefs, sessions } from '../../db/schema';
 import { single } from '../../db/single';
-import { announce } from '../../platform/bus/announce';
+import { announceToUsers } from '../changes/record';
 import type { BodyOf } from '../inputs';
 
 export async function getPreferences(
@@ -21,8 +21,8 @@ export async function getPreferences(
   return { ...switches, muted_group_ids: muted.map(({ groupId }) => groupId) };
 }
 
-function publishPreferences(ctx: Context, callerId: string) {
-  announce(ctx.bus, [callerId], { type: 'changed', topics: ['me'] });
+async function publishPreferences(ctx: Context, callerId: string) {
+  await announceToUsers(ctx, [callerId], { topics: ['me'] });
   return getPreferences(ctx, callerId);
 }
 

@@ -6,8 +6,8 @@ import { lockConversation } from '../../db/conversation-locks';
 import type { Db } from '../../db/database';
 import { keyset } from '../../db/paging';
 import { accounts, blocks, conversations, users } from '../../db/schema';
-import { announce } from '../../platform/bus/announce';
 import { invalid, notFound } from '../../platform/errors';
+import { announceToUsers, type Change } from '../changes/record';
 import { personColumns, toPerson } from './person';
 
 export const blockOf = (blockerId: string, blockedId: string) =>
@@ -20,19 +20,15 @@ async function changeBlock(
   apply: (tx: Db) => Promise<unknown>,
 ) {
   const pair = [callerId, otherId];
-  await ctx.db.transaction(async (tx) => {
+  // Unread counts leave out blocked people, so the chat list changes too.
+  const change: Change = { topics: ['blocks', 'conversations'], user_id: otherId };
+  await announceToUsers(ctx, [callerId], change, async (tx) => {
     const [thread] = await tx
       .select({ id: conversations.id })
       .from(conversations)
       .where(and(inArray(conversations.userA, pair), inArray(conversations.userB, pair)));
     if (thread) await lockConversation(tx, thread.id);
     await apply(tx);
-  });
-  // Unread counts leave out blocked people, so the chat list changes too.
-  announce(ctx.bus, [callerId], {
-    type: 'changed',
-    topics: ['blocks', 'conversations'],
-    user_id: otherId,
   });
 }
 

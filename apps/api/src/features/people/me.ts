@@ -1,14 +1,13 @@
 import type { Me } from '@pgc/shared';
 import { eq } from 'drizzle-orm';
 import { requireOwnPhotos } from '../../access/files';
-import { sharesChatWith } from '../../access/people';
 import type { Context } from '../../context';
 import { accounts, blocks, users } from '../../db/schema';
 import { single } from '../../db/single';
-import { announce } from '../../platform/bus/announce';
 import type { BodyOf } from '../inputs';
 import { releaseFiles } from '../media/sweep';
 import { toPerson } from './person';
+import { logPersonChanged } from './person-changed';
 
 export async function getMe({ db }: Context, userId: string): Promise<Me> {
   const { user, email, birthDate } = single(
@@ -30,19 +29,19 @@ export async function getMe({ db }: Context, userId: string): Promise<Me> {
 
 export async function updateMe(ctx: Context, userId: string, form: BodyOf<'updateMe'>) {
   const isCaller = eq(users.id, userId);
-  const replacedAvatarId = await ctx.db.transaction(async (tx) => {
+  const { replacedAvatarId, announceChange } = await ctx.db.transaction(async (tx) => {
     const old = single(await tx.select().from(users).where(isCaller).for('no key update'));
     const { display_name: displayName, bio, avatar_id: avatarId = old.avatarId } = form;
     const replacesAvatar = avatarId !== old.avatarId;
     if (replacesAvatar && avatarId) await requireOwnPhotos(tx, userId, [avatarId]);
     await tx.update(users).set({ displayName, bio, avatarId }).where(isCaller);
-    return replacesAvatar ? old.avatarId : null;
+    return {
+      replacedAvatarId: replacesAvatar ? old.avatarId : null,
+      announceChange: await logPersonChanged(ctx, tx, userId),
+    };
   });
 
-  const audience = await ctx.db.select({ id: users.id }).from(users).where(sharesChatWith(userId));
-  const others = audience.map((person) => person.id).filter((id) => id !== userId);
-  announce(ctx.bus, others, { type: 'changed', topics: ['people'], user_id: userId });
-  announce(ctx.bus, [userId], { type: 'changed', topics: ['me', 'people'], user_id: userId });
+  announceChange();
   if (replacedAvatarId) await releaseFiles(ctx, [replacedAvatarId]);
   return getMe(ctx, userId);
 }

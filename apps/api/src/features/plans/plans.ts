@@ -4,9 +4,10 @@ import { requireAuthorOrAdmin, requireMember } from '../../access/groups';
 import type { Context } from '../../context';
 import { createOnce } from '../../db/create-once';
 import { plans, rsvps } from '../../db/schema';
+import type { Chooser } from '../changes/latest-choice';
 import { announceItem } from '../groups/announce-item';
 import { changeGroup } from '../groups/change-group';
-import { changeItem } from '../groups/change-item';
+import { changeItem, recordChoice } from '../groups/change-item';
 import type { BodyOf } from '../inputs';
 import { getPlan } from './read-plans';
 
@@ -36,21 +37,22 @@ export async function createPlan(
   return getPlan(ctx, callerId, planId);
 }
 
-export async function answerPlan(ctx: Context, callerId: string, id: string, answer: RsvpAnswer) {
-  await changeItem(ctx, callerId, { kind: 'plan', id }, async (change) => {
+export async function answerPlan(ctx: Context, chooser: Chooser, id: string, answer: RsvpAnswer) {
+  const { userId } = chooser;
+  const outcome = await recordChoice(ctx, chooser, { kind: 'plan', id }, async (change) => {
     await change.tx
       .insert(rsvps)
-      .values({ planId: id, userId: callerId, answer })
+      .values({ planId: id, userId, answer })
       .onConflictDoUpdate({ target: [rsvps.planId, rsvps.userId], set: { answer } });
-    change.invalidate(['plans']);
+    change.itemChanged({ kind: 'plan', id });
   });
-  return getPlan(ctx, callerId, id);
+  return { ...(await getPlan(ctx, userId, id)), ...outcome };
 }
 
 export function deletePlan(ctx: Context, callerId: string, id: string) {
   return changeItem(ctx, callerId, { kind: 'plan', id }, async (change, { member, authorId }) => {
     requireAuthorOrAdmin(member, authorId);
     await change.tx.delete(plans).where(eq(plans.id, id));
-    change.invalidate(['plans']);
+    change.itemChanged({ kind: 'plan', id, deleted: true });
   });
 }

@@ -1,5 +1,5 @@
 import { HOUR, type Page, type Plan, type RsvpAnswer } from '@pgc/shared';
-import { and, eq, not, sql } from 'drizzle-orm';
+import { and, eq, inArray, not, sql } from 'drizzle-orm';
 import { requireItem } from '../../access/content';
 import { isActive, requireMember } from '../../access/groups';
 import type { Context } from '../../context';
@@ -14,6 +14,8 @@ const ASSUMED_LENGTH_MS = 6 * HOUR;
 
 const endTime = sql`coalesce(${plans.endsAt}, ${plans.startsAt} + ${ASSUMED_LENGTH_MS} * interval '1 ms')`;
 
+const hasEnded = (now: Date) => sql<boolean>`(${endTime} <= ${now.toISOString()})`;
+
 /** Someone who has left the group is no longer expected. */
 const answerCounts = sql<Partial<Record<RsvpAnswer, number>> | null>`(
   select json_object_agg(answer, total) from (
@@ -22,9 +24,15 @@ const answerCounts = sql<Partial<Record<RsvpAnswer, number>> | null>`(
     where given.plan_id = ${plans.id} and ${memberships.groupId} = ${plans.groupId} and ${isActive}
     group by given.answer) totals)`;
 
-function selectPlans(db: Db, callerId: string) {
+function selectPlans(db: Db, callerId: string, now: Date) {
   return db
-    .select({ plan: plans, author: personColumns, counts: answerCounts, myAnswer: rsvps.answer })
+    .select({
+      plan: plans,
+      author: personColumns,
+      counts: answerCounts,
+      myAnswer: rsvps.answer,
+      ended: hasEnded(now),
+    })
     .from(plans)
     .innerJoin(users, eq(users.id, plans.authorId))
     .leftJoin(rsvps, and(eq(rsvps.planId, plans.id), eq(rsvps.userId, callerId)));
@@ -32,7 +40,7 @@ function selectPlans(db: Db, callerId: string) {
 
 type PlanRow = Awaited<ReturnType<typeof selectPlans>>[number];
 
-function toPlan({ plan, author, counts, myAnswer }: PlanRow): Plan {
+function toPlan({ plan, author, counts, myAnswer, ended }: PlanRow): Plan {
   return {
     id: plan.id,
     group_id: plan.groupId,
@@ -40,6 +48,7 @@ function toPlan({ plan, author, counts, myAnswer }: PlanRow): Plan {
     title: plan.title,
     starts_at: plan.startsAt.toISOString(),
     ends_at: plan.endsAt?.toISOString() ?? null,
+    ended,
     location: plan.location,
     note: plan.note,
     counts: { going: 0, maybe: 0, no: 0, ...counts },
@@ -47,11 +56,15 @@ function toPlan({ plan, author, counts, myAnswer }: PlanRow): Plan {
   };
 }
 
+export async function readPlans({ db, clock }: Context, callerId: string, ids: string[]) {
+  return (await selectPlans(db, callerId, clock.now()).where(inArray(plans.id, ids))).map(toPlan);
+}
+
 export async function getPlan(ctx: Context, callerId: string, id: string): Promise<Plan> {
   await requireItem(ctx.db, callerId, { kind: 'plan', id }, ctx.clock.now());
-  const [row] = await selectPlans(ctx.db, callerId).where(eq(plans.id, id));
-  if (!row) throw notFound('plan');
-  return toPlan(row);
+  const [plan] = await readPlans(ctx, callerId, [id]);
+  if (!plan) throw notFound('plan');
+  return plan;
 }
 
 export async function listPlans(
@@ -61,10 +74,11 @@ export async function listPlans(
   { when, cursor }: { when: 'upcoming' | 'past'; cursor?: string },
 ): Promise<Page<Plan>> {
   await requireMember(ctx.db, callerId, groupId);
-  const hasEnded = sql`(${endTime} <= ${ctx.clock.now().toISOString()})`;
+  const now = ctx.clock.now();
+  const isListed = when === 'past' ? hasEnded(now) : not(hasEnded(now));
   const keys = keyset([plans.startsAt, plans.id], when === 'past' ? 'desc' : 'asc', cursor);
-  const rows = await selectPlans(ctx.db, callerId)
-    .where(and(eq(plans.groupId, groupId), when === 'past' ? hasEnded : not(hasEnded), keys.where))
+  const rows = await selectPlans(ctx.db, callerId, now)
+    .where(and(eq(plans.groupId, groupId), isListed, keys.where))
     .orderBy(...keys.orderBy)
     .limit(keys.limit);
   const page = keys.page(rows, ({ plan }) => [plan.startsAt, plan.id]);

@@ -5,9 +5,10 @@ import { createOnce } from '../../db/create-once';
 import { pollOptions, polls, votes } from '../../db/schema';
 import { single } from '../../db/single';
 import { ApiError, invalid } from '../../platform/errors';
+import type { Chooser } from '../changes/latest-choice';
 import { announceItem } from '../groups/announce-item';
 import { changeGroup } from '../groups/change-group';
-import { changeItem } from '../groups/change-item';
+import { changeItem, recordChoice } from '../groups/change-item';
 import type { BodyOf } from '../inputs';
 import { getPoll, hasClosed } from './read-polls';
 
@@ -35,8 +36,9 @@ export async function createPoll(
   return getPoll(ctx, callerId, pollId);
 }
 
-export async function vote(ctx: Context, callerId: string, id: string, optionIds: string[]) {
-  await changeItem(ctx, callerId, { kind: 'poll', id }, async (change) => {
+export async function vote(ctx: Context, chooser: Chooser, id: string, optionIds: string[]) {
+  const { userId } = chooser;
+  const outcome = await recordChoice(ctx, chooser, { kind: 'poll', id }, async (change) => {
     const { tx, now } = change;
     const poll = single(await tx.select().from(polls).where(eq(polls.id, id)));
     if (hasClosed(poll.closesAt, now))
@@ -46,19 +48,17 @@ export async function vote(ctx: Context, callerId: string, id: string, optionIds
     if ((await tx.$count(pollOptions, isChosen)) < optionIds.length)
       throw invalid("Choose from this poll's options", 'option_ids');
 
-    await tx.delete(votes).where(and(eq(votes.pollId, id), eq(votes.userId, callerId)));
-    await tx
-      .insert(votes)
-      .values(optionIds.map((optionId) => ({ pollId: id, optionId, userId: callerId })));
-    change.invalidate(['polls']);
+    await tx.delete(votes).where(and(eq(votes.pollId, id), eq(votes.userId, userId)));
+    await tx.insert(votes).values(optionIds.map((optionId) => ({ pollId: id, optionId, userId })));
+    change.itemChanged({ kind: 'poll', id });
   });
-  return getPoll(ctx, callerId, id);
+  return { ...(await getPoll(ctx, userId, id)), ...outcome };
 }
 
 export function deletePoll(ctx: Context, callerId: string, id: string) {
   return changeItem(ctx, callerId, { kind: 'poll', id }, async (change, { member, authorId }) => {
     requireAuthorOrAdmin(member, authorId);
     await change.tx.delete(polls).where(eq(polls.id, id));
-    change.invalidate(['polls']);
+    change.itemChanged({ kind: 'poll', id, deleted: true });
   });
 }

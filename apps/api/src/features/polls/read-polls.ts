@@ -1,4 +1,4 @@
-import type { Page, Poll } from '@pgc/shared';
+import { percentOf, type Page, type Poll } from '@pgc/shared';
 import { and, count, eq, inArray, sql } from 'drizzle-orm';
 import { requireItem } from '../../access/content';
 import { requireMember } from '../../access/groups';
@@ -72,20 +72,20 @@ async function withResults(
         label,
         chosen,
         votes: reveal(total),
-        percent: reveal(voters === 0 ? 0 : Math.round((100 * total) / voters)),
+        percent: reveal(percentOf(total, voters)),
       })),
       created_at: poll.createdAt.toISOString(),
     };
   });
 }
 
+export async function readPolls(ctx: Context, callerId: string, ids: string[]): Promise<Poll[]> {
+  return withResults(ctx, callerId, await selectPolls(ctx.db).where(inArray(polls.id, ids)));
+}
+
 export async function getPoll(ctx: Context, callerId: string, id: string): Promise<Poll> {
   await requireItem(ctx.db, callerId, { kind: 'poll', id }, ctx.clock.now());
-  const [poll] = await withResults(
-    ctx,
-    callerId,
-    await selectPolls(ctx.db).where(eq(polls.id, id)),
-  );
+  const [poll] = await readPolls(ctx, callerId, [id]);
   if (!poll) throw notFound('poll');
   return poll;
 }
