@@ -8,6 +8,8 @@ function project(test: TestProjectInlineConfiguration['test']): TestProjectInlin
   return {
     test: {
       exclude: [...neverRun, clusterTests],
+      // Optimising the embedded database's WebAssembly costs a test more than it saves.
+      execArgv: ['--liftoff-only'],
       testTimeout: 120_000,
       hookTimeout: 180_000,
       expect: { poll: { timeout: 30_000, interval: 25 } },

@@ -1,9 +1,11 @@
 import { type BrowserContext, type BrowserContextOptions, type Page } from 'playwright-core';
+import { startSession } from '../../apps/api/src/features/accounts/sessions';
+import { getMe } from '../../apps/api/src/features/people/me';
 import { newChat } from '../../apps/api/test/chatting';
 import { startServer, type Env, type TestUser } from '../../apps/api/test/harness';
 import { chatPath } from './chat-steps';
 import { launchChromium } from './launch-chromium';
-import { see, signIn, tab } from './steps';
+import { see, tab } from './steps';
 
 export type App = Awaited<ReturnType<typeof startApp>>;
 
@@ -30,6 +32,24 @@ export async function startApp(env: Env = {}) {
       reportPolicyViolation('Content security policy: ' + event.violatedDirective + ' ' + event.blockedURI))`);
   }
 
+  /** Leaves what signing in leaves, at a fraction of the cost of loading the app and its form. */
+  async function storeSession(page: Page, user: TestUser) {
+    await page.goto('/health');
+    const serverUrl = new URL(page.url()).origin;
+    const token = await startSession(server.ctx.db, user.id, server.clock.now());
+    const session = { serverUrl, token, user: await getMe(server.ctx, user.id) };
+    await page.evaluate(
+      (keys) =>
+        new Promise((resolve) => {
+          const opening = indexedDB.open('private-group-chat-session', 1);
+          opening.onupgradeneeded = () =>
+            opening.result.createObjectStore('entries').put(keys, 'session');
+          opening.onsuccess = () => resolve(opening.result.close());
+        }),
+      JSON.stringify({ version: 1, serverUrl, session, ended: [] }),
+    );
+  }
+
   /** A browser profile of its own, signed in as `user` if one is given. */
   async function openPhone({
     user,
@@ -46,12 +66,9 @@ export async function startApp(env: Env = {}) {
     await watchForFaults(context);
     if (timeHasMoved) await context.clock.setSystemTime(server.clock.now());
     const page = await context.newPage();
-    if (user) {
-      await page.goto('/app/sign-in');
-      await signIn(page, user);
-      await tab(page, 'Groups').waitFor();
-    }
-    if (path || !user) await page.goto(path ?? '/');
+    if (user) await storeSession(page, user);
+    await page.goto(path ?? '/');
+    if (user && !path) await tab(page, 'Groups').waitFor();
     return page;
   }
 

@@ -1,3 +1,8 @@
+CREATE TABLE "sign_up_invites" (
+	"code" text PRIMARY KEY NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "change_log" (
 	"stamp" bigint NOT NULL,
 	"audience_id" uuid NOT NULL,
@@ -49,9 +54,13 @@ CREATE TABLE "jobs" (
 );
 --> statement-breakpoint
 ALTER TABLE "message_links" ALTER COLUMN "pending" SET DEFAULT false;--> statement-breakpoint
+ALTER TABLE "accounts" ADD COLUMN "disabled_at" timestamp (3) with time zone;--> statement-breakpoint
 ALTER TABLE "accounts" ADD COLUMN "last_active_at" timestamp (3) with time zone;--> statement-breakpoint
+ALTER TABLE "pending_sign_ups" ADD COLUMN "invite_code" text;--> statement-breakpoint
+ALTER TABLE "sessions" ADD COLUMN "last_used_at" timestamp (3) with time zone DEFAULT now() NOT NULL;--> statement-breakpoint
 ALTER TABLE "activity" ADD COLUMN "seen" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "files" ADD COLUMN "excerpt" text;--> statement-breakpoint
+ALTER TABLE "invites" ADD COLUMN "sign_ups" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
 ALTER TABLE "memberships" ADD COLUMN "was_denied" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "memberships" ADD COLUMN "invite_id" uuid;--> statement-breakpoint
 ALTER TABLE "messages" ADD COLUMN "forwarded" boolean DEFAULT false NOT NULL;--> statement-breakpoint

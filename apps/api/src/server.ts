@@ -1,4 +1,5 @@
 import type { AddressInfo } from 'node:net';
+import { createSignUpLink, needsFirstInvite } from './features/accounts/sign-up-invites';
 import { beginEpoch } from './features/conversations/epochs';
 import type { Job } from './features/job';
 import { importUnsentMail } from './features/mail/import-unsent-mail';
@@ -29,7 +30,7 @@ async function assemble(options: ServerOptions, closers: Closers) {
 }
 
 export async function buildServer(options: ServerOptions) {
-  const { settings } = options;
+  const { settings, print = console.log } = options;
   const faults = unsafeSettings(settings);
   if (faults.length > 0) throw new SetupError('These settings are not safe:', faults);
 
@@ -54,6 +55,8 @@ export async function buildServer(options: ServerOptions) {
       settings.publicUrl = settings.publicUrl.replace(/:0$/, `:${port}`);
       const handlers = options.jobs.map((job) => ({ ...job, run: job.run.bind(job, ctx) }));
       closers.add(ctx.jobs.start(handlers));
+      if (await needsFirstInvite(ctx))
+        print(`There is no account yet. Create the first at\n  ${await createSignUpLink(ctx)}`);
     },
     close: () => closers.close(),
   };

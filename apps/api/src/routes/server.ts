@@ -7,6 +7,7 @@ export const serverRoutes: Routes = (router, ctx) => {
   router.serve(endpoints.getServerInfo, () => ({
     product: 'private-group-chat' as const,
     version,
+    sign_up: ctx.settings.signUp,
     mail: ctx.settings.smtpUrl ? ('smtp' as const) : ('terminal' as const),
   }));
 

@@ -16,7 +16,7 @@ const signedOut: Paths = {
   ...mailLinks,
   Welcome: '',
   JoinLink: linkPaths.join,
-  SignUp: 'app/sign-up',
+  SignUp: { path: 'app/sign-up', alias: [linkPaths.invite] },
   SignIn: 'app/sign-in',
   Verify: 'app/check-email',
   Forgot: 'app/forgot-password',

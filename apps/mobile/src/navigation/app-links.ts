@@ -11,7 +11,7 @@ export interface AppLink {
 }
 
 const kinds = Object.keys(linkPaths) as LinkKind[];
-const secretName = (kind: LinkKind) => (kind === 'join' ? 'code' : 'token');
+const secretName = (kind: LinkKind) => (kind === 'join' || kind === 'invite' ? 'code' : 'token');
 const linkInText = new RegExp(
   `(?:${APP_URL_SCHEME}:/|(https?://[^\\s/?#]+))/+(\\w+)/?\\?([\\w%&=:/.+~\\[\\]-]*[\\w-])`,
   'i',

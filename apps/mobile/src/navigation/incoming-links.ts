@@ -51,7 +51,23 @@ export function useFollowLinks() {
     }
     drop();
     const { kind, secret } = link;
-    if (kind === 'join') navigation.navigate(account ? 'JoinGroup' : 'JoinLink', { code: secret });
-    else navigation.navigate(kind === 'verify' ? 'VerifyLink' : 'ResetLink', { token: secret });
+    // Without `pop`, a screen that is open further down would be moved to the top.
+    const options = { pop: true };
+    if (kind === 'verify') navigation.navigate('VerifyLink', { token: secret }, options);
+    else if (kind === 'reset') navigation.navigate('ResetLink', { token: secret }, options);
+    else if (kind === 'join')
+      navigation.navigate(account ? 'JoinGroup' : 'JoinLink', { code: secret }, options);
+    else if (!account) navigation.navigate('SignUp', { code: secret }, options);
   }, [link, serverUrl, account, navigation]);
+}
+
+/** A session that ended while the app was closed shows only after the link's screen has opened. */
+export function useReopenAfterSignOut(kind: AppLink['kind'], secret: string | undefined) {
+  const client = useClient();
+  useEffect(() => {
+    if (!secret) return;
+    return client.session.subscribe(({ expired, serverUrl: server }, before) => {
+      if (expired && before.account) receiveLink({ kind, secret, server });
+    });
+  }, [client, kind, secret]);
 }

@@ -21,7 +21,7 @@ type InGroup = { groupId: string };
 /** Every screen of the app. Params appear in the address of the browser build. */
 export type StackParams = {
   Welcome: undefined;
-  SignUp: undefined;
+  SignUp: { code?: string } | undefined;
   SignIn: undefined;
   Verify: undefined;
   Forgot: undefined;

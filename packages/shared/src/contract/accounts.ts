@@ -27,6 +27,13 @@ export const SignUpForm = z
     adult_confirmed: z
       .boolean('Confirm that you are 18 or older')
       .refine(Boolean, 'Confirm that you are 18 or older'),
+    /** How far the person's clock is ahead of UTC, which decides what day it is for them. */
+    utc_offset_minutes: z
+      .int()
+      .min(-12 * 60)
+      .max(14 * 60)
+      .optional(),
+    invite_code: trimmedText('The invite code', 500).nullish(),
   })
   .superRefine((form, context) => {
     const message = passwordProblem(form.password, form.email);

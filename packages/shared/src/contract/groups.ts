@@ -57,7 +57,7 @@ export const Invite = z.object({
 });
 export type Invite = z.infer<typeof Invite>;
 
-const inviteCode = z
+export const inviteCode = z
   .string('Enter the invite code')
   .max(100, `An invite code has ${limits.inviteCode} letters and digits`)
   .overwrite((typed) =>

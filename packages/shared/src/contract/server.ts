@@ -5,7 +5,12 @@ export const PRODUCT_NAME = 'Private Group Chat';
 export const APP_URL_SCHEME = 'privategroupchat';
 
 /** Pages that mails and invites link to. The phone app takes the same paths under its scheme. */
-export const linkPaths = { verify: 'verify', reset: 'reset', join: 'join' } as const;
+export const linkPaths = {
+  verify: 'verify',
+  reset: 'reset',
+  join: 'join',
+  invite: 'invite',
+} as const;
 
 export const serverEndpoints = {
   getServerInfo: {
@@ -18,6 +23,7 @@ export const serverEndpoints = {
       version: z.string(),
       /** `terminal` when no SMTP server is set, so links are printed instead of mailed. */
       mail: z.enum(['smtp', 'terminal']),
+      sign_up: z.enum(['open', 'invite']),
     }),
   },
 } as const satisfies Endpoints;

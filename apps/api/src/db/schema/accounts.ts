@@ -27,6 +27,8 @@ export const accounts = pgTable('accounts', {
   passwordHash: text().notNull(),
   birthDate: date().notNull(),
   deletionRequestedAt: instant(),
+  /** Set by the host's `disable` command. */
+  disabledAt: instant(),
   /** When a session was last used, to within an hour. */
   lastActiveAt: instant(),
 });
@@ -45,10 +47,18 @@ export const pendingSignUps = pgTable(
     passwordHash: text().notNull(),
     displayName: text().notNull(),
     birthDate: date().notNull(),
+    /** Null when signing up was open to all. */
+    inviteCode: text(),
     createdAt: instant().notNull(),
   },
   (table) => [index().on(table.email)],
 );
+
+/** From the host's `invite` command. Each admits one account, to no group. */
+export const signUpInvites = pgTable('sign_up_invites', {
+  code: text().primaryKey(),
+  expiresAt: instant().notNull(),
+});
 
 export const passwordResets = pgTable('password_resets', {
   tokenHash: text().primaryKey(),
@@ -73,6 +83,8 @@ export const sessions = pgTable(
     userId: accountReference(),
     tokenHash: text().notNull().unique('sessions_token'),
     createdAt: instant().notNull(),
+    /** To within an hour. The default dates the sessions that are older than this column. */
+    lastUsedAt: instant().notNull().defaultNow(),
   },
   (table) => [index().on(table.userId)],
 );

@@ -64,6 +64,8 @@ export const invites = pgTable(
     expiresAt: instant().notNull(),
     maxUses: integer().notNull(),
     uses: integer().notNull().default(0),
+    /** Accounts made with the code, or `uses` at the last of them if that is more. */
+    signUps: integer().notNull().default(0),
     createdAt: instant().notNull(),
   },
   (table) => [index().on(table.groupId), index().on(table.createdBy)],

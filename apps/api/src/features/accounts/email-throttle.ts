@@ -30,18 +30,21 @@ async function update(tx: Db, throttle: Throttle, change: Partial<Throttle>) {
     .where(eq(emailThrottles.emailHash, throttle.emailHash));
 }
 
-export function refuseWhileLocked(throttle: Throttle, now: Date): void {
+/** The refusal to give while the address is locked. */
+export function lockoutOf(throttle: Throttle, now: Date): ApiError | null {
   const waitMs = (throttle.lockedUntil?.getTime() ?? 0) - now.getTime();
-  if (waitMs <= 0) return;
-  const message = `Too many failed sign-ins. Try again in ${Math.ceil(waitMs / MINUTE)} min, or reset your password`;
-  throw new ApiError(423, 'locked', message, { retry_after_ms: waitMs });
+  if (waitMs <= 0) return null;
+  const message = `Too many failed sign-ins, so this account is locked. Try again in ${Math.ceil(waitMs / MINUTE)} min, or reset your password`;
+  return new ApiError(423, 'locked', message, { retry_after_ms: waitMs });
 }
 
-export function countFailure(tx: Db, throttle: Throttle, now: Date) {
+/** Resolves to the lockout, if this failure brings one about. */
+export async function countFailure(tx: Db, throttle: Throttle, now: Date) {
   const time = now.getTime();
   const failures = [...throttle.failures.filter((failedAt) => failedAt > time - LOCKOUT_MS), time];
   const lockedUntil = failures.length >= FAILURES_TO_LOCK ? new Date(time + LOCKOUT_MS) : null;
-  return update(tx, throttle, { failures, lockedUntil });
+  await update(tx, throttle, { failures, lockedUntil });
+  return lockoutOf({ ...throttle, lockedUntil }, now);
 }
 
 export const forgetFailures = (tx: Db, throttle: Throttle) =>

@@ -1,26 +1,62 @@
-import { and, eq, ne, sql } from 'drizzle-orm';
+import { DAY, HOUR } from '@pgc/shared';
+import { and, eq, lte, ne, sql } from 'drizzle-orm';
 import type { Caller, Context } from '../../context';
 import type { Db } from '../../db/database';
 import { preparedOnce } from '../../db/prepared';
-import { sessions } from '../../db/schema';
+import { accounts, sessions } from '../../db/schema';
 import { digest, newToken } from './secrets';
 
-const callerOfToken = preparedOnce((db) =>
+const UNUSED_LIFETIME_MS = 180 * DAY;
+/** Use is noted no more often than this, so that reading does not mean writing. */
+const USE_PRECISION_MS = HOUR;
+
+const sessionOfToken = preparedOnce((db) =>
   db
-    .select({ userId: sessions.userId, sessionId: sessions.id })
+    .select({ userId: sessions.userId, sessionId: sessions.id, lastUsedAt: sessions.lastUsedAt })
     .from(sessions)
     .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
-    .prepare('caller_of_token'),
+    .prepare('session_of_token'),
 );
 
+const noteUse = preparedOnce((db) => {
+  const now = sql`${sql.placeholder('now')}`;
+  const used = db.$with('used').as(
+    db
+      .update(sessions)
+      .set({ lastUsedAt: now })
+      .where(eq(sessions.id, sql.placeholder('sessionId')))
+      .returning({ id: sessions.id }),
+  );
+  return db
+    .with(used)
+    .update(accounts)
+    .set({ lastActiveAt: now })
+    .where(eq(accounts.userId, sql.placeholder('userId')))
+    .prepare('note_session_use');
+});
+
 export async function authenticate(ctx: Context, token: string): Promise<Caller | null> {
-  const [caller] = await callerOfToken(ctx.db).execute({ tokenHash: digest(token) });
-  return caller ?? null;
+  const [session] = await sessionOfToken(ctx.db).execute({ tokenHash: digest(token) });
+  if (!session) return null;
+  const { lastUsedAt, ...caller } = session;
+  const now = ctx.clock.now();
+  const unusedMs = now.getTime() - lastUsedAt.getTime();
+  if (unusedMs >= UNUSED_LIFETIME_MS) return null;
+  if (unusedMs >= USE_PRECISION_MS)
+    await noteUse(ctx.db).execute({ ...caller, now: now.toISOString() });
+  return caller;
+}
+
+export async function deleteUnusedSessions(db: Db, now: Date): Promise<void> {
+  await db
+    .delete(sessions)
+    .where(lte(sessions.lastUsedAt, new Date(now.getTime() - UNUSED_LIFETIME_MS)));
 }
 
 export async function startSession(db: Db, userId: string, now: Date): Promise<string> {
   const { token, tokenHash } = newToken();
-  await db.insert(sessions).values({ userId, tokenHash, createdAt: now });
+  await db.insert(sessions).values({ userId, tokenHash, createdAt: now, lastUsedAt: now });
+  await db.update(accounts).set({ lastActiveAt: now }).where(eq(accounts.userId, userId));
   return token;
 }
 

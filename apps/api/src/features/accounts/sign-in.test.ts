@@ -1,4 +1,4 @@
-import { HOUR, MINUTE } from '@pgc/shared';
+import { DAY, HOUR, MINUTE } from '@pgc/shared';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { countTo, received } from '../../../test/chatting';
 import { quickUser, statuses } from '../../../test/family';
@@ -27,7 +27,7 @@ async function resetToken({ email }) {
 describe('lockout', () => {
   test('five failures lock for 15 minutes, across a restart, and spare open sessions', async () => {
     const user = await quickUser(server);
-    expect(await guess(user, 5)).toEqual(Array(5).fill(401));
+    expect(await guess(user, 5)).toEqual([401, 401, 401, 401, 423]);
     await server.restart();
     server.clock.advance(13 * MINUTE);
     expect((await signIn(user)).status).toBe(423);
@@ -39,7 +39,7 @@ describe('lockout', () => {
 
   test('of many guesses at once only five are validated, whether or not the address exists', async () => {
     const [known, unknown] = [await quickUser(server), signUpForm()];
-    const expected = [...Array(5).fill(401), ...Array(15).fill(423)];
+    const expected = [...Array(4).fill(401), ...Array(16).fill(423)];
     expect(await Promise.all([guess(known, 20), guess(unknown, 20)])).toEqual([expected, expected]);
     expect((await signIn(unknown)).body.error.code).toBe((await signIn(known)).body.error.code);
   });
@@ -98,6 +98,19 @@ describe('reset', () => {
 });
 
 describe('ending sessions', () => {
+  test('a session ends after 180 days unused, and lasts while it is used', async () => {
+    const user = await quickUser(server);
+    const forgotten = await secondDevice(user);
+    for (const days of [179, 1]) {
+      server.clock.advance(days * DAY);
+      expect((await user.attempt('getMe')).status).toBe(200);
+    }
+    expect((await forgotten.attempt('getMe')).status).toBe(401);
+    await expect(forgotten.connect()).rejects.toThrow('401');
+    await server.runJob('forget-lapsed');
+    expect((await user.attempt('getMe')).status).toBe(200);
+  });
+
   test('changing the password needs the old one and ends only the other sessions', async () => {
     const user = await quickUser(server);
     const other = await secondDevice(user);

@@ -6,7 +6,7 @@ import type { BodyOf } from '../inputs';
 import { getMe } from '../people/me';
 import { findAccount } from './account';
 import { awaitsErasure } from './deletion';
-import { countFailure, forgetFailures, lockThrottle, refuseWhileLocked } from './email-throttle';
+import { countFailure, forgetFailures, lockThrottle, lockoutOf } from './email-throttle';
 import { findByPassword } from './secrets';
 import { startSession } from './sessions';
 import { findSignUp } from './sign-up';
@@ -21,15 +21,25 @@ export async function signIn(ctx: Context, credentials: BodyOf<'signIn'>) {
   const session = await ctx.db.transaction(async (tx) => {
     const now = ctx.clock.now();
     const throttle = await lockThrottle(tx, credentials.email, now);
-    refuseWhileLocked(throttle, now);
+    const lockout = lockoutOf(throttle, now);
+    if (lockout) throw lockout;
     // Read again: the password may have been changed while this one was being hashed.
     const account = await findAccount(tx, credentials.email);
     if (match && !account)
       throw new ApiError(403, 'unverified', 'Verify your email first, with the link we sent you');
     if (!account || account.passwordHash !== match?.passwordHash || awaitsErasure(account, now)) {
-      await countFailure(tx, throttle, now);
-      return null;
+      // Returned and not thrown, so that the count is committed.
+      return (
+        (await countFailure(tx, throttle, now)) ??
+        new ApiError(401, 'wrong_credentials', 'Wrong email or password')
+      );
     }
+    if (account.disabledAt)
+      throw new ApiError(
+        403,
+        'disabled',
+        'This account has been disabled. Ask whoever runs this server',
+      );
     await forgetFailures(tx, throttle);
     await tx
       .update(accounts)
@@ -37,7 +47,7 @@ export async function signIn(ctx: Context, credentials: BodyOf<'signIn'>) {
       .where(eq(accounts.userId, account.userId));
     return { account, token: await startSession(tx, account.userId, now) };
   });
-  if (!session) throw new ApiError(401, 'wrong_credentials', 'Wrong email or password');
+  if (session instanceof ApiError) throw session;
 
   return {
     token: session.token,

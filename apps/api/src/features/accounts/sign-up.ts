@@ -11,6 +11,7 @@ import { findAccount } from './account';
 import { lockThrottle, refuseDuringCooldown, startCooldown } from './email-throttle';
 import { alreadyRegisteredMail, verificationMail } from './mails';
 import { digest, findByPassword, hashPassword, newToken } from './secrets';
+import { redeemInvite, requireInvite } from './sign-up-invites';
 
 const LINK_LIFETIME_MS = 24 * HOUR;
 /** Each costs a password hash, so repeated sign-ups must not make a sign-in ever slower. */
@@ -37,12 +38,13 @@ export const mailVerificationLink = mailJob<Details>('verification-mail', async 
 export async function signUp(ctx: Context, form: BodyOf<'signUp'>): Promise<void> {
   const { email, display_name: displayName, birth_date: birthDate } = form;
   const now = ctx.clock.now();
-  if (!isAdult(birthDate, now))
+  if (!isAdult(birthDate, now, form.utc_offset_minutes))
     throw new ApiError(400, 'under_age', UNDER_AGE_MESSAGE, { field: 'birth_date' });
+  const inviteCode = await requireInvite(ctx, form.invite_code);
   await ctx.limiter.take('mail', digest(email));
   const passwordHash = await hashPassword(form.password);
   await startCooldown(ctx.db, await lockThrottle(ctx.db, email, now), now);
-  const details = { email, passwordHash, displayName, birthDate };
+  const details = { email, passwordHash, displayName, birthDate, inviteCode };
   // So that signing in says "unverified" while the mail still waits.
   await storeSignUp(ctx, details);
   await queueMail(ctx, mailVerificationLink, details);
@@ -50,12 +52,12 @@ export async function signUp(ctx: Context, form: BodyOf<'signUp'>): Promise<void
 
 /** The unverified sign-up that was made with this password, even if its link has expired. */
 export async function findSignUp(db: Db, credentials: BodyOf<'signIn'>): Promise<Details | null> {
-  const { email, passwordHash, displayName, birthDate, createdAt } = pendingSignUps;
+  const { email, passwordHash, displayName, birthDate, inviteCode, createdAt } = pendingSignUps;
   const latest = await db
-    .select({ email, passwordHash, displayName, birthDate })
+    .select({ email, passwordHash, displayName, birthDate, inviteCode })
     .from(pendingSignUps)
     .where(eq(email, credentials.email))
-    .groupBy(email, passwordHash, displayName, birthDate)
+    .groupBy(email, passwordHash, displayName, birthDate, inviteCode)
     .orderBy(desc(max(createdAt)))
     .limit(SIGN_UPS_CHECKED);
   return findByPassword(latest, credentials.password);
@@ -69,7 +71,9 @@ export async function resendVerification(ctx: Context, credentials: BodyOf<'sign
     await startCooldown(tx, throttle, now);
   });
   const details = await findSignUp(ctx.db, credentials);
-  if (details) await queueMail(ctx, mailVerificationLink, details);
+  if (!details) return;
+  const inviteCode = await requireInvite(ctx, details.inviteCode);
+  await queueMail(ctx, mailVerificationLink, { ...details, inviteCode });
 }
 
 const deadLink = () =>
@@ -87,15 +91,22 @@ export async function verifyEmail(ctx: Context, token: string): Promise<void> {
     .from(pendingSignUps)
     .where(and(eq(pendingSignUps.tokenHash, digest(token)), isFresh));
   if (!details) throw deadLink();
+  await createAccount(ctx, details);
+}
 
+/** Resolves to the new account's id. */
+export function createAccount(ctx: Context, details: typeof pendingSignUps.$inferSelect) {
+  const now = ctx.clock.now();
   const { email, passwordHash, displayName, birthDate } = details;
-  await ctx.db.transaction(async (tx) => {
+  return ctx.db.transaction(async (tx) => {
     await lockThrottle(tx, email, now);
     if (await findAccount(tx, email)) throw deadLink();
+    if (details.inviteCode) await redeemInvite(tx, details.inviteCode, details.createdAt);
     const userId = randomUUID();
     await tx.delete(pendingSignUps).where(eq(pendingSignUps.email, email));
     await tx.insert(users).values({ id: userId, displayName, createdAt: now });
     await tx.insert(accounts).values({ userId, email, passwordHash, birthDate });
     await tx.insert(notificationPrefs).values({ userId });
+    return userId;
   });
 }

@@ -15,7 +15,7 @@ import { groupLabelColumns, toGroupLabel } from '../people/person';
 /** Leaves out 0 and O, 1, I and L, and the letters that pass for 2, 5, 8 or V. */
 const CODE_ALPHABET = '23456789ACDEFGHJKMNPQRTVWXY';
 
-function newCode(): string {
+export function newCode(): string {
   const randomCharacter = () => CODE_ALPHABET.charAt(randomInt(CODE_ALPHABET.length));
   return Array.from({ length: limits.inviteCode }, randomCharacter).join('');
 }

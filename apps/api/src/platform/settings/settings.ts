@@ -4,6 +4,7 @@ import { MB, PRODUCT_NAME } from '@pgc/shared';
 import envPaths from 'env-paths';
 import { z } from 'zod';
 import { SetupError } from './setup-error';
+import { isLoopback } from './unsafe-settings';
 
 function urlWith(protocol: RegExp, example: string) {
   const isValid = (value: string) => protocol.test(URL.parse(value)?.protocol ?? '');
@@ -44,6 +45,7 @@ const Environment = z.object({
   TLS_KEY: z.string().optional(),
   TLS_PROXY: listOf((item) => isAddress(item) || isRange(item), 'IP addresses or ranges'),
   INSECURE_DEV_NETWORK: z.stringbool('must be 1 or 0').default(false),
+  SIGN_UP: z.enum(['invite', 'open'], 'must be invite or open').optional(),
   METRICS_TOKEN: z.string().min(16, 'must have at least 16 characters').optional(),
   LOG_LEVEL: z
     .enum(
@@ -73,6 +75,8 @@ export function readSettings(environment: Record<string, string | undefined>) {
   const ownUrl = URL.parse(`${env.TLS_CERT ? 'https' : 'http'}://${host}:${env.PORT}`);
   if (!ownUrl) throw new SetupError('HOST must be an IP address or a host name, with no port.');
   const publicUrl = env.PUBLIC_URL ?? ownUrl;
+  const isPublic =
+    !isLoopback(env.HOST) || !isLoopback(publicUrl.hostname) || env.TLS_PROXY.length > 0;
 
   return {
     host: env.HOST,
@@ -89,6 +93,7 @@ export function readSettings(environment: Record<string, string | undefined>) {
     tlsKey: env.TLS_KEY,
     tlsProxy: env.TLS_PROXY,
     insecureDevNetwork: env.INSECURE_DEV_NETWORK,
+    signUp: env.SIGN_UP ?? (isPublic ? 'invite' : 'open'),
     metricsToken: env.METRICS_TOKEN,
     logLevel: env.LOG_LEVEL,
     rateLimitFactor: env.RATE_LIMIT_FACTOR,

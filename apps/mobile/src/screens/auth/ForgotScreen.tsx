@@ -6,6 +6,7 @@ import { ActionScreen, Button, Field, FormScreen, Text } from '../../components'
 import type { ScreenProps } from '../../navigation/params';
 import { useClient } from '../../store';
 import { CheckYourEmail } from './CheckYourEmail';
+import { carryEmail, useCarriedEmail } from './carried-email';
 import { emailInput } from './inputs';
 
 const TITLE = 'Forgot password';
@@ -17,6 +18,7 @@ export function ForgotScreen({ navigation }: ScreenProps<'Forgot'>) {
     resolver: zodResolver(endpoints.requestReset.body),
     defaultValues: { email: '' },
   });
+  useCarriedEmail((email) => form.setValue('email', email));
 
   if (sentTo) {
     return (
@@ -38,6 +40,7 @@ export function ForgotScreen({ navigation }: ScreenProps<'Forgot'>) {
       submitLabel="Send reset link"
       onSubmit={async (body) => {
         await client.publicApi().call(endpoints.requestReset, { body });
+        carryEmail(body.email);
         setSentTo(body.email);
       }}
     >

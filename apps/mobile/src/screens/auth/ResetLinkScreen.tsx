@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { endpoints, passwordProblem } from '@pgc/shared';
-import { useForm, useWatch } from 'react-hook-form';
+import { useForm, useFormState, useWatch } from 'react-hook-form';
 import {
   ActionScreen,
   Button,
@@ -11,12 +11,15 @@ import {
   Text,
   toast,
 } from '../../components';
+import { useReopenAfterSignOut } from '../../navigation/incoming-links';
 import type { ScreenProps } from '../../navigation/params';
 import { useClient, useSession } from '../../store';
-import { newPasswordInput } from './inputs';
 import { OpenInApp } from './OpenInApp';
 import { PasswordChecklist } from './PasswordChecklist';
+import { carryEmail } from './carried-email';
+import { newPasswordInput } from './inputs';
 import { useLeaveLink } from './use-leave-link';
+import { usePasswordChange } from './use-password-change';
 import { usePublicCall } from './use-public-call';
 
 const TITLE = 'Reset password';
@@ -32,6 +35,10 @@ export function ResetLinkScreen({ route }: ScreenProps<'ResetLink'>) {
   );
   const form = useForm({ resolver: zodResolver(NewPassword), defaultValues: { password: '' } });
   const password = useWatch({ control: form.control, name: 'password' });
+  const changePassword = usePasswordChange();
+  // The reset itself ends this device's session too.
+  const { isSubmitting, isSubmitted } = useFormState({ control: form.control });
+  useReopenAfterSignOut('reset', isSubmitting || isSubmitted ? undefined : token);
 
   if (error?.status === 400) {
     return (
@@ -64,7 +71,10 @@ export function ResetLinkScreen({ route }: ScreenProps<'ResetLink'>) {
       submitLabel="Set new password"
       submitDisabled={passwordProblem(password, data.email) !== null}
       onSubmit={async (values) => {
-        await client.publicApi().call(endpoints.confirmReset, { body: { ...values, token } });
+        await changePassword({ ...values, email: data.email }, () =>
+          client.publicApi().call(endpoints.confirmReset, { body: { ...values, token } }),
+        );
+        carryEmail(data.email);
         toast('Password changed. Sign in with the new one.');
         leave('SignIn');
       }}

@@ -4,6 +4,7 @@ import { useForm } from 'react-hook-form';
 import { Button, Field, FormScreen, Heading, Notice } from '../../components';
 import type { ScreenProps } from '../../navigation/params';
 import { useSession } from '../../store';
+import { carryEmail, useCarriedEmail } from './carried-email';
 import { currentPasswordInput, emailInput } from './inputs';
 import { useSignIn } from './use-sign-in';
 
@@ -14,6 +15,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
     resolver: zodResolver(endpoints.signIn.body),
     defaultValues: { email: '', password: '' },
   });
+  useCarriedEmail((email) => form.setValue('email', email));
 
   return (
     <FormScreen
@@ -28,7 +30,10 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
         <Button
           label="Forgot password"
           variant="bare"
-          onPress={() => navigation.navigate('Forgot')}
+          onPress={() => {
+            carryEmail(form.getValues('email'));
+            navigation.navigate('Forgot');
+          }}
         />
       }
     >

@@ -1,19 +1,28 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { endpoints, isAdult, passwordProblem, SignUpForm, UNDER_AGE_MESSAGE } from '@pgc/shared';
+import { useEffect } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { ChoiceRow, DateTimeField, Field, FormScreen, Labelled } from '../../components';
+import { findAppLink } from '../../navigation/app-links';
 import type { ScreenProps } from '../../navigation/params';
-import { useClient } from '../../store';
-import { emailInput, newPasswordInput } from './inputs';
+import { waitingInvite } from '../../navigation/waiting-invite';
+import { useClient, useSession } from '../../store';
 import { PasswordChecklist } from './PasswordChecklist';
+import { emailInput, newPasswordInput } from './inputs';
 import { startResendCooldown, useUnverified } from './unverified';
+import { usePublicCall } from './use-public-call';
 
-const AdultSignUp = SignUpForm.refine((form) => isAdult(form.birth_date, new Date()), {
-  path: ['birth_date'],
-  error: UNDER_AGE_MESSAGE,
-});
+const utcOffsetMinutes = () => -new Date().getTimezoneOffset();
 
-export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>) {
+const AdultSignUp = SignUpForm.refine(
+  (form) => isAdult(form.birth_date, new Date(), utcOffsetMinutes()),
+  {
+    path: ['birth_date'],
+    error: UNDER_AGE_MESSAGE,
+  },
+);
+
+export function SignUpScreen({ navigation, route }: ScreenProps<'SignUp'>) {
   const client = useClient();
   const form = useForm({
     resolver: zodResolver(AdultSignUp),
@@ -23,10 +32,22 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>) {
       password: '',
       birth_date: '',
       adult_confirmed: false,
+      invite_code: '',
     },
   });
   const { control } = form;
   const [email, password] = useWatch({ control, name: ['email', 'password'] });
+  const server = usePublicCall((api) => api.call(endpoints.getServerInfo));
+  const mayNeedInvite = server.data?.sign_up === 'invite' || server.error !== undefined;
+
+  const { serverUrl } = useSession();
+  const linkedCode = route.params?.code;
+  useEffect(() => {
+    Promise.resolve(linkedCode ?? waitingInvite.read(serverUrl)).then(
+      (code) => code && form.setValue('invite_code', code),
+      console.warn,
+    );
+  }, [form, linkedCode, serverUrl]);
 
   return (
     <FormScreen
@@ -34,13 +55,28 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>) {
       form={form}
       submitLabel="Sign up"
       submitDisabled={passwordProblem(password, email) !== null}
-      onSubmit={async (body) => {
+      onSubmit={async ({ invite_code: typed, ...values }) => {
+        const body = {
+          ...values,
+          invite_code: findAppLink(typed ?? '')?.secret ?? typed,
+          utc_offset_minutes: utcOffsetMinutes(),
+        };
         await client.publicApi().call(endpoints.signUp, { body });
         useUnverified.setState({ credentials: { email: body.email, password: body.password } });
         startResendCooldown();
         navigation.navigate('Verify');
       }}
     >
+      {mayNeedInvite && (
+        <Field
+          control={control}
+          name="invite_code"
+          label="Invite code"
+          hint="The code or link that you were sent."
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
+      )}
       <Field
         control={control}
         name="display_name"

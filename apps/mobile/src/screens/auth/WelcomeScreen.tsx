@@ -25,6 +25,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
     if (server !== serverUrl) await client.chooseServer(server);
     if (link?.kind === 'join') await waitingInvite.keep(server, link.secret);
     setTyped(undefined);
+    return link?.kind === 'invite' ? link.secret : undefined;
   }
 
   function enter(entrance: Entrance) {
@@ -34,7 +35,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
     connect()
       .finally(() => setOpening(undefined))
       .then(
-        () => navigation.navigate(entrance),
+        (code) => (code ? navigation.navigate('SignUp', { code }) : navigation.navigate(entrance)),
         (failure) => setError(describeError(failure)),
       );
   }

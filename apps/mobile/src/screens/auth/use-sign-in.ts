@@ -1,6 +1,7 @@
 import { RequestError } from '../../api/request-error';
 import { toast } from '../../components';
 import { useClient } from '../../store';
+import { carryEmail } from './carried-email';
 import { useUnverified, type Credentials } from './unverified';
 
 export function useSignIn() {
@@ -9,6 +10,7 @@ export function useSignIn() {
     try {
       const { deletionCancelled } = await client.signIn(credentials);
       useUnverified.setState({ credentials: null });
+      carryEmail(undefined);
       if (deletionCancelled) toast("Welcome back. Your account won't be deleted.");
       return 'signed-in';
     } catch (error) {

@@ -4,12 +4,14 @@ import { useForm, useWatch } from 'react-hook-form';
 import { Field, FormScreen, Text, toast } from '../../components';
 import type { ScreenProps } from '../../navigation/params';
 import { useEndpointMutation, useMe } from '../../store';
-import { currentPasswordInput, newPasswordInput } from '../auth/inputs';
 import { PasswordChecklist } from '../auth/PasswordChecklist';
+import { currentPasswordInput, newPasswordInput } from '../auth/inputs';
+import { usePasswordChange } from '../auth/use-password-change';
 
 export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword'>) {
   const { email } = useMe();
   const change = useEndpointMutation(endpoints.changePassword);
+  const changePassword = usePasswordChange();
   const form = useForm({
     resolver: zodResolver(endpoints.changePassword.body),
     defaultValues: { current_password: '', password: '' },
@@ -22,7 +24,7 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
       submitLabel="Change password"
       submitDisabled={passwordProblem(password, email) !== null}
       onSubmit={async (body) => {
-        await change.run({ body });
+        await changePassword({ email, password: body.password }, () => change.run({ body }));
         toast('Password changed');
         navigation.goBack();
       }}
