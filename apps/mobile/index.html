@@ -12,11 +12,19 @@
     <link rel="icon" href="./assets/icon.svg" type="image/svg+xml" />
     <link rel="apple-touch-icon" href="/icon-192.png" />
     <link rel="manifest" href="/manifest.webmanifest" />
-    <link rel="stylesheet" href="./web/page.css" />
   </head>
   <body>
     <noscript>Private Group Chat needs JavaScript.</noscript>
-    <div id="root"></div>
+    <div id="root">
+      <div id="splash" role="status">
+        <svg width="64" height="64" viewBox="4 5 40 40" aria-hidden="true">
+          <path style="fill: var(--accent)" d="M4 6h28v20H12l-8 8z" />
+          <path fill="currentColor" d="M36 16h8v28l-8-7H18v-7h18z" />
+        </svg>
+        Private Group Chat
+        <small>Loading…</small>
+      </div>
+    </div>
     <script type="module" src="./web/main.ts"></script>
   </body>
 </html>

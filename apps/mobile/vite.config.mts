@@ -1,6 +1,7 @@
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
 import { precompress, serviceWorker, withoutExpoDeclarations } from './web/build-plugins.mts';
+import { pageStyles } from './web/page-styles.mts';
 
 const extensions = ['.tsx', '.ts', '.mjs', '.js', '.jsx'];
 
@@ -10,7 +11,7 @@ export default defineConfig(() => {
   return {
     root: import.meta.dirname,
     publicDir: 'web/public',
-    plugins: [withoutExpoDeclarations(), react(), serviceWorker(), precompress()],
+    plugins: [withoutExpoDeclarations(), react(), pageStyles(), serviceWorker(), precompress()],
     define: { __DEV__: 'false', global: 'globalThis', 'process.env.EXPO_OS': '"web"' },
     resolve: {
       alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
@@ -24,8 +25,12 @@ export default defineConfig(() => {
       rolldownOptions: {
         // React Native libraries publish JSX in `.js` files.
         moduleTypes: { '.js': 'jsx' },
-        // With one script, a tab left open across a release never asks for a file that is gone.
-        output: { codeSplitting: false },
+        // Otherwise importing one name from these folders' index files would bring in all of them.
+        treeshake: {
+          moduleSideEffects: [
+            { test: /mobile[\\/]src[\\/](components|store)[\\/]/, sideEffects: false },
+          ],
+        },
       },
     },
   };

@@ -3,11 +3,19 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { Pending } from './components';
 import { AppFrame } from './components/AppFrame';
 import { CrashBoundary } from './components/CrashBoundary';
+import { sheetLibrary } from './components/Sheet';
+import { lazyModule, notDownloaded, useLazyModule } from './components/lazy-module';
 import { useIncomingLinks } from './navigation/incoming-links';
 import { Navigator } from './screens/Navigator';
+import { signedOutScreens } from './screens/auth/registry';
 import { client } from './services';
 import { AccountProvider, ClientProvider, usePreferences, useSession } from './store';
 import { ThemeProvider } from './theme';
+
+const signedInScreens = lazyModule(async () => {
+  const [registry] = await Promise.all([import('./screens/registry'), sheetLibrary.load()]);
+  return registry.signedInScreens;
+});
 
 export function App() {
   useIncomingLinks();
@@ -43,10 +51,17 @@ function Session() {
     const error = new Error("What is saved on this device couldn't be read. Nothing was erased.");
     return <Pending error={error} onRetry={() => client.start()} />;
   }
-  if (!account) return <Navigator signedIn={false} />;
+  if (status === 'incomplete') return <Pending error={notDownloaded} onRetry={client.start} />;
+  if (!account) return <Navigator signedIn={false} screens={signedOutScreens} />;
   return (
     <AccountProvider account={account}>
-      <Navigator signedIn />
+      <SignedIn />
     </AccountProvider>
   );
+}
+
+function SignedIn() {
+  const { module: screens, failed } = useLazyModule(signedInScreens);
+  if (screens) return <Navigator signedIn screens={screens} />;
+  return <Pending error={failed && notDownloaded} onRetry={signedInScreens.load} />;
 }

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { readFile, writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
+import { basename, join } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import type { Plugin } from 'vite';
@@ -35,16 +35,19 @@ export function serviceWorker(): Plugin {
 }
 
 export function precompress(): Plugin {
-  const quickBrotli = { params: { [constants.BROTLI_PARAM_QUALITY]: 6 } };
   async function compress(path: string) {
+    // Only what a first visit waits for is worth the slow setting.
+    const params = {
+      [constants.BROTLI_PARAM_QUALITY]: basename(path).startsWith('index') ? 10 : 6,
+    };
     const bytes = await readFile(path);
-    await writeFile(`${path}.br`, await promisify(brotliCompress)(bytes, quickBrotli));
+    await writeFile(`${path}.br`, await promisify(brotliCompress)(bytes, { params }));
     await writeFile(`${path}.gz`, await promisify(gzip)(bytes));
   }
   return {
     name: 'precompress',
     async writeBundle({ dir = '' }, bundle) {
-      const names = Object.keys(bundle).filter((name) => /\.(js|css|ttf)$/.test(name));
+      const names = Object.keys(bundle).filter((name) => /\.(js|css|html)$/.test(name));
       await Promise.all(names.map((name) => compress(join(dir, name))));
     },
   };

@@ -2,9 +2,10 @@ import './without-eval';
 import { AppRegistry } from 'react-native';
 import { name } from '../app.json';
 import { App } from '../src/App';
+import { reloadOnceReachable, storeAppForOffline } from './app-files';
 
 AppRegistry.registerComponent(name, () => App);
 AppRegistry.runApplication(name, { rootTag: document.getElementById('root') });
 
-// Some private windows have no service workers; the app then needs a connection to start.
-navigator.serviceWorker?.register('/sw.js').catch(console.warn);
+addEventListener('vite:preloadError', () => void reloadOnceReachable(), { once: true });
+storeAppForOffline().catch(console.warn);

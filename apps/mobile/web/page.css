@@ -1,27 +1,3 @@
-@font-face {
-  font-family: BricolageGrotesque-Regular;
-  src: url('../assets/fonts/BricolageGrotesque-Regular.ttf');
-  font-display: swap;
-}
-
-@font-face {
-  font-family: BricolageGrotesque-Medium;
-  src: url('../assets/fonts/BricolageGrotesque-Medium.ttf');
-  font-display: swap;
-}
-
-@font-face {
-  font-family: BricolageGrotesque-SemiBold;
-  src: url('../assets/fonts/BricolageGrotesque-SemiBold.ttf');
-  font-display: swap;
-}
-
-@font-face {
-  font-family: BricolageGrotesque-Bold;
-  src: url('../assets/fonts/BricolageGrotesque-Bold.ttf');
-  font-display: swap;
-}
-
 html,
 body,
 #root {
@@ -32,9 +8,25 @@ body,
 body {
   overflow: hidden;
   overscroll-behavior: none;
-  background: #14091a;
+  background: var(--page);
 }
 
 #root {
   display: flex;
+}
+
+#splash {
+  display: grid;
+  gap: 16px;
+  justify-items: center;
+  margin: auto;
+  color: var(--text);
+  font:
+    600 22px system-ui,
+    sans-serif;
+}
+
+#splash small {
+  font-size: 15px;
+  font-weight: 400;
 }

@@ -5,13 +5,16 @@ import { RequestError, toRequestError } from '../api/request-error';
 import type { Device } from '../native/ports';
 import { tabChannel } from '../storage/tab-channel';
 import { defaultTimings } from '../ws/timings';
-import { openAccount, type Account } from './account';
+import type { Account } from './account';
 import { createKeyring, type Session } from './keyring';
 import { createPreferences } from './preferences';
 
 interface SessionState {
-  /** `unreadable`: storage could not be read, and nothing is written until it can. */
-  status: 'starting' | 'unreadable' | 'signed-out' | 'signed-in';
+  /**
+   * `unreadable`: storage could not be read, and nothing is written until it can.
+   * `incomplete`: a browser could not download the code that runs an account.
+   */
+  status: 'starting' | 'unreadable' | 'incomplete' | 'signed-out' | 'signed-in';
   /** Empty until a phone has been told its server. */
   serverUrl: string;
   account: Account | null;
@@ -20,6 +23,8 @@ interface SessionState {
 }
 
 type Erasure = Parameters<Account['close']>[0];
+
+class CodeMissing extends Error {}
 
 const unencrypted = () =>
   new RequestError(0, {
@@ -60,14 +65,18 @@ export function createClient(
     await session.getState().account?.close(erase);
   }
 
-  const open = (stored: Session) =>
-    openAccount({
+  async function open(stored: Session) {
+    const { openAccount } = await import('./account').catch(() => {
+      throw new CodeMissing();
+    });
+    return openAccount({
       device,
       session: stored,
       timings,
       wantsLinkPreviews: () => preferences.state.getState().linkPreviews,
       onUnauthorized: () => void expire(stored.token),
     });
+  }
 
   /** Makes this tab show the session that the keystore holds. */
   async function followKeyring(erase: Erasure) {
@@ -85,9 +94,10 @@ export function createClient(
         account,
         expired: !account && erase === 'cache' && keys.serverUrl === currentServer(),
       });
-    } catch {
+    } catch (error) {
       await closeAccount('nothing');
-      session.setState({ status: 'unreadable', account: null });
+      const status = error instanceof CodeMissing ? 'incomplete' : 'unreadable';
+      session.setState({ status, account: null });
     }
   }
 

@@ -1,13 +1,13 @@
 import { useMemo, type ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { GestureRoot } from '../native/GestureRoot';
+import { useKeyboardShown } from '../native/use-keyboard-shown';
 import { useConnection } from '../store';
 import { makeStyles } from '../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { ToastHost } from './toast';
-import { useKeyboardShown } from '../native/use-keyboard-shown';
 
 /** What surrounds every screen: the column, the offline banner, room for the keyboard, toasts. */
 export function AppFrame({ children }: { children: ReactNode }) {
@@ -22,7 +22,7 @@ export function AppFrame({ children }: { children: ReactNode }) {
   );
 
   return (
-    <GestureHandlerRootView style={styles.window}>
+    <GestureRoot style={styles.window}>
       <KeyboardAvoidingView behavior="padding" enabled={keyboardShown} style={styles.column}>
         {offline && (
           <View
@@ -43,7 +43,7 @@ export function AppFrame({ children }: { children: ReactNode }) {
           </View>
         </SafeAreaInsetsContext>
       </KeyboardAvoidingView>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }
 

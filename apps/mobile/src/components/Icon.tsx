@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import { Path, Svg } from '../native/svg';
 import { useTheme, type ColorName, type Theme } from '../theme';
 import { iconPaths, type IconName } from './icon-paths';
 

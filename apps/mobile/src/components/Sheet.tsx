@@ -1,4 +1,3 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
 import { NavigationContext } from '@react-navigation/native';
 import { useContext, useEffect, useEffectEvent, useMemo, type ReactNode } from 'react';
@@ -9,6 +8,10 @@ import { holdFocus, onDismissKey } from '../native/overlay';
 import { makeStyles, useTheme } from '../theme';
 import { Heading } from './Heading';
 import { IconButton } from './IconButton';
+import { Pending } from './Pending';
+import { lazyModule, useLazyModule } from './lazy-module';
+
+export const sheetLibrary = lazyModule(() => import('./bottom-sheet'));
 
 const useOpenSheets = create(() => ({ count: 0 }));
 const countSheets = (change: number) =>
@@ -42,6 +45,7 @@ function Overlay({ title, onClose, children }: SheetProps) {
   const insets = useSafeAreaInsets();
   const motion = useMemo(() => ({ duration: duration.sheet }), [duration]);
   const close = useEffectEvent(onClose);
+  const { module: library } = useLazyModule(sheetLibrary);
 
   useEffect(() => onDismissKey(() => close()), []);
   useEffect(() => {
@@ -49,6 +53,19 @@ function Overlay({ title, onClose, children }: SheetProps) {
     return () => countSheets(-1);
   }, []);
 
+  if (!library) {
+    return (
+      <Pressable
+        role="button"
+        aria-label="Close"
+        onPress={onClose}
+        style={[StyleSheet.absoluteFill, styles.overlay]}
+      >
+        <Pending />
+      </Pressable>
+    );
+  }
+  const { BottomSheet, BottomSheetScrollView } = library;
   return (
     <View
       ref={holdFocus}

@@ -14,7 +14,7 @@ import { useOpenTarget } from '../navigation/use-open-target';
 import { waitingInvite } from '../navigation/waiting-invite';
 import { useAccount, useSession } from '../store';
 import { makeStyles, useTheme } from '../theme';
-import { signedInScreens, signedOutScreens } from './registry';
+import type { Screens } from './auth/registry';
 
 const Stack = createNativeStackNavigator<Record<string, Record<string, string> | undefined>>();
 
@@ -30,7 +30,7 @@ const identifyingParam: Record<string, string> = {
 
 const documentTitle = { formatter: () => PRODUCT_NAME };
 
-export function Navigator({ signedIn }: { signedIn: boolean }) {
+export function Navigator({ signedIn, screens }: { signedIn: boolean; screens: Screens }) {
   const { colors } = useTheme();
   const [ready, setReady] = useState(false);
   const theme = useMemo(
@@ -50,7 +50,7 @@ export function Navigator({ signedIn }: { signedIn: boolean }) {
       <PortalProvider>
         <BehindSheets>
           <Stack.Navigator screenOptions={{ headerShown: false }}>
-            {Object.entries(signedIn ? signedInScreens : signedOutScreens).map(([name, screen]) => (
+            {Object.entries(screens).map(([name, screen]) => (
               <Stack.Screen
                 key={name}
                 name={name}

@@ -1,15 +1,6 @@
-import type { ComponentType } from 'react';
-import type { ScreenName, ScreenProps } from '../navigation/params';
 import { AlbumScreen } from './albums/AlbumScreen';
 import { NewAlbumScreen } from './albums/NewAlbumScreen';
-import { ForgotScreen } from './auth/ForgotScreen';
-import { JoinLinkScreen } from './auth/JoinLinkScreen';
-import { ResetLinkScreen } from './auth/ResetLinkScreen';
-import { SignInScreen } from './auth/SignInScreen';
-import { SignUpScreen } from './auth/SignUpScreen';
-import { VerifyLinkScreen } from './auth/VerifyLinkScreen';
-import { VerifyScreen } from './auth/VerifyScreen';
-import { WelcomeScreen } from './auth/WelcomeScreen';
+import { mailLinkScreens, type Screens } from './auth/registry';
 import { DirectScreen } from './chat/DirectScreen';
 import { DeleteGroupScreen } from './group/DeleteGroupScreen';
 import { EditGroupScreen } from './group/EditGroupScreen';
@@ -41,24 +32,6 @@ import { NotificationsScreen } from './settings/NotificationsScreen';
 import { SettingsScreen } from './settings/SettingsScreen';
 import { SharedScreen } from './shared/SharedScreen';
 import { ViewerScreen } from './viewer/ViewerScreen';
-
-type Screens = { [Name in ScreenName]?: ComponentType<ScreenProps<Name>> };
-
-const mailLinkScreens: Screens = {
-  VerifyLink: VerifyLinkScreen,
-  ResetLink: ResetLinkScreen,
-};
-
-// Each stack opens on its first screen.
-export const signedOutScreens: Screens = {
-  Welcome: WelcomeScreen,
-  SignUp: SignUpScreen,
-  SignIn: SignInScreen,
-  Verify: VerifyScreen,
-  Forgot: ForgotScreen,
-  JoinLink: JoinLinkScreen,
-  ...mailLinkScreens,
-};
 
 export const signedInScreens: Screens = {
   Home: HomeScreen,
