@@ -4,6 +4,7 @@ import { mailResetLink } from './features/accounts/passwords';
 import { mailVerificationLink } from './features/accounts/sign-up';
 import type { Job } from './features/job';
 import { sendMail } from './features/mail/send-mail';
+import { addPreview } from './features/media/documents';
 import { sweepFiles } from './features/media/sweep';
 import { fetchLinkCards } from './features/messages/link-cards';
 import { expireStories } from './features/moments/expire-stories';
@@ -18,4 +19,5 @@ export const jobs: Job<unknown>[] = [
   forgetLapsed,
   expireStories,
   sweepFiles,
+  addPreview,
 ];

@@ -26,6 +26,9 @@ export const supportedTypes: readonly FileType[] = Object.values(fileTypes);
 /** How much of a file's start `sniffFormat` needs. */
 export const FILE_HEAD_BYTES = 4096;
 
+/** How many characters of a document's text are read, for search. */
+export const DOCUMENT_TEXT_LENGTH = 200_000;
+
 /** `zip` holds Office files, and `compound` password-protected ones; both hold much else too. */
 export type FileFormat = 'jpeg' | 'png' | 'webp' | 'heic' | 'pdf' | 'txt' | 'zip' | 'compound';
 
@@ -35,10 +38,17 @@ function isHeic(start: string): boolean {
   return /^(?:hei[cx]|hev[cx]|mif1|msf1)/.test(brands) && !/avi[fs]/.test(brands);
 }
 
+/** Programs pad text with NULs, and leave the odd control code in it. Binary data is full of them. */
+function readsAsText(codes: number[]): boolean {
+  let length = codes.length;
+  while (codes[length - 1] === 0) length--;
+  // Bell to carriage return, end-of-file and escape all have a use in saved text.
+  const strays = codes.slice(0, length).filter((code) => code < 7 || (code > 15 && code < 26));
+  return strays.length < length && strays.length <= 1 + length / 50;
+}
+
 function isText(head: Uint8Array): boolean {
-  // Bell to carriage return, end-of-file and escape all occur in saved text.
-  const isBinary = (code: number) => code < 7 || (code > 15 && code < 26);
-  if (!head.some(isBinary)) return true;
+  if (readsAsText(Array.from(head))) return true;
   const view = new DataView(head.buffer, head.byteOffset, head.length);
   return [true, false].some((littleEndian) => {
     const units = Array.from({ length: head.length >> 1 }, (_, index) =>
@@ -46,7 +56,7 @@ function isText(head: Uint8Array): boolean {
     );
     const isUtf16 =
       units[0] === 0xfeff || units.filter((unit) => unit < 0x700).length > 0.8 * units.length;
-    return isUtf16 && !units.some(isBinary);
+    return isUtf16 && readsAsText(units);
   });
 }
 

@@ -61,6 +61,9 @@ describe('checkFile', () => {
     ['starts like a GIF', latin1('GIFTS for Nan')],
     ['mentions a PDF header', latin1('It starts with %PDF-1.4')],
     ['is Windows-1252', latin1('caf\xe9 \x80 5\r\n\x1a')],
+    ['has a stray NUL', latin1('Lunch\0 on Sunday')],
+    ['is padded with NULs', latin1('Lunch'.padEnd(512, '\0'))],
+    ['is UTF-16 that ends in a NUL', Buffer.from('Lunch on Sunday\0', 'utf16le')],
     ['is UTF-16 with a mark', Buffer.from('\ufeff旅程一', 'utf16le')],
     ['is UTF-16 without one', Buffer.from('Список дел', 'utf16le')],
     ['is big-endian UTF-16', Buffer.from('Shopping', 'utf16le').swap16()],
@@ -70,6 +73,8 @@ describe('checkFile', () => {
 
   it.each([
     ['a.txt', latin1('MZ\x90\0\x03\0\0\0')],
+    ['a.txt', new Uint8Array(512)],
+    ['a.txt', Uint8Array.from({ length: 4096 }, (_, at) => 151 * at)],
     ['a.csv', latin1('a,b')],
     ['a.pdf', latin1('<html>Session expired</html>')],
     ['a.jpg', latin1('GIF89a\x01\0\x01\0')],

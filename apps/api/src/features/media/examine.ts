@@ -1,9 +1,17 @@
 import { createReadStream } from 'node:fs';
 import { buffer } from 'node:stream/consumers';
-import { checkFile, FILE_HEAD_BYTES, type FileRefusal } from '@pgc/shared';
+import { checkFile, FILE_HEAD_BYTES, type FileFormat, type FileRefusal } from '@pgc/shared';
 import type { Context } from '../../context';
 import { ApiError } from '../../platform/errors';
 import type { ScratchFile } from './scratch';
+import {
+  OUT_OF_MEMORY,
+  OUT_OF_TIME,
+  tooLargeToConvert,
+  type DocumentFile,
+  type Preview,
+  type TaskResult,
+} from './tasks';
 import { runTask } from './workers';
 
 const statusOf: Record<FileRefusal['code'], number> = {
@@ -24,17 +32,43 @@ export async function checkStart(name: string, { path, size }: ScratchFile) {
   return check;
 }
 
+/** A document that needs a password, or that defeats our readers, still opens in a viewer. */
+export async function previewDocument(ctx: Context, document: DocumentFile): Promise<Preview> {
+  const result = await runTask({ type: 'preview', ...document });
+  if (!('failure' in result)) return result;
+  ctx.log.info({ mime: document.mime, reason: result.failure }, 'A document got no preview');
+  return {};
+}
+
+async function identify(format: FileFormat, { path, mime }: DocumentFile) {
+  switch (format) {
+    case 'pdf':
+    case 'txt':
+      return { mime };
+    case 'zip':
+    case 'compound':
+      return runTask({ type: 'office-type', format, path, mime });
+    case 'heic':
+      return runTask({ type: 'heic', path });
+    default:
+      return runTask({ type: 'photo', format, path });
+  }
+}
+
 /** Decides from its bytes what an upload is, and makes what is stored with it or in its place. */
 export async function examine(ctx: Context, name: string, file: ScratchFile) {
   const { format, kind, mime } = await checkStart(name, file);
-  if (format === 'txt') return { kind, mime };
-
-  const result = await runTask({ type: 'upload', format, path: file.path, expectedMime: mime });
+  const { path } = file;
+  const result: TaskResult<'photo'> = await identify(format, { path, mime });
   if ('refusal' in result) throw refuse(result.refusal);
-  if (!('failure' in result)) return { kind, ...result };
-
-  ctx.log.info({ format, reason: result.failure }, 'An upload could not be read');
-  // A PDF that needs a password, or that defeats our renderer, still opens in a viewer.
-  if (format === 'pdf') return { kind, mime };
-  throw refuse({ code: 'damaged_file', message: `This ${kind} is damaged or incomplete` });
+  if ('failure' in result) {
+    ctx.log.info({ format, reason: result.failure }, 'An upload could not be read');
+    throw refuse(
+      kind === 'photo' && [OUT_OF_MEMORY, OUT_OF_TIME].includes(result.failure)
+        ? tooLargeToConvert
+        : { code: 'damaged_file', message: `This ${kind} is damaged or incomplete` },
+    );
+  }
+  if (kind === 'photo' || format === 'compound') return { kind, ...result };
+  return { kind, ...result, ...(await previewDocument(ctx, { path, mime: result.mime })) };
 }

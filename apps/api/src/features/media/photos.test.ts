@@ -1,15 +1,24 @@
 import { randomBytes } from 'node:crypto';
 import { crc32 } from 'node:zlib';
-import { limits, MB } from '@pgc/shared';
+import { limits, MB, MINUTE } from '@pgc/shared';
 import jsQR from 'jsqr';
 import QRCode from 'qrcode';
 import sharp from 'sharp';
 import { thumbHashToApproximateAspectRatio } from 'thumbhash';
 import { afterAll, beforeAll, expect, it } from 'vitest';
-import { colourAt, makePhoto, QUARTERS, readHeicPhoto } from '../../../test/fixtures';
+import {
+  colourAt,
+  makeDeepPng,
+  makePhoto,
+  QUARTERS,
+  readFixture,
+  readHeicPhoto,
+} from '../../../test/fixtures';
 import { startServer } from '../../../test/harness';
 import { download, refusalOf } from '../../../test/stored';
-import { checkPixels } from './worker/photo';
+import { DecoderProcess } from './decoder-process';
+import { checkPixels } from './worker/pixels';
+import { warmUpDecoders } from './workers';
 
 let server, ann;
 beforeAll(async () => {
@@ -209,4 +218,28 @@ it('takes a JPEG with stray bytes inside and a video after its end, as phones wr
     Buffer.from('ftypmp42'),
   ]);
   await expectQuarters(await roundTrip(untidy));
+});
+
+it.each(['quarters-48mp-tiles.heic', 'quarters-48mp.heic'])(
+  'converts %s within the memory limit',
+  async (name) => expectQuarters(await roundTrip(await readFixture(name), name)),
+);
+
+it('refuses what cannot fit in memory, and converts the photos that came with it', async () => {
+  // The larger is refused by its header. The smaller is tried, and ends the decoder.
+  const heavy = [7300, 8300].map((edge) => makeDeepPng(edge, { interlaced: true }));
+  const sent = [await readHeicPhoto(), ...heavy, await makePhoto()];
+  const answers = await Promise.all(sent.map((bytes) => ann.tryUpload(bytes, 'a.png')));
+  expect(answers.map(({ status }) => status)).toEqual([200, 413, 413, 200]);
+  for (const { body } of answers.slice(1, 3))
+    expect(body.error.message).toMatch(/^This photo is too large for the server to convert/);
+});
+
+it('ends the decoder when a task runs out of time, and blames no other task', async () => {
+  const decoder = new DecoderProcess();
+  const task = { type: 'warm-up' };
+  const [other, late] = await Promise.all([decoder.run(task, MINUTE), decoder.run(task, 1)]);
+  expect(late).toEqual({ result: { failure: 'Out of time' }, wasCutShort: false });
+  expect([other.wasCutShort, decoder.isUsable]).toEqual([true, false]);
+  await expect(warmUpDecoders()).resolves.toBeUndefined();
 });

@@ -1,9 +1,10 @@
 import { basename } from 'node:path';
 import sharp from 'sharp';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
-import { listSamples, readSample } from '../../../test/fixtures';
+import { decodeHeicWhole, listSamples, readSample } from '../../../test/fixtures';
 import { startServer } from '../../../test/harness';
 import { download, refusalOf } from '../../../test/stored';
+import { extractText } from './documents';
 
 const samples = ['photos/', 'documents/', 'unsupported/'].flatMap(listSamples);
 const accepted = (prefix) =>
@@ -47,12 +48,33 @@ describe.skipIf(samples.length === 0)('real files from SAMPLES_DIR', () => {
     expect(document).toMatchObject({
       name: basename(file),
       mime: wanted.mime,
-      page_count: wanted.pages ?? null,
+      page_count: wanted.pages ?? (/(?:xlsx|pptx)$/.test(file) ? 1 : null),
     });
     expect(readSample(file).equals(await download(ann, document.url))).toBe(true);
     if (!wanted.pages) return expect(document.thumbnail_url).toBeNull();
     const firstPage = await sharp(await download(ann, document.thumbnail_url)).stats();
     expect(firstPage.channels[1].min).toBeLessThan(150);
+  });
+
+  it.each([
+    ['arabic-rotated.pdf', 'habibi'],
+    ['booking-standard-fonts.pdf', 'BOOKING'],
+    ['google-docs.pdf', 'Beautiful'],
+    ['latex.pdf', 'meaning'],
+    ['google-sheets.xlsx', 'setosa'],
+    ['office365.xlsx', 'Test'],
+    ['other-writer.xlsx', 'Test'],
+    ['office365.docx', 'Silicon'],
+    ['other-writer.docx', 'Vestibulum'],
+    ['office365.pptx', 'simpler'],
+    ['shift-jis.txt', 'プロジェクト'],
+    ['utf-16le-bom.txt', 'months'],
+    ['utf-8.txt', 'γλώσσα'],
+    ['windows-1252.txt', 'gehört'],
+  ])('finds in %s the word %s', async (name, word) => {
+    const document = await ann.upload(readSample(`documents/${name}`), name);
+    expect(await extractText(server.ctx, document)).toContain(word);
+    if (!name.endsWith('.pdf')) expect(document.excerpt).toContain(word);
   });
 
   it.each(samples.filter((sample) => !sample.expect.accept))('refuses $file', async (sample) => {
@@ -68,7 +90,7 @@ describe.skipIf(samples.length === 0)('real files from SAMPLES_DIR', () => {
     const photo = await ann.upload(buffer, 'flower.jpg');
     expect(photo).toMatchObject({ name: 'flower.jpg', mime: 'image/jpeg' });
 
-    const { data } = await (await import('heic-decode')).default({ buffer });
+    const { data } = await decodeHeicWhole(buffer);
     const P3_TO_SRGB = [
       [1.2249, -0.2249, 0],
       [-0.0421, 1.0421, 0],

@@ -1,10 +1,9 @@
-import type { FileFormat, FileRefusal } from '@pgc/shared';
+import { MB, type FileRefusal } from '@pgc/shared';
 
-export type Task =
-  | { type: 'upload'; format: Exclude<FileFormat, 'txt'>; path: string; expectedMime: string }
-  | { type: 'link-image'; bytes: Uint8Array };
+/** For all the files being decoded at one time. With the server's own memory, it fits in 1 GB. */
+export const DECODER_MEMORY_BYTES = 420 * MB;
 
-/** What a worker found out about a file, and made from it. */
+/** What was found out about a file, and made from it. */
 export interface Rendition {
   mime: string;
   /** Stored in place of the upload. A document has none: it is kept byte for byte. */
@@ -15,6 +14,48 @@ export interface Rendition {
   width?: number;
   height?: number;
   pageCount?: number;
+  excerpt?: string;
 }
 
-export type TaskResult = Rendition | { refusal: FileRefusal } | { failure: string };
+export type Preview = Pick<Rendition, 'thumbnail' | 'thumbhash' | 'pageCount' | 'excerpt'>;
+
+export interface Refused {
+  refusal: FileRefusal;
+}
+
+export interface DocumentFile {
+  path: string;
+  mime: string;
+}
+
+/** Each task's input, and its result when it works. */
+interface Tasks {
+  photo: [{ path: string; format: 'jpeg' | 'png' | 'webp' }, Rendition | Refused];
+  heic: [{ path: string }, Rendition | Refused];
+  'link-image': [{ bytes: Uint8Array }, Rendition | Refused];
+  'office-type': [DocumentFile & { format: 'zip' | 'compound' }, Rendition | Refused];
+  preview: [DocumentFile, Preview];
+  text: [DocumentFile, { text: string }];
+  'warm-up': [object, Preview];
+}
+
+export type TaskType = keyof Tasks;
+
+export type Task = { [Type in TaskType]: { type: Type } & Tasks[Type][0] }[TaskType];
+
+export const OUT_OF_MEMORY = 'Out of memory';
+export const OUT_OF_TIME = 'Out of time';
+
+export type TaskResult<Type extends TaskType = TaskType> = Tasks[Type][1] | { failure: string };
+
+export interface TaskRequest {
+  id: number;
+  task: Task;
+}
+
+export type DecoderMessage = 'ready' | { id: number; result: TaskResult };
+
+export const tooLargeToConvert: FileRefusal = {
+  code: 'too_many_pixels',
+  message: 'This photo is too large for the server to convert. Send a smaller copy.',
+};

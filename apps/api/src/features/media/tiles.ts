@@ -11,6 +11,9 @@ import { withScratch } from './scratch';
 const TILE_EDGE = 384;
 const QUALITY = { best: 70, step: 15, least: 25 };
 
+// No thumbnail is seen twice.
+sharp.cache(false);
+
 // These share the thread pool with password hashing and the disk.
 const inTurn = boundedQueue(2);
 

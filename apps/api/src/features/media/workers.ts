@@ -1,50 +1,63 @@
-import { DAY, MINUTE, SECOND } from '@pgc/shared';
-import { Piscina } from 'piscina';
-import { workerPath } from '../../platform/paths';
+import { MINUTE, SECOND } from '@pgc/shared';
 import { boundedQueue } from './bounded-queue';
-import type { Task, TaskResult } from './tasks';
+import { DecoderProcess, type Attempt } from './decoder-process';
+import type { Task, TaskResult, TaskType } from './tasks';
 
-function createLane(threads: number, timeLimitMs: number, idleTimeout: number) {
-  const inTurn = boundedQueue(threads);
-  let pool: Piscina<Task, TaskResult> | undefined;
-  return (task: Task) =>
-    inTurn(async () => {
-      // libvips would be unloaded under the other threads when the one that loaded it ends.
-      await import('sharp');
-      pool ??= new Piscina({
-        filename: workerPath('media'),
-        minThreads: 0,
-        maxThreads: threads,
-        idleTimeout,
-      });
-      return pool.run(task, { signal: AbortSignal.timeout(timeLimitMs) });
-    });
-}
+const createLane = (concurrency: number, timeLimitMs: number) => ({
+  inTurn: boundedQueue(concurrency),
+  timeLimitMs,
+});
+
+const documents = createLane(1, 20 * SECOND);
 
 // Separate lanes, so that an album of HEIC photos holds up no ticket and no link card.
-// A family's photos come hours apart, and each would otherwise wait for a thread to start.
-const photos = createLane(2, MINUTE, DAY);
-const documents = createLane(1, 10 * SECOND, DAY);
-const linkImages = createLane(1, MINUTE, DAY);
-// The HEIC decoder gives its memory back only when its thread ends.
-const heic = createLane(1, 2 * MINUTE, 10 * SECOND);
-
-const lanes = {
-  jpeg: photos,
-  png: photos,
-  webp: photos,
-  heic,
-  pdf: documents,
-  zip: documents,
-  compound: documents,
+const lanes: Record<TaskType, ReturnType<typeof createLane>> = {
+  photo: createLane(2, MINUTE),
+  heic: createLane(1, 3 * MINUTE),
+  'link-image': createLane(1, 20 * SECOND),
+  'office-type': documents,
+  preview: documents,
+  text: createLane(1, MINUTE),
+  'warm-up': createLane(1, MINUTE),
 };
 
-/** What a file does to its worker comes back as `failure`; a fault of the server's is thrown. */
-export async function runTask(task: Task): Promise<TaskResult> {
-  try {
-    return await (task.type === 'upload' ? lanes[task.format] : linkImages)(task);
-  } catch (error) {
-    if (error instanceof Error && error.name === 'AbortError') return { failure: 'Out of time' };
-    throw error;
-  }
+let decoder: DecoderProcess | undefined;
+const running = new Set<Promise<Attempt>>();
+/** Settles when the last task that asked to run alone has done so. */
+let soloRunsDone: Promise<unknown> = Promise.resolve();
+
+function attempt(task: Task): Promise<Attempt> {
+  if (!decoder?.isUsable) decoder = new DecoderProcess();
+  const run = decoder.run(task, lanes[task.type].timeLimitMs);
+  running.add(run);
+  return run.finally(() => running.delete(run));
+}
+
+/** In a new process with nothing else in it, so that whatever happens is this file's doing. */
+function attemptAlone(task: Task): Promise<Attempt> {
+  const run = soloRunsDone.then(async () => {
+    await Promise.allSettled(running);
+    await decoder?.stop();
+    return attempt(task);
+  });
+  soloRunsDone = Promise.allSettled([run]);
+  return run;
+}
+
+/** What a file does to the decoder comes back as `failure`; a fault of the server's is thrown. */
+export function runTask<Chosen extends Task>(task: Chosen): Promise<TaskResult<Chosen['type']>> {
+  return lanes[task.type].inTurn(async () => {
+    // Nobody is waiting for a document's text.
+    if (task.type === 'text') await Promise.allSettled(running);
+    await soloRunsDone;
+    const first = await attempt(task);
+    const { result } = first.wasCutShort ? await attemptAlone(task) : first;
+    return result as TaskResult<Chosen['type']>;
+  });
+}
+
+/** Loads and exercises the decoders, so that the first files cost what later ones do. */
+export async function warmUpDecoders(): Promise<void> {
+  const result = await runTask({ type: 'warm-up' });
+  if ('failure' in result) throw new Error(`The decoders do not work: ${result.failure}`);
 }

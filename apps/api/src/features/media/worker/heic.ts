@@ -1,12 +1,15 @@
+import { readFile } from 'node:fs/promises';
 import { crc32, deflateSync } from 'node:zlib';
 import { limits } from '@pgc/shared';
 import sharp from 'sharp';
-import type { TaskResult } from '../tasks';
-import { checkPixels, fromPixels, renderPhoto, within } from './photo';
+import type { Refused, Rendition } from '../tasks';
+import { colourInProfile, isHdr } from './colour';
+import { decodeNarrowed, layoutOf } from './heic-pixels';
+import { HeifImage, type Tile } from './libheif';
+import { renderPhoto } from './photo';
+import { checkPixels, fromPixels, toPixels } from './pixels';
 
 const PNG_HEADER_BYTES = 33;
-/** A colour box that names Display P3 by its number in place of carrying a profile. */
-const NAMED_DISPLAY_P3 = 'colrnclx\x00\x0c';
 
 /** sharp can convert from a profile that a file carries, but cannot assign one to bare pixels. */
 function withProfile(png: Buffer, profile: Buffer): Buffer {
@@ -18,39 +21,35 @@ function withProfile(png: Buffer, profile: Buffer): Buffer {
   return Buffer.concat([png.subarray(0, PNG_HEADER_BYTES), chunk, png.subarray(PNG_HEADER_BYTES)]);
 }
 
-async function displayP3Profile() {
-  const dot = sharp({ create: { width: 1, height: 1, channels: 3, background: 'black' } });
-  return (await sharp(await dot.withIccProfile('p3').png().toBuffer()).metadata()).icc;
+/** `profile` is the one that the pixels still have to be converted from. */
+async function decodePrimary(path: string, icc: Buffer | undefined) {
+  const image = await HeifImage.open(await readFile(path));
+  const named = image.codedColour();
+  const hdr = [named, colourInProfile(icc)].find((colour) => colour && isHdr(colour));
+  const profile = hdr ? undefined : icc;
+  const colourOf = (tile: Tile) => (profile ? null : (hdr ?? named ?? tile.colour));
+
+  const layout = layoutOf(image.size, image.transformations());
+  const scale = Math.min(1, limits.photoEdge / Math.max(layout.width, layout.height));
+  const scaled = (length: number) => Math.max(1, Math.round(length * scale));
+  const narrowed = await decodeNarrowed(image, layout, scaled(layout.width), colourOf);
+  return { narrowed, layout, height: scaled(layout.height), profile };
 }
 
-/** sharp reads a HEIC's header and profile; the decoder gives its pixels, already upright. */
-export async function renderHeic(buffer: Buffer): Promise<TaskResult> {
+/** sharp reads a HEIC's header and profile, but not its pixels. */
+export async function renderHeic(path: string): Promise<Rendition | Refused> {
   // `unlimited` lifts a cap on the number of tiles, which large phone photos pass.
-  const header = await sharp(buffer, { limitInputPixels: false, unlimited: true }).metadata();
+  const header = await sharp(path, { limitInputPixels: false, unlimited: true }).metadata();
   const refusal = checkPixels(header, 'other');
   if (refusal) return { refusal };
 
-  const { default: decoder } = await import('heic-decode');
-  const images = await decoder.all({ buffer });
-  try {
-    const main = images.find(
-      ({ width, height }) => width * height === header.width * header.height,
-    );
-    if (!main) return { failure: 'No image has the size that the header gives' };
-    const { data, width, height } = await main.decode();
-    const image = fromPixels({
-      data: new Uint8Array(data.buffer),
-      info: { width, height, channels: 4 },
-    });
-    // Flattening comes before the resize, which then has no alpha to work through.
-    if (!header.hasAlpha) image.flatten();
-    const png = await image
-      .resize(within(limits.photoEdge))
-      .png({ compressionLevel: 0 })
-      .toBuffer();
-    const profile = header.icc ?? (buffer.includes(NAMED_DISPLAY_P3) && (await displayP3Profile()));
-    return await renderPhoto(profile ? withProfile(png, profile) : png, false);
-  } finally {
-    images.dispose();
-  }
+  const { narrowed, layout, height, profile } = await decodePrimary(path, header.icc);
+  // Frees libheif's memory before the next steps take theirs.
+  globalThis.gc?.();
+  const shrunk = fromPixels(narrowed).resize(narrowed.info.width, height, { fit: 'fill' });
+  const png = await fromPixels(await toPixels(shrunk.flop(layout.mirrored)))
+    .rotate(layout.clockwiseDegrees)
+    .png({ compressionLevel: 0 })
+    .toBuffer();
+  return renderPhoto(profile ? withProfile(png, profile) : png, false);
 }

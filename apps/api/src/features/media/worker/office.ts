@@ -1,31 +1,67 @@
-import { fileTypes, MB, officeFormats, unsupportedType } from '@pgc/shared';
-import { decodeBuffer } from 'encoding-sniffer';
-import { unzipSync } from 'fflate';
-import type { TaskResult } from '../tasks';
+import { readFile } from 'node:fs/promises';
+import {
+  DOCUMENT_TEXT_LENGTH,
+  fileTypes,
+  officeFormats,
+  sniffFormat,
+  unsupportedType,
+} from '@pgc/shared';
+import type { DocumentFile, Preview, Refused, Rendition } from '../tasks';
+import { OfficePackage } from './office-package';
+import { readDocx, readPptx } from './paragraphs';
+import { renderThumbnail } from './photo';
+import { readXlsx } from './spreadsheet';
+import { EXCERPT_SOURCE_LENGTH, toExcerpt } from './text';
 
-const CONTENT_TYPES = '[content_types].xml';
+const readers = { docx: readDocx, xlsx: readXlsx, pptx: readPptx };
 
 /** The type of the main part tells Word from Excel, and both from their macro-enabled kin. */
-export function identifyOfficeZip(bytes: Buffer): TaskResult {
-  let matches = 0;
-  const [contentTypes] = Object.values(
-    unzipSync(bytes, {
-      filter: ({ name, size, originalSize }) =>
-        name.toLowerCase() === CONTENT_TYPES &&
-        ++matches === 1 &&
-        size <= MB &&
-        originalSize <= 4 * MB,
-    }),
-  );
-  const declared = decodeBuffer(Buffer.from(contentTypes ?? []));
-  const mime = officeFormats
-    .map((format) => fileTypes[format].mime)
-    .find((candidate) => declared.includes(`${candidate}.main+xml`));
-  return mime ? { mime } : { refusal: unsupportedType };
+async function findMainPart(office: OfficePackage) {
+  const declared = await office.find('/[Content_Types].xml', 'Override');
+  const defaults = await office.find('/[Content_Types].xml', 'Default');
+  for (const { ContentType, PartName } of [...declared, ...defaults]) {
+    const format = officeFormats.find((one) => ContentType === `${fileTypes[one].mime}.main+xml`);
+    if (!format) continue;
+    const [part = ''] = PartName ? [PartName] : await office.partsOfType('/', 'officeDocument');
+    return { format, part };
+  }
+  return null;
+}
+
+async function readContent(office: OfficePackage, length: number) {
+  const main = await findMainPart(office);
+  if (!main) throw new Error('No main part');
+  return readers[main.format](office, main.part, length);
+}
+
+/** Word for Windows saves its thumbnail as a metafile, which is passed over. */
+async function readOwnThumbnail(office: OfficePackage): Promise<Preview | null> {
+  const [part = ''] = await office.partsOfType('/', 'thumbnail');
+  const bytes = await office.read(part);
+  if (!bytes || !['jpeg', 'png'].includes(sniffFormat(bytes, '') ?? '')) return null;
+  const picture = await renderThumbnail(bytes).catch(() => null);
+  if (!picture || 'refusal' in picture) return null;
+  return { thumbnail: picture.thumbnail, thumbhash: picture.thumbhash };
+}
+
+export async function identifyOffice(path: string): Promise<Rendition | Refused> {
+  const main = await OfficePackage.use(path, findMainPart);
+  return main ? { mime: fileTypes[main.format].mime } : { refusal: unsupportedType };
 }
 
 /** Encryption hides which Office format it is, so the name's word is taken for that. */
-export function identifyEncryptedOffice(bytes: Buffer, mime: string): TaskResult {
+export async function identifyEncryptedOffice(file: DocumentFile): Promise<Rendition | Refused> {
+  const bytes = await readFile(file.path);
   const isEncrypted = bytes.includes(Buffer.from('EncryptedPackage', 'utf16le'));
-  return isEncrypted ? { mime } : { refusal: unsupportedType };
+  return isEncrypted ? { mime: file.mime } : { refusal: unsupportedType };
 }
+
+export const previewOffice = (path: string): Promise<Preview> =>
+  OfficePackage.use(path, async (office) => {
+    const { text, pageCount } = await readContent(office, EXCERPT_SOURCE_LENGTH);
+    const face = (await readOwnThumbnail(office)) ?? { excerpt: toExcerpt(text) };
+    return { ...face, pageCount: pageCount || undefined };
+  });
+
+export const readOfficeText = (path: string): Promise<string> =>
+  OfficePackage.use(path, async (office) => (await readContent(office, DOCUMENT_TEXT_LENGTH)).text);

@@ -1,14 +1,37 @@
-import type { PDFiumLibrary } from '@hyzyla/pdfium';
-import { fileTypes } from '@pgc/shared';
-import type { Rendition } from '../tasks';
+import { readFile } from 'node:fs/promises';
+import type { PDFiumDocument, PDFiumLibrary } from '@hyzyla/pdfium';
+import { DOCUMENT_TEXT_LENGTH, SECOND } from '@pgc/shared';
+import type { Preview } from '../tasks';
 import { makeThumbnail, THUMBNAIL_EDGE } from './photo';
+
+const TEXT_PAGES = 300;
+const TEXT_TIME_MS = 20 * SECOND;
+
+/** PDFium rebuilds the index that this leaves out. */
+const WARM_UP_PDF = `%PDF-1.4
+1 0 obj <</Type/Catalog/Pages 2 0 R>> endobj
+2 0 obj <</Type/Pages/Count 1/Kids[3 0 R]>> endobj
+3 0 obj <</Type/Page/Parent 2 0 R/MediaBox[0 0 595 842]/Contents 4 0 R
+/Resources<</Font<</F<</Type/Font/Subtype/Type1/BaseFont/Helvetica>>>>>>>> endobj
+4 0 obj <</Length 40>> stream
+9 9 9 9 re f BT /F 30 Tf (Warm up) Tj ET
+endstream endobj
+trailer <</Root 1 0 R>>`;
 
 let library: PDFiumLibrary | undefined;
 
-export async function renderPdf(bytes: Buffer): Promise<Rendition> {
+async function withPdf<Result>(
+  bytes: Buffer,
+  work: (document: PDFiumDocument) => Result | Promise<Result>,
+): Promise<Result> {
   library ??= await (await import('@hyzyla/pdfium')).PDFiumLibrary.init();
   try {
-    return await renderFirstPage(library, bytes);
+    const document = await library.loadDocument(bytes);
+    try {
+      return await work(document);
+    } finally {
+      document.destroy();
+    }
   } catch (error) {
     // After a trap its memory can't be trusted with the next document.
     if (error instanceof Error && /^(?:Runtime|Range)Error$/.test(error.name)) library = undefined;
@@ -16,25 +39,38 @@ export async function renderPdf(bytes: Buffer): Promise<Rendition> {
   }
 }
 
-async function renderFirstPage(pdfium: PDFiumLibrary, bytes: Buffer): Promise<Rendition> {
-  const document = await pdfium.loadDocument(bytes);
-  try {
-    const page = document.getPage(0);
-    const { originalWidth, originalHeight } = page.getOriginalSize();
-    const scale = THUMBNAIL_EDGE / Math.max(originalWidth, originalHeight);
-    const { data, width, height } = await page.render({
-      width: Math.max(1, Math.round(originalWidth * scale)),
-      height: Math.max(1, Math.round(originalHeight * scale)),
-      render: 'bitmap',
-    });
-    const firstPage = await makeThumbnail({ data, info: { width, height, channels: 4 } });
-    return {
-      mime: fileTypes.pdf.mime,
-      pageCount: document.getPageCount(),
-      thumbnail: firstPage.thumbnail,
-      thumbhash: firstPage.thumbhash,
-    };
-  } finally {
-    document.destroy();
-  }
+async function renderFirstPage(document: PDFiumDocument): Promise<Preview> {
+  // Before the page loads, so that fields saved without a drawing of their answer get one.
+  document.initializeFormFields();
+  const page = document.getPage(0);
+  const { originalWidth, originalHeight } = page.getOriginalSize();
+  const scale = THUMBNAIL_EDGE / Math.max(originalWidth, originalHeight);
+  const { data, width, height } = await page.render({
+    width: Math.max(1, Math.round(originalWidth * scale)),
+    height: Math.max(1, Math.round(originalHeight * scale)),
+    render: 'bitmap',
+    renderFormFields: true,
+  });
+  const pixels = { data, info: { width, height, channels: 4 } } as const;
+  const { thumbnail, thumbhash } = await makeThumbnail(pixels);
+  return { thumbnail, thumbhash, pageCount: document.getPageCount() };
 }
+
+function readPages(document: PDFiumDocument): string {
+  const pageCount = Math.min(document.getPageCount(), TEXT_PAGES);
+  const deadline = performance.now() + TEXT_TIME_MS;
+  let text = '';
+  for (let index = 0; index < pageCount; index++) {
+    text += `${document.getPage(index).getText()}\n`;
+    if (text.length >= DOCUMENT_TEXT_LENGTH || performance.now() > deadline) break;
+  }
+  return text;
+}
+
+export const previewPdf = async (path: string) => withPdf(await readFile(path), renderFirstPage);
+
+export const warmUpPdf = () => withPdf(Buffer.from(WARM_UP_PDF), renderFirstPage);
+
+/** The library cannot close a page that it has not drawn, so the next document gets a new one. */
+export const readPdfText = async (path: string) =>
+  withPdf(await readFile(path), readPages).finally(() => (library = undefined));

@@ -1,52 +1,14 @@
-import { limits, MB, type FileRefusal } from '@pgc/shared';
-import sharp, { type OutputInfo, type Sharp } from 'sharp';
+import { limits, MB } from '@pgc/shared';
+import sharp from 'sharp';
 import { rgbaToThumbHash } from 'thumbhash';
-import type { TaskResult } from '../tasks';
+import type { Refused, Rendition } from '../tasks';
+import { decode, type Picture } from './decode';
+import { fromPixels, toPixels, within, type Pixels } from './pixels';
 
 export const THUMBNAIL_EDGE = 720;
 const PLACEHOLDER_EDGE = 32;
-const DECODE_SECONDS = 40;
-/** A JPEG shrinks while it is decoded, so it can be far larger in the same memory. */
-const MAX_MEGAPIXELS = { jpeg: 260, other: 70, linkImage: 50 };
 /** A screenshot is smaller than this; a larger opaque PNG is a photograph, better off as a JPEG. */
 const LOSSLESS_BYTES = 1.5 * MB;
-
-interface Pixels {
-  data: Uint8Array;
-  info: Pick<OutputInfo, 'width' | 'height' | 'channels'>;
-}
-
-export const fromPixels = ({ data, info: { width, height, channels } }: Pixels) =>
-  sharp(data, { raw: { width, height, channels } });
-
-const toPixels = (image: Sharp) => image.raw().toBuffer({ resolveWithObject: true });
-
-export const within = (edge: number) =>
-  ({ width: edge, height: edge, fit: 'inside', withoutEnlargement: true }) as const;
-
-export function checkPixels(
-  { width, height }: { width: number; height: number },
-  kind: keyof typeof MAX_MEGAPIXELS,
-): FileRefusal | null {
-  const megapixels = Math.ceil((width * height) / 1e6);
-  if (megapixels <= MAX_MEGAPIXELS[kind]) return null;
-  return {
-    code: 'too_many_pixels',
-    message: `This photo has ${megapixels} megapixels; the limit is ${MAX_MEGAPIXELS[kind]}`,
-  };
-}
-
-/** Upright sRGB pixels. Only pixels go on from here, which is what rids a photo of its metadata. */
-async function decode(input: string | Uint8Array, edge: number, limit?: 'linkImage') {
-  // Cameras write JPEGs with harmless irregularities, so only missing data is an error.
-  const image = sharp(input, { limitInputPixels: false, failOn: 'truncated', autoOrient: true });
-  const header = await image.metadata();
-  const refusal = checkPixels(header, limit ?? (header.format === 'jpeg' ? 'jpeg' : 'other'));
-  if (refusal) return { refusal };
-  // sharp converts 8-bit pictures to sRGB unasked, but leaves 16-bit ones in Display P3.
-  if (header.space === 'rgb16' && header.hasProfile) image.pipelineColourspace('srgb');
-  return toPixels(image.resize(within(edge)).timeout({ seconds: DECODE_SECONDS }));
-}
 
 /** White behind dark lines and near-black behind pale ones; nothing for an opaque picture. */
 function backdropOf({ data, info }: Pixels): string | undefined {
@@ -94,10 +56,10 @@ async function encode(pixels: Pixels, options: { transparent: boolean; lossless:
 }
 
 export async function renderPhoto(
-  input: string | Uint8Array,
+  picture: Picture,
   lossless: boolean,
-): Promise<TaskResult> {
-  const pixels = await decode(input, limits.photoEdge);
+): Promise<Rendition | Refused> {
+  const pixels = await decode(picture, limits.photoEdge);
   if ('refusal' in pixels) return pixels;
   const backdrop = backdropOf(pixels);
   const [small, full] = await Promise.all([
@@ -107,9 +69,20 @@ export async function renderPhoto(
   return { ...small, ...full, backdrop, width: pixels.info.width, height: pixels.info.height };
 }
 
-export async function renderLinkImage(bytes: Uint8Array): Promise<TaskResult> {
-  const pixels = await decode(bytes, THUMBNAIL_EDGE, 'linkImage');
-  if ('refusal' in pixels) return pixels;
-  const { thumbnail, ...facts } = await makeThumbnail(pixels, backdropOf(pixels));
+export async function renderThumbnail(bytes: Uint8Array) {
+  const pixels = await decode(bytes, THUMBNAIL_EDGE, 'preview');
+  return 'refusal' in pixels ? pixels : makeThumbnail(pixels, backdropOf(pixels));
+}
+
+export async function renderLinkImage(bytes: Uint8Array): Promise<Rendition | Refused> {
+  const result = await renderThumbnail(bytes);
+  if ('refusal' in result) return result;
+  const { thumbnail, ...facts } = result;
   return { mime: 'image/jpeg', content: thumbnail, ...facts };
+}
+
+export async function warmUpPhotos(): Promise<void> {
+  const blank = sharp({ create: { width: 800, height: 200, channels: 4, background: '#0008' } });
+  for (const format of ['jpeg', 'png'] as const)
+    await renderPhoto(await blank.clone().toFormat(format).toBuffer(), format === 'png');
 }
