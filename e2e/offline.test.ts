@@ -95,9 +95,13 @@ test('a failed message gives its reason, and can be discarded or retried', async
   await page.route('**/media', (route) =>
     route.fulfill({ status: 413, body: '<h1>Too large</h1>' }),
   );
+  await goOffline(page);
   for (const words of ['one', 'two', 'three']) {
     await attach(page, { [`${words}.pdf`]: makePdf() });
     await say(page, words);
+  }
+  await goOnline(page);
+  for (const words of ['one', 'two', 'three']) {
     await see(message(page, words), `${words}.pdf: This is larger than the server accepts`);
   }
   await screenshot(page, 'failed-sends');

@@ -59,6 +59,8 @@ ALTER TABLE "accounts" ADD COLUMN "last_active_at" timestamp (3) with time zone;
 ALTER TABLE "pending_sign_ups" ADD COLUMN "invite_code" text;--> statement-breakpoint
 ALTER TABLE "sessions" ADD COLUMN "last_used_at" timestamp (3) with time zone DEFAULT now() NOT NULL;--> statement-breakpoint
 ALTER TABLE "activity" ADD COLUMN "seen" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "post_replies" ADD COLUMN "client_id" uuid;--> statement-breakpoint
+ALTER TABLE "posts" ADD COLUMN "client_id" uuid;--> statement-breakpoint
 ALTER TABLE "files" ADD COLUMN "excerpt" text;--> statement-breakpoint
 ALTER TABLE "invites" ADD COLUMN "sign_ups" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
 ALTER TABLE "memberships" ADD COLUMN "was_denied" boolean DEFAULT false NOT NULL;--> statement-breakpoint
@@ -75,4 +77,7 @@ CREATE INDEX "activity_unseen" ON "activity" USING btree ("user_id") WHERE not s
 CREATE INDEX "memberships_invite_id_index" ON "memberships" USING btree ("invite_id");--> statement-breakpoint
 INSERT INTO "jobs" ("name", "key", "payload", "run_at", "created_at")
 SELECT 'link-cards', "message_id", jsonb_build_object('messageId', "message_id"), now(), now()
-FROM "message_links" WHERE "pending";
+FROM "message_links" WHERE "pending";--> statement-breakpoint
+INSERT INTO "jobs" ("name", "key", "payload", "run_at", "created_at")
+SELECT 'add-preview', "id", jsonb_build_object('fileId', "id"), "created_at", now()
+FROM "files" WHERE "kind" = 'document' AND "mime" <> 'application/pdf';

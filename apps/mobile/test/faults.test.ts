@@ -1,12 +1,15 @@
 import { createHash } from 'node:crypto';
+import { cp } from 'node:fs/promises';
 import { setImmediate as nextTurn, setTimeout as pause } from 'node:timers/promises';
 import { MB, MINUTE, toQuote } from '@pgc/shared';
 import { expect, onTestFinished, test } from 'vitest';
 import { countTo } from '../../api/test/chatting';
 import { makePdf, makePhoto } from '../../api/test/fixtures';
 import { newGroup, spawnServer } from '../../api/test/harness';
-import { isPending } from '../src/outbox/entry';
+import { newFolder, removeFolder } from '../../api/test/place';
+import { isPending } from '../src/outbox/job';
 import { networkFaults, seededDice } from './faults';
+import { otherJobs } from './faults-other-jobs';
 import { bodiesOf, signedInApp, storedMessages } from './test-app';
 
 const SEED = Number(process.env.FAULT_SEED ?? 1);
@@ -29,7 +32,7 @@ const hashOf = (bytes) => createHash('sha256').update(bytes).digest('hex');
 const hashAt = async (user, { url }) => hashOf((await user.request('GET', url)).body);
 
 async function setUp() {
-  const server = await spawnServer();
+  const server = await spawnServer({ DATABASE_URL: undefined });
   onTestFinished(server.stop);
   const users = await Promise.all(['Ann', 'Ben', 'Cy'].map((name) => server.newUser(name)));
   const chatIds = [
@@ -56,18 +59,19 @@ async function setUp() {
 
   /** By text, which is unique. */
   const written = new Map();
+  const failedLabels = new Set();
   for (const app of apps) {
     app.hardware.intercept = (name, proceed, [values]) => {
       const keys = name === 'setMany' ? Object.keys(values) : [];
-      for (const key of keys.filter((key) => key.includes('/unsent/message/'))) {
-        const { body, state, seq } = JSON.parse(values[key]);
-        if (state === 'failed') written.get(body).failed = true;
-        if (state === 'sent') written.get(body).seq = seq;
+      for (const key of keys.filter((key) => key.includes('/unsent/'))) {
+        const { body, files, state, seq } = JSON.parse(values[key]);
+        if (state === 'failed') failedLabels.add(body || files[0].local.name.split('-')[0]);
+        if (state === 'sent' && written.has(body)) written.get(body).seq = seq;
       }
       return proceed();
     };
   }
-  return { server, users, chatIds, apps, photos, written, dice: seededDice(SEED) };
+  return { server, users, chatIds, apps, photos, written, failedLabels, dice: seededDice(SEED) };
 }
 
 async function settle(apps) {
@@ -129,7 +133,7 @@ async function crashWhileSending({ dice, written }, app, chatId, body) {
   }
 }
 
-async function expectStoredOnceInOrder({ users, apps, written }, chatId) {
+async function expectStoredOnceInOrder({ users, apps, written, failedLabels }, chatId) {
   const stored = await storedMessages(users[0], chatId);
   const expected = [...written.values()].filter((message) => message.chatId === chatId);
   const bySeq = expected.toSorted((a, b) => a.seq - b.seq);
@@ -147,7 +151,7 @@ async function expectStoredOnceInOrder({ users, apps, written }, chatId) {
   }
   for (const app of apps) {
     // A message that failed let those behind it pass.
-    const inLine = (message) => message.app === app && !message.failed;
+    const inLine = (message) => message.app === app && !failedLabels.has(message.body);
     expect(bodiesOf(bySeq.filter(inLine))).toEqual(bodiesOf(expected.filter(inLine)));
   }
   return stored;
@@ -165,12 +169,58 @@ async function expectCacheToMatch(app, user, id, stored) {
   }).toBe(true);
 }
 
+async function expectCachesToMatch({ apps, users }, chatId, stored) {
+  for (const [n, app] of apps.entries()) await expectCacheToMatch(app, users[n], chatId, stored);
+}
+
+/** Puts the server back to a copy of its data while sends are at every stage. */
+async function expectRecoveryFromRewind(world) {
+  const { server, users, apps, chatIds, dice } = world;
+  const copy = await newFolder();
+  onTestFinished(() => removeFolder(copy));
+  async function copyWhileDown(from, to) {
+    await server.kill();
+    await removeFolder(to);
+    await cp(from, to, { recursive: true, filter: (path) => !path.endsWith('.sock') });
+  }
+  async function sendSome(prefix) {
+    for (const body of countTo(15).map((n) => prefix + n)) {
+      const { name, bytes } = chooseFile(world, body);
+      await dice
+        .pick(apps)
+        .send(dice.pick(chatIds), body, dice.chance(0.4) ? { [name]: bytes } : {});
+    }
+  }
+
+  await copyWhileDown(server.env.DATA_DIR, copy);
+  await server.start();
+  await sendSome('lost');
+  await settle(apps);
+  await sendSome('caught');
+  await copyWhileDown(copy, server.env.DATA_DIR);
+  await sendSome('waiting');
+  const unsent = bodiesOf(apps.flatMap((app) => app.unsent()));
+  await server.start();
+  await settle(apps);
+
+  const bodies = [];
+  for (const chatId of chatIds) {
+    const stored = await storedMessages(users[0], chatId);
+    await expectCachesToMatch(world, chatId, stored);
+    bodies.push(...bodiesOf(stored).filter(Boolean));
+  }
+  expect(bodies).toEqual([...new Set(bodies)]);
+  expect(bodies).toEqual(expect.arrayContaining(unsent));
+  expect(bodies).not.toContain('lost1');
+}
+
 test(
-  `${MESSAGES} messages survive ${FAULTS} faults (seed ${SEED})`,
+  `${MESSAGES} messages, among jobs of every kind, survive ${FAULTS} faults (seed ${SEED})`,
   { timeout: 5 * MINUTE + MESSAGES * 300 },
   async () => {
     const world = await setUp();
     const { server, users, apps, chatIds, written, dice } = world;
+    const others = await otherJobs(world);
     const common = [...Object.keys(networkFaults), 'app killed'];
     const kinds = ['server killed', ...common, ...common, ...common];
     const faults = dice.shuffle(
@@ -182,6 +232,7 @@ test(
       const app = dice.pick(apps);
       const body = `m${index}`;
       await eventually(() => app.entries().filter(isPending).length).toBeLessThan(BACKLOG);
+      if (dice.chance(0.12)) await others.write(app, `j${index}`);
       const chatId = await compose(world, app, body);
       if (fault === 'app killed') await crashWhileSending(world, app, chatId, body);
       await app.account.drafts.send(chatId);
@@ -198,11 +249,11 @@ test(
     await serverIsBack;
     for (const app of apps) app.proxy.heal();
     await settle(apps);
+    await others.expectStoredOnceInOrder();
     for (const chatId of chatIds) {
-      const stored = await expectStoredOnceInOrder(world, chatId);
-      for (const [n, app] of apps.entries())
-        await expectCacheToMatch(app, users[n], chatId, stored);
+      await expectCachesToMatch(world, chatId, await expectStoredOnceInOrder(world, chatId));
     }
+    await expectRecoveryFromRewind(world);
 
     const messages = [...written.values()];
     expect(messages).toHaveLength(MESSAGES);
@@ -211,9 +262,10 @@ test(
         ...Object.fromEntries(
           kinds.map((kind) => [kind, faults.filter((one) => one === kind).length]),
         ),
+        'other jobs': others.written.length,
         files: messages.flatMap(({ files }) => files).length,
         transmissions: apps.flatMap(({ proxy }) => proxy.sends).length,
-        'failed, then retried': messages.filter(({ failed }) => failed).length,
+        'failed, then retried': failedLabels.size,
       });
     }
   },

@@ -63,6 +63,7 @@ export async function startProxy(serverUrl: string) {
     if (proxy.down) connection.destroy();
   });
   listener.on('upgrade', (request, connection: Socket, head) => {
+    if (proxy.refusesSockets) return connection.destroy();
     const protocols = request.headers['sec-websocket-protocol'].split(/, ?/);
     const upstream = new WebSocket(serverUrl + request.url, protocols);
     upstream.on('error', () => connection.destroy());
@@ -84,6 +85,7 @@ export async function startProxy(serverUrl: string) {
     url: `http://127.0.0.1:${(listener.address() as AddressInfo).port}`,
     /** While true, new connections are refused. */
     down: false,
+    refusesSockets: false,
     requests: [] as string[],
     sends: [],
     onRequest: (_line: string, _body: Buffer): RequestFate | Promise<RequestFate> => undefined,
@@ -95,7 +97,7 @@ export async function startProxy(serverUrl: string) {
     /** The open connections carry nothing more, and never close. */
     stall: () => connections.forEach((connection) => silenced.add(connection)),
     heal() {
-      proxy.down = false;
+      proxy.down = proxy.refusesSockets = false;
       proxy.onRequest = proxy.onFrame = () => undefined;
     },
     stop() {

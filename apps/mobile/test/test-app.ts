@@ -2,7 +2,7 @@ import { afterAll, beforeAll, expect, onTestFinished, vi } from 'vitest';
 import { newChat } from '../../api/test/chatting';
 import { startServer, type TestServer, type TestUser } from '../../api/test/harness';
 import { createClient } from '../src/client/create-client';
-import { isUnsent } from '../src/outbox/entry';
+import { isUnsent } from '../src/outbox/jobs';
 import { bubblesBelow } from '../src/outbox/queue';
 import { defaultTimings, type Timings } from '../src/ws/timings';
 import { startProxy } from './faulty-proxy';
@@ -70,10 +70,14 @@ async function openTab(hardware: Hardware, serverUrl: string, timings: Timings) 
       tab.kill();
       return tab.launch();
     },
+    pick: (files: Record<string, Uint8Array>) =>
+      Promise.all(Object.entries(files).map(([name, bytes]) => hardware.pick(bytes, name))),
+    /** Resolves once the files are prepared. Their uploads may be at any stage. */
     async compose(id: string, text: string, files: Record<string, Uint8Array> = {}) {
-      const picked = Object.entries(files).map(([name, bytes]) => hardware.pick(bytes, name));
-      expect(await tab.account.drafts.addFiles(id, await Promise.all(picked))).toEqual([]);
-      await tab.account.drafts.update(id, { text });
+      const { drafts } = tab.account;
+      await drafts.addFiles(id, await tab.pick(files));
+      await until(() => drafts.get(id).files.every((file) => !file.unprepared));
+      await drafts.update(id, { text });
     },
     async send(id: string, text: string, files?: Record<string, Uint8Array>) {
       await tab.compose(id, text, files);
@@ -82,7 +86,7 @@ async function openTab(hardware: Hardware, serverUrl: string, timings: Timings) 
       await stored;
       return entry;
     },
-    entries: () => tab.account.outbox.state.getState().entries,
+    entries: () => tab.account.outbox.state.getState().jobs,
     unsent: () => tab.entries().filter(isUnsent),
     drained: () => expect.poll(tab.entries).toEqual([]),
     summary: (id: string) => tab.account.chats.list.getState().byId[id],
@@ -93,8 +97,10 @@ async function openTab(hardware: Hardware, serverUrl: string, timings: Timings) 
     messages: (id: string) => tab.window(id)?.messages ?? [],
     /** The text of every bubble that the chat screen would draw. */
     bubbles(id: string) {
-      const { entries, staged } = tab.account.outbox.state.getState();
-      const own = [...entries, ...staged].filter((entry) => entry.conversation_id === id);
+      const { jobs, staged } = tab.account.outbox.state.getState();
+      const own = [...jobs, ...staged].filter(
+        (job) => job.kind === 'message' && job.conversation_id === id,
+      );
       return bodiesOf([
         ...tab.messages(id),
         ...bubblesBelow(tab.window(id), own, tab.account.userId),

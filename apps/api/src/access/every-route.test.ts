@@ -153,6 +153,8 @@ const table = {
   ],
   discardUpload: [ANYONE, ({ uploadId }) => at({ id: uploadId })],
 
+  cancelPost: [ANYONE, () => ({ params: { client_id: randomUUID() } })],
+  cancelReply: [ANYONE, () => ({ params: { client_id: randomUUID() } })],
   createPost: [MEMBERS, onGroup({ kind: 'story', text: 'Hello' })],
   listPosts: [MEMBERS, onGroup()],
   listStories: [MEMBERS, onGroup()],

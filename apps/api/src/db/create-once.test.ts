@@ -45,3 +45,26 @@ test('a refused create leaves its client_id free, and a late repeat brings nothi
   expect((await ann.attempt('createPost', at(group, form))).status).toBe(404);
   expect((await ann.call('listPosts', at(group))).items).toEqual([]);
 });
+
+test.each([
+  ['createPost', 'cancelPost'],
+  ['createReply', 'cancelReply'],
+])(
+  '%s is taken back by %s, before or after it arrives, by its author alone',
+  async (create, cancel) => {
+    const { ann, ben, group } = await newFamily(server);
+    const post = await ann.call('createPost', at(group, { kind: 'update', text: 'First' }));
+    const parent = create === 'createReply' ? post : group;
+    const [stored, late] = [randomUUID(), randomUUID()].map((client_id) => ({ client_id }));
+    const send = (params) =>
+      ann.attempt(create, at(parent, { kind: 'update', text: 'Hi', ...params }));
+
+    await send(stored);
+    await ben.call(cancel, { params: stored });
+    expect((await send(stored)).status).toBe(200);
+    for (const params of [stored, late]) {
+      await ann.call(cancel, { params });
+      expect((await send(params)).status).toBe(404);
+    }
+  },
+);

@@ -1,4 +1,5 @@
 import { endpoints } from '@pgc/shared';
+import { cancelCreate } from '../features/moments/cancel';
 import { createPost, deletePost } from '../features/moments/posts';
 import { getPost, listPosts } from '../features/moments/read-posts';
 import { createReply, deleteReply, likePost, listReplies } from '../features/moments/responses';
@@ -26,6 +27,12 @@ export const momentRoutes: Routes = (router, ctx) => {
   );
   router.serve(endpoints.createReply, ({ caller, params, body }) =>
     createReply(ctx, caller.userId, params.id, body),
+  );
+  router.serve(endpoints.cancelPost, ({ caller, params }) =>
+    cancelCreate(ctx, caller.userId, 'post', params),
+  );
+  router.serve(endpoints.cancelReply, ({ caller, params }) =>
+    cancelCreate(ctx, caller.userId, 'reply', params),
   );
   router.serve(endpoints.deleteReply, ({ caller, params }) =>
     deleteReply(ctx, caller.userId, params.id),

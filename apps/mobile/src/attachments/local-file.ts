@@ -1,7 +1,7 @@
 import { AttachmentKind } from '@pgc/shared';
 import { z } from 'zod';
 
-/** A checked file in the app's own storage, ready to upload. Drafts and the Outbox store these. */
+/** A file in the app's own storage, on its way to the server. Drafts and the Outbox store these. */
 export const LocalFile = z.object({
   /** Also the `upload_id`, by which the server knows a repeat. */
   id: z.string(),
@@ -14,5 +14,13 @@ export const LocalFile = z.object({
   width: z.number().nullable(),
   height: z.number().nullable(),
   thumbnailKey: z.string().nullable(),
+  /** Set until the file is checked and compressed. Till then its facts are the picker's guesses. */
+  unprepared: z
+    .object({
+      /** Where the picker left it. Null once there is a copy under `key`. */
+      uri: z.string().nullable(),
+      photosOnly: z.boolean(),
+    })
+    .optional(),
 });
 export type LocalFile = z.infer<typeof LocalFile>;

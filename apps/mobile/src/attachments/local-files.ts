@@ -1,20 +1,15 @@
-import { DAY } from '@pgc/shared';
+import { DAY, limits, safeFileName, typeOfName } from '@pgc/shared';
 import type { PickedFile } from '../native/ports';
 import { accountFolder, type FileContext } from './file-context';
 import type { LocalFile } from './local-file';
 import { prepareFile, type Refusal } from './prepare-file';
-import { createSlots } from './slots';
 
 export type { Refusal };
 
-export interface PrepareOptions {
-  signal?: AbortSignal;
-  photosOnly?: boolean;
-  onFile?: (file: LocalFile) => void;
-  onProgress?: (done: number, total: number) => void;
-}
-
 export type LocalFiles = ReturnType<typeof createLocalFiles>;
+
+/** More than any photo that compresses to within the limit. */
+const LARGEST_COPY = 4 * limits.uploadBytes;
 
 const folderOf = (key: string) => key.slice(0, key.lastIndexOf('/'));
 
@@ -22,35 +17,53 @@ const folderOf = (key: string) => key.slice(0, key.lastIndexOf('/'));
 export function createLocalFiles(context: FileContext) {
   const { device } = context;
   const root = `${accountFolder(context)}/outgoing`;
-  // One decoded photo at a time bounds the memory, however many selections are under way.
-  const oneAtATime = createSlots(1);
+  const pickedInThisRun = new Set<string>();
+  // `sweep` reads the age from the folder's name.
+  const newFolder = () => `${root}/${Date.now()}-${device.newId()}`;
 
   return {
-    /** After an abort, the files that were finished before it are returned. */
-    async prepareFiles(
-      picked: PickedFile[],
-      { signal, photosOnly = false, onFile, onProgress }: PrepareOptions = {},
-    ) {
-      const files: LocalFile[] = [];
-      const refusals: Refusal[] = [];
-      for (const [index, source] of picked.entries()) {
-        const id = device.newId();
-        // `sweep` reads the age from the folder's name.
-        const folder = `${root}/${Date.now()}-${id}`;
-        const result = await oneAtATime({ signal }, () =>
-          prepareFile(source, { device, id, folder }, photosOnly),
-        ).catch(() => null);
-        if (result && 'id' in result && !signal?.aborted) {
-          files.push(result);
-          onFile?.(result);
-        } else {
-          await device.files.remove(folder).catch(console.warn);
-          if (result && 'message' in result) refusals.push(result);
-        }
-        if (signal?.aborted) break;
-        onProgress?.(index + 1, picked.length);
-      }
-      return { files, refusals };
+    /** Stands for a picked file until it is prepared. Nothing is read or copied yet. */
+    describe({ uri, name, size }: PickedFile, photosOnly = false): LocalFile {
+      const safeName = safeFileName(name ?? '');
+      const type = typeOfName(safeName);
+      pickedInThisRun.add(uri);
+      return {
+        id: device.newId(),
+        key: `${newFolder()}/picked.dat`,
+        kind: photosOnly ? 'photo' : (type?.kind ?? 'document'),
+        name: safeName,
+        mime: 'application/octet-stream',
+        size: size ?? 0,
+        width: null,
+        height: null,
+        thumbnailKey: null,
+        unprepared: { uri, photosOnly },
+      };
+    },
+
+    /** Takes a file out of the picker's temporary storage, unless it is too large to be sent. */
+    async copyIn(file: LocalFile): Promise<LocalFile> {
+      const { unprepared } = file;
+      if (!unprepared?.uri || file.size > LARGEST_COPY) return file;
+      const size = await device.files.keep(unprepared.uri, file.key);
+      return { ...file, size, unprepared: { ...unprepared, uri: null } };
+    },
+
+    /** The files to send in its place. The first has its id. */
+    async prepare(file: LocalFile): Promise<LocalFile[] | Refusal> {
+      const { id, name, unprepared } = file;
+      if (!unprepared) return [file];
+      const folder = newFolder();
+      const uri = unprepared.uri ?? (await device.files.uriOf(file.key).catch(() => ''));
+      const source = { uri, name, size: file.size || null };
+      const result = await prepareFile(source, { device, id, folder }, unprepared.photosOnly);
+      if (!('message' in result)) return [result].flat();
+
+      await device.files.remove(folder).catch(console.warn);
+      const wasNeverCopied = unprepared.uri !== null && !pickedInThisRun.has(unprepared.uri);
+      return wasNeverCopied
+        ? { name, message: 'The app closed before it had saved this file. Pick it again' }
+        : result;
     },
 
     uri: (file: LocalFile) => device.files.uriOf(file.key),

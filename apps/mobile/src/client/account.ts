@@ -4,7 +4,6 @@ import { createFileCache } from '../attachments/file-cache';
 import { createLocalFiles } from '../attachments/local-files';
 import { createUploader } from '../attachments/uploader';
 import type { Device, Unsubscribe } from '../native/ports';
-import { createDrafts } from '../outbox/drafts';
 import { createOutbox } from '../outbox/outbox';
 import { openUnsentWork } from '../outbox/unsent-work';
 import { createPushService } from '../push/push-service';
@@ -57,13 +56,14 @@ async function assemble(options: AccountOptions) {
     uploader: createUploader(files, timings),
     fileCache: createFileCache(files),
     chats: createChats(sync, people.me),
+    lists: createLists(sync),
+    userId: user.id,
+    wantsLinkPreviews: options.wantsLinkPreviews,
   };
   const parts: AccountParts = {
     ...sending,
     people,
-    lists: createLists(sync),
-    outbox: createOutbox(sending),
-    drafts: createDrafts(sending, options.wantsLinkPreviews),
+    outbox: createOutbox({ ...sending, api }),
     push: createPushService({
       device,
       register: (body) => api.call(endpoints.registerDevice, { body }),
@@ -116,7 +116,7 @@ export type Account = Awaited<ReturnType<typeof openAccount>>;
 /** Everything that runs while someone is signed in. Rejects if storage cannot be read. */
 export async function openAccount(options: AccountOptions) {
   const { api, parts } = await assemble(options);
-  const { socket, cache, work, chats, outbox, drafts, people, lists, push } = parts;
+  const { socket, cache, work, chats, outbox, people, lists, push } = parts;
   const { localFiles, uploader, fileCache } = parts;
   const stopSyncing = keepInSync(parts);
 
@@ -130,7 +130,7 @@ export async function openAccount(options: AccountOptions) {
     socket,
     chats,
     outbox,
-    drafts,
+    drafts: outbox.drafts,
     people,
     localFiles,
     uploader,
@@ -140,7 +140,7 @@ export async function openAccount(options: AccountOptions) {
     refreshTopics: (topics: Topic[]) => lists.refreshTopics(topics),
     async close(erase: 'nothing' | 'cache' | 'everything') {
       stopSyncing();
-      for (const part of [outbox, drafts, lists, push, fileCache]) part.stop();
+      for (const part of [outbox, lists, push, fileCache]) part.stop();
       await Promise.all([cache.close(), work.close()]);
       if (erase === 'nothing') return;
       // One part that cannot be erased must not keep the others, or keep anyone signed in.

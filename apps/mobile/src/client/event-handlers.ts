@@ -1,6 +1,5 @@
 import type { Conversation, ServerFrame, Topic } from '@pgc/shared';
-import type { OutboxContext } from '../outbox/context';
-import type { Drafts } from '../outbox/drafts';
+import type { OutboxParts } from '../outbox/context';
 import type { Outbox } from '../outbox/outbox';
 import type { PushService } from '../push/push-service';
 import { isWhole, type Change } from '../sync/changes';
@@ -8,36 +7,27 @@ import type { Lists } from '../sync/lists';
 import type { People } from '../sync/people';
 
 /** The parts of an account that news from the server can concern. */
-export interface AccountParts extends OutboxContext {
+export interface AccountParts extends OutboxParts {
   people: People;
   lists: Lists;
   outbox: Outbox;
-  drafts: Drafts;
   push: PushService;
 }
 
-function eraseTraces({ outbox, push }: AccountParts, change: Change) {
-  const { conversation_id: conversationId, seq } = change;
-  return Promise.allSettled([
-    outbox.eraseQuotes(conversationId, change.id),
-    push.dismiss(
-      (target) =>
-        target.kind === 'message' &&
-        target.conversation_id === conversationId &&
-        target.seq === seq,
-    ),
-  ]);
+function dismissNotice({ push }: AccountParts, { conversation_id, seq }: Change) {
+  return push.dismiss(
+    (target) =>
+      target.kind === 'message' && target.conversation_id === conversation_id && target.seq === seq,
+  );
 }
 
 export function messageChanged(parts: AccountParts, change: Change) {
-  const { people, outbox, lists } = parts;
+  const { people, lists } = parts;
   if (isWhole(change)) {
     // Looked up now, so that a chat that is first opened offline still shows names.
     people.need(change.sender_id);
-    // If this cannot be stored, the entry is sent again and the server repeats its ack.
-    if (change.sender_id === people.me().id) outbox.confirm(change).catch(() => undefined);
   }
-  if (change.deleted) void eraseTraces(parts, change);
+  if (change.deleted) dismissNotice(parts, change).catch(() => undefined);
   if (change.deleted || change.attachments?.length || change.link_preview) {
     lists.sharedItemsChanged(change.conversation_id, change.deleted === true);
   }
@@ -46,13 +36,9 @@ export function messageChanged(parts: AccountParts, change: Change) {
 export async function conversationLost(parts: AccountParts, { id, group }: Conversation) {
   const ids = group ? [id, group.id] : [id];
   parts.lists.purge(ids);
-  await Promise.allSettled([
-    parts.drafts.discard(id),
-    parts.outbox.eraseQuotes(id),
-    parts.push.dismiss((target) =>
-      ids.includes(target.kind === 'message' ? target.conversation_id : target.group_id),
-    ),
-  ]);
+  await parts.push.dismiss((target) =>
+    ids.includes(target.kind === 'message' ? target.conversation_id : target.group_id),
+  );
 }
 
 export function dropExpiredStories({ lists, fileCache }: AccountParts) {

@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { FlatList, type StyleProp, type ViewStyle } from 'react-native';
 import type { Paged } from '../store';
 import { makeStyles } from '../theme';
 import { Pending } from './Pending';
+import { useSettled } from './use-settled';
 
 const SCREENS_DRAWN = 7;
 
@@ -16,14 +17,25 @@ interface PagedListProps<Item> {
   rowsPerScreen?: number;
   /** Leaves room to scroll the last row clear of a floating button. */
   underFloatingButton?: boolean;
+  /** Scrolls to the end whenever the rows change. */
+  followsEnd?: boolean;
   contentStyle?: StyleProp<ViewStyle>;
 }
 
 export function PagedList<Item extends { id: string }>({ list, ...props }: PagedListProps<Item>) {
   const styles = useStyles();
   const hasItems = list.items.length > 0;
+  const scroller = useRef<FlatList<Item>>(null);
+  const rows = `${list.items.length} ${list.items.at(-1)?.id}`;
+  const hasNewRows = useSettled(rows) !== rows;
   return (
     <FlatList
+      ref={scroller}
+      // New rows are measured over several frames, and the end moves with each.
+      onContentSizeChange={(_, offset) => {
+        if (props.followsEnd && hasNewRows)
+          scroller.current?.scrollToOffset({ offset, animated: false });
+      }}
       data={list.items}
       keyExtractor={(item) => item.id}
       renderItem={({ item, index }) => props.renderItem(item, index)}

@@ -1,9 +1,15 @@
 import { useState } from 'react';
 import { View } from 'react-native';
+import { OFFLINE_MESSAGE } from '../api/request-error';
+import { useConnection, usePictureUpload } from '../store';
 import { makeStyles } from '../theme';
 import { Avatar } from './Avatar';
 import { Button } from './Button';
-import { usePhotoUpload } from './media/use-photo-upload';
+import { Notice } from './Notice';
+import { Sheet } from './Sheet';
+import { ProgressBar } from './media/ProgressBar';
+import { useFilePicker } from './media/use-file-picker';
+import { toast } from './toast';
 
 interface PictureFieldProps {
   name: string;
@@ -15,12 +21,15 @@ interface PictureFieldProps {
 export function PictureField({ name, savedUrl, onChange }: PictureFieldProps) {
   const styles = useStyles();
   const [url, setUrl] = useState(savedUrl);
-  const upload = usePhotoUpload({
-    limit: 1,
-    onUploaded([photo]) {
-      setUrl(photo.thumbnail_url);
-      onChange(photo.id);
-    },
+  const { offline } = useConnection();
+  const { stage, start, cancel } = usePictureUpload((photo) => {
+    setUrl(photo.thumbnail_url);
+    onChange(photo.id);
+  });
+  const picker = useFilePicker({
+    title: 'Choose a photo',
+    photoLimit: 1,
+    onPicked: ([picked]) => void (picked && start(picked)),
   });
 
   function remove() {
@@ -37,11 +46,23 @@ export function PictureField({ name, savedUrl, onChange }: PictureFieldProps) {
           icon="camera"
           variant="outline"
           compact
-          onPress={upload.choose}
+          onPress={() => (offline ? toast(OFFLINE_MESSAGE) : picker.choose())}
         />
         {url && <Button label="Remove photo" variant="bare" compact onPress={remove} />}
       </View>
-      {upload.sheet}
+      {picker.sheet}
+      {stage && 'fraction' in stage && (
+        <Sheet title="Uploading" onClose={cancel}>
+          <ProgressBar label="Uploading" fraction={stage.fraction} />
+          <Button label="Cancel" variant="bare" onPress={cancel} />
+        </Sheet>
+      )}
+      {stage && 'problem' in stage && (
+        <Sheet title="Not added" onClose={cancel}>
+          <Notice tone="error">{stage.problem}</Notice>
+          <Button label="Try again" onPress={stage.retry} />
+        </Sheet>
+      )}
     </View>
   );
 }

@@ -1,13 +1,19 @@
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { describeError } from '../api/request-error';
 import { makeStyles, useTheme } from '../theme';
 import { duration } from '../theme/metrics';
-import { describeError } from '../api/request-error';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 
-function show(message: string, visibilityTime: number) {
-  Toast.show({ type: 'plain', text1: message, visibilityTime });
+interface SlipProps {
+  message?: string;
+  onUndo?: () => void;
+}
+
+function show(message: string, visibilityTime: number, props: SlipProps = {}) {
+  Toast.show({ type: 'plain', text1: message, visibilityTime, props });
   AccessibilityInfo.announceForAccessibility(message);
 }
 
@@ -17,8 +23,17 @@ export const toast = (message: string) => show(message, duration.toast);
 export const toastError = (error: unknown) =>
   show(typeof error === 'string' ? error : describeError(error), duration.errorToast);
 
+export function toastWithUndo(message: string, undo: () => Promise<void>) {
+  function onUndo() {
+    Toast.hide();
+    undo().catch(toastError);
+  }
+  show(message, duration.undoToast, { onUndo });
+}
+
 const config: ToastConfig = {
-  plain: ({ text1, isVisible }) => isVisible && <Slip message={text1} />,
+  plain: ({ text1, isVisible, props }) =>
+    isVisible && <Slip {...(props as SlipProps)} message={text1} />,
 };
 
 export function ToastHost() {
@@ -27,13 +42,20 @@ export function ToastHost() {
   return <Toast config={config} type="plain" topOffset={top + size.bar + space.sm} />;
 }
 
-function Slip({ message }: { message?: string }) {
+function Slip({ message, onUndo }: SlipProps) {
   const styles = useStyles();
   return (
-    <View role="alert" style={styles.slip}>
-      <Text color="page" align="center">
+    <View role="alert" style={[styles.slip, onUndo && styles.withUndo]}>
+      <Text color="page" align="center" style={styles.message}>
         {message}
       </Text>
+      {onUndo && (
+        <Touchable feedback="fade" onPress={onUndo} style={styles.undo}>
+          <Text variant="strong" color="page" style={styles.undoLabel}>
+            Undo
+          </Text>
+        </Touchable>
+      )}
     </View>
   );
 }
@@ -46,4 +68,14 @@ const useStyles = makeStyles(({ colors, size, space }) => ({
     backgroundColor: colors.text,
     pointerEvents: 'none',
   },
+  message: { flexShrink: 1 },
+  withUndo: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: 0,
+    paddingRight: 0,
+    pointerEvents: 'auto',
+  },
+  undo: { justifyContent: 'center', paddingHorizontal: space.lg },
+  undoLabel: { textDecorationLine: 'underline' },
 }));

@@ -56,6 +56,7 @@ export type StackParams = {
   Shared: { conversationId: string };
   Outbox: undefined;
   Viewer: undefined;
+  Review: { draftId: string; fileId: string };
 
   Moment: { postId: string };
   NewPost: InGroup & { kind: 'update' | 'story' };

@@ -1,136 +1,118 @@
-import { createStore } from 'zustand/vanilla';
+import { noAnswerError } from '../api/request-error';
+import type { LocalFile } from '../attachments/local-file';
 import type { PickedFile } from '../native/ports';
 import type { OutboxContext } from './context';
-import { EMPTY_DRAFT, entriesOf, withoutSent, type Draft } from './draft';
-import { releaseFiles } from './kept-files';
-
-interface Preparation {
-  done: number;
-  total: number;
-  controller: AbortController;
-  /** The end of the latest selection. The next one waits for it, to keep the order. */
-  finished: Promise<unknown>;
-}
+import { EMPTY_DRAFT, parseDraftId, withoutSent, type Draft } from './draft';
+import { erasureOf, newJobs } from './enqueue';
+import { toJobFile } from './job';
+import { laneOf } from './jobs';
+import { messageOf } from './jobs/message';
+import { postOf } from './jobs/post';
+import { replyOf } from './jobs/reply';
+import type { Preparation } from './preparation';
+import type { DraftEdit } from './unsent-work';
 
 export type DraftChanges = Partial<Omit<Draft, 'version' | 'files'>>;
 export type Drafts = ReturnType<typeof createDrafts>;
 
-export function createDrafts(context: OutboxContext, wantsLinkPreviews: () => boolean) {
-  const { device, work, chats, localFiles } = context;
-  const preparations = createStore<Record<string, Preparation | undefined>>(() => ({}));
+/** What is being written in each chat, post form and reply box. */
+export function createDrafts(context: OutboxContext, preparation: Preparation) {
+  const { device, work, socket, uploads } = context;
   const sending = new Map<string, Promise<void>>();
 
-  async function addFiles(conversationId: string, picked: PickedFile[]) {
-    const current = () => preparations.getState()[conversationId];
-    const earlier = current();
-    const controller = earlier?.controller ?? new AbortController();
-    const ahead = earlier?.total ?? 0;
-    let saved = Promise.resolve();
-
-    const finished = Promise.resolve(earlier?.finished).then(() =>
-      localFiles.prepareFiles(picked, {
-        signal: controller.signal,
-        onFile(file) {
-          saved = work.editDraft(conversationId, (draft) => ({
-            ...draft,
-            files: [...draft.files, file],
-          }));
-        },
-        onProgress(done) {
-          const preparation = current();
-          if (preparation?.controller !== controller) return;
-          preparations.setState({ [conversationId]: { ...preparation, done: ahead + done } });
-        },
-      }),
-    );
-    preparations.setState({
-      [conversationId]: {
-        done: earlier?.done ?? 0,
-        total: ahead + picked.length,
-        controller,
-        finished,
-      },
-    });
-    const { refusals } = await finished;
-    await saved;
-    if (current()?.finished === finished) preparations.setState({ [conversationId]: undefined });
-    return refusals;
+  function contentOf(id: string, draft: Draft) {
+    const { scope, kind, postId } = parseDraftId(id);
+    if (kind === 'message') return messageOf(context, scope, draft);
+    // Only a message can be begun without a connection.
+    if (socket.isOffline()) throw noAnswerError();
+    if (kind === 'reply') return replyOf(context, { group_id: scope, post_id: postId }, draft);
+    const post_kind = kind === 'story' ? kind : 'update';
+    return postOf(context, { group_id: scope, post_kind }, draft);
   }
 
-  function cancelPreparing(conversationId: string) {
-    preparations.getState()[conversationId]?.controller.abort();
-    preparations.setState({ [conversationId]: undefined });
-  }
+  async function enqueue(id: string) {
+    const pressed = work.draftOf(id);
+    const clientId = pressed.revision ?? device.newId();
+    const isEmpty = ({ text, files }: Draft) => text.trim() === '' && files.length === 0;
+    if (isEmpty(pressed) || work.jobs().some((job) => job.client_id === clientId)) return;
+    const content = contentOf(id, pressed);
+    const staged = newJobs(context, content, pressed.files, clientId);
 
-  async function enqueue(conversationId: string) {
-    const draft = work.draftOf(conversationId);
-    const { entries, staged } = work.queue.getState();
-    const chat = chats.list.getState().byId[conversationId];
-    const lastPosition = Math.max(entries.at(-1)?.position ?? 0, staged.at(-1)?.position ?? 0);
-    const save = entriesOf(draft, {
-      conversationId,
-      chatName: chat?.group?.name ?? chat?.peer?.display_name ?? '',
-      position: Math.max(Date.now(), lastPosition + 1),
-      linkPreviews: wantsLinkPreviews(),
-      newId: () => device.newId(),
-    });
-    if (save.length === 0 || entries.some(({ client_id }) => client_id === draft.revision)) return;
+    function plan(fromAnotherTab: unknown[]) {
+      // Its files may have been prepared, uploaded or refused since the press.
+      const sent = { ...pressed, files: work.draftOf(id).files };
+      const isNew = fromAnotherTab.length === 0 && !isEmpty(sent);
+      return {
+        save: isNew ? newJobs(context, content, sent.files, clientId) : [],
+        draft: { id, edit: (draft: Draft) => withoutSent(draft, sent) },
+      };
+    }
 
-    work.queue.setState({ staged: [...staged, ...save] });
+    work.queue.setState((now) => ({ staged: [...now.staged, ...staged.slice(0, 1)] }));
     try {
-      const edit = (current: Draft) => withoutSent(current, draft);
-      await work.commit(
-        save.map((entry) => entry.client_id),
-        (fromAnotherTab) => ({
-          save: fromAnotherTab.length > 0 ? [] : save,
-          draft: { conversationId, edit },
-        }),
-      );
+      await work.commit([{ kind: content.kind, client_id: clientId }], plan, id);
     } finally {
-      work.queue.setState((now) => ({ staged: now.staged.filter((one) => !save.includes(one)) }));
+      work.queue.setState((now) => ({ staged: now.staged.filter((job) => job !== staged[0]) }));
     }
   }
 
   /** A second press waits for the first, and then finds the draft empty. */
-  function send(conversationId: string): Promise<void> {
-    const underWay = sending.get(conversationId);
-    if (underWay) return underWay.then(() => send(conversationId));
-    const started = enqueue(conversationId).finally(() => sending.delete(conversationId));
-    sending.set(conversationId, started);
+  function send(id: string): Promise<void> {
+    const underWay = sending.get(id);
+    if (underWay) return underWay.then(() => send(id));
+    const started = enqueue(id).finally(() => sending.delete(id));
+    sending.set(id, started);
     return started;
   }
 
-  async function editAndRelease(conversationId: string, edit: (draft: Draft) => Draft) {
-    const { files } = work.draftOf(conversationId);
-    await work.editDraft(conversationId, edit);
-    await releaseFiles(context, files);
+  /** Whatever files `edit` drops are erased, from the server too. */
+  function editAndErase(id: string, edit: DraftEdit) {
+    const revision = device.newId();
+    function plan() {
+      const before = work.draftOf(id);
+      const kept = edit(before).files;
+      const dropped = before.files
+        .filter((file) => !kept.includes(file))
+        .map((file) => toJobFile(file, uploads.attachmentOf(file.id)));
+      const revised: DraftEdit = (draft) => ({ ...edit(draft), revision });
+      return { save: erasureOf(context, dropped), draft: { id, edit: revised } };
+    }
+    return work.commit([], plan, id);
   }
+
+  const removeFiles = (id: string, matches: (file: LocalFile) => unknown) =>
+    editAndErase(id, (draft) => ({ ...draft, files: draft.files.filter((one) => !matches(one)) }));
 
   return {
     state: work.drafts,
-    preparations,
     get: work.draftOf,
-    addFiles,
-    cancelPreparing,
     send,
+    update: (id: string, changes: DraftChanges) =>
+      work.editDraft(id, (draft) => ({ ...draft, ...changes })),
+    /** The files show, and can be sent, at once. They are prepared and uploaded meanwhile. */
+    addFiles: (id: string, picked: PickedFile[]) =>
+      preparation.add(picked, parseDraftId(id).kind !== 'message', (files) =>
+        work.editDraft(id, (draft) => ({ ...draft, files: [...draft.files, ...files] })),
+      ),
+    removeFile: (id: string, fileId: string) => removeFiles(id, (file) => file.id === fileId),
+    cancelPreparing: (id: string) => removeFiles(id, (file) => file.unprepared),
+    moveFile: (id: string, fileId: string, index: number) =>
+      work.editDraft(id, (draft) => {
+        const files = draft.files.filter((file) => file.id !== fileId);
+        files.splice(index, 0, ...draft.files.filter((file) => file.id === fileId));
+        return { ...draft, files };
+      }),
     /** Hears of each press of Send in this tab, before the message is stored. */
     onSend: (conversationId: string, listener: () => void) =>
       work.queue.subscribe(({ staged }, before) => {
-        const isNew = staged.length > before.staged.length;
-        if (isNew && staged.at(-1)?.conversation_id === conversationId) listener();
+        const added = staged.filter((job) => !before.staged.includes(job));
+        if (added.some((job) => laneOf(job) === conversationId)) listener();
       }),
-    update: (conversationId: string, changes: DraftChanges) =>
-      work.editDraft(conversationId, (draft) => ({ ...draft, ...changes })),
-    removeFile: (conversationId: string, fileId: string) =>
-      editAndRelease(conversationId, (draft) => ({
-        ...draft,
-        files: draft.files.filter((file) => file.id !== fileId),
-      })),
-    async discard(conversationId: string) {
-      cancelPreparing(conversationId);
-      if (work.draftOf(conversationId) === EMPTY_DRAFT) return;
-      await editAndRelease(conversationId, () => EMPTY_DRAFT);
+    /** Erases the drafts of these conversations and groups. */
+    async discard(scopes: string[]) {
+      for (const id of Object.keys(work.drafts.getState())) {
+        if (scopes.includes(parseDraftId(id).scope)) await editAndErase(id, () => EMPTY_DRAFT);
+      }
     },
-    stop: () => Object.keys(preparations.getState()).forEach(cancelPreparing),
   };
 }

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { countTo } from '../../../api/test/chatting';
 import { makePdf } from '../../../api/test/fixtures';
+import firstRelease from '../../test/fixtures/unsent-0.1.0.json';
 import { forever } from '../../test/node-device';
 import { bodiesOf, newGate, scenesOnOneServer, until } from '../../test/test-app';
 import { accountFolder } from '../attachments/file-context';
@@ -87,44 +88,46 @@ describe('the stored format', () => {
     return key;
   }
 
-  // These literals are what phones hold. Add new versions beside them; never edit them.
-  test('of version 1 is read and sent', async () => {
-    const scene = await newScene();
-    const { app, ben, chatId, stored } = scene;
-    const original = await ben.say('What do we need?');
-    const clientId = randomUUID();
-    const quote = `{"id":"${original.message_id}","seq":1,"sender_id":"${ben.id}",
-      "excerpt":"What do we need?","attachment_kind":null,"deleted":false}`;
-    const file = `{"id":"${randomUUID()}","key":"${await keepOldFile(app, 'a')}","kind":"document",
-      "name":"list.txt","mime":"text/plain","size":4,"width":null,"height":null,"thumbnailKey":null}`;
+  // The fixture is what that release left in storage. Add later ones beside it; never edit it.
+  test('of 0.1.0 opens whole, with its files', async () => {
+    const { app, proxy, ann, ben, chatId, stored } = await newScene();
+    const { message_id: quoted } = await ann.say('What do we need?');
+    const names = { port: new URL(proxy.url).port, ann: ann.id, ben: ben.id, chat: chatId, quoted };
+    const { values, files } = JSON.parse(
+      Object.entries(firstRelease.names).reduce(
+        (text, [name, then]) => text.replaceAll(then, names[name]),
+        JSON.stringify(firstRelease),
+      ),
+    );
     app.kill();
-    app.hardware.values.set(
-      `${rootOf(scene)}/message/${clientId}`,
-      `{"version":1,"client_id":"${clientId}","conversation_id":"${chatId}","chat_name":"Family",
-        "position":1,"batch":{"id":"b","file_count":1},"created_at":"2027-01-01T10:00:00.000Z",
-        "body":"This, @Ben","mentions":[{"id":"${ben.id}","name":"Ben"}],"quote":${quote},
-        "link_preview":false,"files":[{"local":${file},"attachment":null,"error":null}],
-        "state":"pending","attempts":2,"error":null,"skips_queue":false,"seq":null}`,
-    );
-    app.hardware.values.set(
-      `${rootOf(scene)}/draft/${chatId}`,
-      `{"version":1,"text":"And","files":[${file}],"reply":${quote},"mentions":[],
-        "dismissedPreviewUrl":null}`,
-    );
+    for (const key in values) app.hardware.values.set(key, values[key]);
+    for (const key in files) {
+      const { uri } = await app.hardware.pick(Buffer.from(files[key], 'base64'), '');
+      await app.hardware.files.keep(uri, key);
+    }
     await app.launch();
-    await app.drained();
 
-    expect((await stored())[1]).toMatchObject({
-      body: 'This, @Ben',
-      mention_ids: [ben.id],
-      reply_to: original.message_id,
-      attachments: [{ name: 'list.txt', size: 4 }],
-    });
-    expect(app.account.drafts.get(chatId)).toMatchObject({
-      text: 'And',
-      files: [{ name: 'list.txt' }],
-      reply: { seq: 1 },
-    });
+    await expect
+      .poll(app.entries)
+      .toMatchObject([{ state: 'failed', error: expect.stringContaining('ticket.pdf') }]);
+    expect(proxy.count(`DELETE /conversations/${chatId}/sends`)).toBe(1);
+    await app.account.outbox.retryAll();
+    await app.account.drafts.send(chatId);
+    await app.drained();
+    expect((await stored()).slice(1)).toMatchObject([
+      {
+        body: 'Pending, @Ben',
+        mention_ids: [ben.id],
+        reply_to: quoted,
+        attachments: [{ name: 'view.jpg', width: 48 }],
+      },
+      { body: 'Failed', attachments: [{ name: 'list.txt', size: 4 }, { name: 'ticket.pdf' }] },
+      {
+        body: 'Draft',
+        reply_to: quoted,
+        attachments: [{ name: 'lake.jpg' }, { name: 'notes.txt' }],
+      },
+    ]);
   });
 
   test('of a newer release is left alone, and stray files go only once it is gone', async () => {
@@ -132,11 +135,11 @@ describe('the stored format', () => {
     const { app, chatId } = scene;
     const key = `${rootOf(scene)}/message/${randomUUID()}`;
     await keepOldFile(app, 'stray');
-    app.hardware.values.set(key, '{"version":2}');
+    app.hardware.values.set(key, '{"version":99}');
     await app.restart();
     await app.send(chatId, 'still works');
     await app.drained();
-    expect(app.hardware.values.get(key)).toBe('{"version":2}');
+    expect(app.hardware.values.get(key)).toBe('{"version":99}');
     expect(await app.storedFiles('stray')).toHaveLength(1);
 
     app.hardware.values.delete(key);
@@ -174,6 +177,23 @@ describe('two tabs', () => {
     await second.drained();
     expect(bodiesOf(await stored())).toEqual(['shared']);
     expect(second.bubbles(chatId)).toEqual(['shared']);
+  });
+
+  test('keep what one types while the other prepares files', async () => {
+    const { app, chatId } = await newScene();
+    const second = await app.newTab();
+    const notes = countTo(8).map((n) => [`${n}.txt`, Buffer.from(`Note ${n}`)]);
+    const added = app.account.drafts.addFiles(chatId, await app.pick(Object.fromEntries(notes)));
+    for (const n of countTo(40)) await second.account.drafts.update(chatId, { text: `${n}` });
+    await added;
+    for (const tab of [app, second]) {
+      await expect
+        .poll(() => tab.account.drafts.get(chatId))
+        .toMatchObject({
+          text: '40',
+          files: notes.map(([name]) => ({ name, mime: 'text/plain' })),
+        });
+    }
   });
 
   test('take over from each other when the sending one is closed', async () => {

@@ -1,111 +1,108 @@
-import type { Message, Quote } from '@pgc/shared';
-import { urlsOf } from '../attachments/file-cache';
+import type { Album, Message } from '@pgc/shared';
+import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
+import { noAnswerError } from '../api/request-error';
 import type { LocalFile } from '../attachments/local-file';
-import { erasedQuote } from '../sync/changes';
-import type { OutboxContext } from './context';
-import { startCourier } from './courier';
-import { withCaptionOf, type Draft } from './draft';
-import { cancelled, isUnsent, isUploaded, localFilesOf, retried, type OutboxEntry } from './entry';
-import { startHandover } from './handover';
-import { releaseFiles, sweepFiles } from './kept-files';
+import type { PickedFile } from '../native/ports';
+import { cancelJobs, moveToDraft } from './cancel';
+import { followChats } from './chat-events';
+import type { OutboxContext, OutboxParts } from './context';
+import { createDrafts } from './drafts';
+import { erasureOf, newJobs } from './enqueue';
+import { sweepFiles } from './files';
+import { canSendTheRest, isPending, refusedFilesOf, type ContentOf } from './job';
+import { isUnsent, type Job } from './jobs';
+import { albumPhotosOf } from './jobs/album-photos';
+import { editOf } from './jobs/edit';
+import { forwardOf, type Forwardable } from './jobs/forward';
+import type { MessageJob } from './jobs/message';
+import { uploadPicture, type PictureWatcher } from './picture-upload';
+import { startPreparation } from './preparation';
 import { canSendNow } from './queue';
-import { markSent } from './send-step';
-import { createUploadProgress } from './upload-progress';
+import { retried } from './retry-policy';
+import type { JobRef } from './unsent-work';
+import { createUploads, progressOf } from './uploads';
+import { startWorker } from './worker';
+
+/** How many jobs are on their way, and the share of their bytes that has gone. */
+function createActivity({ work, uploads }: OutboxContext) {
+  function measure() {
+    const pending = work.jobs().filter(isUnsent).filter(isPending);
+    return { pending: pending.length, progress: progressOf(pending, uploads.state.getState()) };
+  }
+  const activity = createStore(measure);
+  function update() {
+    const now = measure();
+    if (!shallow(now, activity.getState())) activity.setState(now);
+  }
+  work.queue.subscribe(update);
+  uploads.state.subscribe(update);
+  return activity;
+}
 
 export type Outbox = ReturnType<typeof createOutbox>;
 
-export function createOutbox(context: OutboxContext) {
-  const { device, work } = context;
-  const progress = createUploadProgress(context);
-  const stops = [startCourier(context, progress), startHandover(context), progress.stop];
+export function createOutbox(parts: OutboxParts) {
+  const { device, prefix, work, socket } = parts;
+  const uploads = createUploads(device.tabs, prefix);
+  const context: OutboxContext = { ...parts, uploads };
+  const preparation = startPreparation(context);
+  const drafts = createDrafts(context, preparation);
+  const worker = startWorker(context);
+  const stopFollowing = followChats(context, drafts);
   void sweepFiles(context);
 
-  const entries = () => work.queue.getState().entries;
-  const find = (clientId: string) => entries().find((entry) => entry.client_id === clientId);
+  const enqueue = (contents: ContentOf<Job>[], files?: LocalFile[]) =>
+    work.commit([], () => ({ save: contents.flatMap((one) => newJobs(context, one, files)) }));
 
-  async function updateAll(change: (entry: OutboxEntry) => OutboxEntry | false) {
-    const changesTo = (list: OutboxEntry[]) => list.flatMap((entry) => change(entry) || []);
-    const ids = changesTo(entries()).map((entry) => entry.client_id);
-    if (ids.length > 0) await work.commit(ids, (stored) => ({ save: changesTo(stored) }));
-  }
-
-  /** The files get new upload ids, because the server erases those of a withdrawn message. */
-  function backToDraft(entry: OutboxEntry, files: LocalFile[], withCaption: boolean) {
-    const renewed = files.map((file) => ({ ...file, id: device.newId() }));
-    const edit = (draft: Draft) => ({
-      ...(withCaption ? withCaptionOf(draft, entry) : draft),
-      files: [...renewed, ...draft.files],
-    });
-    return { conversationId: entry.conversation_id, edit };
-  }
-
-  /** Its uploads were copied to the cache, for a message that will now never show them. */
-  function withdrawn(entry: OutboxEntry): OutboxEntry {
-    const uploaded = entry.files.flatMap(({ attachment }) => attachment ?? []);
-    context.fileCache.forget(urlsOf(uploaded)).catch(() => undefined);
-    return cancelled(entry);
-  }
-
-  const cancellation = (entry: OutboxEntry) => ({
-    save: [withdrawn(entry)],
-    draft: backToDraft(entry, localFilesOf(entry), true),
-  });
-
-  const retriedIfFailed = (entry: OutboxEntry) => entry.state === 'failed' && retried(entry);
+  const retry = (...refs: JobRef[]) =>
+    work.commit(refs, (stored) => ({
+      save: stored.filter((job) => job.state === 'failed').map(retried),
+    }));
 
   return {
     state: work.queue,
-    progress: progress.state,
-    retry: (clientId: string) => work.update(clientId, retriedIfFailed),
-    retryAll: () => updateAll(retriedIfFailed),
-    sendNow: (clientId: string) =>
-      work.update(
-        clientId,
-        (entry) => canSendNow(entries(), entry) && { ...entry, skips_queue: true },
-      ),
-    cancel: (clientId: string) =>
-      work.commit([clientId], ([entry]) => entry && cancellation(entry)),
-    cancelFile: (clientId: string, fileId: string) =>
-      work.commit([clientId], ([entry]) => {
-        const file = entry?.files.find(({ local }) => local.id === fileId);
-        if (!entry || !file) return undefined;
-        // With every file uploaded the message may be stored already, and can only go as a whole.
-        if (entry.files.length === 1 || isUploaded(entry)) return cancellation(entry);
-        const files = entry.files.filter((other) => other !== file);
-        return {
-          save: [retried({ ...entry, files })],
-          draft: backToDraft(entry, [file.local], false),
-        };
-      }),
-    discard: async (clientId: string) => {
-      let files: LocalFile[] = [];
-      await work.update(clientId, (entry) => {
-        files = localFilesOf(entry);
-        return withdrawn(entry);
-      });
-      await releaseFiles(context, files);
+    uploads: uploads.state,
+    activity: createActivity(context),
+    /** Messages, posts and replies are sent from their drafts. */
+    drafts,
+    drain: () => worker.drain(),
+
+    forward: (message: Forwardable, toChatIds: string[]) =>
+      enqueue(toChatIds.map((id) => forwardOf(context, message, id))),
+    async editMessage(message: Message, text: string) {
+      await enqueue([editOf(context, message, text)]);
     },
-    /** Seeing one's own message is as good as its ack, which may have been lost. */
-    async confirm(message: Message) {
-      const entry = find(message.client_id);
-      if (entry && isUnsent(entry)) await markSent(context, entry.client_id, message.seq);
-    },
-    /** Erases the quotes of one message, or of a whole conversation, in entries and the draft. */
-    async eraseQuotes(conversationId: string, messageId?: string) {
-      const matches = (quote: Quote | null): quote is Quote =>
-        quote !== null && !quote.deleted && quote.id === (messageId ?? quote.id);
-      const { reply } = work.draftOf(conversationId);
-      if (matches(reply)) {
-        await work.editDraft(conversationId, (draft) => ({ ...draft, reply: erasedQuote(reply) }));
-      }
-      await updateAll(
-        (entry) =>
-          entry.conversation_id === conversationId &&
-          matches(entry.quote) && { ...entry, quote: erasedQuote(entry.quote) },
+    async uploadToAlbum(album: Album, picked: PickedFile[]) {
+      await preparation.add(picked, true, (files) =>
+        enqueue([albumPhotosOf(context, album)], files),
       );
     },
+    /** For photos that are on the server already. */
+    async addToAlbum(album: Album, photoIds: string[]) {
+      if (socket.isOffline()) throw noAnswerError();
+      await enqueue([albumPhotosOf(context, album, photoIds)]);
+    },
+    uploadPicture: (picked: PickedFile, watcher: PictureWatcher) =>
+      uploadPicture(context, picked, watcher),
+
+    retry,
+    retryAll: () => retry(...work.jobs()),
+    sendNow: (ref: JobRef) =>
+      work.update(ref, (job) => canSendNow(work.jobs(), job) && { ...job, skips_queue: true }),
+    /** Drops the refused files of a failed job, and sends what is left. */
+    sendTheRest: (ref: JobRef) =>
+      work.commit([ref], ([job]) => {
+        if (!job || !canSendTheRest(job)) return undefined;
+        const rest = retried({ ...job, files: job.files.filter(({ error }) => !error) });
+        return { save: [rest, ...erasureOf(context, refusedFilesOf(job))] };
+      }),
+    cancel: (...refs: JobRef[]) => cancelJobs(context, refs),
+    moveToDraft: (message: MessageJob) => moveToDraft(context, message),
+
     stop() {
-      for (const stop of stops) stop();
+      stopFollowing();
+      for (const part of [worker, preparation, uploads]) part.stop();
     },
   };
 }

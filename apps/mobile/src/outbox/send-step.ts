@@ -1,82 +1,82 @@
-import { endpoints, retryableSendCodes, type ErrorDetail, type ServerFrame } from '@pgc/shared';
-import { serverAnswered } from '../api/request-error';
-import { retryDelay } from '../ws/timings';
+import { retryableSendCodes } from '@pgc/shared';
+import { describeError, RequestError, serverAnswered } from '../api/request-error';
 import type { OutboxContext } from './context';
-import {
-  afterFailedAttempt,
-  failed,
-  frameOf,
-  isPending,
-  isUnsent,
-  type OutboxEntry,
-} from './entry';
+import { releaseFiles } from './files';
+import { isPending, localFilesOf, toJobFile } from './job';
+import { handlerOf, isUnsent, type Job } from './jobs';
+import { afterFailure, failureOf, type Failure } from './retry-policy';
+import type { JobRef } from './unsent-work';
 
-type Answer = Extract<ServerFrame, { client_id: string }> | 'silence' | 'interrupted';
-
-const UNCONFIRMED: ErrorDetail = {
-  code: retryableSendCodes.unavailable,
-  message: "The server didn't confirm this message",
-};
-
-function transmit({ socket, timings }: OutboxContext, entry: OutboxEntry, signal: AbortSignal) {
-  return new Promise<Answer>((resolve) => {
-    const deadline = setTimeout(() => finish('silence'), timings.answerDeadlineMs);
-    const subscriptions = [
-      socket.state.subscribe(() => finish('interrupted')),
-      socket.onFrame((frame) => {
-        if ('client_id' in frame && frame.client_id === entry.client_id) finish(frame);
-      }),
-    ];
-    signal.addEventListener('abort', () => finish('interrupted'));
-
-    function finish(answer: Answer) {
-      clearTimeout(deadline);
-      for (const unsubscribe of subscriptions) unsubscribe();
-      resolve(answer);
-    }
-    socket.send(frameOf(entry));
-  });
-}
-
-function afterRejection(entry: OutboxEntry, { code, message }: ErrorDetail): OutboxEntry {
-  if (code === retryableSendCodes.unavailable) return afterFailedAttempt(entry, message);
-  if (code !== retryableSendCodes.attachmentMissing) return failed(entry, message);
-  // The uploader asks what the server holds, so only the files that were swept travel again.
-  const files = entry.files.map((file) => ({ ...file, attachment: null }));
-  return afterFailedAttempt({ ...entry, files }, message);
-}
-
-export function markSent({ work }: OutboxContext, clientId: string, seq: number) {
+export function markSent({ work }: OutboxContext, ref: JobRef, seq: number) {
   return work.update(
-    clientId,
-    (now) => isUnsent(now) && { ...now, state: 'sent', error: null, seq },
+    ref,
+    (job) => job.kind === 'message' && isUnsent(job) && { ...job, state: 'sent', error: null, seq },
   );
 }
 
-/** One try at sending. Returns how long the conversation rests before the next. */
-export async function sendStep(context: OutboxContext, entry: OutboxEntry, signal: AbortSignal) {
-  const { socket, work, timings } = context;
-  const answer = await transmit(context, entry, signal);
-  // Silence is the message's failure only if the connection proves to be alive.
-  if (answer === 'interrupted' || (answer === 'silence' && !(await socket.answers()))) return 0;
-
-  if (answer !== 'silence' && answer.type === 'message.ack') {
-    await markSent(context, entry.client_id, answer.seq);
-    return 0;
-  }
-  const error = answer === 'silence' ? UNCONFIRMED : answer.error;
-  if (error.code !== retryableSendCodes.rateLimited) {
-    await work.update(entry.client_id, (now) => isPending(now) && afterRejection(now, error));
-  }
-  return error.retry_after_ms ?? retryDelay(entry.attempts, timings);
+/** Takes out of the queue, with their files, those of the jobs that still match. */
+export async function removeJobs(
+  context: OutboxContext,
+  refs: JobRef[],
+  matches: (job: Job) => boolean,
+) {
+  let remove: Job[] = [];
+  await context.work.commit(refs, (stored) => {
+    remove = stored.filter(matches);
+    return { remove };
+  });
+  await releaseFiles(context, remove.flatMap(localFilesOf));
 }
 
-/** Has the server delete a cancelled message if it was stored, and refuse it if it arrives late. */
-export async function withdrawStep({ api, work }: OutboxContext, entry: OutboxEntry) {
-  const params = { id: entry.conversation_id, client_id: entry.client_id };
-  await api.call(endpoints.cancelSend, { params }).catch((error: unknown) => {
+function afterError({ timings }: OutboxContext, job: Job, error: unknown): Job {
+  const lacksFiles =
+    error instanceof RequestError && error.code === retryableSendCodes.attachmentMissing;
+  // Outside a chat, a photo that was swept is just one more thing that is not found.
+  const mayLackFiles = job.kind !== 'message' && job.attempts === 0 && serverAnswered(error, 404);
+  if ((lacksFiles || mayLackFiles) && job.files.length > 0) {
+    // The server keeps what it still holds, so only the files that were swept travel again.
+    const files = job.files.map(({ local }) => toJobFile(local));
+    const failure = {
+      status: 'interrupted',
+      message: describeError(error),
+      advanced: false,
+    } as const;
+    return afterFailure({ ...job, files, transmitted: false }, failure, timings);
+  }
+  const failure: Failure = lacksFiles
+    ? { status: 'refused', code: error.code, message: "Its files aren't available any more" }
+    : failureOf(error, timings);
+  return afterFailure({ ...job, transmitted: failure.status !== 'refused' }, failure, timings);
+}
+
+/** One try at the request of a job whose files are all uploaded. */
+export async function sendStep(context: OutboxContext, job: Job, signal: AbortSignal) {
+  const { work } = context;
+  if (!job.transmitted) {
+    await work.update(job, (now) => isPending(now) && { ...now, transmitted: true });
+    if (signal.aborted) return true;
+  }
+  const outcome = await handlerOf(job)
+    .send(context, job, signal)
+    .catch((error: unknown) => ({ error }));
+
+  if (!outcome) await removeJobs(context, [job], isPending);
+  else if ('seq' in outcome) await markSent(context, job, outcome.seq);
+  else if (!signal.aborted) {
+    await work.update(job, (now) => isPending(now) && afterError(context, now, outcome.error));
+    // Nobody would see that an erasure has failed. The server sweeps unused files within a day.
+    if (job.kind === 'erase') await removeJobs(context, [job], ({ state }) => state === 'failed');
+    return false;
+  }
+  return true;
+}
+
+export async function withdrawStep(context: OutboxContext, job: Job) {
+  try {
+    if (job.transmitted) await handlerOf(job).withdraw?.(context, job);
+  } catch (error) {
     if (!serverAnswered(error, 404)) throw error;
-  });
-  await work.commit([entry.client_id], (remove) => ({ remove }));
-  return 0;
+  }
+  await removeJobs(context, [job], () => true);
+  return true;
 }

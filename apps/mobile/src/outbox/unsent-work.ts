@@ -1,60 +1,63 @@
 import { createStore } from 'zustand/vanilla';
+import type { LocalFile } from '../attachments/local-file';
 import type { Device } from '../native/ports';
 import { parseJson } from '../storage/json';
 import { keysUnder, readKeys, removeKeys } from '../storage/keys';
 import { tabChannel } from '../storage/tab-channel';
 import { Draft, EMPTY_DRAFT } from './draft';
-import { inSendingOrder, OutboxEntry } from './entry';
+import { inSendingOrder, localFilesOf } from './job';
+import { isUnsent, Job } from './jobs';
 
-interface Commit {
-  save?: OutboxEntry[];
-  remove?: OutboxEntry[];
-  draft?: { conversationId: string; edit: (draft: Draft) => Draft };
-}
+export type JobRef = Pick<Job, 'kind' | 'client_id'>;
+export type DraftEdit = (draft: Draft) => Draft;
 
-/** A draft that has changed must never keep the revision of what it was. */
-function revised(draft: Draft, edit: (draft: Draft) => Draft, revision?: string): Draft {
-  const edited = edit(draft);
-  return edited === draft ? draft : { ...edited, revision };
+export interface Commit {
+  save?: Job[];
+  remove?: Job[];
+  draft?: { id: string; edit?: DraftEdit };
 }
 
 export type UnsentWork = Awaited<ReturnType<typeof openUnsentWork>>;
 
 /**
  * The Outbox and the drafts, in storage and in memory. Storage is the truth, because a browser's
- * tabs share it: an entry is changed under a lock, from its stored value, and shown once written.
+ * tabs share it: a job is changed under a lock, from its stored value, and shown once written.
  */
 export async function openUnsentWork(device: Device, prefix: string) {
   const { storage, tabs } = device;
   const root = `${prefix}unsent/`;
-  const entryKey = (clientId: string) => `${root}message/${clientId}`;
-  const draftKey = (conversationId: string) => `${root}draft/${conversationId}`;
+  const jobKey = ({ kind, client_id }: JobRef) => `${root}${kind}/${client_id}`;
+  const draftKey = (id: string) => `${root}draft/${id}`;
   const otherTabs = tabChannel<string[]>(tabs, root);
-  /** `staged` entries are on screen while their first write is under way. */
-  const queue = createStore(() => ({ entries: [] as OutboxEntry[], staged: [] as OutboxEntry[] }));
+  /** `staged` jobs are on screen while their first write is under way. */
+  const queue = createStore(() => ({ jobs: [] as Job[], staged: [] as Job[] }));
   const drafts = createStore<Record<string, Draft>>(() => ({}));
   const lastSeen = new Map<string, string>();
-  const unsavedDrafts = new Set<string>();
+  /** Shown but not yet written. They are replayed on whatever another tab writes meanwhile. */
+  const unsavedEdits = new Map<string, DraftEdit[]>();
   let holdsUnreadable = false;
   let closed = false;
 
   const locked = <Result>(work: () => Promise<Result>) => tabs.exclusively(root, work);
-  const draftOf = (conversationId: string) => drafts.getState()[conversationId] ?? EMPTY_DRAFT;
+  const jobs = () => queue.getState().jobs;
+  const draftOf = (id: string) => drafts.getState()[id] ?? EMPTY_DRAFT;
+  const editsOf = (id: string) => unsavedEdits.get(id) ?? [];
 
-  function show(saved: OutboxEntry[], removedIds: string[]) {
-    const replaced = new Set([...saved.map((entry) => entry.client_id), ...removedIds]);
+  function show(saved: Job[], removedIds: string[]) {
+    const replaced = new Set([...saved.map((job) => job.client_id), ...removedIds]);
     if (replaced.size === 0) return;
-    const others = (list: OutboxEntry[]) => list.filter((entry) => !replaced.has(entry.client_id));
-    queue.setState(({ entries, staged }) => ({
-      entries: [...others(entries), ...saved].sort(inSendingOrder),
-      staged: others(staged),
+    const others = (list: Job[]) => list.filter((job) => !replaced.has(job.client_id));
+    queue.setState((now) => ({
+      jobs: [...others(now.jobs), ...saved].sort(inSendingOrder),
+      staged: others(now.staged),
     }));
   }
 
   async function read(keys: string[]) {
     const texts = await readKeys(storage, keys);
-    const saved: OutboxEntry[] = [];
+    const saved: Job[] = [];
     const removedIds: string[] = [];
+    const changedDrafts: Record<string, Draft> = {};
     for (const key of keys) {
       const text = texts.get(key) ?? undefined;
       if (text === lastSeen.get(key)) continue;
@@ -62,23 +65,41 @@ export async function openUnsentWork(device: Device, prefix: string) {
       else lastSeen.delete(key);
 
       const id = key.slice(key.lastIndexOf('/') + 1);
-      const value = (key === draftKey(id) ? Draft : OutboxEntry).safeParse(parseJson(text)).data;
+      const isDraft = key === draftKey(id);
+      const value = (isDraft ? Draft : Job).safeParse(parseJson(text)).data;
       // What a newer release wrote is left alone, for that release to send.
       if (text && !value) holdsUnreadable = true;
       if (value && 'client_id' in value) saved.push(value);
-      else if (key === entryKey(id)) removedIds.push(id);
-      else if (!unsavedDrafts.has(id)) drafts.setState({ [id]: value ?? EMPTY_DRAFT });
+      else if (!isDraft) removedIds.push(id);
+      else changedDrafts[id] = editsOf(id).reduce((now, edit) => edit(now), value ?? EMPTY_DRAFT);
     }
     show(saved, removedIds);
+    if (Object.keys(changedDrafts).length > 0) drafts.setState(changedDrafts);
+  }
+
+  /** The text to write for a draft, and what to do once it is written. */
+  function draftWrite({ id, edit }: NonNullable<Commit['draft']>) {
+    const savedEdits = editsOf(id).length;
+    return {
+      key: draftKey(id),
+      text: JSON.stringify(edit ? edit(draftOf(id)) : draftOf(id)),
+      done() {
+        const later = editsOf(id).slice(savedEdits);
+        unsavedEdits.set(id, later);
+        if (!edit) return;
+        // Those later edits were made to the draft as it was, so they cannot be replayed on this.
+        const shown = edit(draftOf(id));
+        if (later.length > 0) unsavedEdits.set(id, [() => shown]);
+        drafts.setState({ [id]: shown });
+      },
+    };
   }
 
   async function write({ save = [], remove = [], draft }: Commit) {
-    const texts = new Map(save.map((entry) => [entryKey(entry.client_id), JSON.stringify(entry)]));
-    const draftBefore = draft && draftOf(draft.conversationId);
-    if (draftBefore)
-      texts.set(draftKey(draft.conversationId), JSON.stringify(revised(draftBefore, draft.edit)));
-    const removedIds = remove.map((entry) => entry.client_id);
-    const removedKeys = removedIds.map(entryKey);
+    const texts = new Map(save.map((job) => [jobKey(job), JSON.stringify(job)]));
+    const ofDraft = draft && draftWrite(draft);
+    if (ofDraft) texts.set(ofDraft.key, ofDraft.text);
+    const removedKeys = remove.map(jobKey);
 
     // One transaction, so that a crash finds a message in the draft or the Outbox, never both.
     if (texts.size > 0) await storage.setMany(Object.fromEntries(texts));
@@ -86,23 +107,21 @@ export async function openUnsentWork(device: Device, prefix: string) {
     for (const [key, text] of texts) lastSeen.set(key, text);
     for (const key of removedKeys) lastSeen.delete(key);
 
-    if (draft) {
-      const draftNow = draftOf(draft.conversationId);
-      if (draftNow === draftBefore) unsavedDrafts.delete(draft.conversationId);
-      drafts.setState({ [draft.conversationId]: revised(draftNow, draft.edit) });
-    }
-    show(save, removedIds);
+    ofDraft?.done();
+    show(
+      save,
+      remove.map((job) => job.client_id),
+    );
     otherTabs.tell([...texts.keys(), ...removedKeys]);
   }
 
-  /** `plan` gets the stored values of those entries that still exist. */
-  function commit(clientIds: string[], plan: (entries: OutboxEntry[]) => Commit | undefined) {
+  /** Reads `keys` afresh, and writes what `plan` makes of them, with no other write between. */
+  function transact(keys: () => string[], plan: () => Commit | undefined) {
     return locked(async () => {
       if (closed) throw new Error('You were signed out');
       try {
-        await read(clientIds.map(entryKey));
-        const wanted = new Set(clientIds);
-        const planned = plan(queue.getState().entries.filter((one) => wanted.has(one.client_id)));
+        await read(keys());
+        const planned = plan();
         if (planned) await write(planned);
       } catch (cause) {
         throw new Error("This device couldn't save that. Free some space and try again", { cause });
@@ -110,17 +129,27 @@ export async function openUnsentWork(device: Device, prefix: string) {
     });
   }
 
-  /** A draft that storage refuses stays in memory, and is tried again at the next keystroke. */
-  async function saveDraft(conversationId: string) {
-    const draft = { conversationId, edit: (same: Draft) => same };
-    const plan = () => (unsavedDrafts.has(conversationId) ? { draft } : undefined);
-    await commit([], plan).catch(() => undefined);
+  /** `plan` gets the stored values of those jobs that still exist. */
+  function commit(refs: JobRef[], plan: (stored: Job[]) => Commit | undefined, draftId?: string) {
+    const wanted = new Set(refs.map((ref) => ref.client_id));
+    return transact(
+      () => [...refs.map(jobKey), ...(draftId ? [draftKey(draftId)] : [])],
+      () => plan(jobs().filter((job) => wanted.has(job.client_id))),
+    );
   }
 
-  const readAll = () =>
-    locked(async () =>
-      read([...new Set([...(await keysUnder(storage, root)), ...lastSeen.keys()])]),
-    );
+  function holderOf(fileId: string): { job?: Job; draftId?: string } {
+    const holdsIt = (files: LocalFile[]) => files.some(({ id }) => id === fileId);
+    return {
+      job: jobs().find((job) => isUnsent(job) && holdsIt(localFilesOf(job))),
+      draftId: Object.keys(drafts.getState()).find((id) => holdsIt(draftOf(id).files)),
+    };
+  }
+
+  const allKeys = async () => [
+    ...new Set([...(await keysUnder(storage, root)), ...lastSeen.keys()]),
+  ];
+  const readAll = () => locked(async () => read(await allKeys()));
 
   await readAll();
   const stopListening = otherTabs.listen((keys) => {
@@ -129,22 +158,43 @@ export async function openUnsentWork(device: Device, prefix: string) {
 
   return {
     queue,
+    jobs,
     drafts,
     draftOf,
     commit,
     readAll,
     holdsUnreadable: () => holdsUnreadable,
-    /** Changes one entry, unless it is gone or `change` returns false. */
-    update: (clientId: string, change: (entry: OutboxEntry) => OutboxEntry | false) =>
-      commit([clientId], ([entry]) => {
-        const next = entry && change(entry);
+    /** The files that are still to be sent, the most urgent first. */
+    wantedFiles: (): LocalFile[] => [
+      ...[...jobs(), ...queue.getState().staged].filter(isUnsent).flatMap(localFilesOf),
+      ...Object.values(drafts.getState()).flatMap((draft) => draft.files),
+    ],
+    /** Changes one job, unless it is gone or `change` returns false. */
+    update: (ref: JobRef, change: (job: Job) => Job | false) =>
+      commit([ref], ([job]) => {
+        const next = job && change(job);
         return next ? { save: [next] } : undefined;
       }),
-    /** Shows the edit at once, and resolves when it has been written. */
-    editDraft(conversationId: string, edit: (draft: Draft) => Draft): Promise<void> {
-      unsavedDrafts.add(conversationId);
-      drafts.setState({ [conversationId]: revised(draftOf(conversationId), edit, device.newId()) });
-      return saveDraft(conversationId);
+    /** For news of a file, which Send may have moved from its draft to a job in the meantime. */
+    commitToHolder: (
+      fileId: string,
+      plan: (holder: ReturnType<typeof holderOf>) => Commit | undefined,
+    ) =>
+      transact(
+        () => {
+          const { job, draftId } = holderOf(fileId);
+          return [job && jobKey(job), draftId && draftKey(draftId)].flatMap((key) => key ?? []);
+        },
+        () => plan(holderOf(fileId)),
+      ),
+    /** Shows the edit at once. One that storage refuses is tried again with the next. */
+    async editDraft(id: string, change: DraftEdit): Promise<void> {
+      const revision = device.newId();
+      const edit: DraftEdit = (draft) => ({ ...change(draft), revision });
+      unsavedEdits.set(id, [...editsOf(id), edit]);
+      drafts.setState({ [id]: edit(draftOf(id)) });
+      const plan = () => (editsOf(id).length > 0 ? { draft: { id } } : undefined);
+      await commit([], plan, id).catch(() => undefined);
     },
     /** Lets the writes that were asked for finish, and refuses later ones. */
     async close() {

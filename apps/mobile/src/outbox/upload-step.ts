@@ -1,74 +1,52 @@
-import { urlsOf } from '../attachments/file-cache';
-import type { LocalFile } from '../attachments/local-file';
-import { retryDelay } from '../ws/timings';
+import type { Attachment } from '@pgc/shared';
 import type { OutboxContext } from './context';
-import {
-  afterFailedAttempt,
-  failed,
-  isPending,
-  isUnsent,
-  withFile,
-  type OutboxEntry,
-} from './entry';
-import type { UploadProgress } from './upload-progress';
+import { refuseFile } from './files';
+import { isPending, withFile } from './job';
+import type { UploadStep } from './queue';
+import { afterFailure, failedIfRefused, type Failure } from './retry-policy';
 
-/** One try at uploading a file. Returns how long the file rests before the next. */
-export async function uploadStep(
-  { uploader, fileCache, socket, work, timings }: OutboxContext,
-  { entry, file }: { entry: OutboxEntry; file: LocalFile },
-  progress: UploadProgress,
-  signal: AbortSignal,
-): Promise<number> {
-  const { client_id: clientId, conversation_id: lane } = entry;
-  const onProgress = (sentBytes: number) => progress.report(file.id, sentBytes / file.size);
+async function recordSuccess(context: OutboxContext, step: UploadStep, attachment: Attachment) {
+  const { work, uploads, fileCache } = context;
+  const { file } = step;
+  // Hearing of the same attachment again is no progress.
+  const isNew = uploads.attachmentOf(file.id)?.id !== attachment.id;
+  let isWanted = false;
+  await fileCache.adopt(file, attachment, step.scope);
+  // A draft stores no attachments. The server may sweep them while it lies, so each launch asks.
+  uploads.finished(file.id, attachment);
+  await work.commitToHolder(file.id, ({ job, draftId }) => {
+    isWanted = Boolean(job ?? draftId);
+    if (!job) return undefined;
+    const attempts = isNew && isPending(job) ? 0 : job.attempts;
+    return { save: [failedIfRefused(withFile({ ...job, attempts }, file.id, { attachment }))] };
+  });
+  if (!isWanted) await fileCache.releaseUploads([attachment]);
+}
 
-  function blame(now: OutboxEntry, error: string, consequence: typeof failed) {
-    const next = consequence(now, `${file.name}: ${error}`);
-    return isPending(next) ? next : withFile(next, file.id, { error });
+function recordFailure(context: OutboxContext, step: UploadStep, failure: Failure) {
+  const { work, uploads, timings } = context;
+  const { id } = step.file;
+  return work.commitToHolder(id, ({ job }) => {
+    if (!job || !isPending(job)) return undefined;
+    const paused = withFile(job, id, { progress: uploads.state.getState()[id]?.fraction ?? 0 });
+    const isAttempt = failure.status === 'interrupted' && !failure.advanced;
+    // Files that fail side by side are one attempt of their job.
+    if (isAttempt && job.attempts > (step.job?.attempts ?? 0)) return { save: [paused] };
+    const tried = afterFailure(paused, failure, timings);
+    return { save: [failedIfRefused(withFile(tried, id, { error: tried.error }))] };
+  });
+}
+
+/** One try at uploading a file. */
+export async function uploadStep(context: OutboxContext, step: UploadStep, signal: AbortSignal) {
+  const { file, lane } = step;
+  const onProgress = (sent: number) => context.uploads.progressed(file.id, sent / file.size);
+  const outcome = await context.uploader.upload(file, { lane, signal, onProgress });
+  if (outcome.status === 'done') await recordSuccess(context, step, outcome.attachment);
+  else if (outcome.status === 'refused') await refuseFile(context, file, outcome.message);
+  else if (outcome.status !== 'cancelled') {
+    await recordFailure(context, step, outcome);
+    return outcome.status === 'interrupted' && outcome.advanced;
   }
-
-  try {
-    const outcome = await uploader.upload(file, { lane, signal, onProgress });
-    switch (outcome.status) {
-      case 'done': {
-        const { attachment } = outcome;
-        await fileCache.adopt(file, attachment, lane);
-        await work.update(
-          clientId,
-          (now) => isUnsent(now) && withFile({ ...now, attempts: 0 }, file.id, { attachment }),
-        );
-        const isWithdrawn = !work.queue
-          .getState()
-          .entries.some(({ files }) => files.some(({ local }) => local.id === file.id));
-        if (isWithdrawn) await fileCache.forget(urlsOf([attachment]));
-        return 0;
-      }
-      case 'refused':
-        await work.update(clientId, (now) => isPending(now) && blame(now, outcome.message, failed));
-        return 0;
-      case 'interrupted':
-        if (outcome.advanced) {
-          await work.update(clientId, (now) => isPending(now) && { ...now, attempts: 0 });
-          return retryDelay(0, timings);
-        }
-        if (await socket.answers()) {
-          // Files that fail side by side are one attempt of their message.
-          const isFirst = (now: OutboxEntry) => isPending(now) && now.attempts === entry.attempts;
-          await work.update(
-            clientId,
-            (now) => isFirst(now) && blame(now, outcome.message, afterFailedAttempt),
-          );
-        }
-        return retryDelay(entry.attempts, timings);
-      case 'wait':
-        return outcome.retryAfterMs;
-      case 'unauthorized':
-        // The socket is about to find out too, which ends the session and keeps the message.
-        return timings.longestRetryMs;
-      case 'cancelled':
-        return 0;
-    }
-  } finally {
-    progress.report(file.id, null);
-  }
+  return true;
 }

@@ -25,6 +25,7 @@ import { PollScreen } from './polls/PollScreen';
 import { EditProfileScreen } from './profile/EditProfileScreen';
 import { InvitationsScreen } from './profile/InvitationsScreen';
 import { PersonScreen } from './profile/PersonScreen';
+import { ReviewScreen } from './review/ReviewScreen';
 import { BlockedUsersScreen } from './settings/BlockedUsersScreen';
 import { ChangePasswordScreen } from './settings/ChangePasswordScreen';
 import { DeleteAccountScreen } from './settings/DeleteAccountScreen';
@@ -42,6 +43,7 @@ export const signedInScreens: Screens = {
   Shared: SharedScreen,
   Outbox: OutboxScreen,
   Viewer: ViewerScreen,
+  Review: ReviewScreen,
   Group: GroupScreen,
   GroupSettings: GroupSettingsScreen,
   EditGroup: EditGroupScreen,

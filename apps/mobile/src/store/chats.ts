@@ -5,7 +5,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { bubblesBelow } from '../outbox/queue';
 import { latestFirst } from '../sync/chats';
 import { statusOf, type Paged } from './endpoints';
-import { useEntries } from './outbox';
+import { useJobs } from './outbox';
 import { useAccount } from './providers';
 
 const NO_MESSAGES: Message[] = [];
@@ -57,13 +57,13 @@ export function useTimeline(conversationId: string) {
   const { chats, userId } = useAccount();
   const chat = chats.chat(conversationId);
   const { latest, browsed, error, ...progress } = useStore(chat.history);
-  const entries = useEntries(conversationId);
+  const jobs = useJobs('message', conversationId);
 
   // Before the list's own effects, which may ask for a page.
   useLayoutEffect(() => chat.open(), [chat]);
 
   const window = browsed ?? latest;
-  const unsent = useMemo(() => bubblesBelow(window, entries, userId), [window, entries, userId]);
+  const unsent = useMemo(() => bubblesBelow(window, jobs, userId), [window, jobs, userId]);
 
   return {
     ...progress,

@@ -1,6 +1,7 @@
 export type { Account } from '../client/account';
 export type { Client } from '../client/create-client';
-export type { OutboxEntry } from '../outbox/entry';
+export type { UserJob } from '../outbox/jobs';
+export type { MessageJob } from '../outbox/jobs/message';
 export {
   useCanModerate,
   useConversation,
@@ -13,8 +14,11 @@ export { useEndpoint, useEndpointMutation, usePagedEndpoint, type Paged } from '
 export {
   useCanSendNow,
   useDraft,
+  useJobs,
   useOutbox,
   useOverallProgress,
+  usePictureUpload,
+  useUploadedCopy,
   useUploadProgress,
 } from './outbox';
 export { AccountProvider, ClientProvider, useAccount, useClient } from './providers';

@@ -17,7 +17,14 @@ export const line = { hair: 1, icon: 1.5, bold: 2, quote: 3 };
 
 export const opacity = { disabled: 0.5, pressed: 0.7 };
 
-export const duration = { fade: 150, sheet: 240, toast: 2500, errorToast: 5000, highlight: 1600 };
+export const duration = {
+  fade: 150,
+  sheet: 240,
+  toast: 2500,
+  errorToast: 5000,
+  undoToast: 7000,
+  highlight: 1600,
+};
 
 export const size = {
   target: 44,

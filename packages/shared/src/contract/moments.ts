@@ -18,9 +18,13 @@ import { Attachment } from './media';
 import { Person } from './people';
 
 const PostKind = z.enum(['update', 'story']);
+/** Lets its author's app tell the stored item from the one that it is still sending. */
+const madeWith = id.nullable().default(null);
+const byClientId = z.object({ client_id: id });
 
 export const Post = z.object({
   id,
+  client_id: madeWith,
   group_id: id,
   author: Person,
   kind: PostKind,
@@ -34,7 +38,13 @@ export const Post = z.object({
 });
 export type Post = z.infer<typeof Post>;
 
-export const PostReply = z.object({ id, author: Person, text: z.string(), created_at: instant });
+export const PostReply = z.object({
+  id,
+  client_id: madeWith,
+  author: Person,
+  text: z.string(),
+  created_at: instant,
+});
 export type PostReply = z.infer<typeof PostReply>;
 
 const PostForm = z
@@ -96,6 +106,12 @@ export const momentEndpoints = {
     summary: 'Delete a post (its author, or admins)',
     params: byId,
   },
+  cancelPost: {
+    method: 'DELETE',
+    path: '/post-sends/:client_id',
+    summary: 'Take back a post: delete it if it was stored, and refuse it if it arrives later',
+    params: byClientId,
+  },
   likePost: {
     method: 'PUT',
     path: '/posts/:id/like',
@@ -120,6 +136,12 @@ export const momentEndpoints = {
     params: byId,
     body: z.object({ text: requiredText('A reply', limits.replyText), client_id: clientId }),
     response: PostReply,
+  },
+  cancelReply: {
+    method: 'DELETE',
+    path: '/reply-sends/:client_id',
+    summary: 'Take back a reply: delete it if it was stored, and refuse it if it arrives later',
+    params: byClientId,
   },
   deleteReply: {
     method: 'DELETE',

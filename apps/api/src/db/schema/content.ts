@@ -27,6 +27,7 @@ export const posts = pgTable(
     kind: text({ enum: ['update', 'story'] }).notNull(),
     text: text().notNull(),
     expiresAt: instant(),
+    clientId: uuid(),
   },
   (table) => [
     index().on(table.groupId, table.kind, table.createdAt, table.id),
@@ -60,6 +61,7 @@ export const postReplies = pgTable(
     authorId: userReference(),
     text: text().notNull(),
     createdAt: instant().notNull(),
+    clientId: uuid(),
   },
   (table) => [index().on(table.postId, table.createdAt, table.id)],
 );

@@ -25,7 +25,7 @@ export async function createPost(
   groupId: string,
   form: BodyOf<'createPost'>,
 ) {
-  const { kind, text, photo_ids: photoIds } = form;
+  const { kind, text, photo_ids: photoIds, client_id: clientId } = form;
   const postId = await changeGroup(ctx, groupId, async (change) => {
     const { tx, now } = change;
     await requireMember(tx, callerId, groupId);
@@ -34,7 +34,16 @@ export async function createPost(
       const expiresAt = kind === 'story' ? new Date(now.getTime() + limits.storyLifetimeMs) : null;
       await tx
         .insert(posts)
-        .values({ id, groupId, authorId: callerId, kind, text, expiresAt, createdAt: now });
+        .values({
+          id,
+          groupId,
+          authorId: callerId,
+          kind,
+          text,
+          clientId,
+          expiresAt,
+          createdAt: now,
+        });
       const photos = photoIds.map((fileId, position) => ({ postId: id, fileId, position }));
       if (photos.length > 0) await tx.insert(postPhotos).values(photos);
 

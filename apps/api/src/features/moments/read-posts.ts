@@ -45,6 +45,7 @@ async function withPhotos(db: Db, rows: Awaited<ReturnType<typeof selectPosts>>)
 
   return rows.map(({ post, author, ...counts }) => ({
     id: post.id,
+    client_id: post.clientId,
     group_id: post.groupId,
     author: toPerson(author),
     kind: post.kind,

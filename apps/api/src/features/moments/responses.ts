@@ -101,8 +101,14 @@ function selectReplies(db: Db) {
 }
 
 function toReply({ reply, author }: Awaited<ReturnType<typeof selectReplies>>[number]): PostReply {
-  const { id, text, createdAt } = reply;
-  return { id, text, author: toPerson(author), created_at: createdAt.toISOString() };
+  const { id, text, clientId, createdAt } = reply;
+  return {
+    id,
+    text,
+    client_id: clientId,
+    author: toPerson(author),
+    created_at: createdAt.toISOString(),
+  };
 }
 
 export async function readReplies(db: Db, ids: string[]): Promise<PostReply[]> {
@@ -131,11 +137,13 @@ export function createReply(
   postId: string,
   form: BodyOf<'createReply'>,
 ) {
-  const { text } = form;
+  const { text, client_id: clientId } = form;
   return changeItem(ctx, callerId, { kind: 'post', id: postId }, async (change, { authorId }) => {
     const { tx, now } = change;
     const replyId = await createOnce(tx, 'reply', callerId, form, async (id) => {
-      await tx.insert(postReplies).values({ id, postId, authorId: callerId, text, createdAt: now });
+      await tx
+        .insert(postReplies)
+        .values({ id, postId, authorId: callerId, text, clientId, createdAt: now });
       change.itemChanged({ kind: 'reply', id, parentId: postId });
       change.itemChanged({ kind: 'post_counts', id: postId });
       await tellAuthor(ctx, change, authorId, {

@@ -10,7 +10,7 @@ import {
   toastError,
 } from '../../components';
 import { useAppNavigation } from '../../navigation/params';
-import { useEndpointMutation, usePagedEndpoint } from '../../store';
+import { useAccount, usePagedEndpoint } from '../../store';
 
 interface AddToAlbumSheetProps {
   groupId: string;
@@ -21,11 +21,11 @@ interface AddToAlbumSheetProps {
 export function AddToAlbumSheet({ groupId, photoIds, onClose }: AddToAlbumSheetProps) {
   const navigation = useAppNavigation();
   const albums = usePagedEndpoint(endpoints.listAlbums, { params: { id: groupId } });
-  const { run, pending } = useEndpointMutation(endpoints.addAlbumPhotos);
+  const { outbox } = useAccount();
 
-  async function addTo({ id, title }: Album) {
-    await run({ params: { id }, body: { photo_ids: photoIds } });
-    toast(`Added to ${isolate(title)}`);
+  async function addTo(album: Album) {
+    await outbox.addToAlbum(album, photoIds);
+    toast(`Adding to ${isolate(album.title)}`);
     onClose();
   }
 
@@ -43,7 +43,6 @@ export function AddToAlbumSheet({ groupId, photoIds, onClose }: AddToAlbumSheetP
           icon="album"
           title={album.title}
           subtitle={countOf(album.photo_count, 'photo')}
-          disabled={pending}
           onPress={() => void addTo(album).catch(toastError)}
         />
       ))}

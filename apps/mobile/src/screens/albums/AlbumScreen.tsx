@@ -1,4 +1,4 @@
-import { endpoints, limits, type Album } from '@pgc/shared';
+import { endpoints, type Album } from '@pgc/shared';
 import { referrerOf } from '../../attachments/referrers';
 import {
   AppBar,
@@ -12,7 +12,6 @@ import {
   Screen,
 } from '../../components';
 import { PhotoTile, TILES_ACROSS } from '../../components/media/PhotoTile';
-import { usePhotoUpload } from '../../components/media/use-photo-upload';
 import type { ScreenProps } from '../../navigation/params';
 import {
   useAccount,
@@ -22,6 +21,7 @@ import {
   usePagedEndpoint,
 } from '../../store';
 import { useViewer, type ViewerAction } from '../viewer/use-viewer';
+import { AlbumUploads, UnsentTile, useAlbumUploads } from './AlbumUploads';
 
 export function AlbumScreen({ navigation, route }: ScreenProps<'Album'>) {
   const query = useEndpoint(endpoints.getAlbum, { params: { id: route.params.albumId } });
@@ -38,17 +38,11 @@ function AlbumPhotos({ album, onDeleted }: { album: Album; onDeleted: () => void
   const params = { id: album.id };
   const canModerate = useCanModerate(groupId);
   const list = usePagedEndpoint(endpoints.listAlbumPhotos, { params });
-  const addPhotos = useEndpointMutation(endpoints.addAlbumPhotos);
   const deletePhoto = useEndpointMutation(endpoints.deleteAlbumPhoto);
   const deleteAlbum = useEndpointMutation(endpoints.deleteAlbum);
   const isAllMine =
     album.author_id === userId && list.items.every((one) => one.uploader_id === userId);
-
-  const upload = usePhotoUpload({
-    limit: limits.photosPerAlbumRequest,
-    onUploaded: (photos) =>
-      addPhotos.run({ params, body: { photo_ids: photos.map(({ id }) => id) } }),
-  });
+  const upload = useAlbumUploads(album, list);
 
   function actionsFor(index: number): ViewerAction[] {
     const item = list.items[index];
@@ -87,17 +81,22 @@ function AlbumPhotos({ album, onDeleted }: { album: Album; onDeleted: () => void
           <IconButton icon="trash" label="Delete album" onPress={askToDelete} />
         )}
       </AppBar>
+      <AlbumUploads jobs={upload.jobs} />
       <PagedList
-        list={list}
+        list={{ ...list, items: [...list.items, ...upload.tiles] }}
         numColumns={TILES_ACROSS}
-        renderItem={({ id, photo, uploader_id: uploaderId }, index) => (
-          <PhotoTile
-            photo={photo}
-            referrer={referrerOf.albumPhoto({ id }, album)}
-            authorId={uploaderId}
-            onPress={() => openViewer(index)}
-          />
-        )}
+        renderItem={(item, index) =>
+          'key' in item ? (
+            <UnsentTile photo={item} />
+          ) : (
+            <PhotoTile
+              photo={item.photo}
+              referrer={referrerOf.albumPhoto(item, album)}
+              authorId={item.uploader_id}
+              onPress={() => openViewer(index)}
+            />
+          )
+        }
         empty={
           <EmptyState
             icon="photo"

@@ -3,12 +3,12 @@ import { AlbumForm, endpoints } from '@pgc/shared';
 import { useForm } from 'react-hook-form';
 import { AlreadyCreatedError, Field, FormScreen, toastError } from '../../components';
 import type { ScreenProps } from '../../navigation/params';
-import { useEndpointMutation } from '../../store';
+import { useAccount, useEndpointMutation } from '../../store';
 
 export function NewAlbumScreen({ navigation, route }: ScreenProps<'NewAlbum'>) {
   const { groupId, photoIds } = route.params;
   const createAlbum = useEndpointMutation(endpoints.createAlbum);
-  const addPhotos = useEndpointMutation(endpoints.addAlbumPhotos);
+  const { outbox } = useAccount();
   const form = useForm({ resolver: zodResolver(AlbumForm), defaultValues: { title: '' } });
   return (
     <FormScreen
@@ -18,14 +18,10 @@ export function NewAlbumScreen({ navigation, route }: ScreenProps<'NewAlbum'>) {
       resumable
       onSubmit={async (values, { clientId, revised }) => {
         const body = { ...values, client_id: clientId };
-        const { id, title } = await createAlbum.run({ params: { id: groupId }, body });
-        if (revised && title !== values.title) throw new AlreadyCreatedError('album');
-        if (photoIds) {
-          await addPhotos
-            .run({ params: { id }, body: { photo_ids: photoIds.split(',') } })
-            .catch(toastError);
-        }
-        navigation.replace('Album', { albumId: id });
+        const album = await createAlbum.run({ params: { id: groupId }, body });
+        if (revised && album.title !== values.title) throw new AlreadyCreatedError('album');
+        if (photoIds) await outbox.addToAlbum(album, photoIds.split(',')).catch(toastError);
+        navigation.replace('Album', { albumId: album.id });
       }}
     >
       <Field

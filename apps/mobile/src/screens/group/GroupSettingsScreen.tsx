@@ -17,6 +17,7 @@ import {
 } from '../../components';
 import { useAppNavigation, type ScreenProps } from '../../navigation/params';
 import { useEndpointMutation, useOutbox } from '../../store';
+import { countUnsent } from '../outbox/job-wording';
 import { useNotificationPrefs } from '../settings/use-notification-prefs';
 import { joinModes } from './group-wording';
 import { useGroup } from './use-group';
@@ -128,8 +129,8 @@ function GroupSettings({ group }: { group: Group }) {
 function LeaveRow({ group }: { group: Group }) {
   const navigation = useAppNavigation();
   const leaveGroup = useEndpointMutation(endpoints.leaveGroup);
-  const unsent = useOutbox(group.conversation_id).length;
-  const warning = unsent > 0 ? ` ${countOf(unsent, 'unsent message')} won't go out.` : '';
+  const unsent = useOutbox(group.conversation_id, group.id);
+  const warning = unsent.length > 0 ? ` ${countUnsent(unsent)} won't go out.` : '';
   const invites = group.role === 'admin' ? ' The invite codes you made stop working.' : '';
   const leave = () =>
     confirmThen(

@@ -1,10 +1,11 @@
 import { endpoints, type Conversation } from '@pgc/shared';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { countOf, FloatingButton, ListRow, PagedList } from '../../components';
+import { FloatingButton, ListRow, PagedList } from '../../components';
 import { useAppNavigation } from '../../navigation/params';
 import { useConversations, useEndpoint, useOutbox } from '../../store';
 import { makeStyles } from '../../theme';
+import { countUnsent } from '../outbox/job-wording';
 import { useNotificationPermission } from '../settings/use-notification-permission';
 import { ChatRow } from './ChatRow';
 
@@ -44,7 +45,7 @@ function Reminders({ hasChats }: { hasChats: boolean }) {
       {unsent.length > 0 && (
         <ListRow
           icon="outbox"
-          title={`Outbox · ${countOf(unsent.length, 'unsent message')}`}
+          title={`Outbox · ${countUnsent(unsent)}`}
           chevron
           onPress={() => navigation.navigate('Outbox')}
         />

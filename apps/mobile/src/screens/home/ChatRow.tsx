@@ -5,6 +5,7 @@ import { Avatar, Badge, Icon, shortTime, Text, Touchable, useNow } from '../../c
 import { useOpenChat } from '../../navigation/use-open-target';
 import { useMe, useOutbox, usePerson } from '../../store';
 import { makeStyles } from '../../theme';
+import { summarise } from '../outbox/job-wording';
 import { summariseMessage } from './summarise-message';
 
 export const ChatRow = memo(function ChatRow({
@@ -18,8 +19,9 @@ export const ChatRow = memo(function ChatRow({
   const now = useNow();
   const openChat = useOpenChat();
   const unsent = useOutbox(chat.id);
-  const failed = unsent.some((entry) => entry.state === 'failed');
-  const unsentMark = unsent.length > 0 && (failed ? 'Not sent' : 'Sending');
+  const failed = unsent.find((job) => job.state === 'failed');
+  // The mark stands beside the message that it is about, not beside the last one that was sent.
+  const marked = failed ?? unsent.at(-1);
   const { group, peer, last_message: last, unread_count: unread } = chat;
   const name = group?.name ?? peer?.display_name ?? '';
 
@@ -34,9 +36,9 @@ export const ChatRow = memo(function ChatRow({
           <Text variant="strong" align="left" numberOfLines={1} style={styles.fill}>
             {name}
           </Text>
-          {unsentMark ? (
+          {marked ? (
             <Text variant="micro" color={failed ? 'danger' : 'accentText'}>
-              {unsentMark}
+              {failed ? 'Not sent' : 'Sending'}
             </Text>
           ) : (
             <Text variant="micro" color={unread > 0 ? 'accentText' : 'muted'}>
@@ -45,7 +47,9 @@ export const ChatRow = memo(function ChatRow({
           )}
         </View>
         <View style={styles.line}>
-          {last ? (
+          {marked ? (
+            <Preview who="You" text={summarise([marked])} />
+          ) : last ? (
             <LastMessage message={last} inGroup={group !== null} unread={unread > 0} />
           ) : (
             <Text variant="caption" color="muted" numberOfLines={1} style={styles.fill}>
@@ -69,11 +73,16 @@ function LastMessage({
   inGroup: boolean;
   unread: boolean;
 }) {
-  const styles = useStyles();
   const me = useMe();
   const sender = usePerson(message.sender_id);
   const blocked = me.blocked_user_ids.includes(message.sender_id);
   const who = message.sender_id === me.id ? 'You' : inGroup && !blocked && sender?.display_name;
+  const text = blocked ? 'From someone you blocked' : summariseMessage(message);
+  return <Preview who={who} text={text} unread={unread} />;
+}
+
+function Preview({ who, text, unread }: { who?: string | false; text: string; unread?: boolean }) {
+  const styles = useStyles();
   return (
     <>
       {who ? (
@@ -88,7 +97,7 @@ function LastMessage({
         numberOfLines={1}
         style={styles.fill}
       >
-        {blocked ? 'From someone you blocked' : summariseMessage(message)}
+        {text}
       </Text>
     </>
   );

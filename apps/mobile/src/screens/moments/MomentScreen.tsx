@@ -12,14 +12,15 @@ import {
   PagedList,
   Screen,
   toastError,
-  useDiscardGuard,
   useHasPassed,
   useNow,
 } from '../../components';
 import type { ScreenProps } from '../../navigation/params';
-import { useEndpoint, useEndpointMutation, usePagedEndpoint } from '../../store';
+import { draftIds } from '../../outbox/draft';
+import { useDraft, useEndpoint, useEndpointMutation, useJobs, usePagedEndpoint } from '../../store';
 import { Byline } from '../group/Byline';
 import { PostCard } from './PostCard';
+import { UnsentCard, unsentRows } from './UnsentCard';
 
 export function MomentScreen({ navigation, route }: ScreenProps<'Moment'>) {
   const query = useEndpoint(endpoints.getPost, { params: { id: route.params.postId } });
@@ -48,17 +49,29 @@ export function StoryEnded() {
 
 function Thread({ post, onDeleted }: { post: Post; onDeleted: () => void }) {
   const field = useRef<TextInput>(null);
+  const replies = usePagedEndpoint(endpoints.listReplies, { params: { id: post.id } });
+  const rows = [...replies.items, ...unsentRows(replies, useJobs('reply', post.id))];
+  const [sentId, setSentId] = useState<string>();
+  // The list follows a reply from Send until a later one comes, through the pages before it.
+  const followsReply = sentId !== undefined && rows.at(-1)?.client_id === sentId;
   return (
     <>
       <PagedList
-        list={usePagedEndpoint(endpoints.listReplies, { params: { id: post.id } })}
+        list={{ ...replies, items: rows }}
+        followsEnd={followsReply || (sentId !== undefined && replies.hasMore)}
         header={
           <PostCard post={post} onOpen={() => field.current?.focus()} onDeleted={onDeleted} />
         }
-        renderItem={(reply) => <ReplyCard reply={reply} groupId={post.group_id} />}
+        renderItem={(reply) =>
+          'job' in reply ? (
+            <UnsentCard job={reply.job} />
+          ) : (
+            <ReplyCard reply={reply} groupId={post.group_id} />
+          )
+        }
         empty={<EmptyState icon="chat" title="No replies yet" message="Be the first to answer." />}
       />
-      <ReplyBox postId={post.id} fieldRef={field} />
+      <ReplyBox post={post} fieldRef={field} onSend={setSentId} />
     </>
   );
 }
@@ -80,26 +93,26 @@ function ReplyCard({ reply, groupId }: { reply: PostReply; groupId: string }) {
   );
 }
 
-function ReplyBox({ postId, fieldRef }: { postId: string; fieldRef: RefObject<TextInput | null> }) {
-  const { run, pending } = useEndpointMutation(endpoints.createReply);
-  const [text, setText] = useState('');
-  const hasText = text.trim() !== '';
-  useDiscardGuard(hasText && !pending);
+interface ReplyBoxProps {
+  post: Post;
+  fieldRef: RefObject<TextInput | null>;
+  onSend: (clientId?: string) => void;
+}
 
+function ReplyBox({ post, fieldRef, onSend }: ReplyBoxProps) {
+  const draft = useDraft(draftIds.reply(post.group_id, post.id));
   function send() {
-    run({ params: { id: postId }, body: { text } }).then(
-      () => setText((typed) => (typed.startsWith(text) ? typed.slice(text.length) : typed)),
-      toastError,
-    );
+    onSend(draft.revision);
+    draft.send().catch(toastError);
   }
   return (
     <MessageBar
       label="Reply"
       placeholder="reply"
       fieldRef={fieldRef}
-      value={text}
-      onChangeText={setText}
-      canSend={hasText && !pending}
+      value={draft.text}
+      onChangeText={(text) => draft.update({ text })}
+      canSend={draft.text.trim() !== ''}
       onSend={send}
     />
   );

@@ -1,20 +1,30 @@
 import { endpoints } from '@pgc/shared';
 import { EmptyState, FloatingButton, PagedList } from '../../components';
 import { useAppNavigation } from '../../navigation/params';
-import { usePagedEndpoint } from '../../store';
+import { useJobs, usePagedEndpoint } from '../../store';
 import { PostCard } from './PostCard';
 import { StoryRings } from './StoryRings';
+import { UnsentCard, unsentRows } from './UnsentCard';
 
 export function MomentsTab({ groupId }: { groupId: string }) {
   const navigation = useAppNavigation();
+  const posts = usePagedEndpoint(endpoints.listPosts, { params: { id: groupId } });
+  const unsent = unsentRows(posts, useJobs('post', groupId)).reverse();
   return (
     <>
       <PagedList
-        list={usePagedEndpoint(endpoints.listPosts, { params: { id: groupId } })}
+        list={{ ...posts, items: [...unsent, ...posts.items] }}
         header={<StoryRings groupId={groupId} />}
-        renderItem={(post) => (
-          <PostCard post={post} onOpen={() => navigation.navigate('Moment', { postId: post.id })} />
-        )}
+        renderItem={(post) =>
+          'job' in post ? (
+            <UnsentCard job={post.job} />
+          ) : (
+            <PostCard
+              post={post}
+              onOpen={() => navigation.navigate('Moment', { postId: post.id })}
+            />
+          )
+        }
         empty={
           <EmptyState
             icon="moments"

@@ -6,7 +6,6 @@ import {
   Button,
   EmptyState,
   IconButton,
-  isolate,
   ListRow,
   Screen,
   shortTime,
@@ -15,26 +14,33 @@ import {
   toastError,
   useNow,
 } from '../../components';
+import { useAppNavigation } from '../../navigation/params';
 import { useOpenChat } from '../../navigation/use-open-target';
-import { localFilesOf } from '../../outbox/entry';
 import {
   useAccount,
   useConnection,
   useConversation,
   useOutbox,
-  type OutboxEntry,
+  useUploadProgress,
 } from '../../store';
 import { makeStyles } from '../../theme';
-import { MessageSheet } from '../chat/message/MessageSheet';
-import { summariseMessage } from '../home/summarise-message';
+import { UnsentSheet } from '../chat/message/MessageSheet';
+import {
+  destinationOf,
+  groupJobs,
+  keyOf,
+  reasonsOf,
+  summarise,
+  type JobGroup,
+} from './job-wording';
 
 export function OutboxScreen() {
   const styles = useStyles();
   const { outbox } = useAccount();
   const { offline } = useConnection();
-  const entries = useOutbox();
+  const rows = groupJobs(useOutbox());
   const [menuId, setMenuId] = useState<string>();
-  const menuEntry = entries.find(({ client_id }) => client_id === menuId);
+  const menuRow = rows.find((jobs) => keyOf(jobs) === menuId);
 
   function retryAll() {
     if (offline) toast(`${OFFLINE_MESSAGE}. These will send later.`);
@@ -44,56 +50,68 @@ export function OutboxScreen() {
   return (
     <Screen>
       <AppBar title="Outbox" />
-      {entries.length === 0 ? (
+      {rows.length === 0 ? (
         <EmptyState
           icon="check"
           title="Everything is sent"
-          message="A message that can't go out waits here until it can."
+          message="Anything that can't go out waits here until it can."
         />
       ) : (
         <>
           <FlatList
-            data={entries}
-            keyExtractor={(entry) => entry.client_id}
+            data={rows}
+            keyExtractor={keyOf}
             renderItem={({ item }) => (
-              <UnsentRow entry={item} onMenu={() => setMenuId(item.client_id)} />
+              <UnsentRow jobs={item} onMenu={() => setMenuId(keyOf(item))} />
             )}
           />
           <View style={styles.foot}>
             <Button
               label="Retry all"
               icon="retry"
-              disabled={!entries.some(({ state }) => state === 'failed')}
+              disabled={!rows.some(([{ state }]) => state === 'failed')}
               onPress={retryAll}
             />
           </View>
         </>
       )}
-      {menuEntry && <MessageSheet item={menuEntry} onClose={() => setMenuId(undefined)} />}
+      {menuRow && <UnsentSheet jobs={menuRow} onClose={() => setMenuId(undefined)} />}
     </Screen>
   );
 }
 
-function UnsentRow({ entry, onMenu }: { entry: OutboxEntry; onMenu: () => void }) {
+function UnsentRow({ jobs, onMenu }: { jobs: JobGroup; onMenu: () => void }) {
+  const navigation = useAppNavigation();
   const openChat = useOpenChat();
-  const { conversation_id, body, error } = entry;
-  const groupId = useConversation(conversation_id, ({ group }) => group?.id ?? null);
-  const failed = entry.state === 'failed';
-  const now = useNow();
-  const where = `To ${isolate(entry.chat_name)} · ${shortTime(entry.created_at, now)}`;
+  const [job] = jobs;
+  const chatId = 'conversation_id' in job ? job.conversation_id : '';
+  const groupId = useConversation(chatId, ({ group }) => group?.id ?? null);
+  const fraction = useUploadProgress(jobs);
+  const where = `${destinationOf(jobs)} · ${shortTime(job.created_at, useNow())}`;
+  const failed = job.state === 'failed';
+  const sending = fraction ? `sending · ${Math.round(100 * fraction)}%` : 'sending';
+
+  function open() {
+    if (job.kind === 'post')
+      navigation.navigate('Group', { groupId: job.group_id, screen: 'Moments' });
+    else if (job.kind === 'reply') navigation.navigate('Moment', { postId: job.post_id });
+    else if (job.kind === 'album-photos') navigation.navigate('Album', { albumId: job.album_id });
+    else if (groupId !== undefined) openChat({ conversation_id: chatId, group_id: groupId });
+    else onMenu();
+  }
+
   return (
     <ListRow
-      title={summariseMessage({ deleted: false, body, attachments: localFilesOf(entry) })}
-      subtitle={error ? `${where}\n${error}` : where}
+      title={summarise(jobs)}
+      subtitle={failed ? `${where}\n${reasonsOf(jobs)}` : where}
       trailing={
         <Text variant="micro" color={failed ? 'danger' : 'muted'}>
-          {failed ? 'failed' : 'sending'}
+          {failed ? 'failed' : sending}
         </Text>
       }
-      onPress={
-        groupId === undefined ? onMenu : () => openChat({ conversation_id, group_id: groupId })
-      }
-      actions={<IconButton icon="more" label="Message options" color="muted" onPress={onMenu} />}
+      // The place that a failed post, reply or photo was for may be gone.
+      onPress={failed && job.kind !== 'message' ? onMenu : open}
+      actions={<IconButton icon="more" label="Options" color="muted" onPress={onMenu} />}
     />
   );
 }

@@ -1,8 +1,8 @@
-import { countOf } from '../../components';
 import { useOutbox } from '../../store';
+import { countUnsent } from '../outbox/job-wording';
 
 /** The sentence to put before any step that signs out, or nothing when all was sent. */
 export function useUnsentWarning(): string {
-  const { length } = useOutbox();
-  return length > 0 ? `${countOf(length, 'unsent message')} will be lost. ` : '';
+  const unsent = useOutbox();
+  return unsent.length > 0 ? `${countUnsent(unsent)} will be lost. ` : '';
 }

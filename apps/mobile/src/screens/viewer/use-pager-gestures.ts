@@ -1,6 +1,11 @@
 import { useEffect } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
-import { useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
+import {
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+  type SharedValue,
+} from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { Size } from '../../components/media/grid-layout';
 import { useTheme } from '../../theme';
@@ -8,6 +13,21 @@ import { clamp, DOUBLE_TAP_SCALE, keepInFrame, MAX_SCALE, pageTurn, zoomAround }
 
 /** `position` is the page in view, with a fraction during a swipe. The rest move its photo. */
 export type PagerMotion = Record<'position' | 'scale' | 'x' | 'y', SharedValue<number>>;
+
+/** Places the page at `index`. Only the current one follows the zoom. */
+export function usePageStyle(motion: PagerMotion, index: number, width: number, current: boolean) {
+  const { position, scale, x, y } = motion;
+  return useAnimatedStyle(
+    () => ({
+      transform: [
+        { translateX: (index - position.get()) * width + (current ? x.get() : 0) },
+        { translateY: current ? y.get() : 0 },
+        { scale: current ? scale.get() : 1 },
+      ],
+    }),
+    [index, width, current, position, scale, x, y],
+  );
+}
 
 interface PagerGestureOptions {
   photoId: string;

@@ -1,18 +1,18 @@
 import type { Person } from '@pgc/shared';
 import { useEffect, useRef, useState } from 'react';
 import { ScrollView, type TextInput } from 'react-native';
-import { OFFLINE_MESSAGE } from '../../../api/request-error';
-import { IconButton, MessageBar, Notice, toast, toastError } from '../../../components';
-import { Tray } from '../../../components/media/Tray';
+import { IconButton, MessageBar, Notice } from '../../../components';
 import { useSheetIsOpen } from '../../../components/Sheet';
 import { useAccount, useDraft, useOverallProgress } from '../../../store';
 import { makeStyles } from '../../../theme';
 import { QuoteText } from '../QuoteText';
+import { DraftFiles } from './DraftFiles';
 import { DraftPreview } from './DraftPreview';
-import { completeMention, mentionQueryAt } from './mention-query';
 import { MentionList } from './MentionList';
 import { ProgressStrip, Strip } from './Strip';
+import { completeMention, mentionQueryAt } from './mention-query';
 import { useAttaching } from './use-attaching';
+import { useSend } from './use-send';
 
 export function Composer({
   conversationId,
@@ -22,22 +22,17 @@ export function Composer({
   groupId?: string;
 }) {
   const styles = useStyles();
-  const { socket, drafts } = useAccount();
+  const { drafts } = useAccount();
   const draft = useDraft(conversationId);
-  const { text, files, reply, preparing, update } = draft;
+  const { text, files, reply, update } = draft;
   const attaching = useAttaching(conversationId);
+  const send = useSend(conversationId);
   const uploading = useOverallProgress(conversationId);
   const field = useRef<TextInput>(null);
   // Counted from the end, where it stays right while typing even before the field reports it.
   const [afterCaret, setAfterCaret] = useState(0);
   const mention = groupId ? mentionQueryAt(text, text.length - afterCaret) : null;
   useFocusToReply(field, reply?.id);
-
-  function send() {
-    if (files.length > 0 && socket.isOffline()) toast(`${OFFLINE_MESSAGE}. This will send later.`);
-    attaching.clearRefusals();
-    draft.send().catch(toastError);
-  }
 
   function mentionPerson({ id, display_name: name }: Person) {
     if (!mention) return;
@@ -55,30 +50,13 @@ export function Composer({
             <Notice>Drop photos or documents to attach them</Notice>
           </Strip>
         )}
-        {attaching.refusals.length > 0 && (
-          <Strip dismiss={{ label: 'Dismiss', onPress: attaching.clearRefusals }}>
-            <Notice tone="error">{attaching.refusals.join('\n')}</Notice>
-          </Strip>
-        )}
         {reply && (
           <Strip dismiss={{ label: 'Cancel reply', onPress: () => update({ reply: null }) }}>
             <QuoteText quote={reply} />
           </Strip>
         )}
         <DraftPreview conversationId={conversationId} />
-        {preparing && (
-          <ProgressStrip
-            verb="Preparing"
-            done={preparing.done}
-            total={preparing.total}
-            dismiss={{ label: 'Stop preparing', onPress: draft.cancelPreparing }}
-          />
-        )}
-        {files.length > 0 && (
-          <Strip>
-            <Tray files={files} onRemove={draft.removeFile} />
-          </Strip>
-        )}
+        <DraftFiles draftId={conversationId} />
       </ScrollView>
       {groupId && mention && (
         <MentionList groupId={groupId} typed={mention.typed} onChoose={mentionPerson} />
@@ -94,7 +72,7 @@ export function Composer({
             Math.max(0, drafts.get(conversationId).text.length - nativeEvent.selection.end),
           )
         }
-        canSend={!preparing && (text.trim() !== '' || files.length > 0)}
+        canSend={text.trim() !== '' || files.length > 0}
         onSend={send}
       >
         <IconButton icon="paperclip" label="Attach" color="muted" onPress={attaching.choose} />

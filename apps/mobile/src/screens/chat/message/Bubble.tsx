@@ -3,6 +3,7 @@ import { referrerOf } from '../../../attachments/referrers';
 import { clockTime, LinkedText, Text, toastError, Touchable } from '../../../components';
 import { hasCard, LinkCard } from '../../../components/media/LinkCard';
 import { onSecondaryClick } from '../../../native/desktop-input';
+import { shownFilesOf } from '../../../outbox/job';
 import { useAccount } from '../../../store';
 import { makeStyles } from '../../../theme';
 import { QuoteText } from '../QuoteText';
@@ -15,11 +16,11 @@ const stateNames = { pending: 'sending', failed: 'failed', sent: 'sent', cancell
 function contentOf(item: ChatItem) {
   if (isStored(item)) {
     const { attachments: files, mention_ids: mentionIds, link_preview: link, deleted } = item;
-    return { files, mentionIds, link, deleted, entry: null };
+    return { files, mentionIds, link, deleted, job: null };
   }
-  const files = item.files.map(({ local }) => local);
+  const files = shownFilesOf(item);
   const mentionIds = item.mentions.map(({ id }) => id);
-  return { files, mentionIds, link: null, deleted: false, entry: item };
+  return { files, mentionIds, link: null, deleted: false, job: item };
 }
 
 interface BubbleProps {
@@ -32,17 +33,17 @@ export function Bubble({ item, own, onMenu }: BubbleProps) {
   const styles = useStyles();
   const { outbox } = useAccount();
   const { conversationId, jumpTo } = useChat();
-  const { files, mentionIds, link, deleted, entry } = contentOf(item);
+  const { files, mentionIds, link, deleted, job } = contentOf(item);
   const { body, quote } = item;
   const referrer = isStored(item) ? referrerOf.message(item) : referrerOf.draft(conversationId);
   const card = link && hasCard(link) && link;
-  const retry = () => void outbox.retry(item.client_id).catch(toastError);
+  const retry = () => void (job && outbox.retry(job).catch(toastError));
 
   return (
     <Pressable
       accessible={false}
       tabIndex={-1}
-      onPress={entry?.state === 'failed' ? retry : undefined}
+      onPress={job?.state === 'failed' ? retry : undefined}
       onLongPress={onMenu}
       {...onSecondaryClick(onMenu)}
       style={[
@@ -57,7 +58,7 @@ export function Bubble({ item, own, onMenu }: BubbleProps) {
         </Touchable>
       )}
       {files.length > 0 && (
-        <BubbleFiles files={files} referrer={referrer} entry={entry} onMenu={onMenu} />
+        <BubbleFiles files={files} referrer={referrer} job={job} onMenu={onMenu} />
       )}
       {card && <LinkCard link={card} referrer={referrer} onLongPress={onMenu} />}
       <View style={styles.words}>
@@ -65,7 +66,7 @@ export function Bubble({ item, own, onMenu }: BubbleProps) {
         {body !== '' && <LinkedText body={body} mentionIds={mentionIds} onLongPress={onMenu} />}
         <Text variant="micro" color="muted" align="right">
           {clockTime(item.created_at)}
-          {own && !deleted && ` · ${stateNames[entry?.state ?? 'sent']}`}
+          {own && !deleted && ` · ${stateNames[job?.state ?? 'sent']}`}
         </Text>
       </View>
     </Pressable>

@@ -42,7 +42,7 @@ export const MessageRow = memo(function MessageRow({ row, highlighted }: Message
           {isStored(item) ? (
             item.reactions.length > 0 && <Reactions message={item} own={own} />
           ) : (
-            <UnsentActions entry={item} />
+            <UnsentActions job={item} />
           )}
         </View>
       </FoldedIfBlocked>

@@ -5,18 +5,19 @@ import { copyText } from '../../../native/clipboard';
 import { useAppNavigation } from '../../../navigation/params';
 import { useAccount, useCanModerate } from '../../../store';
 import { AddToAlbumSheet } from '../../albums/AddToAlbumSheet';
+import { jobChoices, type Choice } from '../../outbox/job-choices';
+import { nounOf, type JobGroup } from '../../outbox/job-wording';
 import { isStored, type ChatItem } from '../timeline/rows';
 import { ReactionPicker } from './ReactionPicker';
-import { unsentChoices, type MessageChoice } from './unsent-choices';
 
 const copier = (text: string) => () => void copyText(text).then(() => toast('Copied'), toastError);
 
-function copyChoices(body: string): MessageChoice[] {
+function copyChoices(body: string): Choice[] {
   if (!body) return [];
   const urls = new Set(findLinks(body).map(({ url }) => url));
   return [
     { icon: 'copy', title: 'Copy text', run: copier(body) },
-    ...[...urls].map((url): MessageChoice => ({
+    ...[...urls].map((url): Choice => ({
       icon: 'link',
       title: 'Copy link',
       subtitle: url,
@@ -33,13 +34,13 @@ interface MessageSheetProps {
 
 export function MessageSheet({ item, groupId, onClose }: MessageSheetProps) {
   if (isStored(item)) return <StoredSheet message={item} groupId={groupId} onClose={onClose} />;
-  return <UnsentSheet item={item} onClose={onClose} />;
+  return <UnsentSheet jobs={[item]} onClose={onClose} />;
 }
 
-function UnsentSheet({ item, onClose }: MessageSheetProps & { item: Exclude<ChatItem, Message> }) {
-  const choices = [...copyChoices(item.body), ...unsentChoices(useAccount(), item)];
+export function UnsentSheet({ jobs, onClose }: { jobs: JobGroup; onClose: () => void }) {
+  const choices = [...copyChoices(jobs[0].body), ...jobChoices(useAccount(), jobs)];
   return (
-    <Sheet title="Unsent message" onClose={onClose}>
+    <Sheet title={`Unsent ${nounOf(jobs)}`} onClose={onClose}>
       <Choices choices={choices} onChosen={onClose} />
     </Sheet>
   );
@@ -102,13 +103,7 @@ function StoredSheet({
   );
 }
 
-function Choices({
-  choices,
-  onChosen,
-}: {
-  choices: (MessageChoice | false)[];
-  onChosen: () => void;
-}) {
+function Choices({ choices, onChosen }: { choices: (Choice | false)[]; onChosen: () => void }) {
   return choices.map(
     (choice, index) =>
       choice && (

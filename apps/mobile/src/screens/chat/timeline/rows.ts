@@ -1,10 +1,10 @@
 import { MINUTE, type Message } from '@pgc/shared';
-import type { OutboxEntry } from '../../../outbox/entry';
+import type { MessageJob } from '../../../outbox/jobs/message';
 
 /** After a pause this long, a sender's name is shown again. */
 const RUN_GAP_MS = 10 * MINUTE;
 
-export type ChatItem = Message | OutboxEntry;
+export type ChatItem = Message | MessageJob;
 
 export const isStored = (item: ChatItem): item is Message => 'id' in item;
 
