@@ -1,5 +1,6 @@
+import { DAY } from '@pgc/shared';
 import { expect, test } from 'vitest';
-import { newChat } from '../apps/api/test/chatting';
+import { inChat, newChat } from '../apps/api/test/chatting';
 import { at, newFamily } from '../apps/api/test/family';
 import { makePhoto } from '../apps/api/test/fixtures';
 import {
@@ -67,7 +68,7 @@ test('a request can be withdrawn, or denied', async () => {
   await see(guest, 'No waiting requests');
   const owner = await app.openPhone({ user: ann, path: '/app/activity' });
   await pressInTurn(owner, 'Dan asked to join', 'Deny Dan');
-  await see(owner, 'Nobody is waiting');
+  await see(owner, 'Denied');
   expect((await dan.attempt('getGroup', at(group))).status).toBe(404);
 });
 
@@ -94,9 +95,11 @@ test('an owner appoints, removes, hands over and leaves; the heir deletes by typ
   await press(heir, 'Delete group');
   await field(heir, 'Group name').fill('Wrong');
   await press(heir, 'Delete for everyone');
-  await heir.getByRole('alert').waitFor();
+  await see(heir, "That isn't the group's name");
+  await see(heir, /Type “\W?Family/);
   await field(heir, 'Group name').fill('Family');
   await press(heir, 'Delete for everyone');
+  await see(heir, /Family\W? was deleted/);
   await see(heir, 'No groups yet');
   expect((await cat.attempt('getGroup', at(group))).status).toBe(404);
 });
@@ -130,7 +133,42 @@ test('a pair has one direct thread, which a block closes while folding the group
   await message(annPhone, 'In the group').waitFor();
   await annPhone.goto('/app/settings/blocked');
   await press(annPhone, 'Unblock Ben');
-  await see(annPhone, 'Nobody is blocked');
+  await see(annPhone, 'Unblocked');
   await press(benPhone, 'Retry');
   await see(message(benPhone, 'Hello?'), /· sent$/);
+});
+
+test("viewers skip a blocked person's photo, and its sender takes it out of an album", async () => {
+  const { ann, cat, dan, group, chatId } = await newFamily(app.server);
+  const album = await ann.call('createAlbum', at(group, { title: 'Trip' }));
+  for (const user of [dan, ann]) {
+    const { id } = await user.upload(await makePhoto(), `${user.name}.jpg`);
+    await (await inChat(user, chatId)).say('', { attachment_ids: [id] });
+    await ann.call('addAlbumPhotos', at(album, { photo_ids: [id] }));
+  }
+  await cat.call('block', at(dan));
+  const page = await app.openPhone({ user: cat, path: `/app/shared/${chatId}` });
+  await press(page, 'Photo Ann.jpg');
+  await see(page, '1 of 1');
+  await page.goto(`/app/albums/${album.id}`);
+  await press(page, 'Photo Ann.jpg');
+  await see(page, '1 of 1');
+
+  const sender = await app.openPhone({ user: dan, path: `/app/albums/${album.id}` });
+  await pressInTurn(sender, 'Photo Dan.jpg', 'Delete');
+  await agree(sender, 'Delete');
+  await see(sender, '1 of 1');
+});
+
+test("an erased account's thread has no composer", async () => {
+  const { cat, dan } = await newFamily(app.server);
+  const thread = await dan.call('openDirect', { body: { user_id: cat.id } });
+  await (await inChat(dan, thread.id)).say('Goodbye');
+  await dan.call('requestDeletion', { body: { password: dan.password } });
+  await app.advanceTime(30 * DAY);
+  const page = await app.openPhone({ user: cat, path: `/app/direct/${thread.id}` });
+  await field(page, 'Message').waitFor();
+  await app.server.runJob('erase-accounts');
+  await see(page, 'This account was deleted');
+  expect(await field(page, 'Message').count()).toBe(0);
 });

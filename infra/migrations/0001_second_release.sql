@@ -59,12 +59,16 @@ ALTER TABLE "accounts" ADD COLUMN "last_active_at" timestamp (3) with time zone;
 ALTER TABLE "pending_sign_ups" ADD COLUMN "invite_code" text;--> statement-breakpoint
 ALTER TABLE "sessions" ADD COLUMN "last_used_at" timestamp (3) with time zone DEFAULT now() NOT NULL;--> statement-breakpoint
 ALTER TABLE "activity" ADD COLUMN "seen" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "album_photos" ADD COLUMN "sender_id" uuid;--> statement-breakpoint
+ALTER TABLE "plans" ADD COLUMN "time_zone" text;--> statement-breakpoint
+ALTER TABLE "plans" ADD COLUMN "revision" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
 ALTER TABLE "post_replies" ADD COLUMN "client_id" uuid;--> statement-breakpoint
 ALTER TABLE "posts" ADD COLUMN "client_id" uuid;--> statement-breakpoint
 ALTER TABLE "files" ADD COLUMN "excerpt" text;--> statement-breakpoint
 ALTER TABLE "invites" ADD COLUMN "sign_ups" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
 ALTER TABLE "memberships" ADD COLUMN "was_denied" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "memberships" ADD COLUMN "invite_id" uuid;--> statement-breakpoint
+ALTER TABLE "conversations" ADD COLUMN "hidden_from" uuid;--> statement-breakpoint
 ALTER TABLE "messages" ADD COLUMN "forwarded" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "messages" ADD COLUMN "edited_at" timestamp (3) with time zone;--> statement-breakpoint
 ALTER TABLE "client_ids" ADD CONSTRAINT "client_ids_user_id_accounts_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."accounts"("user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -72,9 +76,13 @@ ALTER TABLE "epoch_stamps" ADD CONSTRAINT "epoch_stamps_conversation_id_conversa
 CREATE INDEX "change_log_stamp_index" ON "change_log" USING btree ("stamp");--> statement-breakpoint
 CREATE INDEX "change_log_audience_id_stamp_index" ON "change_log" USING btree ("audience_id","stamp");--> statement-breakpoint
 CREATE INDEX "jobs_name_run_at_index" ON "jobs" USING btree ("name","run_at");--> statement-breakpoint
+ALTER TABLE "album_photos" ADD CONSTRAINT "album_photos_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_invite_id_invites_id_fk" FOREIGN KEY ("invite_id") REFERENCES "public"."invites"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "activity_unseen" ON "activity" USING btree ("user_id") WHERE not seen;--> statement-breakpoint
 CREATE INDEX "memberships_invite_id_index" ON "memberships" USING btree ("invite_id");--> statement-breakpoint
+UPDATE "activity" SET "seen" = true;
+--> statement-breakpoint
+UPDATE "album_photos" SET "sender_id" = "files"."uploader_id" FROM "files" WHERE "files"."id" = "album_photos"."file_id" AND "files"."uploader_id" <> "album_photos"."uploader_id";--> statement-breakpoint
 INSERT INTO "jobs" ("name", "key", "payload", "run_at", "created_at")
 SELECT 'link-cards', "message_id", jsonb_build_object('messageId', "message_id"), now(), now()
 FROM "message_links" WHERE "pending";--> statement-breakpoint

@@ -1,6 +1,15 @@
-import { and, eq, gte, inArray, isNull, or } from 'drizzle-orm';
+import { and, desc, eq, gte, inArray, isNull, or } from 'drizzle-orm';
 import type { Db } from '../db/database';
-import { albums, files, memberships, messageAttachments, plans, polls, posts } from '../db/schema';
+import {
+  albums,
+  files,
+  memberships,
+  messageAttachments,
+  messages,
+  plans,
+  polls,
+  posts,
+} from '../db/schema';
 import { notFound } from '../platform/errors';
 import { requireOwnPhotos } from './files';
 import { isActive, membershipOf, type Membership } from './groups';
@@ -34,7 +43,10 @@ export async function requireItem(db: Db, userId: string, { kind, id, part }: It
   return access;
 }
 
-/** Each must be a photo from this chat or an upload of the caller's own. Holds off the sweep. */
+/**
+ * Each must be a photo from this chat or an upload of the caller's own. Holds off the sweep, and
+ * returns who first sent each of those from the chat.
+ */
 export async function requireAlbumPhotos(
   db: Db,
   userId: string,
@@ -42,11 +54,14 @@ export async function requireAlbumPhotos(
   photoIds: string[],
 ) {
   const inChat = await db
-    .select({ id: files.id })
+    .select({ id: files.id, senderId: messages.senderId })
     .from(messageAttachments)
+    .innerJoin(messages, eq(messages.id, messageAttachments.messageId))
     .innerJoin(files, and(eq(files.id, messageAttachments.fileId), eq(files.kind, 'photo')))
     .where(and(eq(messageAttachments.conversationId, conversationId), inArray(files.id, photoIds)))
+    .orderBy(desc(messages.seq))
     .for('key share', { of: files });
   const rest = photoIds.filter((id) => !inChat.some((photo) => photo.id === id));
   await requireOwnPhotos(db, userId, rest);
+  return new Map(inChat.map(({ id, senderId }) => [id, senderId]));
 }

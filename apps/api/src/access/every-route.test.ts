@@ -116,6 +116,7 @@ const table = {
     ({ seat, applicant }) => ({ params: seat(applicant), body: { approve: true } }),
   ],
   listMyRequests: [ANYONE, none],
+  getStanding: [ANYONE, onGroup()],
   withdrawRequest: [[404, OK, 404, 404, 404, 404], onGroup()],
 
   catchUp: [
@@ -168,6 +169,7 @@ const table = {
   listPlans: [MEMBERS, onGroup()],
   getPlan: [MEMBERS, onA('plan')],
   answerPlan: [MEMBERS, onA('plan', { answer: 'going' })],
+  updatePlan: [ADMINS, onA('plan', { location: 'Park' })],
   deletePlan: [ADMINS, onA('plan')],
   createPoll: [MEMBERS, onGroup(POLL)],
   listPolls: [MEMBERS, onGroup()],
@@ -190,6 +192,8 @@ const table = {
   deleteAlbumPhoto: [ADMINS, onA('albumPhoto')],
 
   listActivity: [ANYONE, afterNews],
+  countUnseenActivity: [ANYONE, none],
+  markActivitySeen: [ANYONE, only({ through: PLAN.starts_at })],
   getNotificationPrefs: [ANYONE, none],
   updateNotificationPrefs: [ANYONE, only({ polls: false })],
   muteGroup: [MEMBERS, onGroup({ muted: true })],
@@ -244,7 +248,9 @@ test('the table holds every route and frame that needs a session', async () => {
   const guarded = routes.filter(({ isPublic }) => !isPublic).map(routeOf);
   expect(Object.keys(everything).sort()).toEqual([...guarded, ...frames].sort());
   for (const { path } of routes.filter(({ isPublic }) => isPublic)) {
-    expect(path).toMatch(/^\/(auth\/(signup|signin|verify|reset)\b|health$|server$)/);
+    expect(path).toMatch(
+      /^\/(auth\/(signup|signin|verify|reset)\b|invites\/inspect$|health$|server$)/,
+    );
   }
 });
 

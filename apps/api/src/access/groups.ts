@@ -37,9 +37,9 @@ export async function requireOwner(db: Db, userId: string, groupId: string) {
   return membership;
 }
 
-export function requireAuthorOrAdmin(member: Membership, authorId: string): void {
+export function requireAuthorOrAdmin(member: Membership, authorId: string, verb = 'delete'): void {
   if (member.userId !== authorId && !isAdmin(member))
-    throw forbidden('Only an admin can delete what someone else added');
+    throw forbidden(`Only an admin can ${verb} what someone else added`);
 }
 
 export function requireRankOver(admin: Membership, target: Membership): void {

@@ -1,5 +1,5 @@
 import { endpoints } from '@pgc/shared';
-import { answerPlan, createPlan, deletePlan } from '../features/plans/plans';
+import { answerPlan, createPlan, deletePlan, updatePlan } from '../features/plans/plans';
 import { getPlan, listPlans } from '../features/plans/read-plans';
 import type { Routes } from '../http/router';
 
@@ -11,6 +11,9 @@ export const planRoutes: Routes = (router, ctx) => {
     listPlans(ctx, caller.userId, params.id, query),
   );
   router.serve(endpoints.getPlan, ({ caller, params }) => getPlan(ctx, caller.userId, params.id));
+  router.serve(endpoints.updatePlan, ({ caller, params, body }) =>
+    updatePlan(ctx, caller.userId, params.id, body),
+  );
   router.serve(endpoints.answerPlan, ({ caller, params, body }) =>
     answerPlan(ctx, { ...caller, sequence: body.sequence }, params.id, body.answer),
   );

@@ -12,6 +12,7 @@ import { accountPrefix } from '../storage/keys';
 import { createChats } from '../sync/chats';
 import { createLists } from '../sync/lists';
 import { createPeople } from '../sync/people';
+import { createWatchedStories } from '../sync/watched-stories';
 import { repeatOnReconnect } from '../ws/repeat-on-reconnect';
 import { createSocket } from '../ws/socket';
 import type { Timings } from '../ws/timings';
@@ -136,6 +137,7 @@ export async function openAccount(options: AccountOptions) {
     uploader,
     fileCache,
     push,
+    watchedStories: createWatchedStories(cache),
     refresh: () => refreshEverything(parts),
     refreshTopics: (topics: Topic[]) => lists.refreshTopics(topics),
     async close(erase: 'nothing' | 'cache' | 'everything') {

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { UPLOAD_PATH } from '@pgc/shared';
 import { View } from 'react-native';
 import { OFFLINE_MESSAGE } from '../api/request-error';
 import { useConnection, usePictureUpload } from '../store';
@@ -14,28 +14,21 @@ import { toast } from './toast';
 interface PictureFieldProps {
   name: string;
   savedUrl: string | null;
-  /** Gets the id of the uploaded photo, or null when the picture is removed. */
+  /** The id of a newly uploaded photo, null once the picture is removed, and else undefined. */
+  value: string | null | undefined;
   onChange: (photoId: string | null) => void;
 }
 
-export function PictureField({ name, savedUrl, onChange }: PictureFieldProps) {
+export function PictureField({ name, savedUrl, value, onChange }: PictureFieldProps) {
   const styles = useStyles();
-  const [url, setUrl] = useState(savedUrl);
+  const url = value === undefined ? savedUrl : value && `${UPLOAD_PATH}/${value}/thumbnail`;
   const { offline } = useConnection();
-  const { stage, start, cancel } = usePictureUpload((photo) => {
-    setUrl(photo.thumbnail_url);
-    onChange(photo.id);
-  });
+  const { stage, start, cancel } = usePictureUpload((photo) => onChange(photo.id));
   const picker = useFilePicker({
     title: 'Choose a photo',
     photoLimit: 1,
     onPicked: ([picked]) => void (picked && start(picked)),
   });
-
-  function remove() {
-    setUrl(null);
-    onChange(null);
-  }
 
   return (
     <View style={styles.field}>
@@ -48,7 +41,9 @@ export function PictureField({ name, savedUrl, onChange }: PictureFieldProps) {
           compact
           onPress={() => (offline ? toast(OFFLINE_MESSAGE) : picker.choose())}
         />
-        {url && <Button label="Remove photo" variant="bare" compact onPress={remove} />}
+        {url && (
+          <Button label="Remove photo" variant="bare" compact onPress={() => onChange(null)} />
+        )}
       </View>
       {picker.sheet}
       {stage && 'fraction' in stage && (

@@ -65,6 +65,7 @@ const signedIn: Paths = {
   NewAlbum: `${group}/albums/new`,
   Moment: 'app/moments/:postId',
   Plan: 'app/plans/:planId',
+  EditPlan: 'app/plans/:planId/edit',
   Poll: 'app/polls/:pollId',
   Album: 'app/albums/:albumId',
   Shared: 'app/shared/:conversationId',

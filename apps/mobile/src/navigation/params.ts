@@ -62,6 +62,7 @@ export type StackParams = {
   NewPost: InGroup & { kind: 'update' | 'story' };
   Stories: InGroup & { postId: string };
   Plan: { planId: string };
+  EditPlan: { planId: string };
   NewPlan: InGroup;
   Poll: { pollId: string };
   NewPoll: InGroup;

@@ -18,6 +18,7 @@ import { MomentScreen } from './moments/MomentScreen';
 import { NewPostScreen } from './moments/NewPostScreen';
 import { StoriesScreen } from './moments/StoriesScreen';
 import { OutboxScreen } from './outbox/OutboxScreen';
+import { EditPlanScreen } from './plans/EditPlanScreen';
 import { NewPlanScreen } from './plans/NewPlanScreen';
 import { PlanScreen } from './plans/PlanScreen';
 import { NewPollScreen } from './polls/NewPollScreen';
@@ -56,6 +57,7 @@ export const signedInScreens: Screens = {
   NewPost: NewPostScreen,
   Stories: StoriesScreen,
   Plan: PlanScreen,
+  EditPlan: EditPlanScreen,
   NewPlan: NewPlanScreen,
   Poll: PollScreen,
   NewPoll: NewPollScreen,

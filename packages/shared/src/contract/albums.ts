@@ -18,7 +18,7 @@ export const Album = z.object({
   group_id: id,
   author_id: id,
   title: z.string(),
-  /** The newest photo. */
+  /** The newest photo that is not from someone whom the caller has blocked. */
   cover: Attachment.nullable(),
   photo_count: z.int(),
   created_at: instant,
@@ -31,6 +31,8 @@ export const AlbumPhoto = z.object({
   position: z.int(),
   photo: Attachment,
   uploader_id: id,
+  /** Who sent it to the chat, or else whoever added it. */
+  sender_id: id,
   created_at: instant,
 });
 export type AlbumPhoto = z.infer<typeof AlbumPhoto>;
@@ -58,7 +60,7 @@ export const albumEndpoints = {
     params: byId,
     query: pageQuery,
     response: pageOf(Album),
-    topics,
+    topics: [...topics, 'blocks'],
   },
   getAlbum: {
     method: 'GET',
@@ -95,7 +97,7 @@ export const albumEndpoints = {
   deleteAlbumPhoto: {
     method: 'DELETE',
     path: '/album-photos/:id',
-    summary: 'Take a photo out of its album (who added it, or admins)',
+    summary: 'Take a photo out of its album (who added or sent it, or admins)',
     params: byId,
   },
 } as const satisfies Endpoints;

@@ -12,6 +12,7 @@ export const Conversation = z.object({
   group: GroupLabel.extend({ role: Role }).nullable(),
   /** The other person in a direct thread. */
   peer: Person.nullable(),
+  peer_erased: z.boolean(),
   /** The rest of this object reflects exactly the changes up to this stamp. */
   stamp: z.int(),
   read_seq: z.int(),
@@ -30,12 +31,22 @@ export function checksum(text: string): number {
 }
 
 /** The rest of a conversation follows from these, and from whom its reader has blocked. */
-export type ConversationState = Pick<Conversation, 'id' | 'stamp' | 'read_seq' | 'group' | 'peer'>;
+export type ConversationState = Pick<
+  Conversation,
+  'id' | 'stamp' | 'read_seq' | 'group' | 'peer' | 'peer_erased'
+>;
 
-export function conversationChecksum({ id, stamp, read_seq, group, peer }: ConversationState) {
+export function conversationChecksum({
+  id,
+  stamp,
+  read_seq,
+  group,
+  peer,
+  peer_erased,
+}: ConversationState) {
   const label = group
     ? [group.name, group.photo_url, group.role]
-    : [peer?.display_name, peer?.avatar_url];
+    : [peer?.display_name, peer?.avatar_url, peer_erased];
   return checksum([stamp, read_seq, ...label, id].join('\n'));
 }
 

@@ -42,7 +42,7 @@ export const ServerFrame = z.discriminatedUnion('type', [
     reactions: z.array(Reaction),
   }),
   frame('read.changed', { conversation_id: id, read_seq: z.int() }),
-  frame('member.removed', { group_id: id, user_id: id }),
+  frame('member.removed', { group_id: id, user_id: id, group_deleted: z.boolean().optional() }),
   frame('changed', ChangeEvent.shape),
   frame('notification', { notification: NotificationPayload }),
   frame('pong', {}),

@@ -29,23 +29,45 @@ export const Plan = z.object({
   ended: z.boolean(),
   location: z.string().nullable(),
   note: z.string().nullable(),
+  /** That of the device on which it was made. */
+  time_zone: z.string().nullable(),
+  /** How often it has been edited. */
+  revision: z.int(),
+  answers: z.array(z.object({ user_id: id, answer: RsvpAnswer })),
   counts: z.record(RsvpAnswer, z.int()),
   my_answer: RsvpAnswer.nullable(),
 });
 export type Plan = z.infer<typeof Plan>;
 
-export const PlanForm = z
-  .object({
-    title: requiredLine('The title', limits.planTitle),
-    starts_at: instant,
-    ends_at: instant.nullish(),
-    location: trimmedText('The location', limits.planLocation).nullish(),
-    note: trimmedText('The note', limits.planNote).nullish(),
+function isTimeZone(timeZone: string): boolean {
+  try {
+    return Boolean(new Intl.DateTimeFormat('en', { timeZone }));
+  } catch {
+    return false;
+  }
+}
+
+const planFields = z.object({
+  title: requiredLine('The title', limits.planTitle),
+  starts_at: instant,
+  ends_at: instant.nullish(),
+  location: trimmedText('The location', limits.planLocation).nullish(),
+  note: trimmedText('The note', limits.planNote).nullish(),
+});
+
+export const ENDS_TOO_EARLY = 'The end must come after the start';
+
+export const PlanForm = planFields
+  .extend({
+    /** An IANA name. One that the server does not know is dropped, since a device may be newer. */
+    time_zone: trimmedText('The time zone', 100)
+      .nullish()
+      .overwrite((zone) => (zone && isTimeZone(zone) ? zone : null)),
     client_id: clientId,
   })
   .refine((plan) => !plan.ends_at || Date.parse(plan.ends_at) > Date.parse(plan.starts_at), {
     path: ['ends_at'],
-    error: 'The end must come after the start',
+    error: ENDS_TOO_EARLY,
   });
 
 const topics = ['plans', 'people', 'members'] as const;
@@ -75,6 +97,14 @@ export const planEndpoints = {
     params: byId,
     response: Plan,
     topics,
+  },
+  updatePlan: {
+    method: 'PATCH',
+    path: '/plans/:id',
+    summary: 'Edit a plan, which keeps its answers and tells the group (its author, or admins)',
+    params: byId,
+    body: planFields.partial(),
+    response: Plan,
   },
   answerPlan: {
     method: 'PUT',

@@ -8,7 +8,7 @@ import {
   unique,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { userReference } from './accounts';
+import { userReference, users } from './accounts';
 import { cascade, instant, primaryId } from './columns';
 import { fileReference } from './files';
 import { groupReference } from './groups';
@@ -75,6 +75,8 @@ export const plans = pgTable(
     endsAt: instant(),
     location: text(),
     note: text(),
+    timeZone: text(),
+    revision: integer().notNull().default(0),
   },
   (table) => [index().on(table.groupId, table.startsAt, table.id)],
 );
@@ -147,6 +149,8 @@ export const albumPhotos = pgTable(
     /** Rises as photos are added, so that those added together keep their order. */
     position: integer().notNull(),
     uploaderId: userReference(),
+    /** For a photo from the chat, who first sent it there. */
+    senderId: uuid().references(() => users.id),
     createdAt: instant().notNull(),
   },
   (table) => [

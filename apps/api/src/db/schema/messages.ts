@@ -23,6 +23,8 @@ export const conversations = pgTable(
     /** A direct thread's two people, the lower id first. */
     userA: uuid().references(() => users.id),
     userB: uuid().references(() => users.id),
+    /** Whoever of the two has not opened the thread. It is listed for them from its first message. */
+    hiddenFrom: uuid(),
     stamp: counter().notNull().default(0),
     /** Rises with every change that could alter the result of a send; see `lockConversation`. */
     rosterVersion: counter().notNull().default(0),

@@ -1,6 +1,7 @@
-import { and, desc, eq, inArray, ne } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNotNull, ne } from 'drizzle-orm';
 import { findMembership, isActive, membershipOf } from '../../access/groups';
 import {
+  accounts,
   albumPhotos,
   albums,
   files,
@@ -19,13 +20,21 @@ import { assignRole, endMembership } from '../groups/membership';
 import { erasePosts } from '../moments/posts';
 import { eraseReplies } from '../moments/responses';
 
-/** The longest-serving admin, else the longest-serving member. */
+/**
+ * The longest-serving admin, else member. Those who await deletion come last: they own the group
+ * only rather than lose it, since they may yet return.
+ */
 async function findSuccessor({ tx, groupId }: GroupChange) {
   const [successor] = await tx
-    .select()
+    .select({ userId: memberships.userId })
     .from(memberships)
+    .innerJoin(accounts, eq(accounts.userId, memberships.userId))
     .where(and(eq(memberships.groupId, groupId), isActive, ne(memberships.role, 'owner')))
-    .orderBy(desc(eq(memberships.role, 'admin')), memberships.joinedAt)
+    .orderBy(
+      isNotNull(accounts.deletionRequestedAt),
+      desc(eq(memberships.role, 'admin')),
+      memberships.joinedAt,
+    )
     .limit(1);
   return successor;
 }

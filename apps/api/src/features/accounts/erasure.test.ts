@@ -4,7 +4,7 @@ import { PgTable } from 'drizzle-orm/pg-core';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { inChat } from '../../../test/chatting';
 import { at, isErased, newFamily, quickUser, uploadPhoto } from '../../../test/family';
-import { newGroup, startServer, type TestServer } from '../../../test/harness';
+import { clientOf, newGroup, startServer, type TestServer } from '../../../test/harness';
 import * as schema from '../../db/schema';
 
 let server: TestServer;
@@ -89,7 +89,7 @@ test('erasure removes profile, files, moments and memberships; plans and polls s
 
   for (const photo of photos) expect(await isErased(server, photo)).toBe(true);
   expect(await tablesHolding('Private ')).toEqual([]);
-  expect(await tablesHolding(ben.id)).toEqual(['albums', 'plans', 'polls', 'users']);
+  expect(await tablesHolding(ben.id)).toEqual(['albums', 'change_log', 'plans', 'polls', 'users']);
   const deletedUser = { id: ben.id, display_name: 'Deleted user', avatar_url: null };
   expect((await ann.call('getPlan', at(plan))).author).toEqual(deletedUser);
   expect((await ann.call('getPoll', at(poll))).author).toEqual(deletedUser);
@@ -133,7 +133,10 @@ test('a direct thread becomes read-only, and goes when both people have', async 
   const survivor = await inChat(cat, thread.id);
   await survivor.say('Between the two of us');
   await erase(dan);
-  expect((await survivor.summary()).peer.display_name).toBe('Deleted user');
+  expect(await survivor.summary()).toMatchObject({
+    peer: { display_name: 'Deleted user' },
+    peer_erased: true,
+  });
   expect((await survivor.say()).type).toBe('message.rejected');
   await erase(cat);
   expect(await tablesHolding('Between the two of us')).toEqual([]);
@@ -153,5 +156,23 @@ test('a group passes to its longest-serving admin, else member, and goes when em
   await erase(dan);
   expect(await ownerId()).toBe(ben.id);
   await erase(ben, cat);
-  expect(await tablesHolding(group.id)).toEqual([]);
+  expect(await tablesHolding(group.id)).toEqual(['change_log']);
+});
+
+test('someone who awaits deletion is passed over as the next owner', async () => {
+  const { ann, ben, cat, group } = await newFamily(server);
+  await askToDelete(ben);
+  const refusal = await ann.attempt('transferGroup', at(group, { user_id: ben.id }));
+  expect(refusal.status).toBe(409);
+  expect(JSON.stringify(refusal.body)).not.toMatch(/delet/i);
+
+  await askToDelete(ann);
+  server.clock.advance(DAY);
+  const { token } = await server.call('signIn', {
+    body: { email: ben.email, password: ben.password },
+  });
+  await askToDelete({ ...ben, ...clientOf(server.url, token) });
+  server.clock.advance(29 * DAY);
+  await server.runJob('erase-accounts');
+  expect((await cat.call('getGroup', at(group))).owner_id).toBe(cat.id);
 });

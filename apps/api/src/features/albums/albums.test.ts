@@ -58,3 +58,18 @@ test("its author cannot delete an album that holds someone else's photo; an admi
   const own = await cat.call('createAlbum', { params, body: { title: 'Mine' } });
   expect((await cat.attempt('deleteAlbum', at(own))).status).toBe(204);
 });
+
+test("a chat photo stays its sender's: theirs to remove, and no cover for who blocked them", async () => {
+  const { ann, cat, dan, chatId, album, add } = await newAlbum();
+  const [own, sent] = [await uploadPhoto(cat), await uploadPhoto(dan)];
+  await (await inChat(dan, chatId)).say('', { attachment_ids: [sent.id] });
+  await add(cat, own, sent);
+  await ann.call('block', at(dan));
+  const coverFor = async (user) => (await user.call('getAlbum', at(album))).cover.id;
+  expect([await coverFor(ann), await coverFor(cat)]).toEqual([own.id, sent.id]);
+
+  const [his, hers] = (await dan.call('listAlbumPhotos', at(album))).items;
+  expect(his).toMatchObject({ uploader_id: cat.id, sender_id: dan.id });
+  expect((await dan.attempt('deleteAlbumPhoto', at(hers))).status).toBe(403);
+  expect((await dan.attempt('deleteAlbumPhoto', at(his))).status).toBe(204);
+});

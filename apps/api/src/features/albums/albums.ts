@@ -1,7 +1,8 @@
 import type { Album, Page } from '@pgc/shared';
-import { and, desc, eq, inArray } from 'drizzle-orm';
+import { and, desc, eq, inArray, sql } from 'drizzle-orm';
 import { requireItem } from '../../access/content';
 import { requireAuthorOrAdmin, requireMember } from '../../access/groups';
+import { hasNotBlocked } from '../../access/people';
 import type { Context } from '../../context';
 import { createOnce } from '../../db/create-once';
 import type { Db } from '../../db/database';
@@ -13,12 +14,13 @@ import { changeItem } from '../groups/change-item';
 import type { BodyOf } from '../inputs';
 import { toAttachment } from '../media/attachment';
 
-function selectAlbums(db: Db) {
+function selectAlbums(db: Db, callerId: string) {
   const isInAlbum = eq(albumPhotos.albumId, albums.id);
+  const sender = sql`coalesce(${albumPhotos.senderId}, ${albumPhotos.uploaderId})`;
   const newestPhoto = db
     .select({ fileId: albumPhotos.fileId })
     .from(albumPhotos)
-    .where(isInAlbum)
+    .where(and(isInAlbum, hasNotBlocked(callerId, sender)))
     .orderBy(desc(albumPhotos.position))
     .limit(1);
   return db
@@ -41,8 +43,8 @@ function toAlbum({ album, cover, photoCount }: AlbumRow): Album {
   };
 }
 
-export async function readAlbums(ctx: Context, _callerId: string, ids: string[]) {
-  return (await selectAlbums(ctx.db).where(inArray(albums.id, ids))).map(toAlbum);
+export async function readAlbums(ctx: Context, callerId: string, ids: string[]) {
+  return (await selectAlbums(ctx.db, callerId).where(inArray(albums.id, ids))).map(toAlbum);
 }
 
 export async function getAlbum(ctx: Context, callerId: string, id: string): Promise<Album> {
@@ -60,7 +62,7 @@ export async function listAlbums(
 ): Promise<Page<Album>> {
   await requireMember(ctx.db, callerId, groupId);
   const keys = keyset([albums.createdAt, albums.id], 'desc', cursor);
-  const rows = await selectAlbums(ctx.db)
+  const rows = await selectAlbums(ctx.db, callerId)
     .where(and(eq(albums.groupId, groupId), keys.where))
     .orderBy(...keys.orderBy)
     .limit(keys.limit);

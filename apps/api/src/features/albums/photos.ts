@@ -28,6 +28,7 @@ function toAlbumPhoto({ entry, file }: PhotoRow): AlbumPhoto {
     position: entry.position,
     photo: toAttachment(file),
     uploader_id: entry.uploaderId,
+    sender_id: entry.senderId ?? entry.uploaderId,
     created_at: entry.createdAt.toISOString(),
   };
 }
@@ -61,7 +62,7 @@ export function addAlbumPhotos(
 ) {
   return changeItem(ctx, callerId, { kind: 'album', id: albumId }, async (change) => {
     const { tx, now, conversationId } = change;
-    await requireAlbumPhotos(tx, callerId, conversationId, photoIds);
+    const senders = await requireAlbumPhotos(tx, callerId, conversationId, photoIds);
     const { last } = single(
       await tx
         .select({ last: max(albumPhotos.position) })
@@ -73,6 +74,7 @@ export function addAlbumPhotos(
       fileId,
       position: (last ?? 0) + 1 + index,
       uploaderId: callerId,
+      senderId: senders.get(fileId),
       createdAt: now,
     }));
     const added = await tx.insert(albumPhotos).values(entries).onConflictDoNothing().returning();
@@ -91,11 +93,13 @@ export async function eraseAlbumPhotos(change: GroupChange, which: SQL | undefin
 }
 
 export async function deleteAlbumPhoto(ctx: Context, callerId: string, id: string) {
-  const [entry] = await ctx.db.select().from(albumPhotos).where(eq(albumPhotos.id, id));
-  if (!entry) throw notFound('photo');
+  const [row] = await selectPhotos(ctx.db).where(eq(albumPhotos.id, id));
+  if (!row) throw notFound('photo');
+  const { entry, file } = row;
+  const sentIt = callerId === entry.senderId || callerId === file.uploaderId;
   const album = { kind: 'album', id: entry.albumId, part: 'photo' } as const;
   await changeItem(ctx, callerId, album, async (change, { member }) => {
-    requireAuthorOrAdmin(member, entry.uploaderId);
+    if (!sentIt) requireAuthorOrAdmin(member, entry.uploaderId);
     await eraseAlbumPhotos(change, eq(albumPhotos.id, id));
   });
 }

@@ -21,6 +21,7 @@ describe('the list of chats', () => {
   test('shows groups and direct threads as each person sees them', async () => {
     const { ann, ben, group } = await newChat(server);
     await openDirect(ann, ben);
+    await openDirect(ben, ann);
     await ann.say('old');
     await ann.say('new');
     for (const [me, other, role, unread_count] of [
@@ -103,6 +104,16 @@ describe('unread counts', () => {
 });
 
 describe('direct threads', () => {
+  test('reach the other person only with their first message', async () => {
+    const { ann, ben } = await newChat(server);
+    const threadsOf = async (user) =>
+      (await user.call('listConversations')).items.filter(({ kind }) => kind === 'direct');
+    const { id } = await openDirect(ann, ben);
+    expect([await threadsOf(ann), await threadsOf(ben)]).toMatchObject([[{ id }], []]);
+    await (await inChat(ann, id)).say();
+    expect(await threadsOf(ben)).toMatchObject([{ id, unread_count: 1 }]);
+  });
+
   test('two first messages at once land in one thread', async () => {
     const { ann, ben } = await newChat(server);
     async function greet(from, to) {

@@ -41,19 +41,21 @@ export async function openDirect(ctx: Context, userId: string, otherId: string) 
   const [userA, userB] = userId < otherId ? [userId, otherId] : [otherId, userId];
   const findThread = () =>
     ctx.db
-      .select({ id: conversations.id })
+      .select({ id: conversations.id, hiddenFrom: conversations.hiddenFrom })
       .from(conversations)
       .where(and(eq(conversations.userA, userA), eq(conversations.userB, userB)));
 
-  let [thread] = await findThread();
-  if (!thread) {
+  const [existing] = await findThread();
+  if (!existing) {
     await requireContact(ctx.db, userId, otherId);
     await ctx.db
       .insert(conversations)
-      .values({ userA, userB, createdAt: ctx.clock.now() })
+      .values({ userA, userB, hiddenFrom: otherId, createdAt: ctx.clock.now() })
       .onConflictDoNothing();
-    thread = single(await findThread());
-    announce(ctx.bus, [userA, userB], { type: 'changed', topics: ['conversations'] });
   }
-  return getConversation(ctx, userId, thread.id);
+  const { id, hiddenFrom } = existing ?? single(await findThread());
+  if (hiddenFrom === userId)
+    await ctx.db.update(conversations).set({ hiddenFrom: null }).where(eq(conversations.id, id));
+  announce(ctx.bus, [userId], { type: 'changed', topics: ['conversations'] });
+  return getConversation(ctx, userId, id);
 }

@@ -6,6 +6,7 @@ import type { Db } from '../../db/database';
 import { keyset } from '../../db/paging';
 import { fixedLimit, isAmong, preparedOnce } from '../../db/prepared';
 import {
+  accounts,
   conversations,
   groups,
   memberships,
@@ -23,11 +24,17 @@ const reader = sql.placeholder('userId');
 const readSeq = sql`coalesce(${readMarkers.seq}, 0)`;
 const peerId = sql`coalesce(nullif(${conversations.userA}, ${reader}), ${conversations.userB})`;
 
+const isListed = sql`not exists (
+  select from ${conversations} thread
+  where thread.id = ${participants.conversationId} and thread.hidden_from = ${reader} and thread.stamp = 0)`;
+const peerErased = sql<boolean>`${users.id} is not null
+  and not exists (select from ${accounts} account where account.user_id = ${users.id})`;
+
 const mineAmong = (db: Db, which?: SQL) =>
   db
     .select({ id: participants.conversationId })
     .from(participants)
-    .where(and(eq(participants.userId, reader), which))
+    .where(and(eq(participants.userId, reader), isListed, which))
     .$dynamic();
 
 /** Each conversation's state as its reader sees it, with one `detail` that the caller works out. */
@@ -41,6 +48,7 @@ function selectStates<Detail>(db: Db, ids: ReturnType<typeof mineAmong>, detail:
       group: groupLabelColumns,
       role: memberships.role,
       peer: personColumns,
+      peerErased,
       readSeq: readSeq.mapWith(Number),
       detail,
     })
@@ -92,6 +100,7 @@ function toState({
     id: row.id,
     group: group && role && { ...toGroupLabel(group), role },
     peer: peer && toPerson(peer),
+    peer_erased: row.peerErased,
     stamp: row.stamp,
     read_seq: row.readSeq,
   };

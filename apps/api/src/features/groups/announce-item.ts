@@ -4,28 +4,33 @@ import type { GroupChange } from './change-group';
 import { notifyGroup } from './notify-group';
 import { recordGroupActivity } from './record-activity';
 
-interface NewItem {
+interface AnnouncedItem {
   kind: 'plan' | 'poll';
   id: string;
   actorId: string;
   heading: string;
+  edited?: boolean;
 }
 
-/** Puts a new plan or poll into the members' lists, Activity and notifications. */
+/** Puts a new poll, or a new or edited plan, into the members' lists, Activity and notifications. */
 export async function announceItem(
   ctx: Context,
   change: GroupChange,
-  item: NewItem,
+  item: AnnouncedItem,
 ): Promise<void> {
-  const { kind, id, actorId, heading } = item;
+  const { kind, id, actorId, heading, edited } = item;
   const reference = kind === 'plan' ? { planId: id } : { pollId: id };
   change.itemChanged({ kind, id });
-  await recordGroupActivity(ctx, change, { kind, actorId, ...reference });
+  await recordGroupActivity(ctx, change, {
+    kind: edited ? 'plan_changed' : kind,
+    actorId,
+    ...reference,
+  });
   notifyGroup(ctx, change, {
     id,
     type: `${kind}s`,
     actorId,
-    action: `added a ${kind}: ${excerpt(heading)}`,
+    action: `${edited ? 'changed' : 'added'} a ${kind}: ${excerpt(heading)}`,
     target: { kind, group_id: change.groupId, id },
   });
 }

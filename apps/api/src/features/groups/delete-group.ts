@@ -55,7 +55,10 @@ export async function eraseGroup(change: GroupChange): Promise<void> {
   await tx.delete(groups).where(eq(groups.id, groupId));
 
   for (const { userId } of affected.filter(({ state }) => state === 'active'))
-    change.broadcast({ type: 'member.removed', group_id: groupId, user_id: userId }, [userId]);
+    change.broadcast(
+      { type: 'member.removed', group_id: groupId, user_id: userId, group_deleted: true },
+      [userId],
+    );
   const affectedIds = affected.map(({ userId }) => userId);
   change.invalidate(MEMBERSHIP_TOPICS, affectedIds);
 }

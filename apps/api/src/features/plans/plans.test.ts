@@ -63,3 +63,39 @@ test('plans under way are still upcoming', async () => {
   expect(await titles()).toEqual(['holiday', 'justBegun', 'later']);
   expect(await titles('past')).toEqual(['lunch', 'yesterday']);
 });
+
+test('an edit changes the fields that it names, keeps the answers, and tells the group once', async () => {
+  const { ben, cat, dan, group } = await newFamily(server);
+  const form = {
+    title: 'Picnic',
+    starts_at: '2999-06-01T10:00:00.000Z',
+    ends_at: '2999-06-01T12:00:00.000Z',
+    note: 'Bring a rug',
+    time_zone: 'Asia/Tokyo',
+  };
+  const plan = await cat.call('createPlan', at(group, form));
+  await dan.call('answerPlan', at(plan, { answer: 'maybe' }));
+  await dan.call('registerDevice', { body: { push_token: 'local', platform: 'test' } });
+  const socket = await dan.connect();
+
+  await cat.call('updatePlan', at(plan, { title: 'Lunch' }));
+  expect((await socket.next('notification')).notification.body).toBe('Cat changed a plan: Lunch');
+  for (let round = 0; round < 2; round++) await ben.call('updatePlan', at(plan, { note: null }));
+  await expect(cat.call('updatePlan', at(plan, { starts_at: form.ends_at }))).rejects.toMatchObject(
+    { field: 'ends_at' },
+  );
+  expect(await cat.call('getPlan', at(plan))).toMatchObject({
+    ...form,
+    title: 'Lunch',
+    note: null,
+    revision: 2,
+    answers: [{ user_id: dan.id, answer: 'maybe' }],
+  });
+  expect(await allPages(dan, 'listActivity')).toMatchObject([
+    { kind: 'plan_changed', actor: { id: ben.id } },
+    { kind: 'plan' },
+  ]);
+  expect(
+    await cat.call('createPlan', at(group, { ...form, time_zone: 'Mars/Olympus' })),
+  ).toMatchObject({ time_zone: null });
+});

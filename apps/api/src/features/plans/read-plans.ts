@@ -17,19 +17,18 @@ const endTime = sql`coalesce(${plans.endsAt}, ${plans.startsAt} + ${ASSUMED_LENG
 const hasEnded = (now: Date) => sql<boolean>`(${endTime} <= ${now.toISOString()})`;
 
 /** Someone who has left the group is no longer expected. */
-const answerCounts = sql<Partial<Record<RsvpAnswer, number>> | null>`(
-  select json_object_agg(answer, total) from (
-    select given.answer, count(*) as total from ${rsvps} given
-      join ${memberships} on ${memberships.userId} = given.user_id
-    where given.plan_id = ${plans.id} and ${memberships.groupId} = ${plans.groupId} and ${isActive}
-    group by given.answer) totals)`;
+const givenAnswers = sql<Plan['answers']>`(
+  select coalesce(json_agg(
+    json_build_object('user_id', given.user_id, 'answer', given.answer) order by given.user_id), '[]')
+  from ${rsvps} given join ${memberships} on ${memberships.userId} = given.user_id
+  where given.plan_id = ${plans.id} and ${memberships.groupId} = ${plans.groupId} and ${isActive})`;
 
 function selectPlans(db: Db, callerId: string, now: Date) {
   return db
     .select({
       plan: plans,
       author: personColumns,
-      counts: answerCounts,
+      answers: givenAnswers,
       myAnswer: rsvps.answer,
       ended: hasEnded(now),
     })
@@ -40,7 +39,8 @@ function selectPlans(db: Db, callerId: string, now: Date) {
 
 type PlanRow = Awaited<ReturnType<typeof selectPlans>>[number];
 
-function toPlan({ plan, author, counts, myAnswer, ended }: PlanRow): Plan {
+function toPlan({ plan, author, answers, myAnswer, ended }: PlanRow): Plan {
+  const count = (kind: RsvpAnswer) => answers.filter(({ answer }) => answer === kind).length;
   return {
     id: plan.id,
     group_id: plan.groupId,
@@ -51,7 +51,10 @@ function toPlan({ plan, author, counts, myAnswer, ended }: PlanRow): Plan {
     ended,
     location: plan.location,
     note: plan.note,
-    counts: { going: 0, maybe: 0, no: 0, ...counts },
+    time_zone: plan.timeZone,
+    revision: plan.revision,
+    answers,
+    counts: { going: count('going'), maybe: count('maybe'), no: count('no') },
     my_answer: myAnswer,
   };
 }

@@ -1,4 +1,4 @@
-import { endpoints, type Album } from '@pgc/shared';
+import { endpoints, type Album, type AlbumPhoto } from '@pgc/shared';
 import { referrerOf } from '../../attachments/referrers';
 import {
   AppBar,
@@ -20,7 +20,8 @@ import {
   useEndpointMutation,
   usePagedEndpoint,
 } from '../../store';
-import { useViewer, type ViewerAction } from '../viewer/use-viewer';
+import type { ViewerAction } from '../viewer/use-viewer';
+import { useWallViewer } from '../viewer/use-wall-viewer';
 import { AlbumUploads, UnsentTile, useAlbumUploads } from './AlbumUploads';
 
 export function AlbumScreen({ navigation, route }: ScreenProps<'Album'>) {
@@ -44,9 +45,8 @@ function AlbumPhotos({ album, onDeleted }: { album: Album; onDeleted: () => void
     album.author_id === userId && list.items.every((one) => one.uploader_id === userId);
   const upload = useAlbumUploads(album, list);
 
-  function actionsFor(index: number): ViewerAction[] {
-    const item = list.items[index];
-    if (!item || !(canModerate || item.uploader_id === userId)) return [];
+  function actionsFor(item: AlbumPhoto): ViewerAction[] {
+    if (!canModerate && item.uploader_id !== userId && item.sender_id !== userId) return [];
     const question = {
       title: 'Delete this photo?',
       message: 'It leaves the album for everyone.',
@@ -56,13 +56,9 @@ function AlbumPhotos({ album, onDeleted }: { album: Album; onDeleted: () => void
     return [{ icon: 'trash', label: 'Delete', onPress }];
   }
 
-  const openViewer = useViewer({
-    photos: list.items.map((item) => ({
-      ...item.photo,
-      referrer: referrerOf.albumPhoto(item, album),
-    })),
-    hasMore: list.hasMore,
-    loadMore: list.loadMore,
+  const openViewer = useWallViewer(list, {
+    photoOf: (item) => ({ ...item.photo, referrer: referrerOf.albumPhoto(item, album) }),
+    authorOf: (item) => item.sender_id,
     actionsFor,
   });
 
@@ -85,15 +81,15 @@ function AlbumPhotos({ album, onDeleted }: { album: Album; onDeleted: () => void
       <PagedList
         list={{ ...list, items: [...list.items, ...upload.tiles] }}
         numColumns={TILES_ACROSS}
-        renderItem={(item, index) =>
+        renderItem={(item) =>
           'key' in item ? (
             <UnsentTile photo={item} />
           ) : (
             <PhotoTile
               photo={item.photo}
               referrer={referrerOf.albumPhoto(item, album)}
-              authorId={item.uploader_id}
-              onPress={() => openViewer(index)}
+              authorId={item.sender_id}
+              onPress={() => openViewer(item)}
             />
           )
         }

@@ -17,6 +17,7 @@ import { MissingChat } from './MissingChat';
 export function DirectScreen({ navigation, route }: ScreenProps<'Direct'>) {
   const { conversationId, seq } = route.params;
   const peer = useConversation(conversationId, (chat) => chat.peer);
+  const erased = useConversation(conversationId, (chat) => chat.peer_erased);
   const blockedIds = useMe().blocked_user_ids;
   if (!peer) {
     return (
@@ -46,9 +47,21 @@ export function DirectScreen({ navigation, route }: ScreenProps<'Direct'>) {
         conversationId={conversationId}
         seq={seq}
         onJumped={() => navigation.replaceParams({ conversationId })}
-        closedNote={blockedIds.includes(peer.id) && <BlockedNote peer={peer} />}
+        closedNote={
+          erased ? <ErasedNote /> : blockedIds.includes(peer.id) && <BlockedNote peer={peer} />
+        }
       />
     </Screen>
+  );
+}
+
+function ErasedNote() {
+  return (
+    <ListRow
+      icon="lock"
+      title="This account was deleted"
+      subtitle="Nothing more can be sent here"
+    />
   );
 }
 

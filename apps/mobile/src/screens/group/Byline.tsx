@@ -15,11 +15,12 @@ interface BylineProps {
   caption: string;
   /** What the author made, such as "poll". */
   noun: string;
-  /** Offered to the author and to admins. */
+  /** These two are offered to the author and to admins. */
   onDelete: () => Promise<unknown>;
+  onEdit?: () => void;
 }
 
-export function Byline({ author, groupId, caption, noun, onDelete }: BylineProps) {
+export function Byline({ author, groupId, caption, noun, onDelete, onEdit }: BylineProps) {
   const styles = useStyles();
   const navigation = useAppNavigation();
   const isMine = useAccount().userId === author.id;
@@ -46,12 +47,17 @@ export function Byline({ author, groupId, caption, noun, onDelete }: BylineProps
         </View>
       </Touchable>
       {(isMine || canModerate) && (
-        <IconButton
-          icon="trash"
-          label={`Delete ${noun}`}
-          color="muted"
-          onPress={() => confirmThen(question, onDelete)}
-        />
+        <View style={styles.actions}>
+          {onEdit && (
+            <IconButton icon="edit" label={`Edit ${noun}`} color="muted" onPress={onEdit} />
+          )}
+          <IconButton
+            icon="trash"
+            label={`Delete ${noun}`}
+            color="muted"
+            onPress={() => confirmThen(question, onDelete)}
+          />
+        </View>
       )}
     </View>
   );
@@ -60,5 +66,6 @@ export function Byline({ author, groupId, caption, noun, onDelete }: BylineProps
 const useStyles = makeStyles(({ space }) => ({
   line: { flexDirection: 'row', justifyContent: 'space-between', gap: space.sm },
   author: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: space.md },
+  actions: { flexDirection: 'row' },
   words: { flexShrink: 1 },
 }));

@@ -24,7 +24,7 @@ export function GroupForm({ group, ...screen }: GroupFormProps) {
     },
   });
   const { control } = form;
-  const name = useWatch({ control, name: 'name' });
+  const [name, photoId] = useWatch({ control, name: ['name', 'photo_id'] });
   const { field: joinMode } = useController({ control, name: 'join_mode' });
 
   return (
@@ -32,6 +32,7 @@ export function GroupForm({ group, ...screen }: GroupFormProps) {
       <PictureField
         name={name}
         savedUrl={group?.photo_url ?? null}
+        value={photoId}
         onChange={(id) => form.setValue('photo_id', id, { shouldDirty: true })}
       />
       <Field control={control} name="name" label="Group name" placeholder="family, book club…" />

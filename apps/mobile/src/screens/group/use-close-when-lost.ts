@@ -24,7 +24,7 @@ export function useCloseWhenLost(groupId: string, name: string | undefined) {
           frame.group_id === groupId &&
           frame.user_id === userId
         )
-          cause.current = 'group_deleted' in frame ? 'deleted' : 'left';
+          cause.current = frame.group_deleted ? 'deleted' : 'left';
       }),
     [socket, groupId, userId],
   );

@@ -1,65 +1,69 @@
-import { endpoints, type Post } from '@pgc/shared';
-import { useState } from 'react';
-import { ScrollView, View } from 'react-native';
-import { referrerOf } from '../../attachments/referrers';
+import { useEffect } from 'react';
+import { View } from 'react-native';
 import {
   AppBar,
   FoldedIfBlocked,
   IconButton,
-  LinkedText,
   Pending,
   Screen,
   useHasPassed,
 } from '../../components';
-import { RemoteImage } from '../../components/media/RemoteImage';
-import { aspectRatioOf, fitInside, type Size } from '../../components/media/grid-layout';
 import type { ScreenProps } from '../../navigation/params';
-import { usePagedEndpoint } from '../../store';
+import { useAccount, useMe } from '../../store';
 import { makeStyles, ThemeProvider } from '../../theme';
 import { StoryEnded } from './MomentScreen';
+import { StoryStage } from './StoryStage';
 import { PostByline, PostResponses } from './post-parts';
-
-/** The most of the stage's height that a photo takes, so that the words under it begin in view. */
-const SHARE_ABOVE_WORDS = 0.8;
+import { useStories } from './use-stories';
 
 export function StoriesScreen({ navigation, route }: ScreenProps<'Stories'>) {
+  const styles = useStyles();
   const { groupId, postId } = route.params;
-  const stories = usePagedEndpoint(endpoints.listStories, { params: { id: groupId } });
-  const index = stories.items.findIndex(({ id }) => id === postId);
-  const [previous, story, next] = [-1, 0, 1].map((step) => stories.items[index + step]);
+  const { watchedStories } = useAccount();
+  const blockedIds = useMe().blocked_user_ids;
+  const list = useStories(groupId);
+  const stories = list.items.filter(
+    ({ id, author }) => id === postId || !blockedIds.includes(author.id),
+  );
+  const index = stories.findIndex(({ id }) => id === postId);
+  const story = stories[index];
   const expired = useHasPassed(story?.expires_at ?? null);
+  useEffect(() => story && watchedStories.add(story), [watchedStories, story]);
 
-  function show(other: Post | undefined) {
+  function turn(step: number) {
+    const other = stories[index + step];
     if (other) navigation.setParams({ postId: other.id });
-    if (other === stories.items.at(-1)) stories.loadMore();
+    else if (step > 0) navigation.goBack();
   }
 
   return (
     <ThemeProvider scheme="plum">
       <Screen>
-        <AppBar title="Story" subtitle={story && `${index + 1} of ${stories.items.length}`}>
+        <AppBar title="Story" subtitle={story && `${index + 1} of ${stories.length}`}>
           <IconButton
             icon="back"
             label="Previous story"
-            disabled={!previous}
-            onPress={() => show(previous)}
+            disabled={index <= 0}
+            onPress={() => turn(-1)}
           />
           <IconButton
             icon="forward"
             label="Next story"
-            disabled={!next}
-            onPress={() => show(next)}
+            disabled={index === stories.length - 1}
+            onPress={() => turn(1)}
           />
         </AppBar>
-        {stories.status !== 'ready' && <Pending error={stories.error} onRetry={stories.retry} />}
-        {stories.status === 'ready' && (!story || expired) && <StoryEnded />}
+        {list.status !== 'ready' && <Pending error={list.error} onRetry={list.retry} />}
+        {list.status === 'ready' && (!story || expired) && <StoryEnded />}
         {story && !expired && (
           <FoldedIfBlocked key={postId} authorId={story.author.id}>
-            <Story
-              story={story}
-              onReplies={() => navigation.push('Moment', { postId })}
-              onDeleted={() => navigation.goBack()}
-            />
+            <View style={styles.edge}>
+              <PostByline post={story} onDeleted={() => navigation.goBack()} />
+            </View>
+            <StoryStage story={story} onTurn={turn} />
+            <View style={styles.edge}>
+              <PostResponses post={story} onReplies={() => navigation.push('Moment', { postId })} />
+            </View>
           </FoldedIfBlocked>
         )}
       </Screen>
@@ -67,54 +71,6 @@ export function StoriesScreen({ navigation, route }: ScreenProps<'Stories'>) {
   );
 }
 
-function Story({
-  story,
-  onReplies,
-  onDeleted,
-}: {
-  story: Post;
-  onReplies: () => void;
-  onDeleted: () => void;
-}) {
-  const styles = useStyles();
-  const [photo] = story.photos;
-  const [stage, setStage] = useState<Size>({ width: 0, height: 0 });
-  const room = { ...stage, height: stage.height * (story.text ? SHARE_ABOVE_WORDS : 1) };
-  return (
-    <>
-      <View style={styles.edge}>
-        <PostByline post={story} onDeleted={onDeleted} />
-      </View>
-      <ScrollView
-        tabIndex={0}
-        contentContainerStyle={styles.stage}
-        onLayout={({ nativeEvent }) => setStage(nativeEvent.layout)}
-      >
-        {photo && stage.width > 0 && (
-          <RemoteImage
-            referrer={referrerOf.post(story)}
-            url={photo.url}
-            thumbhash={photo.thumbhash}
-            backdrop={photo.backdrop}
-            label={photo.name}
-            style={[styles.photo, fitInside(aspectRatioOf(photo), room)]}
-          />
-        )}
-        {story.text !== '' && (
-          <View style={styles.edge}>
-            <LinkedText body={story.text} variant={photo ? 'title' : 'display'} />
-          </View>
-        )}
-      </ScrollView>
-      <View style={styles.edge}>
-        <PostResponses post={story} onReplies={onReplies} />
-      </View>
-    </>
-  );
-}
-
 const useStyles = makeStyles(({ space }) => ({
   edge: { paddingHorizontal: space.lg, paddingVertical: space.md },
-  stage: { flexGrow: 1, justifyContent: 'center' },
-  photo: { alignSelf: 'center' },
 }));

@@ -1,17 +1,19 @@
-import { endpoints, type Post } from '@pgc/shared';
+import type { Post } from '@pgc/shared';
 import type { ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
+import { useStore } from 'zustand';
 import { referrerOf } from '../../attachments/referrers';
 import { Avatar, Icon, Text, Touchable, useHasPassed } from '../../components';
 import { Thumbnail } from '../../components/media/Thumbnail';
 import { useAppNavigation } from '../../navigation/params';
-import { useMe, usePagedEndpoint } from '../../store';
+import { useAccount, useMe } from '../../store';
 import { makeStyles } from '../../theme';
+import { useStories } from './use-stories';
 
 export function StoryRings({ groupId }: { groupId: string }) {
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const stories = usePagedEndpoint(endpoints.listStories, { params: { id: groupId } });
+  const stories = useStories(groupId);
   const add = () => navigation.navigate('NewPost', { groupId, kind: 'story' });
   return (
     <FlatList
@@ -45,6 +47,7 @@ function StoryRing({ story }: { story: Post }) {
     photos: [photo],
   } = story;
   const blocked = useMe().blocked_user_ids.includes(author.id);
+  const watched = useStore(useAccount().watchedStories.state, (all) => story.id in all);
   if (useHasPassed(story.expires_at)) return null;
 
   const name = blocked ? 'Blocked' : author.display_name;
@@ -55,7 +58,12 @@ function StoryRing({ story }: { story: Post }) {
     <Avatar name={name} of={author} size="tile" />
   );
   return (
-    <Ring caption={name} label="Story by" lit onPress={open}>
+    <Ring
+      caption={name}
+      label={watched ? 'Watched story by' : 'Story by'}
+      look={watched || blocked ? 'dim' : 'lit'}
+      onPress={open}
+    >
       {blocked ? <Icon name="block" color="muted" /> : picture}
     </Ring>
   );
@@ -65,19 +73,19 @@ interface RingProps {
   caption: string;
   /** What a screen reader says for the picture, before the caption. */
   label?: string;
-  lit?: boolean;
+  look?: 'lit' | 'dim';
   onPress: () => void;
   children: ReactNode;
 }
 
-function Ring({ caption, label, lit, onPress, children }: RingProps) {
+function Ring({ caption, label, look, onPress, children }: RingProps) {
   const styles = useStyles();
   return (
     <Touchable onPress={onPress} style={styles.story}>
       <View
         role={label ? 'img' : undefined}
         aria-label={label}
-        style={[styles.ring, lit && styles.lit]}
+        style={[styles.ring, look && styles[look]]}
       >
         <View style={styles.picture}>{children}</View>
       </View>
@@ -88,7 +96,7 @@ function Ring({ caption, label, lit, onPress, children }: RingProps) {
   );
 }
 
-const useStyles = makeStyles(({ colors, line, size: { avatar }, space }) => ({
+const useStyles = makeStyles(({ colors, line, opacity, size: { avatar }, space }) => ({
   row: { flexGrow: 0, borderBottomWidth: line.hair, borderColor: colors.rule },
   rings: { paddingHorizontal: space.sm, paddingVertical: space.xs },
   story: { gap: space.xs, padding: space.sm },
@@ -101,6 +109,7 @@ const useStyles = makeStyles(({ colors, line, size: { avatar }, space }) => ({
     borderColor: colors.rule,
   },
   lit: { borderColor: colors.accent },
+  dim: { opacity: opacity.disabled },
   picture: {
     flex: 1,
     alignItems: 'center',

@@ -1,34 +1,22 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { endpoints, PlanForm } from '@pgc/shared';
-import { useForm } from 'react-hook-form';
-import { DateTimeField, Field, FormScreen } from '../../components';
+import { endpoints } from '@pgc/shared';
 import type { ScreenProps } from '../../navigation/params';
 import { useEndpointMutation } from '../../store';
+import { PlanFormScreen } from './PlanFormScreen';
+import { deviceTimeZone } from './time-zones';
 
 export function NewPlanScreen({ navigation, route }: ScreenProps<'NewPlan'>) {
-  const createPlan = useEndpointMutation(endpoints.createPlan);
-  const form = useForm({
-    resolver: zodResolver(PlanForm),
-    defaultValues: { title: '', starts_at: '', ends_at: null, location: '', note: '' },
-  });
-  const { control } = form;
+  const create = useEndpointMutation(endpoints.createPlan);
+  const update = useEndpointMutation(endpoints.updatePlan);
   return (
-    <FormScreen
+    <PlanFormScreen
       title="New plan"
-      form={form}
       submitLabel="Create plan"
-      resumable
-      onSubmit={async (values, { clientId }) => {
-        const body = { ...values, client_id: clientId };
-        await createPlan.run({ params: { id: route.params.groupId }, body });
+      onSubmit={async (values, { clientId, revised, changes }) => {
+        const body = { ...values, time_zone: deviceTimeZone(), client_id: clientId };
+        const { id } = await create.run({ params: { id: route.params.groupId }, body });
+        if (revised) await update.run({ params: { id }, body: changes });
         navigation.goBack();
       }}
-    >
-      <Field control={control} name="title" label="Title" placeholder="sunday lunch" />
-      <DateTimeField control={control} name="starts_at" label="Starts" />
-      <DateTimeField control={control} name="ends_at" label="Ends" hint="Optional" optional />
-      <Field control={control} name="location" label="Location" placeholder="optional" />
-      <Field control={control} name="note" label="Note" placeholder="optional" multiline />
-    </FormScreen>
+    />
   );
 }

@@ -13,7 +13,10 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>) {
     defaultValues: { display_name: me.display_name, bio: me.bio },
   });
   const { control } = form;
-  const [name = '', bio = ''] = useWatch({ control, name: ['display_name', 'bio'] });
+  const [name = '', bio = '', avatarId] = useWatch({
+    control,
+    name: ['display_name', 'bio', 'avatar_id'],
+  });
 
   return (
     <FormScreen
@@ -29,6 +32,7 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>) {
       <PictureField
         name={name}
         savedUrl={me.avatar_url}
+        value={avatarId}
         onChange={(id) => form.setValue('avatar_id', id, { shouldDirty: true })}
       />
       <Field control={control} name="display_name" label="Display name" autoCapitalize="words" />
