@@ -9,6 +9,7 @@ import {
 } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useTheme } from '../theme';
+import { watchTouchScrolling } from './browser/touch-scrolling';
 import type { ChatScrollerProps } from './ChatScroller';
 import { planRuns } from './browser/drawn-rows';
 import { listen } from './browser/listen';
@@ -16,6 +17,8 @@ import { createScrollKeeper } from './browser/scroll-keeper';
 
 /** Of the window's height. The bars and the composer take the rest. */
 const LIST_SHARE = 0.85;
+/** In screens. */
+const LONGEST_FLING = 8;
 
 /**
  * The phone's list reuses its rows out of order, which in a page would scramble what a screen
@@ -55,20 +58,23 @@ export function ChatScroller<Row extends { key: string }>({
   const settle = useEffectEvent(() => {
     // The page that brings the end into reach must not carry the reader there.
     const followsEnd = props.followsEnd && to === rows.length - 1;
-    keeper.current?.restore(followsEnd && followedEnd.current);
+    const screensAbove = navigator.maxTouchPoints > 0 ? plan.screensAbove(from, LONGEST_FLING) : 0;
+    keeper.current?.restore(followsEnd && followedEnd.current, screensAbove * height * LIST_SHARE);
     followedEnd.current = followsEnd;
     survey();
   });
 
   useLayoutEffect(() => {
     if (!scroller.current || !content.current) return;
-    keeper.current = createScrollKeeper(scroller.current, content.current);
+    const touch = watchTouchScrolling(scroller.current, () => settle());
+    keeper.current = createScrollKeeper(scroller.current, content.current, touch.isMoving);
     if (startKey) keeper.current.showAtTop(startKey);
     const sizes = new ResizeObserver(() => settle());
     sizes.observe(scroller.current);
     sizes.observe(content.current);
     const stopListening = listen(scroller.current, { scroll: () => survey() });
     return () => {
+      touch.stop();
       sizes.disconnect();
       stopListening();
     };

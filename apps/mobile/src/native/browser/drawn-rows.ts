@@ -36,6 +36,9 @@ export function planRuns<Row extends { key: string }>(
   return {
     indexOf,
     boundsOf,
+    /** How much the rows above the run would fill, up to about `most` screens. */
+    screensAbove: (from: number, most: number) =>
+      rows.slice(reach(from, -most), from).reduce((screens, row) => screens + screensOf(row), 0),
     isNearStart: (top: number) => reach(top, -MARGIN.least) === 0,
     isNearEnd: (bottom: number) => reach(bottom, MARGIN.least) === end,
 

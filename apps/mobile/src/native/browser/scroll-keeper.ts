@@ -5,7 +5,7 @@ const END_ZONE_PX = 24;
  * Holds a scroller's reading position while the rows of `content` come, go and change size.
  * Browsers' own scroll anchoring is missing in older Safari, and cannot follow the end.
  */
-export function createScrollKeeper(scroller: HTMLElement, content: HTMLElement) {
+export function createScrollKeeper(scroller: HTMLElement, content: HTMLElement, isMoving: () => boolean) {
   let anchor: { row: HTMLElement; offsetTop: number } | null = null;
   let atEnd = true;
   let lastScrollTop = 0;
@@ -13,6 +13,10 @@ export function createScrollKeeper(scroller: HTMLElement, content: HTMLElement) 
   const rows = () => Array.from(content.children) as HTMLElement[];
   const isHidden = () => scroller.clientHeight === 0;
   const distanceToEnd = () => scroller.scrollHeight - scroller.clientHeight - scroller.scrollTop;
+
+  function setMargin(pixels: number) {
+    content.style.marginTop = pixels ? `${Math.round(pixels)}px` : 'auto';
+  }
 
   function holdOn(row: HTMLElement) {
     anchor = { row, offsetTop: row.offsetTop };
@@ -32,16 +36,24 @@ export function createScrollKeeper(scroller: HTMLElement, content: HTMLElement) 
       anchor = { row, offsetTop: scroller.scrollTop };
     },
 
-    /** Undoes whatever a change of layout did to the position. */
-    restore(followsEnd: boolean) {
+    /**
+     * Undoes whatever a change of layout did to the position. On iOS, setting `scrollTop` stops
+     * or jolts a scroll in motion, so then the margin above the rows gives way instead.
+     * `roomAbove` is that margin at rest, and so how far one fling can go.
+     */
+    restore(followsEnd: boolean, roomAbove: number) {
       if (isHidden()) return;
       if (atEnd) noteScrolling();
       if (anchor && !followsEnd) atEnd = false;
+      const inMotion = isMoving() && scroller.scrollHeight > scroller.clientHeight;
+      if (!inMotion) setMargin(roomAbove);
       const moved = anchor?.row.isConnected ? anchor.row.offsetTop - anchor.offsetTop : 0;
-      if (atEnd) scroller.scrollTop = scroller.scrollHeight;
       // Content that shrank may have made the browser pull the position back already.
-      else if (moved)
-        scroller.scrollTop = (distanceToEnd() < 1 ? lastScrollTop : scroller.scrollTop) + moved;
+      const target = (distanceToEnd() < 1 ? lastScrollTop : scroller.scrollTop) + moved;
+      if (inMotion) {
+        if (moved) setMargin(content.offsetTop + scroller.scrollTop - target);
+      } else if (atEnd) scroller.scrollTop = scroller.scrollHeight;
+      else if (moved) scroller.scrollTop = target;
       if (anchor) holdOn(anchor.row);
     },
 
@@ -54,6 +66,8 @@ export function createScrollKeeper(scroller: HTMLElement, content: HTMLElement) 
         (row) =>
           row.offsetTop + row.offsetHeight > scrollTop && row.offsetTop < scrollTop + clientHeight,
       );
+      // A fling can outrun the drawing, into the margin.
+      if (scrollTop + clientHeight <= content.offsetTop) inView.push(...rows().slice(0, 1));
       // The first row changes height when an older one takes over its heading.
       const steady = inView[1] ?? inView[0];
       if (steady) holdOn(steady);

@@ -1,0 +1,100 @@
+import { cp } from 'node:fs/promises';
+import { expect, onTestFinished, test } from 'vitest';
+import { beginEpoch } from '../../../api/src/features/conversations/epochs';
+import { inChat } from '../../../api/test/chatting';
+import { newGroup } from '../../../api/test/harness';
+import { newFolder, removeFolder } from '../../../api/test/place';
+import { bodiesOf, scenesOnOneServer, until } from '../../test/test-app';
+
+const newScene = scenesOnOneServer({ DATABASE_URL: undefined });
+
+/** Copies the running server's data folder, as a disk snapshot would. Resolves to how to go back. */
+async function snapshot(server) {
+  const copy = await newFolder();
+  onTestFinished(() => removeFolder(copy));
+  // The transaction holds the one connection, so nothing is written meanwhile.
+  await server.ctx.db.transaction(() => cp(server.env.DATA_DIR, copy, { recursive: true }));
+  return () =>
+    server.restart(async () => {
+      await removeFolder(server.env.DATA_DIR);
+      await cp(copy, server.env.DATA_DIR, { recursive: true });
+    });
+}
+
+function countRewinds({ account }) {
+  const seen = { count: 0 };
+  account.chats.events.serverRewound.subscribe(() => seen.count++);
+  return seen;
+}
+
+test.each([
+  ['in the run that the device last saw', false],
+  ['before a later start', true],
+])('a device ends up equal to a server put back to a copy made %s', async (_, restarts) => {
+  const { app, server, ann, ben, chatId, stored } = await newScene();
+  await ben.say('kept');
+  const goBack = await snapshot(server);
+  if (restarts) await server.restart();
+  const lostGroup = await newGroup(ann);
+  const benBefore = await inChat(ben, chatId);
+  for (const body of ['lost 1', 'lost 2']) await benBefore.say(body);
+  await until(() => app.messages(chatId).length === 3 && app.summary(lostGroup.conversation_id));
+  app.goOffline();
+  app.account.chats.markRead(chatId, 3);
+  await app.send(chatId, 'unsent');
+  await until(() => app.storedText().includes('readSeq\\":3'));
+  await app.restart();
+
+  await goBack();
+  const benAfter = await inChat(ben, chatId);
+  for (const body of ['new 1', 'new 2', 'new 3']) await benAfter.say(body);
+  const rewinds = countRewinds(app);
+  app.goOnline();
+
+  await app.drained();
+  expect(bodiesOf(await stored())).toEqual(['kept', 'new 1', 'new 2', 'new 3', 'unsent']);
+  await expect.poll(() => app.messages(chatId)).toEqual(await stored());
+  expect(await ann.summary()).toMatchObject({ read_seq: 0, unread_count: 4 });
+  await expect
+    .poll(() => Object.values(app.account.chats.list.getState().byId))
+    .toEqual([await ann.summary()]);
+  await expect.poll(app.storedText).not.toContain('lost 1');
+  expect(rewinds.count).toBe(1);
+});
+
+test('a lost reaction is noticed, though another has taken its very stamp', async () => {
+  const { app, server, ben, chatId, stored } = await newScene();
+  const message = await ben.say('kept');
+  const goBack = await snapshot(server);
+  await ben.react(message, '👍');
+  await until(() => app.window(chatId).stamp === 2);
+  app.goOffline();
+  await goBack();
+  await ben.react(message, '🎉');
+  app.goOnline();
+  await expect.poll(() => app.messages(chatId)).toEqual(await stored());
+});
+
+test("neither a restart nor another server's start makes a device fetch again", async () => {
+  const { app, proxy, server, ann, ben, chatId } = await newScene();
+  const rewinds = countRewinds(app);
+  proxy.requests.length = 0;
+  await ben.react(await ben.say('one'), '👍');
+  await beginEpoch(server.ctx.db);
+  const last = await ben.say('two');
+  await until(() => app.messages(chatId).length === 2);
+  await app.account.chats.refresh();
+
+  await ben.react(last, '👍');
+  await until(() => app.window(chatId).stamp === 4);
+  app.goOffline();
+  app.account.chats.markRead(chatId, last.seq);
+  await server.restart();
+  app.goOnline();
+  await expect.poll(async () => (await ann.summary()).read_seq).toBe(last.seq);
+
+  expect(rewinds.count).toBe(0);
+  expect(proxy.requests.filter((line) => line.startsWith('GET /conversations'))).toEqual([
+    `GET /conversations/${chatId}/messages?after=2`,
+  ]);
+});
