@@ -40,7 +40,7 @@ describe('a file goes at the next sync', () => {
 
   test("when its sender's account is erased", async () => {
     const { app, ben, server } = await sceneWithOldFile();
-    await ben.call('deleteAccount', { body: { password: ben.password } });
+    await ben.call('requestDeletion', { body: { password: ben.password } });
     server.clock.advance(31 * DAY);
     await server.runJob('erase-accounts');
     app.goOnline();
