@@ -51,13 +51,13 @@ async function openTab(hardware: Hardware, serverUrl: string, timings: Timings) 
     get account() {
       return tab.session().account;
     },
-    /** The chats' cached messages are read at once, as if each had been opened. */
-    async launch() {
+    /** With `readsChats`, cached messages are read at once, as if each chat had been opened. */
+    async launch({ readsChats = true } = {}) {
       const run = hardware.boot();
       powerOff = run.powerOff;
       tab.client = createClient(run.device, serverUrl, timings);
       await tab.client.start();
-      const chats = tab.account?.chats;
+      const chats = readsChats ? tab.account?.chats : undefined;
       const ids = Object.keys(chats?.list.getState().byId ?? {});
       await Promise.all(ids.map((id) => chats.chat(id).restore()));
     },
