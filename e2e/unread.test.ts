@@ -51,7 +51,8 @@ const setHidden = (page, value) =>
 
 const inView = (target) => expect.poll(() => isInView(target)).toBe(true);
 const topOf = async (page, words) => (await message(page, words).boundingBox()).y;
-const scrollBy = (page, pixels) => messageList(page).evaluate((list, by) => list.scrollBy(0, by), pixels);
+const scrollBy = (page, pixels) =>
+  messageList(page).evaluate((list, by) => list.scrollBy(0, by), pixels);
 
 test('the reader lands on the first unread message, however the messages were missed', async () => {
   const { ann, group, write, readSeq } = await numberedChat(320, 20);

@@ -137,7 +137,8 @@ export async function signedInApp(
     async signIn({ email, password }: TestUser) {
       await app.client.signIn({ email, password });
       await until(() => app.account.socket.isOnline() && app.account.chats.list.getState().loaded);
-      await until(() => Object.keys(app.account.chats.list.getState().byId).every(app.window));
+      const { list, chat } = app.account.chats;
+      await until(() => !Object.keys(list.getState().byId).some((id) => chat(id).isBehind()));
     },
     goOffline() {
       proxy.down = true;

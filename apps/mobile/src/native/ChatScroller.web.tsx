@@ -9,11 +9,11 @@ import {
 } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useTheme } from '../theme';
-import { watchTouchScrolling } from './browser/touch-scrolling';
 import type { ChatScrollerProps } from './ChatScroller';
 import { planRuns } from './browser/drawn-rows';
 import { listen } from './browser/listen';
 import { createScrollKeeper } from './browser/scroll-keeper';
+import { watchTouchScrolling } from './browser/touch-scrolling';
 
 /** Of the window's height. The bars and the composer take the rest. */
 const LIST_SHARE = 0.85;

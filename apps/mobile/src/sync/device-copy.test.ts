@@ -195,13 +195,15 @@ test('the old state plus events equals a fresh fetch', async () => {
     erase: ({ person, message }) => person.erase(message),
     react: ({ person, message }) => person.react(message, '👍'),
     unreact: ({ person, message }) => person.unreact(message, '👍'),
-    readHere: ({ room }) => app.account.chats.markRead(room.id, app.messages(room.id).at(-2)?.seq ?? 0),
+    readHere: ({ room }) =>
+      app.account.chats.markRead(room.id, app.messages(room.id).at(-2)?.seq ?? 0),
     readElsewhere: ({ room, message: { seq } }) =>
       scene.ann.call('markRead', { params: { id: room.id }, body: { seq } }),
     rename: ({ n }) => scene.ann.call('updateGroup', { params: group, body: { name: `G${n}` } }),
     block: () => scene.ann.call('block', benParams),
     unblock: () => scene.ann.call('unblock', benParams),
-    loseEvents: () => (proxy.onFrame = ({ type }) => /^(message|read|reaction)/.test(type) && 'drop'),
+    loseEvents: () =>
+      (proxy.onFrame = ({ type }) => /^(message|read|reaction)/.test(type) && 'drop'),
     hearEvents: () => (proxy.onFrame = () => undefined),
     goOffline: app.goOffline,
     goOnline: app.goOnline,

@@ -5,7 +5,11 @@ const END_ZONE_PX = 24;
  * Holds a scroller's reading position while the rows of `content` come, go and change size.
  * Browsers' own scroll anchoring is missing in older Safari, and cannot follow the end.
  */
-export function createScrollKeeper(scroller: HTMLElement, content: HTMLElement, isMoving: () => boolean) {
+export function createScrollKeeper(
+  scroller: HTMLElement,
+  content: HTMLElement,
+  isMoving: () => boolean,
+) {
   let anchor: { row: HTMLElement; offsetTop: number } | null = null;
   let atEnd = true;
   let lastScrollTop = 0;
