@@ -138,6 +138,13 @@ describe('limits', () => {
     socket.destroy();
   });
 
+  it('refuses a large video for its type, not its size', async () => {
+    const socket = openUpload(server, ann, 'holiday.mp4', 120 * MB);
+    socket.write(Buffer.concat([Buffer.from('\0\0\0\x18ftypmp42'), Buffer.alloc(26 * MB)]));
+    expect(String((await once(socket, 'data'))[0])).toMatch(/^HTTP\/1.1 415.*isn't supported/s);
+    socket.destroy();
+  });
+
   it('gets its refusal to a client that reads only after writing everything', async () => {
     const socket = openUpload(server, ann, 'a.txt', 61 * MB);
     const failure = await new Promise((done) => socket.write(Buffer.alloc(60 * MB, 'a'), done));

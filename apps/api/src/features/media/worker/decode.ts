@@ -49,16 +49,23 @@ async function decodeHdr(picture: Picture, colour: CodedColour, edge: number): P
 
 /**
  * Cameras write JPEGs with harmless irregularities, and some leave off the end marker, so only a
- * lack of picture data is an error. libjpeg warns of all three alike, and libvips stops at the first.
+ * lack of picture data is an error. libjpeg warns of them all alike, and reports just the first.
  */
-async function decodeJpeg(picture: Picture, edge: number): Promise<Pixels> {
+async function decodeJpeg(picture: Picture, header: Metadata, edge: number): Promise<Pixels> {
   const bytes = typeof picture === 'string' ? await readFile(picture) : picture;
-  const attempt = (ending: Buffer, failOn: SharpOptions['failOn']) =>
-    toPixels(open(Buffer.concat([bytes, ending]), { failOn }).resize(within(edge)));
-  return attempt(JPEG_END, 'warning').catch((error: unknown) => {
-    if (/premature end|instead of RST/i.test(String(error))) throw error;
-    return attempt(JPEG_FILLER, 'truncated');
-  });
+  const attempt = (parts: Uint8Array[], failOn: SharpOptions['failOn']) =>
+    toPixels(open(Buffer.concat(parts), { failOn }).resize(within(edge)));
+  try {
+    return await attempt([bytes, JPEG_END], 'warning');
+  } catch (warning) {
+    if (/premature end|instead of RST/i.test(String(warning))) throw warning;
+    if (String(warning).includes('before marker 0xd9'))
+      return attempt([bytes, JPEG_END], 'truncated');
+    if (header.isProgressive) return attempt([bytes], 'truncated');
+    // Without the marker, running out of data is an error rather than one more warning.
+    const body = JPEG_END.equals(bytes.subarray(-2)) ? bytes.subarray(0, -2) : bytes;
+    return attempt([body, JPEG_FILLER], 'truncated');
+  }
 }
 
 /** Upright sRGB pixels. Only pixels go on from here, which is what rids a photo of its metadata. */
@@ -75,7 +82,7 @@ export async function decode(
 
   const hdr = await hdrColourOf(picture, header);
   if (hdr) return decodeHdr(picture, hdr, edge);
-  if (header.format === 'jpeg') return decodeJpeg(picture, edge);
+  if (header.format === 'jpeg') return decodeJpeg(picture, header, edge);
   // sharp converts 8-bit pictures to sRGB unasked, but leaves 16-bit ones in Display P3.
   if (header.space === 'rgb16' && header.hasProfile) image.pipelineColourspace('srgb');
   return toPixels(image.resize(within(edge)));
