@@ -19,11 +19,11 @@ import {
   longPress,
   message,
   messages,
-  openInTab,
   pick,
   pictureSizes,
   press,
   pressInTurn,
+  readAndSave,
   say,
   see,
   sheet,
@@ -155,8 +155,10 @@ test('7: a photo and a PDF reach the other member, who opens the PDF', async () 
 
   await expect.poll(() => pictureSizes(button(benPhone, 'Photo lake.jpg'))).toEqual([[720, 540]]);
   await see(button(benPhone, 'ticket.pdf'), '3 pages');
-  expect(await openInTab(benPhone, button(benPhone, 'ticket.pdf'))).toMatchObject({
-    type: 'application/pdf',
+  expect(
+    await readAndSave(benPhone, button(benPhone, 'ticket.pdf'), 'Boarding pass'),
+  ).toMatchObject({
+    name: 'ticket.pdf',
     bytes: pdf,
   });
 });
@@ -202,7 +204,11 @@ test('9: so is one with a photo and a PDF, across a reload', async () => {
   await expect.poll(() => pictureSizes(message(annPhone, 'hi'))).toEqual([[640, 480]]);
   await goOnline(annPhone);
   await see(message(annPhone, 'hi'), /· sent$/);
-  expect((await openInTab(benPhone, button(benPhone, 'ticket.pdf'))).bytes.equals(pdf)).toBe(true);
+  expect(
+    (await readAndSave(benPhone, button(benPhone, 'ticket.pdf'), 'Boarding pass')).bytes.equals(
+      pdf,
+    ),
+  ).toBe(true);
   expect(await ben.history()).toMatchObject([
     { attachments: [{ name: 'lake.jpg' }, { name: 'ticket.pdf' }] },
   ]);

@@ -11,10 +11,11 @@ import {
   goOffline,
   goOnline,
   message,
-  openInTab,
   pictureSizes,
   press,
   pressInTurn,
+  readAndSave,
+  readerIsStored,
   say,
   screenshot,
   see,
@@ -39,9 +40,13 @@ async function sendFiles(user, files) {
 test('the app starts cold with no connection, and shows what it has seen', async () => {
   const { ann, group, benPhone: page } = await app.openChatOnTwoPhones();
   const pdf = makePdf();
-  await sendFiles(ann, { 'lake.jpg': await makePhoto(), 'seen.pdf': pdf, 'unseen.pdf': pdf });
+  await sendFiles(ann, {
+    'lake.jpg': await makePhoto(),
+    'seen.pdf': pdf,
+    'unseen.pdf': makePdf({ size: 3_000_000 }),
+  });
   await ann.call('createPoll', at(group, { question: 'Where to?', options: ['Lake', 'Sea'] }));
-  await (await openInTab(page, button(page, 'seen.pdf'))).tab.close();
+  await readerIsStored(page);
   await tab(page, 'Polls').click();
   await expect.poll(() => storedText(page)).toContain('Where to?');
   await shellIsCached(page);
@@ -51,11 +56,10 @@ test('the app starts cold with no connection, and shows what it has seen', async
     await see(page, 'No connection');
     await press(page, 'Family');
     await expect.poll(() => pictureSizes(button(page, 'Photo lake.jpg'))).toEqual([[640, 480]]);
-    const { tab: opened, bytes } = await openInTab(page, button(page, 'seen.pdf'));
+    const { bytes } = await readAndSave(page, button(page, 'seen.pdf'), 'Boarding pass');
     expect(bytes).toEqual(pdf);
-    await opened.close();
     await press(page, 'unseen.pdf');
-    await see(page, 'tap to retry');
+    await see(page, 'Trying again');
     await tab(page, 'Polls').click();
     await see(page, 'Where to?');
     await tab(page, 'Albums').click();

@@ -2,6 +2,7 @@ import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
 import { precompress, serviceWorker, withoutExpoDeclarations } from './web/build-plugins.mts';
 import { pageStyles } from './web/page-styles.mts';
+import { pdfReader } from './web/pdf-reader-plugin.mts';
 
 const extensions = ['.tsx', '.ts', '.mjs', '.js', '.jsx'];
 
@@ -11,7 +12,14 @@ export default defineConfig(() => {
   return {
     root: import.meta.dirname,
     publicDir: 'web/public',
-    plugins: [withoutExpoDeclarations(), react(), pageStyles(), serviceWorker(), precompress()],
+    plugins: [
+      withoutExpoDeclarations(),
+      react(),
+      pageStyles(),
+      pdfReader(),
+      serviceWorker(),
+      precompress(),
+    ],
     define: { __DEV__: 'false', global: 'globalThis', 'process.env.EXPO_OS': '"web"' },
     resolve: {
       alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],

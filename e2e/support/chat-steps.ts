@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import type { Locator, Page } from 'playwright-core';
 import { field, press } from './steps';
 
@@ -55,13 +56,19 @@ export const isInView = (target: Locator) =>
     );
   });
 
-/** Taps a document and reads what its new tab was given. */
-export async function openInTab(page: Page, opener: Locator) {
-  const [tab] = await Promise.all([page.waitForEvent('popup'), opener.click()]);
-  await tab.waitForURL(/^blob:/);
-  const { type, bytes } = await page.evaluate(async (url) => {
-    const blob = await (await fetch(url)).blob();
-    return { type: blob.type, bytes: new Uint8Array(await blob.arrayBuffer()) };
-  }, tab.url());
-  return { tab, type, bytes: Buffer.from(bytes) };
+/** What the browser saves when `opener` is pressed. */
+export async function download(page: Page, opener: Locator) {
+  const [saved] = await Promise.all([page.waitForEvent('download'), opener.click()]);
+  return { name: saved.suggestedFilename(), bytes: await readFile(await saved.path()) };
+}
+
+export const reader = (page: Page) => page.getByRole('document', { name: /^(Pages|Text)$/ });
+
+/** Opens a document, waits until the reader shows `words`, saves the file and goes back. */
+export async function readAndSave(page: Page, opener: Locator, words: string | RegExp) {
+  await opener.click();
+  await reader(page).getByText(words).first().waitFor();
+  const saved = await download(page, button(page, 'Save'));
+  await press(page, 'Back');
+  return saved;
 }

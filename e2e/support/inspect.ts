@@ -59,7 +59,7 @@ export const shownNotifications = (page: Page) =>
     return shown.map(({ title, body }) => `${title} / ${body}`);
   });
 
-/** Everything that the app has put in IndexedDB, with each file as `[file]`. */
+/** Everything that the app has put in IndexedDB, with each piece of a file as `[file]`. */
 export const storedText = (page: Page) =>
   page.evaluate(async () => {
     const result = (request: IDBRequest) =>
@@ -71,11 +71,22 @@ export const storedText = (page: Page) =>
         contents.push(await result(database.transaction(store).objectStore(store).getAll()));
       database.close();
     }
-    return JSON.stringify(contents, (_, value) => (value instanceof Blob ? '[file]' : value));
+    return JSON.stringify(contents, (_, value) =>
+      value instanceof ArrayBuffer ? '[file]' : value,
+    );
   });
 
 /** Resolves once the app could start with no connection. */
 export const shellIsCached = (page: Page) =>
   page.evaluate(async () => {
     while (!navigator.serviceWorker.controller) await new Promise((wake) => setTimeout(wake, 20));
+  });
+
+/** Resolves once a PDF could be shown with no connection. Fonts are stored after pdf.js itself. */
+export const readerIsStored = (page: Page) =>
+  page.evaluate(async () => {
+    const cache = await caches.open('reader');
+    while (!(await cache.keys()).some(({ url }) => url.endsWith('.pfb'))) {
+      await new Promise((wake) => setTimeout(wake, 50));
+    }
   });

@@ -1,6 +1,15 @@
-import { copyFile, mkdir, readdir, readFile, rename, rm, stat, writeFile } from 'node:fs/promises';
+import {
+  constants,
+  copyFile,
+  mkdir,
+  open,
+  readdir,
+  readFile,
+  rename,
+  rm,
+  stat,
+} from 'node:fs/promises';
 import { dirname, join } from 'node:path';
-import axios from 'axios';
 import sharp from 'sharp';
 import type { FileStorage, PhotoResizer } from '../src/native/ports';
 import { postFile } from '../src/native/post-file';
@@ -39,16 +48,12 @@ export function nodeFiles(folder: string): { files: FileStorage; photos: PhotoRe
       const piece = (await readFile(pathOf(key))).subarray(start, end);
       return postFile(new Blob([piece]), fields, transfer);
     },
-    async download(key, { url, headers, signal, onProgress }) {
-      const { status, data } = await axios.get(url, {
-        headers,
-        signal,
-        responseType: 'arraybuffer',
-        validateStatus: null,
-        onDownloadProgress: ({ loaded }) => onProgress(loaded),
-      });
-      if (status === 200) await writeFile(await roomFor(key), data);
-      return { status };
+    readyUriOf: pathOf,
+    storePdfReader: async () => {},
+    async append(key, offset, bytes) {
+      const path = offset === 0 ? await roomFor(key) : pathOf(key);
+      const file = await open(path, constants.O_WRONLY | (offset === 0 ? constants.O_CREAT : 0));
+      await file.write(bytes, 0, bytes.length, offset).finally(() => file.close());
     },
   };
 

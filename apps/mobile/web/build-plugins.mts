@@ -47,7 +47,7 @@ export function precompress(): Plugin {
   return {
     name: 'precompress',
     async writeBundle({ dir = '' }, bundle) {
-      const names = Object.keys(bundle).filter((name) => /\.(js|css|html)$/.test(name));
+      const names = Object.keys(bundle).filter((name) => /\.(m?js|css|html)$/.test(name));
       await Promise.all(names.map((name) => compress(join(dir, name))));
     },
   };

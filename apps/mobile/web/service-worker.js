@@ -3,6 +3,8 @@
 // Nothing that belongs to an account is ever cached here.
 
 const NETWORK_PATIENCE_MS = 3000;
+/** The app fills this cache with pdf.js once it holds a PDF. It outlasts a release. */
+const READER = 'reader';
 
 async function storeShell() {
   const cache = await caches.open(SHELL.version);
@@ -14,12 +16,13 @@ async function storeShell() {
 }
 
 async function dropOlderShells() {
-  const older = (await caches.keys()).filter((version) => version !== SHELL.version);
+  const older = (await caches.keys()).filter((name) => ![SHELL.version, READER].includes(name));
   await Promise.all(older.map((version) => caches.delete(version)));
   await self.clients.claim();
 }
 
-const stored = (path) => caches.match(path, { cacheName: SHELL.version, ignoreVary: true });
+const stored = (path, cacheName = SHELL.version) =>
+  caches.match(path, { cacheName, ignoreVary: true });
 
 /** The network comes first, so that a reload always gets the newest release. */
 async function page(request) {
@@ -31,9 +34,7 @@ async function page(request) {
 }
 
 async function openTarget(target) {
-  const [tab] = await self.clients
-    .matchAll({ type: 'window' })
-    .then((tabs) => tabs.filter(({ url }) => !url.startsWith('blob:')));
+  const [tab] = await self.clients.matchAll({ type: 'window' });
   if (!tab) return self.clients.openWindow(`/?tapped=${encodeURIComponent(target)}`);
   tab.postMessage({ tapped: target });
   return tab.focus();
@@ -50,6 +51,8 @@ self.addEventListener('fetch', (event) => {
     event.respondWith(page(request));
   } else if (SHELL.assets.includes(pathname)) {
     event.respondWith(stored(pathname).then((asset) => asset ?? fetch(request)));
+  } else if (pathname.startsWith(`/${READER}/`)) {
+    event.respondWith(stored(pathname, READER).then((asset) => asset ?? fetch(request)));
   }
 });
 

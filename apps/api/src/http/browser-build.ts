@@ -6,10 +6,12 @@ const appPages = ['', 'app', 'app/*', ...Object.values(linkPaths)];
 const page = { config: { public: true, rate: 'page' }, schema: { hide: true } } as const;
 const FILE = String.raw`:file(^[\w@-]+\.[\w.@-]+$)`;
 
+const FOR_GOOD = 'public, max-age=31536000, immutable';
+
 const cachingByFolder = {
   '': 'no-cache',
   // These names hold a hash of the content.
-  'assets/': 'public, max-age=31536000, immutable',
+  'assets/': FOR_GOOD,
 };
 
 export async function serveBrowserBuild(app: FastifyInstance, root: string): Promise<void> {
@@ -30,4 +32,10 @@ export async function serveBrowserBuild(app: FastifyInstance, root: string): Pro
       reply.header('cache-control', caching).sendFile(folder + params.file),
     );
   }
+  app.get<{ Params: { version: string; file: string } }>(
+    String.raw`/reader/:version(^\d[\d.]*$)/${FILE}`,
+    page,
+    ({ params: { version, file } }, reply) =>
+      reply.header('cache-control', FOR_GOOD).sendFile(`reader/${version}/${file}`),
+  );
 }

@@ -16,9 +16,8 @@ export async function addSafetyHeaders(app: FastifyInstance, settings: Settings)
         styleSrc: [SELF, "'unsafe-inline'"],
         imgSrc: [SELF, 'blob:', 'data:'],
         connectSrc: [SELF, 'blob:', 'data:'],
-        // A PDF opened from a `blob:` URL inherits this policy.
-        objectSrc: ['blob:'],
-        frameSrc: ['blob:'],
+        objectSrc: [NONE],
+        frameSrc: [NONE],
         baseUri: [NONE],
         formAction: [SELF],
         frameAncestors: [NONE],

@@ -1,26 +1,31 @@
+import { PRIORITIES, type Priority } from './download-queue';
+
 export interface Watcher {
+  /** Asked again and again. Left out, someone is waiting. */
+  priority?: () => Priority;
   signal?: AbortSignal;
   onProgress?: (bytes: number) => void;
 }
 
 export interface JobControls {
   signal: AbortSignal;
+  /** That of its most urgent watcher. */
+  priority: () => Priority;
   report: (bytes: number) => void;
 }
 
 /** One job for each key, however many ask for it. It is aborted when the last of them leaves. */
-export function createSharedJobs<Subject, Outcome>(cancelled: Outcome) {
+export function createSharedJobs<Outcome>(cancelled: Outcome) {
   /** Must not reject. */
   type Work = (controls: JobControls) => Promise<Outcome>;
   interface Job {
-    subject: Subject;
     controller: AbortController;
     watchers: Set<Watcher>;
     outcome: Promise<Outcome>;
   }
   const running = new Map<string, Job>();
 
-  function start(key: string, subject: Subject, work: Work): Job {
+  function start(key: string, work: Work): Job {
     const abortedPredecessor = running.get(key);
     const controller = new AbortController();
     const { signal } = controller;
@@ -29,12 +34,16 @@ export function createSharedJobs<Subject, Outcome>(cancelled: Outcome) {
       await abortedPredecessor?.outcome;
       const outcome = await work({
         signal,
+        priority() {
+          const asked = [...watchers].map((watcher) => watcher.priority?.() ?? 'awaited');
+          return PRIORITIES.find((priority) => asked.includes(priority)) ?? 'background';
+        },
         report: (bytes) => watchers.forEach((watcher) => watcher.onProgress?.(bytes)),
       });
       if (running.get(key)?.controller === controller) running.delete(key);
       return signal.aborted ? cancelled : outcome;
     }
-    const job = { subject, controller, watchers, outcome: run() };
+    const job = { controller, watchers, outcome: run() };
     running.set(key, job);
     return job;
   }
@@ -42,17 +51,10 @@ export function createSharedJobs<Subject, Outcome>(cancelled: Outcome) {
   return {
     isRunning: (key: string) => running.has(key),
 
-    join(
-      key: string,
-      subject: Subject,
-      { signal, onProgress }: Watcher,
-      work: Work,
-    ): Promise<Outcome> {
+    join(key: string, { signal, ...watcher }: Watcher, work: Work): Promise<Outcome> {
       if (signal?.aborted) return Promise.resolve(cancelled);
       const current = running.get(key);
-      const job =
-        current && !current.controller.signal.aborted ? current : start(key, subject, work);
-      const watcher = { onProgress };
+      const job = current && !current.controller.signal.aborted ? current : start(key, work);
       job.watchers.add(watcher);
       return new Promise((resolve) => {
         function leave() {
@@ -68,11 +70,13 @@ export function createSharedJobs<Subject, Outcome>(cancelled: Outcome) {
       });
     },
 
-    /** Aborts the matching jobs and waits until they have ended. */
-    async stop(matches: (subject: Subject) => boolean): Promise<void> {
-      const doomed = [...running.values()].filter((job) => matches(job.subject));
-      for (const job of doomed) job.controller.abort();
-      await Promise.all(doomed.map((job) => job.outcome));
+    stop: (key: string) => running.get(key)?.controller.abort(),
+
+    /** Aborts every job, and waits until they have ended. */
+    async stopAll(): Promise<void> {
+      const jobs = [...running.values()];
+      for (const job of jobs) job.controller.abort();
+      await Promise.all(jobs.map((job) => job.outcome));
     },
   };
 }

@@ -55,7 +55,7 @@ async function assemble(options: AccountOptions) {
     work,
     localFiles: createLocalFiles(files),
     uploader: createUploader(files, timings),
-    fileCache: createFileCache(files),
+    fileCache: createFileCache(files, { timings }),
     chats: createChats(sync, people.me),
     lists: createLists(sync),
     userId: user.id,
@@ -86,7 +86,7 @@ function keepInSync(parts: AccountParts): Unsubscribe {
   const timer = setInterval(compare, timings.compareMs);
   const subscriptions = [
     chats.events.messageChanged.subscribe((change) => messageChanged(parts, change)),
-    ...keepFilesInStep(chats, parts.fileCache),
+    ...keepFilesInStep(parts),
     chats.events.conversationLost.subscribe((lost) => conversationLost(parts, lost)),
     socket.onFrame((frame) => frameArrived(parts, frame)),
     socket.state.subscribe(({ status }) => {

@@ -33,6 +33,7 @@ export const iconPaths = {
   link: 'M9.5 14.5l5-5M11 6.5l1.5-1.5a4.6 4.6 0 0 1 6.5 6.5L17.5 13M13 17.5L11.5 19A4.6 4.6 0 0 1 5 12.5L6.5 11',
   lock: 'M5 11h14v10H5zM8 11V7a4 4 0 0 1 8 0v4',
   mail: 'M3 5h18v14H3zM3.5 6.5L12 13l8.5-6.5',
+  minus: 'M5 12h14',
   moments: 'M12 3l2.3 6.7L21 12l-6.7 2.3L12 21l-2.3-6.7L3 12l6.7-2.3z',
   more: 'M4.5 11.5h1v1h-1zM11.5 11.5h1v1h-1zM18.5 11.5h1v1h-1z',
   offline:
@@ -42,6 +43,7 @@ export const iconPaths = {
   paperclip: 'M17 8v8a5 5 0 0 1-10 0V6.5a3.3 3.3 0 0 1 6.6 0V16a1.6 1.6 0 0 1-3.2 0V8',
   person: 'M8.5 4h7v7h-7zM4 20v-2l3-3h10l3 3v2',
   photo: 'M3 4h18v16H3zM3 17l6-6 5 5 3-3 4 4M15.5 8h1v1h-1z',
+  pin: 'M9 3h6v7l3 4H6l3-4zM7 3h10M12 14v7',
   place: 'M12 21l-5.3-6.5a7 7 0 1 1 10.6 0zM10.5 8.5h3v3h-3z',
   plus: 'M12 5v14M5 12h14',
   poll: 'M4 20v-8h4v8zM10 20V4h4v16zM16 20V9h4v11z',

@@ -1,6 +1,7 @@
 import * as fs from '@dr.pogodin/react-native-fs';
-import { downloadTo } from './phone/download';
+import { fromByteArray } from 'base64-js';
 import {
+  makeFolderFor,
   makeRoomFor,
   pathOfKey,
   pathOfUri,
@@ -31,6 +32,7 @@ export const files: FileStorage = {
     return Uint8Array.from(binary, (character) => character.charCodeAt(0));
   },
   uriOf: (key) => Promise.resolve(uriOfPath(pathOfKey(key))),
+  readyUriOf: (key) => uriOfPath(pathOfKey(key)),
   async list(folder) {
     if (!(await fs.exists(pathOfKey(folder)))) return [];
     const found = [];
@@ -56,10 +58,11 @@ export const files: FileStorage = {
       return post(piece);
     });
   },
-  download: (key, transfer) =>
-    withScratchFile(async (partial) => {
-      const status = await downloadTo(partial, transfer);
-      if (status === 200) await fs.moveFile(partial, await makeRoomFor(key));
-      return { status };
-    }),
+  async append(key, offset, bytes) {
+    if (((await files.sizeOf(key)) ?? 0) !== offset)
+      throw new Error(`${key} does not end at ${offset}`);
+    const write = offset === 0 ? fs.writeFile : fs.appendFile;
+    await write(await makeFolderFor(key), fromByteArray(bytes), 'base64');
+  },
+  storePdfReader: () => Promise.resolve(),
 };

@@ -1,64 +1,75 @@
-import axios from 'axios';
-import { deleteBlobs, findBlob, listBlobs, readBlob, writeBlob } from './browser/blob-store';
+import { MB } from '@pgc/shared';
+import {
+  appendChunk,
+  deleteBlobs,
+  listBlobs,
+  moveBlob,
+  readBlob,
+  sizeOfBlob,
+  writeBlob,
+} from './browser/blob-store';
 import { blobAt, releaseUri, uriFor } from './browser/blob-uris';
+import { storePdfReader } from './browser/pdf-reader-files';
 import type * as Phone from './file-storage';
 import { postFile } from './post-file';
 
+/** An address holds its file in memory. A picture that is drawn outlasts its address. */
+const ADDRESSED_BYTES = 96 * MB;
+
+/** The least recently used come first. */
 const urisByKey = new Map<string, string>();
+let addressedBytes = 0;
 
 function forgetUri(key: string) {
   const uri = urisByKey.get(key);
-  if (uri) releaseUri(uri);
+  if (!uri) return;
+  addressedBytes -= blobAt(uri).size;
+  releaseUri(uri);
   urisByKey.delete(key);
+}
+
+function readyUriOf(key: string): string | null {
+  const uri = urisByKey.get(key);
+  if (uri && urisByKey.delete(key)) urisByKey.set(key, uri);
+  return uri ?? null;
+}
+
+function addUri(key: string, blob: Blob): string {
+  addressedBytes += blob.size;
+  for (const oldest of urisByKey.keys()) {
+    if (addressedBytes <= ADDRESSED_BYTES) break;
+    forgetUri(oldest);
+  }
+  const uri = uriFor(blob);
+  urisByKey.set(key, uri);
+  return uri;
 }
 
 export const files: typeof Phone.files = {
   async keep(sourceUri, key) {
     const source = blobAt(sourceUri);
-    // A picked `File` only points at the original, which may be edited or deleted later.
-    const copy = new Blob([await source.arrayBuffer()], { type: source.type });
-    await writeBlob(key, copy);
+    await writeBlob(key, source);
     forgetUri(key);
-    return copy.size;
+    return source.size;
   },
   async move(fromKey, toKey) {
-    await writeBlob(toKey, await readBlob(fromKey));
-    forgetUri(toKey);
-    await files.remove(fromKey);
+    await moveBlob(fromKey, toKey);
+    [fromKey, toKey].forEach(forgetUri);
   },
-  sizeOf: async (key) => (await findBlob(key))?.size ?? null,
+  sizeOf: sizeOfBlob,
   async readStart(key, length) {
-    const blob = await readBlob(key);
-    return new Uint8Array(await blob.slice(0, length).arrayBuffer());
+    return new Uint8Array(await (await readBlob(key, 0, length)).arrayBuffer());
   },
-  async uriOf(key) {
-    const blob = await readBlob(key);
-    const uri = urisByKey.get(key) ?? uriFor(blob);
-    urisByKey.set(key, uri);
-    return uri;
-  },
+  uriOf: async (key) =>
+    readyUriOf(key) ?? readBlob(key).then((blob) => readyUriOf(key) ?? addUri(key, blob)),
+  readyUriOf,
   list: listBlobs,
   async remove(key) {
     (await deleteBlobs(key)).forEach(forgetUri);
   },
   async upload(key, { start, end, fields }, transfer) {
-    return postFile((await readBlob(key)).slice(start, end), fields, transfer);
+    return postFile(await readBlob(key, start, end), fields, transfer);
   },
-  async download(key, transfer) {
-    // `no-store` keeps a second copy out of the HTTP cache, which signing out could not clear.
-    const { status, data } = await axios.get<Blob>(transfer.url, {
-      adapter: 'fetch',
-      fetchOptions: { cache: 'no-store' },
-      responseType: 'blob',
-      headers: transfer.headers,
-      signal: transfer.signal,
-      onDownloadProgress: ({ loaded }) => transfer.onProgress(loaded),
-      validateStatus: null,
-    });
-    if (status === 200) {
-      await writeBlob(key, data, 'relaxed');
-      forgetUri(key);
-    }
-    return { status };
-  },
+  append: (key, offset, bytes) => appendChunk(key, offset, bytes.slice().buffer),
+  storePdfReader,
 };

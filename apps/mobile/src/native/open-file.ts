@@ -9,7 +9,8 @@ export async function openFile(file: DeviceFile): Promise<OpenOutcome> {
     return { status: 'opened' };
   } catch (error) {
     // The library gives every failure the same code, so only the wording tells them apart.
-    const noApp = error instanceof Error && error.message.includes('No app associated');
+    const noApp =
+      error instanceof Error && /No app associated|File not supported/.test(error.message);
     return noApp ? { status: 'no_app' } : failed("This file couldn't be opened");
   }
 }

@@ -21,9 +21,9 @@ export interface DeviceFile {
 export type PickOutcome =
   { status: 'picked'; files: PickedFile[] } | { status: 'cancelled' } | Denied | Failed;
 
-/** `needs_tap`: a browser opens a tab only just after a tap, and the download took longer. */
+/** `for_reader`: the app has to show this file itself. */
 export type OpenOutcome =
-  { status: 'opened' } | { status: 'no_app' } | { status: 'needs_tap' } | Failed;
+  { status: 'opened' } | { status: 'no_app' } | { status: 'for_reader' } | Failed;
 
 export type SaveOutcome = { status: 'saved' } | Denied | Failed;
 

@@ -52,6 +52,8 @@ export interface FileStorage {
   readStart(key: string, length: number): Promise<Uint8Array>;
   /** An address that an image view or the system viewer can open. */
   uriOf(key: string): Promise<string>;
+  /** The same for a file that is known to exist, if it takes no waiting. */
+  readyUriOf(key: string): string | null;
   list(folder: string): Promise<{ key: string; size: number }[]>;
   /** Removes a file, or a folder with all that is in it. */
   remove(key: string): Promise<void>;
@@ -61,8 +63,10 @@ export interface FileStorage {
     piece: { start: number; end: number; fields: UploadFields },
     transfer: Transfer,
   ): Promise<HttpAnswer>;
-  /** The file appears under `key` only when the answer was 200 and arrived whole. */
-  download(key: string, transfer: Transfer): Promise<{ status: number }>;
+  /** Adds the bytes from `offset` on. Rejects if the file does not reach that far. */
+  append(key: string, offset: number, bytes: Uint8Array): Promise<void>;
+  /** Fetches what this device needs to show a PDF offline. A phone has it built in. */
+  storePdfReader(signal: AbortSignal): Promise<void>;
 }
 
 /** A file as a picker, a paste or a drop hands it over: in temporary storage, facts optional. */

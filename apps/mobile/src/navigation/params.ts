@@ -8,6 +8,7 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 import { useContext, useMemo } from 'react';
+import type { OpenedDocument } from '../components/media/use-open-document';
 
 export type HomeTabParams = Record<'Groups' | 'Threads' | 'Activity' | 'Profile', undefined>;
 
@@ -56,6 +57,7 @@ export type StackParams = {
   Shared: { conversationId: string };
   Outbox: undefined;
   Viewer: undefined;
+  Reader: OpenedDocument;
   Review: { draftId: string; fileId: string };
 
   Moment: { postId: string };

@@ -26,6 +26,7 @@ import { PollScreen } from './polls/PollScreen';
 import { EditProfileScreen } from './profile/EditProfileScreen';
 import { InvitationsScreen } from './profile/InvitationsScreen';
 import { PersonScreen } from './profile/PersonScreen';
+import { ReaderScreen } from './reader/ReaderScreen';
 import { ReviewScreen } from './review/ReviewScreen';
 import { BlockedUsersScreen } from './settings/BlockedUsersScreen';
 import { ChangePasswordScreen } from './settings/ChangePasswordScreen';
@@ -44,6 +45,7 @@ export const signedInScreens: Screens = {
   Shared: SharedScreen,
   Outbox: OutboxScreen,
   Viewer: ViewerScreen,
+  Reader: ReaderScreen,
   Review: ReviewScreen,
   Group: GroupScreen,
   GroupSettings: GroupSettingsScreen,

@@ -18,6 +18,8 @@ const textOnGround = [
   ...['text', 'muted', 'accentText', 'danger'].flatMap((ink) =>
     ['page', 'raised', 'pressed'].map((ground) => [ink, ground]),
   ),
+  ...['pdf', 'docx', 'xlsx', 'pptx', 'txt'].map((type) => ['paper', type]),
+  ['onPaper', 'paper'],
   ['onAccent', 'accent'],
   ['onAccent', 'accentPressed'],
 ];

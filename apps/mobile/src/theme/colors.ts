@@ -8,6 +8,14 @@ const everywhere = {
   onPhoto: '#F2E9D8',
   /** Behind transparent pictures and document pages, whose ink is dark. */
   paper: '#FFFFFF',
+  onPaper: '#3D3540',
+  paperRule: '#E2DEE4',
+  /** Each document type's usual colour, under `paper` lettering. */
+  pdf: '#B3342A',
+  docx: '#2B5BA8',
+  xlsx: '#1F7145',
+  pptx: '#B0540C',
+  txt: '#5F555A',
   clear: 'transparent',
 };
 

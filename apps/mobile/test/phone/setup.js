@@ -1,4 +1,4 @@
-const { AppState, Linking, NativeModules, Platform } = require('react-native');
+const { AppState, Linking, NativeModules, Platform, View } = require('react-native');
 
 Object.assign(NativeModules, require('./native-modules')(Platform.OS));
 Object.assign(globalThis, require('./network'));
@@ -7,6 +7,9 @@ Object.defineProperty(Platform, 'Version', {
   value: Platform.select({ ios: '18.0', android: 35 }),
 });
 globalThis.expo.uuidv4 = require('node:crypto').randomUUID;
+
+// Nothing is laid out here, so every view counts as on screen.
+View.prototype.getBoundingClientRect = () => ({ top: 0, left: 0, bottom: 1, right: 1 });
 
 Linking.openSettings.mockResolvedValue();
 jest.spyOn(console, 'debug').mockImplementation(() => {});

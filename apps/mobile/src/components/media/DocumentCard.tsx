@@ -1,87 +1,109 @@
+import { useEffect, useEffectEvent } from 'react';
 import { View } from 'react-native';
 import type { Referrer } from '../../attachments/referrers';
+import { useAccount } from '../../store';
+import type { FileStatus } from '../../store/files';
 import { makeStyles } from '../../theme';
+import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
+import type { IconName } from '../icon-paths';
 import { DocumentFacts } from './DocumentFacts';
+import { DocumentPreview } from './DocumentPreview';
 import { ProgressBar } from './ProgressBar';
-import { RemoteImage } from './RemoteImage';
+import { RemoteThumbnail } from './RemoteThumbnail';
 import { isUploaded, type ShownFile } from './Thumbnail';
+import { useKeepOffline } from './use-keep-offline';
 import { useOpenDocument } from './use-open-document';
-
-/** A file on its way up or down, with the one thing that can be done about it. */
-export interface FileTransfer {
-  progress: { label: string; fraction: number } | null;
-  action: { icon: 'close' | 'retry'; label: string; onPress: () => void };
-}
 
 interface DocumentCardProps {
   file: ShownFile;
   referrer: Referrer;
-  upload?: FileTransfer | null;
   withFirstPage?: boolean;
   onLongPress?: () => void;
 }
 
-export function DocumentCard({
-  file,
-  referrer,
-  upload,
-  withFirstPage,
-  onLongPress,
-}: DocumentCardProps) {
+export function DocumentCard({ file, referrer, withFirstPage, onLongPress }: DocumentCardProps) {
   const styles = useStyles();
-  const { opening, open, cancel } = useOpenDocument(file, referrer);
-  const transfer: FileTransfer | null | undefined =
-    opening?.stage === 'downloading'
-      ? {
-          progress: { label: `Downloading ${file.name}`, fraction: opening.fraction },
-          action: { icon: 'close', label: `Cancel download of ${file.name}`, onPress: cancel },
-        }
-      : upload;
+  const { documents } = useAccount().fileCache;
+  const { card, open } = useOpenDocument(file, referrer);
+  const offline = useKeepOffline(file, referrer);
+  const uploaded = isUploaded(file) ? file : null;
+
+  const prefetch = useEffectEvent(
+    () => offline && uploaded && documents.prefetch(uploaded, referrer),
+  );
+  useEffect(() => void prefetch()?.catch(console.warn), [file.id, referrer.id]);
 
   return (
-    <View style={styles.card}>
+    <View ref={card} style={styles.card}>
       <Touchable accessibilityHint="Opens the file" onPress={open} onLongPress={onLongPress}>
-        {withFirstPage && isUploaded(file) && file.thumbnail_url && (
-          <RemoteImage
-            url={file.thumbnail_url}
-            thumbhash={file.thumbhash}
-            referrer={referrer}
-            anchor="top"
-            style={styles.firstPage}
-          />
-        )}
-        <View style={transfer && styles.besideAction}>
-          <DocumentFacts file={file}>
-            {opening?.stage === 'downloaded' && (
-              <Text role="status" variant="caption" color="accentText">
-                Downloaded · tap to open
-              </Text>
-            )}
-            {opening?.stage === 'failed' && (
-              <Text role="alert" variant="caption" color="danger">
-                {`${opening.message} · tap to retry`}
-              </Text>
-            )}
-          </DocumentFacts>
-        </View>
+        {withFirstPage && uploaded && <DocumentPreview file={uploaded} referrer={referrer} />}
+        <DocumentFacts
+          file={file}
+          thumbnail={
+            !withFirstPage &&
+            uploaded?.thumbnail_url && (
+              <RemoteThumbnail file={uploaded} referrer={referrer} anchor="top" small />
+            )
+          }
+          status={offline && <Whereabouts {...offline} />}
+        />
       </Touchable>
-      {transfer && <IconButton {...transfer.action} style={styles.action} />}
-      {transfer?.progress && (
-        <View style={styles.progress}>
-          <ProgressBar {...transfer.progress} />
-        </View>
+      {offline && !offline.download && (
+        <IconButton
+          icon="pin"
+          role="switch"
+          label={`Keep ${file.name} offline`}
+          aria-checked={offline.kept}
+          filled={offline.kept}
+          color={offline.kept ? 'accentText' : 'muted'}
+          onPress={offline.toggleKept}
+          style={styles.action}
+        />
+      )}
+      {offline?.download && (
+        <>
+          <IconButton
+            icon="close"
+            label={`Cancel download of ${file.name}`}
+            onPress={offline.cancel}
+            style={styles.action}
+          />
+          <View style={styles.progress}>
+            <ProgressBar label={`Downloading ${file.name}`} fraction={offline.download.fraction} />
+          </View>
+        </>
       )}
     </View>
   );
 }
 
-const useStyles = makeStyles(({ chat, colors, radius, size, space }) => ({
+function describe({ held, kept, download }: FileStatus): [IconName, string] {
+  if (held) return ['check', kept ? 'Kept offline' : 'On this device'];
+  if (!download) return ['download', 'Not downloaded'];
+  if (!download.setback) return ['download', 'Downloading'];
+  return ['clock', download.setback === 'offline' ? 'Waiting for a connection' : 'Trying again'];
+}
+
+function Whereabouts(status: FileStatus) {
+  const styles = useStyles();
+  const [icon, words] = describe(status);
+  return (
+    <View style={styles.whereabouts}>
+      <Icon name={icon} color="muted" size="tiny" />
+      <Text variant="caption" color="muted" style={styles.words}>
+        {words}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius, space }) => ({
   card: { backgroundColor: colors.wash, borderRadius: radius.card, overflow: 'hidden' },
-  firstPage: { height: chat.pagePreviewHeight },
-  besideAction: { paddingRight: size.target },
-  action: { position: 'absolute', right: 0, bottom: space.sm },
+  whereabouts: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  words: { flexShrink: 1 },
+  action: { position: 'absolute', right: 0, bottom: 0 },
   progress: { position: 'absolute', left: 0, right: 0, bottom: 0 },
 }));

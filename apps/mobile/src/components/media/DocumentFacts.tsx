@@ -1,30 +1,42 @@
-import { extensionOf, formatSize } from '@pgc/shared';
+import { extensionOf } from '@pgc/shared';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { makeStyles } from '../../theme';
+import { makeStyles, useTheme } from '../../theme';
 import { Text } from '../Text';
-import { countOf } from '../wording';
-import { isUploaded, type ShownFile } from './Thumbnail';
+import type { ShownFile } from './Thumbnail';
+import { cutInTheMiddle, describeExtent, documentTypeOf } from './document-wording';
 
-/** A document's type, name, size and page count, above whatever `children` add. */
-export function DocumentFacts({ file, children }: { file: ShownFile; children?: ReactNode }) {
+interface DocumentFactsProps {
+  file: ShownFile;
+  /** Drawn above the type. */
+  thumbnail?: ReactNode;
+  /** Stands under the size. Both leave room for a button beside them. */
+  status?: ReactNode;
+}
+
+/** A document's type, name, size and number of pages. */
+export function DocumentFacts({ file, thumbnail, status }: DocumentFactsProps) {
   const styles = useStyles();
-  const pages = isUploaded(file) && file.page_count ? `${countOf(file.page_count, 'page')} · ` : '';
+  const type = documentTypeOf(file);
+  const backgroundColor = useTheme().colors[type];
   return (
     <View style={styles.facts}>
-      <View style={styles.type}>
-        <Text variant="micro" color="page" allowFontScaling={false}>
+      <View style={[styles.type, { backgroundColor }]}>
+        {thumbnail ? <View style={styles.thumbnail}>{thumbnail}</View> : null}
+        <Text variant="micro" color="paper" allowFontScaling={false}>
           {extensionOf(file.name).toUpperCase()}
         </Text>
       </View>
       <View style={styles.words}>
-        <Text variant="strong" align="left" numberOfLines={2}>
-          {file.name}
+        <Text variant="strong" align="left" numberOfLines={status === undefined ? 2 : undefined}>
+          {cutInTheMiddle(file.name, status === undefined ? 'short' : 'long')}
         </Text>
-        <Text variant="caption" color="muted">
-          {pages + formatSize(file.size)}
-        </Text>
-        {children}
+        <View style={status !== undefined && styles.besideButton}>
+          <Text variant="caption" color="muted">
+            {describeExtent(file)}
+          </Text>
+          {status}
+        </View>
       </View>
     </View>
   );
@@ -34,10 +46,11 @@ const useStyles = makeStyles(({ colors, size, space }) => ({
   facts: { flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.sm },
   type: {
     width: size.target,
-    height: size.target,
+    minHeight: size.target,
     alignItems: 'center',
     justifyContent: 'center',
-    backgroundColor: colors.text,
   },
+  thumbnail: { width: size.target, height: size.target, backgroundColor: colors.paper },
   words: { flex: 1 },
+  besideButton: { paddingRight: size.target - space.sm },
 }));

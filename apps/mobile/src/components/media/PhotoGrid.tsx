@@ -1,4 +1,3 @@
-import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Referrer } from '../../attachments/referrers';
 import { makeStyles } from '../../theme';
@@ -11,17 +10,10 @@ interface PhotoGridProps {
   photos: readonly ShownFile[];
   onPress: (index: number) => void;
   onLongPress?: () => void;
-  renderOverlay?: (photo: ShownFile) => ReactNode;
 }
 
 /** Up to ten photos, as wide as their parent. */
-export function PhotoGrid({
-  photos,
-  onPress,
-  onLongPress,
-  renderOverlay,
-  referrer,
-}: PhotoGridProps) {
+export function PhotoGrid({ photos, onPress, onLongPress, referrer }: PhotoGridProps) {
   const styles = useStyles();
   if (photos.length === 0) return null;
   return (
@@ -37,9 +29,8 @@ export function PhotoGrid({
                 onLongPress={onLongPress}
                 style={styles.tile}
               >
-                <Thumbnail photo={photo} referrer={referrer} />
+                <Thumbnail photo={photo} referrer={referrer} small={tiles.length > 1} />
               </Touchable>
-              {renderOverlay?.(photo)}
             </View>
           ))}
         </View>

@@ -27,7 +27,7 @@ export function PhotoTile({ photo, referrer, authorId, onPress }: PhotoTileProps
           onPress={onPress}
           style={StyleSheet.absoluteFill}
         >
-          <Thumbnail photo={photo} referrer={referrer} />
+          <Thumbnail photo={photo} referrer={referrer} small />
         </Touchable>
       </FoldedIfBlocked>
     </View>

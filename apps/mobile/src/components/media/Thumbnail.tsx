@@ -8,7 +8,7 @@ import { makeStyles } from '../../theme';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { Picture } from './Picture';
-import { RemoteImage } from './RemoteImage';
+import { RemoteThumbnail } from './RemoteThumbnail';
 
 /** A file on the server, or one that is still only on this device. */
 export type ShownFile = Attachment | LocalFile;
@@ -19,19 +19,13 @@ interface ThumbnailProps {
   photo: ShownFile;
   /** Left out for a photo that is not sent yet. */
   referrer?: Referrer;
+  small?: boolean;
 }
 
 /** The small copy of a photo, filling its parent. */
-export function Thumbnail({ photo, referrer = referrerOf.draft(photo.id) }: ThumbnailProps) {
+export function Thumbnail({ photo, referrer = referrerOf.draft(photo.id), small }: ThumbnailProps) {
   if (!isUploaded(photo)) return <LocalThumbnail key={photo.id} photo={photo} />;
-  return (
-    <RemoteImage
-      referrer={referrer}
-      url={photo.thumbnail_url ?? photo.url}
-      thumbhash={photo.thumbhash}
-      style={StyleSheet.absoluteFill}
-    />
-  );
+  return <RemoteThumbnail file={photo} referrer={referrer} small={small} />;
 }
 
 function LocalThumbnail({ photo }: { photo: LocalFile }) {

@@ -1,35 +1,26 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import type { LoadOutcome, RemoteFile } from '../../attachments/file-cache';
-import { useAccount, useConnection } from '../../store';
-import { defaultTimings, retryDelay } from '../../ws/timings';
+import type { RemoteFile } from '../../attachments/cache-index';
+import type { Priority } from '../../attachments/download-queue';
+import type { LoadOptions, LoadOutcome } from '../../attachments/file-loader';
+import { useAccount } from '../../store';
 
-/** Brings a picture into the file cache, and keeps trying for as long as it is shown. */
-export function useCachedImage(file: RemoteFile) {
+/** Brings a picture into the file cache, and keeps trying for as long as it is drawn. */
+export function useCachedImage(file: RemoteFile, priority: () => Priority) {
   const { url, referrer } = file;
   const { fileCache } = useAccount();
-  const { offline } = useConnection();
   const [latest, setLatest] = useState<{ url: string; outcome: LoadOutcome } | null>(null);
   const outcome = latest?.url === url ? latest.outcome : null;
-  const uri = fileCache.peek(url) ?? (outcome?.status === 'ready' ? outcome.uri : null);
-  const loadOnce = useEffectEvent((signal: AbortSignal) => fileCache.load(file, { signal }));
+  const uri = outcome?.status === 'ready' ? outcome.uri : fileCache.peek(url);
+  const load = useEffectEvent((options: LoadOptions) => fileCache.load(file, options));
+  const currentPriority = useEffectEvent(priority);
 
   useEffect(() => {
     const unwanted = new AbortController();
-    let retry: ReturnType<typeof setTimeout> | undefined;
-    async function load(failures: number) {
-      const result = await loadOnce(unwanted.signal);
-      if (unwanted.signal.aborted) return;
-      setLatest({ url, outcome: result });
-      if (result.status === 'failed' && result.reason !== 'gone' && !offline) {
-        retry = setTimeout(() => void load(failures + 1), retryDelay(failures, defaultTimings));
-      }
-    }
-    void load(0);
-    return () => {
-      unwanted.abort();
-      clearTimeout(retry);
-    };
-  }, [url, referrer.id, offline]);
+    const { signal } = unwanted;
+    const show = (next: LoadOutcome) => signal.aborted || setLatest({ url, outcome: next });
+    void load({ signal, priority: () => currentPriority(), onSetback: show }).then(show);
+    return () => unwanted.abort();
+  }, [url, referrer.id]);
 
   return { uri, problem: !uri && outcome?.status === 'failed' ? outcome.message : null };
 }

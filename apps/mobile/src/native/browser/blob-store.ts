@@ -1,60 +1,130 @@
-import { openDB, type DBSchema, type IDBPDatabase } from 'idb';
+import { MB } from '@pgc/shared';
+import { newId } from '../new-id';
+import { transact, type Store } from './file-database';
 
-const STORE = 'files';
+/**
+ * Safari's private windows refuse Blobs, so a file is a header under its key and ArrayBuffers
+ * under `[id, end offset]`. No more than one of these chunks is held while a file is written.
+ */
+const CHUNK_BYTES = MB;
 
-interface Schema extends DBSchema {
-  [STORE]: { key: string; value: Blob };
+interface Header {
+  id: string;
+  size: number;
+  type: string;
 }
 
-let connection: Promise<IDBPDatabase<Schema>> | null = null;
-
-function database() {
-  connection ??= openDB<Schema>('private-group-chat-files', 1, {
-    upgrade: (created) => created.createObjectStore(STORE),
-    // Safari drops the connections of a tab that was long in the background.
-    terminated: () => (connection = null),
-  });
-  return connection;
-}
+/** Release 0.1.0 stored each file as one Blob. */
+type StoredFile = Header | Blob;
 
 const inside = (folder: string) => IDBKeyRange.bound(`${folder}/`, `${folder}/\uffff`);
+const chunksEnding = ({ id }: Header, after: number, before: number) =>
+  IDBKeyRange.bound([id, after], [id, before], true, true);
 
-export const findBlob = async (key: string): Promise<Blob | undefined> =>
-  (await database()).get(STORE, key);
+const find = (store: Store, key: string) => store.get(key) as Promise<StoredFile | undefined>;
 
-export async function readBlob(key: string): Promise<Blob> {
-  const blob = await findBlob(key);
-  if (!blob) throw new Error(`No file is stored under ${key}`);
-  return blob;
+async function mustFind(store: Store, key: string): Promise<StoredFile> {
+  const file = await find(store, key);
+  if (!file) throw new Error(`No file is stored under ${key}`);
+  return file;
 }
 
-/** `strict` resolves only once the bytes are on disk. */
-export async function writeBlob(
+async function findAll(store: Store, range: IDBKeyRange) {
+  const [keys, found] = await Promise.all([store.getAllKeys(range), store.getAll(range)]);
+  return keys.map((key, index) => ({ key: key as string, file: found[index] as StoredFile }));
+}
+
+async function deleteAll(store: Store<'readwrite'>, range: IDBKeyRange): Promise<string[]> {
+  const found = await findAll(store, range);
+  const chunks = found.flatMap(({ file }) =>
+    file instanceof Blob ? [] : chunksEnding(file, 0, Infinity),
+  );
+  await Promise.all([range, ...chunks].map((doomed) => store.delete(doomed)));
+  return found.map(({ key }) => key);
+}
+
+export const sizeOfBlob = (key: string): Promise<number | null> =>
+  transact('readonly', async (store) => (await find(store, key))?.size ?? null);
+
+/** Reads bytes `start` to `end` (exclusive), and only the chunks that hold them. */
+export const readBlob = (key: string, start = 0, end = Infinity): Promise<Blob> =>
+  transact('readonly', async (store) => {
+    const file = await mustFind(store, key);
+    const last = Math.min(end, file.size);
+    if (file instanceof Blob) return file.slice(start, last, file.type);
+    const parts: Blob[] = [];
+    let cursor = await store.openCursor(chunksEnding(file, start, Infinity));
+    while (cursor) {
+      const chunk = cursor.value as ArrayBuffer;
+      const [, chunkEnd] = cursor.key as [string, number];
+      const offset = chunkEnd - chunk.byteLength;
+      parts.push(
+        new Blob([new Uint8Array(chunk).subarray(Math.max(0, start - offset), last - offset)]),
+      );
+      cursor = chunkEnd < last ? await cursor.continue() : null;
+    }
+    return new Blob(parts, { type: file.type });
+  });
+
+/** Two tabs may download one file at once, so bytes that are there already are skipped. */
+export const appendChunk = (
   key: string,
-  blob: Blob,
-  durability: IDBTransactionDurability = 'strict',
-): Promise<void> {
-  const transaction = (await database()).transaction(STORE, 'readwrite', { durability });
-  await Promise.all([transaction.store.put(blob, key), transaction.done]);
+  offset: number,
+  chunk: ArrayBuffer,
+  { type = '', durability = 'relaxed' }: { type?: string } & IDBTransactionOptions = {},
+): Promise<void> =>
+  transact(
+    'readwrite',
+    async (store) => {
+      const file = (await find(store, key)) ?? { id: newId(), size: 0, type };
+      if (file instanceof Blob || file.size < offset)
+        throw new Error(`${key} does not end at ${offset}`);
+      const size = offset + chunk.byteLength;
+      if (size > file.size) await store.put(chunk.slice(file.size - offset), [file.id, size]);
+      await store.put({ ...file, size: Math.max(size, file.size) }, key);
+    },
+    { durability },
+  );
+
+export const moveBlob = (
+  fromKey: string,
+  toKey: string,
+  options?: IDBTransactionOptions,
+): Promise<void> =>
+  transact(
+    'readwrite',
+    async (store) => {
+      const file = await mustFind(store, fromKey);
+      await deleteAll(store, IDBKeyRange.only(toKey));
+      await Promise.all([store.put(file, toKey), store.delete(fromKey)]);
+    },
+    options,
+  );
+
+/** Resolves once the bytes are on disk. The file appears under `key` whole, or not at all. */
+export async function writeBlob(key: string, blob: Blob): Promise<void> {
+  const unfinished = `${key}.${newId()}`;
+  const options = { type: blob.type, durability: 'strict' } as const;
+  try {
+    for (let offset = 0; offset === 0 || offset < blob.size; offset += CHUNK_BYTES) {
+      const chunk = await blob.slice(offset, offset + CHUNK_BYTES).arrayBuffer();
+      await appendChunk(unfinished, offset, chunk, options);
+    }
+    await moveBlob(unfinished, key, options);
+  } catch (error) {
+    await deleteBlobs(unfinished);
+    throw error;
+  }
 }
 
-export async function listBlobs(folder: string): Promise<{ key: string; size: number }[]> {
-  const { store } = (await database()).transaction(STORE);
-  const [keys, blobs] = await Promise.all([
-    store.getAllKeys(inside(folder)),
-    store.getAll(inside(folder)),
-  ]);
-  return keys.map((key, index) => ({ key, size: blobs[index]?.size ?? 0 }));
-}
+export const listBlobs = (folder: string): Promise<{ key: string; size: number }[]> =>
+  transact('readonly', async (store) =>
+    (await findAll(store, inside(folder))).map(({ key, file }) => ({ key, size: file.size })),
+  );
 
 /** Deletes a file or a folder, and returns the keys that are now free. */
-export async function deleteBlobs(key: string): Promise<string[]> {
-  const { store, done } = (await database()).transaction(STORE, 'readwrite');
-  const [contents] = await Promise.all([
-    store.getAllKeys(inside(key)),
-    store.delete(inside(key)),
-    store.delete(key),
-    done,
-  ]);
-  return [key, ...contents];
-}
+export const deleteBlobs = (key: string): Promise<string[]> =>
+  transact('readwrite', async (store) => {
+    const ranges = [IDBKeyRange.only(key), inside(key)];
+    return (await Promise.all(ranges.map((range) => deleteAll(store, range)))).flat();
+  });

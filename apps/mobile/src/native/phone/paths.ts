@@ -20,10 +20,15 @@ export async function removePath(path: string): Promise<void> {
   }
 }
 
-/** Makes the folder and clears the place, since iOS neither copies nor moves over a file. */
-export async function makeRoomFor(key: string): Promise<string> {
+export async function makeFolderFor(key: string): Promise<string> {
   const path = pathOfKey(key);
   await fs.mkdir(path.slice(0, path.lastIndexOf('/')), { NSURLIsExcludedFromBackupKey: true });
+  return path;
+}
+
+/** Makes the folder and clears the place, since iOS neither copies nor moves over a file. */
+export async function makeRoomFor(key: string): Promise<string> {
+  const path = await makeFolderFor(key);
   await removePath(path);
   return path;
 }

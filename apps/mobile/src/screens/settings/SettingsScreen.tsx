@@ -98,11 +98,11 @@ function FileCacheRow() {
       {
         title: 'Clear downloaded files?',
         message:
-          'They stay on the server and download again when you open them. Nothing unsent is touched.',
+          'They stay on the server and download again when you open them. What you keep offline stays, and so does anything unsent.',
         action: 'Clear',
       },
       async () => {
-        await fileCache.clear();
+        await fileCache.evictAll();
         setBytes(await fileCache.size());
       },
     );

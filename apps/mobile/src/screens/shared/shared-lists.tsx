@@ -1,13 +1,13 @@
 import { endpoints, type SharedLink } from '@pgc/shared';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { referrerOf } from '../../attachments/referrers';
 import {
   EmptyState,
   FoldedIfBlocked,
   IconButton,
   isolate,
   PagedList,
+  SectionLabel,
   shortTime,
   Text,
   useNow,
@@ -19,25 +19,13 @@ import { PhotoTile, TILES_ACROSS } from '../../components/media/PhotoTile';
 import { usePagedEndpoint, usePerson } from '../../store';
 import { makeStyles } from '../../theme';
 import { useViewer } from '../viewer/use-viewer';
+import { referrerIn, useSharedFiles } from './use-shared-files';
 
 interface SharedListProps {
   conversationId: string;
   groupId: string | undefined;
   q: string | undefined;
   showInChat: (seq: number) => void;
-}
-
-const referrerIn = (conversationId: string, item: Omit<SharedLink, 'link'>) =>
-  referrerOf.message({ ...item, id: item.message_id, conversation_id: conversationId });
-
-function useSharedFiles({ conversationId: id, q }: SharedListProps, kind: 'photo' | 'document') {
-  const list = usePagedEndpoint(endpoints.listSharedFiles, { params: { id }, query: { kind, q } });
-  const items = list.items.map((one) => ({
-    ...one,
-    id: one.message_id + one.attachment.id,
-    referrer: referrerIn(id, one),
-  }));
-  return { ...list, items };
 }
 
 export function SharedPhotos(props: SharedListProps) {
@@ -59,6 +47,9 @@ export function SharedPhotos(props: SharedListProps) {
   return (
     <PagedList
       list={list}
+      header={
+        list.heldOnly && list.items.length > 0 ? <SectionLabel>On this device</SectionLabel> : null
+      }
       numColumns={TILES_ACROSS}
       renderItem={({ attachment, referrer, sender_id }, index) => (
         <PhotoTile
@@ -68,21 +59,22 @@ export function SharedPhotos(props: SharedListProps) {
           onPress={() => openViewer(index)}
         />
       )}
-      empty={<Nothing icon="photo" things="photos" q={props.q} />}
+      empty={<Nothing icon="photo" things="photos" q={props.q} heldOnly={list.heldOnly} />}
     />
   );
 }
 
 export function SharedFiles(props: SharedListProps) {
+  const list = useSharedFiles(props, 'document');
   return (
     <PagedList
-      list={useSharedFiles(props, 'document')}
+      list={list}
       renderItem={(item) => (
         <SharedRow origin={item} showInChat={props.showInChat}>
           <DocumentCard file={item.attachment} referrer={item.referrer} />
         </SharedRow>
       )}
-      empty={<Nothing icon="file" things="files" q={props.q} />}
+      empty={<Nothing icon="file" things="files" q={props.q} heldOnly={list.heldOnly} />}
     />
   );
 }
@@ -136,7 +128,17 @@ function SharedRow({ origin, showInChat, children }: SharedRowProps) {
   );
 }
 
-function Nothing({ icon, things, q }: { icon: IconName; things: string; q: string | undefined }) {
+interface NothingProps extends Pick<SharedListProps, 'q'> {
+  icon: IconName;
+  things: string;
+  heldOnly?: boolean;
+}
+
+function Nothing({ icon, things, q, heldOnly }: NothingProps) {
+  if (heldOnly) {
+    const message = `With no connection, only the ${things} on this device are listed.`;
+    return <EmptyState icon="offline" title="None on this device" message={message} />;
+  }
   return q ? (
     <EmptyState icon="search" title="Nothing found" message="Try a shorter or a different word." />
   ) : (

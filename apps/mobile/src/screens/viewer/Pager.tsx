@@ -60,7 +60,10 @@ function Page({
   motion,
 }: PlacedPhoto & { current: boolean; motion: PagerMotion }) {
   const styles = useStyles();
-  const { uri, problem } = useCachedImage(photo);
+  const { uri, problem } = useCachedImage(
+    { url: photo.url, referrer: photo.referrer, attachment: photo },
+    () => (current ? 'awaited' : 'offscreen'),
+  );
   const { position, scale, x, y } = motion;
   const { width } = frame;
   const placed = useAnimatedStyle(
@@ -76,7 +79,7 @@ function Page({
   return (
     <View aria-hidden={!current} style={[StyleSheet.absoluteFill, styles.page]}>
       <Animated.View style={[fitInside(aspectRatioOf(photo), frame), placed]}>
-        <Thumbnail photo={photo} referrer={photo.referrer} />
+        <Thumbnail photo={photo} referrer={photo.referrer} small />
         {uri && (
           <Picture
             uri={uri}

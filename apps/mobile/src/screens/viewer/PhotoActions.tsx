@@ -1,12 +1,11 @@
 import { useState } from 'react';
-import { View } from 'react-native';
-import { Icon, Text, toast, toastError, Touchable } from '../../components';
+import { toast, toastError } from '../../components';
+import { Action, ActionBar } from '../../components/ActionBar';
 import { PermissionSheet } from '../../components/media/PermissionSheet';
 import { offerFile } from '../../components/media/offer-file';
 import type { DeviceFile } from '../../native/outcomes';
 import { savePhoto } from '../../native/save-photo';
 import { useAccount } from '../../store';
-import { makeStyles } from '../../theme';
 import { AddToAlbumSheet } from '../albums/AddToAlbumSheet';
 import type { ViewedPhoto, ViewerAction, ViewerSource } from './use-viewer';
 
@@ -17,7 +16,6 @@ interface PhotoActionsProps {
 }
 
 export function PhotoActions({ source, photo, index }: PhotoActionsProps) {
-  const styles = useStyles();
   const { fileCache } = useAccount();
   const [denial, setDenial] = useState<string | null>(null);
   const [forAlbum, setForAlbum] = useState<string | null>(null);
@@ -25,7 +23,7 @@ export function PhotoActions({ source, photo, index }: PhotoActionsProps) {
 
   async function withFullSize(act: (file: DeviceFile) => Promise<void>) {
     const { url, name, mime, referrer } = photo;
-    const loaded = await fileCache.load({ url, name, referrer });
+    const loaded = await fileCache.load({ url, referrer, attachment: photo });
     if (loaded.status === 'ready') await act({ uri: loaded.uri, name, mime });
     if (loaded.status === 'failed') toast(loaded.message);
   }
@@ -37,7 +35,7 @@ export function PhotoActions({ source, photo, index }: PhotoActionsProps) {
   }
 
   return (
-    <View style={styles.bar}>
+    <ActionBar>
       <Action
         icon="download"
         label="Save"
@@ -62,23 +60,6 @@ export function PhotoActions({ source, photo, index }: PhotoActionsProps) {
           onClose={() => setForAlbum(null)}
         />
       )}
-    </View>
+    </ActionBar>
   );
 }
-
-function Action({ icon, label, onPress }: ViewerAction) {
-  const styles = useStyles();
-  return (
-    <Touchable label={label} onPress={onPress} style={styles.action}>
-      <Icon name={icon} />
-      <Text variant="micro" color="muted" align="center">
-        {label}
-      </Text>
-    </Touchable>
-  );
-}
-
-const useStyles = makeStyles(({ space }) => ({
-  bar: { flexDirection: 'row', padding: space.sm },
-  action: { flex: 1, alignItems: 'center', gap: space.xs, paddingVertical: space.sm },
-}));
