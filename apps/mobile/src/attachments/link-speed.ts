@@ -5,10 +5,11 @@ const KB = 1024;
 const FIRST_GUESS = 13;
 const SMALLEST_PIECE = 12 * KB;
 /** Long enough that headers cost little, short enough that little is lost with it. */
-const LONGEST_PIECE_MS = 2.5 * SECOND;
+const LONGEST_PIECE_MS = 2 * SECOND;
 const SHORTEST_PIECE_MS = 0.6 * SECOND;
-const GROWTH_PER_PIECE = 1.12;
-const MEMORY_MS = 3 * SECOND;
+const GROWTH_PER_PIECE = 1.03;
+const SHRINK_PER_LOSS = 0.7;
+const MEMORY_MS = 9 * SECOND;
 
 export type LinkSpeed = ReturnType<typeof createLinkSpeed>;
 
@@ -35,7 +36,7 @@ export function createLinkSpeed() {
     /** That many bytes went unanswered for that long, so the link is no faster than that. */
     lost(bytes: number, ms: number) {
       if (bytes < bytesPerMs() * ms) recent = { bytes: bytes / ms, ms: 1 };
-      pieceMs = Math.max(pieceMs / 2, SHORTEST_PIECE_MS);
+      pieceMs = Math.max(pieceMs * SHRINK_PER_LOSS, SHORTEST_PIECE_MS);
     },
   };
 }

@@ -3,7 +3,7 @@ import { createLinkSpeed } from './link-speed';
 
 const MOST_AT_ONCE = 3;
 /** A piece starts this long before the last one's answer is due, which hides the round trip. */
-const LEAD_MS = 0.9 * SECOND;
+const LEAD_MS = 0.6 * SECOND;
 const REQUEST_OVERHEAD_BYTES = 1300;
 /** After a pause the device may be on another network. */
 const FORGET_AFTER_MS = 30 * SECOND;
@@ -52,11 +52,15 @@ export function createPieceScheduler() {
   }
 
   async function follow(piece: StartedPiece) {
-    if (inFlight.size === 0) [since, lastFate] = [performance.now(), undefined];
+    const startedAt = performance.now();
+    if (inFlight.size === 0) [since, lastFate] = [startedAt, undefined];
     inFlight.add(piece);
     const fate = await piece.fate;
     const ms = performance.now() - since;
-    if (fate === 'stored') speed.delivered(bytesOf([piece]), ms);
+    const ownMs = performance.now() - startedAt;
+    // Part of a piece's own time is the round trip, which would make the link look slower.
+    const sendingMs = Math.min(ms, Math.max(ownMs - LEAD_MS, ownMs / 2));
+    if (fate === 'stored') speed.delivered(bytesOf([piece]), sendingMs);
     // Pieces that are cut together count as one loss.
     if (fate === 'lost' && lastFate !== 'lost') {
       speed.lost(bytesOf([...inFlight]), ms);
