@@ -8,7 +8,12 @@ const pause = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
  * An upload's requests over a link that they share evenly, for use with fake timers. A drop lasts
  * a second. `buffered` loses the whole of a piece that is cut.
  */
-export function simulatedLink({ kbit, roundTripMs = 300, dropEveryMs = Infinity, buffered = false }) {
+export function simulatedLink({
+  kbit,
+  roundTripMs = 300,
+  dropEveryMs = Infinity,
+  buffered = false,
+}) {
   const link = { kbit, sentBytes: 0, pieces: [], mostQueuedMs: 0 };
   const stored = new Map();
   const open = new Set();
