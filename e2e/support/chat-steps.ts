@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import type { Locator, Page } from 'playwright-core';
-import { field, press } from './steps';
+import { button, field, press } from './steps';
 
 export type Files = Record<string, Uint8Array>;
 
