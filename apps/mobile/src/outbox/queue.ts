@@ -23,6 +23,7 @@ export interface UploadStep {
 export type Step = { kind: 'send' | 'withdraw'; job: Job } | UploadStep;
 
 const skipsQueue = (job: Job) => job.kind === 'message' && job.skips_queue;
+const isReady = (job: Job) => job.kind === 'erase' || isUploaded(job);
 
 function firstOfEachLane<Item>(items: Item[], lane: (item: Item) => string, count = 1): Item[] {
   const seen = new Map<string, number>();
@@ -55,7 +56,7 @@ export function nextSteps(jobs: Job[], drafts: Record<string, Draft>, uploads: U
   const cancelled = jobs.filter((job) => job.state === 'cancelled');
   return [
     ...firstOfEachLane(cancelled, laneOf).map((job): Step => ({ kind: 'withdraw', job })),
-    ...heads.filter(isUploaded).map((job): Step => ({ kind: 'send', job })),
+    ...heads.filter(isReady).map((job): Step => ({ kind: 'send', job })),
     ...uploadSteps(pending, drafts, uploads),
   ];
 }

@@ -31,7 +31,8 @@ export function createUploads(tabs: Tabs, prefix: string) {
     attachmentOf: (fileId: string) => state.getState()[fileId]?.attachment,
     progressed(fileId: string, exact: number) {
       const fraction = Math.min(Math.floor(exact * 100) / 100, 1);
-      if (fraction !== state.getState()[fileId]?.fraction) set(fileId, { fraction });
+      const known = state.getState()[fileId];
+      if (fraction !== known?.fraction) set(fileId, { ...known, fraction });
     },
     finished: (fileId: string, attachment: Attachment) => set(fileId, { fraction: 1, attachment }),
     forget(fileIds: string[]) {

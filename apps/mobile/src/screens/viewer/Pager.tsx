@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import { Spinner, Text } from '../../components';
 import { Picture } from '../../components/media/Picture';
 import { Thumbnail } from '../../components/media/Thumbnail';
 import { aspectRatioOf, fitInside, type Size } from '../../components/media/grid-layout';
 import { useCachedImage } from '../../components/media/use-cached-image';
 import { makeStyles } from '../../theme';
-import { usePagerGestures, type PagerMotion } from './use-pager-gestures';
+import { usePagerGestures, usePageStyle, type PagerMotion } from './use-pager-gestures';
 import type { ViewedPhoto, ViewerSource } from './use-viewer';
 
 interface PlacedPhoto {
@@ -64,18 +64,7 @@ function Page({
     { url: photo.url, referrer: photo.referrer, attachment: photo },
     () => (current ? 'awaited' : 'offscreen'),
   );
-  const { position, scale, x, y } = motion;
-  const { width } = frame;
-  const placed = useAnimatedStyle(
-    () => ({
-      transform: [
-        { translateX: (index - position.get()) * width + (current ? x.get() : 0) },
-        { translateY: current ? y.get() : 0 },
-        { scale: current ? scale.get() : 1 },
-      ],
-    }),
-    [index, width, current, position, scale, x, y],
-  );
+  const placed = usePageStyle(motion, index, frame.width, current);
   return (
     <View aria-hidden={!current} style={[StyleSheet.absoluteFill, styles.page]}>
       <Animated.View style={[fitInside(aspectRatioOf(photo), frame), placed]}>
