@@ -1,9 +1,11 @@
 import { expect, test } from 'vitest';
+import { signUpForm } from '../apps/api/test/client';
 import { at, newFamily } from '../apps/api/test/family';
 import {
   appForTests,
   button,
   chatPath,
+  choose,
   field,
   fillIn,
   goOffline,
@@ -18,6 +20,7 @@ import {
 import { holdRequest } from './support/interfere';
 
 const app = appForTests();
+const viewport = { width: 375, height: 667 };
 
 const isUncovered = (locator) =>
   locator.evaluate((element) => {
@@ -27,7 +30,6 @@ const isUncovered = (locator) =>
 
 test('a form scrolls to its first error, and an error goes when its cause does', async () => {
   const { ann, group } = await newFamily(app.server);
-  const viewport = { width: 375, height: 667 };
   const page = await app.openPhone({ user: ann, path: chatPath(group, 'polls'), viewport });
   await pressInTurn(page, 'New poll', 'Add an option', 'Add an option');
   await field(page, 'Closes').pressSequentially('01012090');
@@ -54,6 +56,19 @@ test('a form scrolls to its first error, and an error goes when its cause does',
   await button(page, 'Create poll').dblclick();
   await see(page, 'Vote to see the results');
   expect((await ann.call('listPolls', at(group))).items).toMatchObject([{ closes_at: null }]);
+});
+
+test('on a small phone, Sign up shows the 18+ box that it is waiting for', async () => {
+  const page = await app.openPhone({ path: '/app/sign-up', viewport });
+  const { email, password } = signUpForm();
+  await field(page, 'Date of birth').fill('1990-01-01');
+  await fillIn(page, { Password: password, Email: email, 'Display name': 'Eve' });
+  await press(page, 'Sign up');
+  await expect
+    .poll(() => isUncovered(page.getByRole('alert').filter({ hasText: '18' })))
+    .toBe(true);
+  await choose(page, 'I am 18 or older');
+  await page.getByRole('alert').waitFor({ state: 'hidden' });
 });
 
 test('a create whose answer was lost makes one thing, changed meanwhile or not', async () => {

@@ -91,6 +91,7 @@ function signedInScreens() {
     ['new-post', inGroup('moments/new/update'), 'Add photos'],
     ['plans', inGroup('plans'), 'Picnic'],
     ['plan', `/app/plans/${plan.id}`, 'Picnic'],
+    ['plan-answers', null, 'Picnic', (page) => press(page, 'Who answered')],
     ['new-plan', inGroup('plans/new'), 'Starts', (page) => press(page, 'Create plan')],
     ['polls', inGroup('polls'), 'What shall we cook'],
     ['poll', `/app/polls/${poll.id}`, 'What shall we cook'],

@@ -16,14 +16,20 @@ const LAST_DAY = new Date(9999, 11, 31);
 export function DateTimeInput(props: DateTimeInputProps) {
   const { value, onChange, colorScheme } = props;
   const { type, pattern } = kinds[props.mode];
-  const report = ({ currentTarget: input }: SyntheticEvent<HTMLInputElement>) =>
+  const shown = value ? format(value, pattern) : '';
+
+  function report({ currentTarget: input }: SyntheticEvent<HTMLInputElement>) {
+    // The field shows no seconds, which merely passing through it must not drop.
+    if (shown && input.value === shown) return;
     onChange(input.value || input.validity.badInput ? parseISO(input.value) : null);
+  }
+
   return (
     <Text style={[props.textStyle, styles.frame]}>
       <input
         type={type}
         aria-label={props.label}
-        value={value ? format(value, pattern) : ''}
+        value={shown}
         min={props.minimum && format(props.minimum, pattern)}
         max={format(props.maximum ?? LAST_DAY, pattern)}
         onChange={report}

@@ -17,9 +17,9 @@ import {
   posts,
   users,
 } from '../../db/schema';
+import { announceToUsers } from '../changes/record';
 import { groupLabelColumns, personColumns, toGroupLabel, toPerson } from '../people/person';
 import { excerpt } from './excerpt';
-import { announceActivity } from './record';
 
 function selectActivity(db: Db, callerId: string) {
   return db
@@ -89,18 +89,14 @@ export async function countUnseenActivity({ db, clock }: Context, callerId: stri
   return { count: unseen.length };
 }
 
-export async function markActivitySeen(ctx: Context, callerId: string, through: string) {
-  await ctx.db
-    .update(activity)
-    .set({ seen: true })
-    .where(
-      and(
-        eq(activity.userId, callerId),
-        not(activity.seen),
-        lte(activity.createdAt, new Date(through)),
-      ),
-    );
-  announceActivity(ctx, [callerId]);
+export function markActivitySeen(ctx: Context, callerId: string, through: string) {
+  const isShown = and(eq(activity.userId, callerId), lte(activity.createdAt, new Date(through)));
+  return announceToUsers(ctx, [callerId], { topics: ['activity'] }, (tx) =>
+    tx
+      .update(activity)
+      .set({ seen: true })
+      .where(and(isShown, not(activity.seen))),
+  );
 }
 
 export async function listActivity(

@@ -3,7 +3,6 @@ import { eq } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { activity, groups } from '../../db/schema';
 import { single } from '../../db/single';
-import { announceActivity } from '../activity/record';
 import type { GroupChange } from '../groups/change-group';
 import { deliver, findDevicesOf } from '../notifications/listeners';
 
@@ -18,8 +17,8 @@ export async function tellApplicant(
   await tx.insert(activity).values({ userId, actorId: userId, kind, groupId, createdAt: now });
   const group = single(await tx.select().from(groups).where(eq(groups.id, groupId)));
   const devices = await findDevicesOf(tx, userId);
+  change.invalidateFor([userId], ['activity']);
   change.afterCommit(() => {
-    announceActivity(ctx, [userId]);
     deliver(ctx, devices, {
       id: `${groupId}:answer`,
       title: group.name,

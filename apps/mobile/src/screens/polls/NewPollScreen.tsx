@@ -92,7 +92,7 @@ export function NewPollScreen({ navigation, route }: ScreenProps<'NewPoll'>) {
         control={control}
         name="closes_at"
         label="Closes"
-        hint="Without a time, it stays open."
+        hint="Leave this empty to keep the poll open."
         optional
       />
     </FormScreen>

@@ -18,7 +18,7 @@ import { LinkCard } from '../../components/media/LinkCard';
 import { PhotoTile, TILES_ACROSS } from '../../components/media/PhotoTile';
 import { usePagedEndpoint, usePerson } from '../../store';
 import { makeStyles } from '../../theme';
-import { useViewer } from '../viewer/use-viewer';
+import { useWallViewer } from '../viewer/use-wall-viewer';
 import { referrerIn, useSharedFiles } from './use-shared-files';
 
 interface SharedListProps {
@@ -31,18 +31,13 @@ interface SharedListProps {
 export function SharedPhotos(props: SharedListProps) {
   const { showInChat } = props;
   const list = useSharedFiles(props, 'photo');
-  const openViewer = useViewer({
-    photos: list.items.map(({ attachment, referrer }) => ({ ...attachment, referrer })),
-    albumGroupId: props.groupId,
-    hasMore: list.hasMore,
-    loadMore: list.loadMore,
-    actionsFor: (index) => [
-      {
-        icon: 'chat',
-        label: 'Show in chat',
-        onPress: () => showInChat(list.items[index]?.seq ?? 0),
-      },
+  const openViewer = useWallViewer(list, {
+    photoOf: ({ attachment, referrer }) => ({ ...attachment, referrer }),
+    authorOf: (item) => item.sender_id,
+    actionsFor: ({ seq }) => [
+      { icon: 'chat', label: 'Show in chat', onPress: () => showInChat(seq) },
     ],
+    albumGroupId: props.groupId,
   });
   return (
     <PagedList
@@ -51,12 +46,12 @@ export function SharedPhotos(props: SharedListProps) {
         list.heldOnly && list.items.length > 0 ? <SectionLabel>On this device</SectionLabel> : null
       }
       numColumns={TILES_ACROSS}
-      renderItem={({ attachment, referrer, sender_id }, index) => (
+      renderItem={(item) => (
         <PhotoTile
-          photo={attachment}
-          referrer={referrer}
-          authorId={sender_id}
-          onPress={() => openViewer(index)}
+          photo={item.attachment}
+          referrer={item.referrer}
+          authorId={item.sender_id}
+          onPress={() => openViewer(item)}
         />
       )}
       empty={<Nothing icon="photo" things="photos" q={props.q} heldOnly={list.heldOnly} />}
