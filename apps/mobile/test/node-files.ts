@@ -57,17 +57,24 @@ export function nodeFiles(folder: string): { files: FileStorage; photos: PhotoRe
     },
   };
 
+  const upright = (key) => sharp(pathOf(key), { autoOrient: true });
+
+  async function save(image, key, { edge, format }) {
+    const { width, height } = await image
+      .resize(edge, edge, { fit: 'inside', withoutEnlargement: true })
+      .toFormat(format)
+      .toFile(await roomFor(key));
+    return { width, height };
+  }
+
   const photos: PhotoResizer = {
-    resize: async (source, target, { edge, format }) =>
-      sharp(await readFile(pathOf(source)))
-        .rotate()
-        .resize(edge, edge, { fit: 'inside', withoutEnlargement: true })
-        .toFormat(format)
-        .toFile(await roomFor(target))
-        .then(
-          ({ width, height }) => ({ width, height }),
-          () => null,
-        ),
+    resize: (source, target, request) => save(upright(source), target, request).catch(() => null),
+    async open(source) {
+      const { width, height } = (await upright(source).metadata()).autoOrient;
+      const saveBand = (band, target, request) =>
+        save(upright(source).extract({ ...band, left: 0, width }), target, request);
+      return { width, height, saveBand, close() {} };
+    },
   };
 
   return { files, photos };

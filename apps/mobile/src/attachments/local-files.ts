@@ -1,15 +1,12 @@
-import { DAY, limits, safeFileName, typeOfName } from '@pgc/shared';
+import { DAY, safeFileName, typeOfName } from '@pgc/shared';
 import type { PickedFile } from '../native/ports';
 import { accountFolder, type FileContext } from './file-context';
 import type { LocalFile } from './local-file';
-import { prepareFile, type Refusal } from './prepare-file';
+import { prepareFile, SOURCE_PHOTO_BYTES, type Refusal } from './prepare-file';
 
 export type { Refusal };
 
 export type LocalFiles = ReturnType<typeof createLocalFiles>;
-
-/** More than any photo that compresses to within the limit. */
-const LARGEST_COPY = 4 * limits.uploadBytes;
 
 const folderOf = (key: string) => key.slice(0, key.lastIndexOf('/'));
 
@@ -44,7 +41,7 @@ export function createLocalFiles(context: FileContext) {
     /** Takes a file out of the picker's temporary storage, unless it is too large to be sent. */
     async copyIn(file: LocalFile): Promise<LocalFile> {
       const { unprepared } = file;
-      if (!unprepared?.uri || file.size > LARGEST_COPY) return file;
+      if (!unprepared?.uri || file.size > SOURCE_PHOTO_BYTES) return file;
       const size = await device.files.keep(unprepared.uri, file.key);
       return { ...file, size, unprepared: { ...unprepared, uri: null } };
     },
@@ -57,7 +54,7 @@ export function createLocalFiles(context: FileContext) {
       const uri = unprepared.uri ?? (await device.files.uriOf(file.key).catch(() => ''));
       const source = { uri, name, size: file.size || null };
       const result = await prepareFile(source, { device, id, folder }, unprepared.photosOnly);
-      if (!('message' in result)) return [result].flat();
+      if (Array.isArray(result)) return result;
 
       await device.files.remove(folder).catch(console.warn);
       const wasNeverCopied = unprepared.uri !== null && !pickedInThisRun.has(unprepared.uri);

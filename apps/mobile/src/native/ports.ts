@@ -84,13 +84,27 @@ export interface ResizeRequest {
   quality: number;
 }
 
+export interface PhotoSize {
+  width: number;
+  height: number;
+}
+
+/** Rows of an upright photo, across its whole width. */
+export interface Band {
+  top: number;
+  height: number;
+}
+
+/** A decoded photo, which holds its pixels until it is closed. */
+export interface OpenPhoto extends PhotoSize {
+  saveBand(band: Band, targetKey: string, request: ResizeRequest): Promise<PhotoSize>;
+  close(): void;
+}
+
 export interface PhotoResizer {
   /** Stores an upright copy under `targetKey`. Null when the device cannot decode the photo. */
-  resize(
-    sourceKey: string,
-    targetKey: string,
-    request: ResizeRequest,
-  ): Promise<{ width: number; height: number } | null>;
+  resize(sourceKey: string, targetKey: string, request: ResizeRequest): Promise<PhotoSize | null>;
+  open(sourceKey: string): Promise<OpenPhoto | null>;
 }
 
 export type NotificationPermission = 'granted' | 'denied' | 'undecided';
