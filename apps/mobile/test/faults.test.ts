@@ -8,6 +8,7 @@ import { makePdf, makePhoto } from '../../api/test/fixtures';
 import { newGroup, spawnServer } from '../../api/test/harness';
 import { newFolder, removeFolder } from '../../api/test/place';
 import { isPending } from '../src/outbox/job';
+import { toggledReaction } from '../src/sync/choice';
 import { networkFaults, seededDice } from './faults';
 import { otherJobs } from './faults-other-jobs';
 import { bodiesOf, signedInApp, storedMessages } from './test-app';
@@ -106,12 +107,12 @@ async function compose(world, app, body) {
 
 /** Reads, reacts or deletes. The network may refuse any of it. */
 function meddle({ dice, chatIds, written }, app) {
-  const { chats, userId } = app.account;
+  const { chats, choices, userId } = app.account;
   const message = dice.pick(app.messages(dice.pick(chatIds)));
   const action = dice.pick(['read', 'react', 'delete']);
   if (!message || message.deleted) return;
   if (action === 'read') chats.markRead(message.conversation_id, message.seq);
-  if (action === 'react') chats.toggleReaction(message, '👍').catch(() => {});
+  if (action === 'react') choices.choose(toggledReaction(message, '👍', userId)).catch(() => {});
   if (action === 'delete' && message.sender_id === userId) {
     written.get(message.body).mayBeDeleted = true;
     chats.deleteMessage(message).catch(() => {});

@@ -109,7 +109,7 @@ export async function newHardware() {
         show: async (notice) => void hardware.notifications.set(notice.id, notice),
         async dismiss(matches) {
           for (const [id, { target }] of hardware.notifications) {
-            if (target && matches(target)) hardware.notifications.delete(id);
+            if (target && matches(target, id)) hardware.notifications.delete(id);
           }
         },
         onTap: () => () => {},

@@ -50,6 +50,15 @@ export function serverAnswered(error: unknown, status: number): boolean {
   return error instanceof RequestError && error.status === status && error.code !== FOREIGN_ANSWER;
 }
 
+/** It was deleted, or may no longer be seen. */
+export const isGone = (error: unknown) => serverAnswered(error, 404) || serverAnswered(error, 403);
+
+/** Anything but a refusal by our own server may pass. */
+export function isWorthRetrying(error: unknown): error is RequestError {
+  if (!(error instanceof RequestError)) return false;
+  return error.code === FOREIGN_ANSWER || [0, 429].includes(error.status) || error.status >= 500;
+}
+
 export function describeError(error: unknown): string {
   return error instanceof Error && error.message ? error.message : 'Something went wrong';
 }

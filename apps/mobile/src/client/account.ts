@@ -10,22 +10,22 @@ import { createPushService } from '../push/push-service';
 import { openCache } from '../storage/cache';
 import { accountPrefix } from '../storage/keys';
 import { createChats } from '../sync/chats';
+import { createChoices } from '../sync/choices';
 import { createLists } from '../sync/lists';
-import { createPeople } from '../sync/people';
+import { openPeople } from '../sync/people';
 import { createWatchedStories } from '../sync/watched-stories';
 import { repeatOnReconnect } from '../ws/repeat-on-reconnect';
 import { createSocket } from '../ws/socket';
 import type { Timings } from '../ws/timings';
 import {
   conversationLost,
-  dropExpiredStories,
   frameArrived,
   messageChanged,
-  refreshEverything,
   type AccountParts,
 } from './event-handlers';
 import { keepFilesInStep } from './file-events';
 import type { Session } from './keyring';
+import { keepListsInStep, tracesIn } from './list-events';
 
 interface AccountOptions {
   device: Device;
@@ -43,11 +43,17 @@ async function assemble(options: AccountOptions) {
   const work = await openUnsentWork(device, prefix);
 
   const api = createApi(serverUrl, { token, timeoutMs: timings.requestTimeoutMs, onUnauthorized });
-  const onHandshakeFailed = (): void => void people.refreshMe();
+  const onHandshakeFailed = () => void api.call(endpoints.getMe).catch(() => undefined);
   const socket = createSocket({ device, serverUrl, token, timings, onHandshakeFailed });
   const sync = { api: repeatOnReconnect(api, socket), socket, cache, timings };
-  const people = createPeople(sync, user);
   const files = { device, serverUrl, userId: user.id, token };
+  const fileCache = createFileCache(files, { timings });
+  const push = createPushService({
+    device,
+    register: (body) => api.call(endpoints.registerDevice, { body }),
+  });
+  const lists = createLists(sync, tracesIn(fileCache, push));
+  const people = await openPeople(lists, user);
   const sending = {
     ...sync,
     device,
@@ -55,9 +61,9 @@ async function assemble(options: AccountOptions) {
     work,
     localFiles: createLocalFiles(files),
     uploader: createUploader(files, timings),
-    fileCache: createFileCache(files, { timings }),
+    fileCache,
     chats: createChats(sync, people.me),
-    lists: createLists(sync),
+    lists,
     userId: user.id,
     wantsLinkPreviews: options.wantsLinkPreviews,
   };
@@ -65,20 +71,18 @@ async function assemble(options: AccountOptions) {
     ...sending,
     people,
     outbox: createOutbox({ ...sending, api }),
-    push: createPushService({
-      device,
-      register: (body) => api.call(endpoints.registerDevice, { body }),
-    }),
+    push,
+    choices: createChoices(sync, { lists, onMessage: sending.chats.receiveMessage }),
   };
   return { api, parts };
 }
 
 function keepInSync(parts: AccountParts): Unsubscribe {
-  const { device, socket, cache, work, chats, people, push, timings } = parts;
+  const { device, socket, cache, work, chats, lists, push, timings } = parts;
 
   /** Covers what no event announces: a lost last event, an expiry, a tab closed in mid-write. */
   function compare() {
-    dropExpiredStories(parts);
+    void lists.dropExpiredStories();
     work.readAll().catch(() => undefined);
     if (socket.isOnline()) chats.check();
   }
@@ -88,13 +92,13 @@ function keepInSync(parts: AccountParts): Unsubscribe {
     chats.events.messageChanged.subscribe((change) => messageChanged(parts, change)),
     ...keepFilesInStep(parts),
     chats.events.conversationLost.subscribe((lost) => conversationLost(parts, lost)),
+    ...keepListsInStep(parts),
     socket.onFrame((frame) => frameArrived(parts, frame)),
     socket.state.subscribe(({ status }) => {
       if (status === 'online') {
         void chats.connected();
         push.connected();
-        people.refresh();
-        void refreshEverything(parts);
+        void lists.catchUp();
       } else if (!chats.list.getState().loaded) {
         // With nothing cached, the list needs an answer or an error to show.
         void chats.refresh();
@@ -102,7 +106,7 @@ function keepInSync(parts: AccountParts): Unsubscribe {
     }),
     device.foreground.subscribe((visible) => (visible ? compare() : void cache.flush())),
   ];
-  dropExpiredStories(parts);
+  void lists.dropExpiredStories();
   socket.start();
 
   return () => {
@@ -126,23 +130,26 @@ export async function openAccount(options: AccountOptions) {
     instanceId: options.device.newId(),
     userId: options.session.user.id,
     serverUrl: options.session.serverUrl,
-    queryClient: lists.client,
+    queryClient: lists.queries.client,
     api,
     socket,
     chats,
     outbox,
     drafts: outbox.drafts,
     people,
+    lists,
+    choices: parts.choices,
     localFiles,
     uploader,
     fileCache,
     push,
     watchedStories: createWatchedStories(cache),
-    refresh: () => refreshEverything(parts),
+    /** Resolves when the screens show what the server has stored by now. */
+    refresh: () => Promise.all([lists.catchUp(), chats.refresh()]),
     refreshTopics: (topics: Topic[]) => lists.refreshTopics(topics),
     async close(erase: 'nothing' | 'cache' | 'everything') {
       stopSyncing();
-      for (const part of [outbox, lists, push, fileCache]) part.stop();
+      for (const part of [outbox, parts.choices, lists, push, fileCache]) part.stop();
       await Promise.all([cache.close(), work.close()]);
       if (erase === 'nothing') return;
       // One part that cannot be erased must not keep the others, or keep anyone signed in.

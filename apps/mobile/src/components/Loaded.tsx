@@ -1,21 +1,33 @@
 import type { ReactNode } from 'react';
+import { isGone } from '../api/request-error';
 import { AppBar } from './AppBar';
+import { EmptyState } from './EmptyState';
 import { Pending } from './Pending';
 import { Screen } from './Screen';
 
 interface LoadedProps<Data> {
   title: string;
+  /** What the screen shows, if that can be deleted. */
+  noun?: string;
   query: { data: Data | undefined; error: unknown; retry: () => unknown };
   children: (data: Data) => ReactNode;
 }
 
 /** Draws a screen once its data is there, and until then a bar over a spinner or the error. */
-export function Loaded<Data>({ title, query, children }: LoadedProps<Data>) {
+export function Loaded<Data>({ title, noun, query, children }: LoadedProps<Data>) {
   if (query.data !== undefined) return children(query.data);
   return (
     <Screen>
       <AppBar title={title} />
-      <Pending error={query.error} onRetry={query.retry} />
+      {noun && isGone(query.error) ? (
+        <EmptyState
+          icon="trash"
+          title={`This ${noun} was deleted`}
+          message="It is no longer in the group."
+        />
+      ) : (
+        <Pending error={query.error} onRetry={query.retry} />
+      )}
     </Screen>
   );
 }

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
+import { describeError, isGone } from '../api/request-error';
 import { makeStyles } from '../theme';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
-import { describeError } from '../api/request-error';
 import { Spinner } from './Spinner';
 
 interface PendingProps {
@@ -20,6 +20,8 @@ export function Pending({ error, onRetry }: PendingProps) {
       </View>
     );
   }
+  if (isGone(error))
+    return <EmptyState icon="alert" title="This isn't available" message={describeError(error)} />;
   return (
     <EmptyState icon="alert" title="Couldn't load this" message={describeError(error)}>
       {onRetry && <Button label="Try again" variant="outline" onPress={onRetry} />}

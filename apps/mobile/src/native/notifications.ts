@@ -71,7 +71,7 @@ export const notifier: Notifier = {
   async dismiss(matches) {
     for (const { id, notification } of await notifee.getDisplayedNotifications()) {
       const target = parseTarget(notification.data?.target);
-      if (id && (!target || matches(target))) await notifee.cancelDisplayedNotification(id);
+      if (id && (!target || matches(target, id))) await notifee.cancelDisplayedNotification(id);
     }
   },
   onTap,

@@ -40,7 +40,7 @@ export const notifier: typeof Phone.notifier = {
     const worker = supported ? await navigator.serviceWorker.getRegistration() : undefined;
     for (const notification of (await worker?.getNotifications()) ?? []) {
       const target = parseTarget(notification.data);
-      if (!target || matches(target)) notification.close();
+      if (!target || matches(target, notification.tag)) notification.close();
     }
   },
   onTap,

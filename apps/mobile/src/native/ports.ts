@@ -120,7 +120,7 @@ export interface Notifier {
   /** A repeat of one `id` replaces the earlier notification. */
   show(notice: Notice): Promise<void>;
   /** Withdraws the notifications whose target matches, and those without one. */
-  dismiss(matches: (target: Target) => boolean): Promise<void>;
+  dismiss(matches: (target: Target, id: string) => boolean): Promise<void>;
   /** The tap that started the app is delivered too, once. */
   onTap(listener: (target: Target) => void): Unsubscribe;
 }

@@ -14,7 +14,7 @@ export interface PushService {
   /** Silences and withdraws a conversation's notifications while it is being looked at. */
   watchConversation(conversationId: string): Unsubscribe;
   onTap(handler: (target: Target) => void): Unsubscribe;
-  dismiss(matches?: (target: Target) => boolean): Promise<void>;
+  dismiss(matches?: (target: Target, id: string) => boolean): Promise<void>;
   permission(): Promise<NotificationPermission>;
   requestPermission(): Promise<NotificationPermission>;
   sendTest(): Promise<void>;

@@ -9,7 +9,7 @@ const CACHE_VERSION = 2;
 export const LONGEST_CACHED_VALUE = 600_000;
 
 /** What the first screen is drawn from. The other sections stay in storage until they are needed. */
-const LAUNCH_SECTIONS = ['chat', 'chat-list', 'me', 'people', 'query', 'watched'] as const;
+const LAUNCH_SECTIONS = ['chat', 'chat-list', 'choice', 'query', 'watched'] as const;
 
 type LaunchSection = (typeof LAUNCH_SECTIONS)[number];
 type Section = LaunchSection | 'history' | 'query-page';

@@ -1,7 +1,8 @@
 import { endpoints, type Endpoint, type EndpointInput, type EndpointResponse } from '@pgc/shared';
 import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
-import { useCallback, useId, useMemo } from 'react';
+import { useCallback, useEffect, useId, useMemo } from 'react';
 import { noAnswerError, toRequestError, type RequestError } from '../api/request-error';
+import { itemsOf } from '../sync/pages';
 import { endpointQuery, pagedQuery, type ItemOf } from '../sync/query-options';
 import { useAccount } from './providers';
 
@@ -34,7 +35,7 @@ export function useEndpoint<E extends Endpoint>(
   endpoint: E,
   input?: EndpointInput<E> | null,
 ): Loadable & { data: EndpointResponse<E> | undefined } {
-  const options = endpointQuery(useAccount().api, endpoint, input ?? undefined);
+  const options = endpointQuery(useAccount().lists.api, endpoint, input ?? undefined);
   const query = useQuery({ ...options, enabled: input !== null });
   return { ...loadable(query, query.refetch), data: query.data };
 }
@@ -43,10 +44,14 @@ export function usePagedEndpoint<E extends Endpoint>(
   endpoint: E,
   input?: Partial<EndpointInput<E>> | null,
 ): Paged<ItemOf<E>> {
-  const options = pagedQuery(useAccount().api, endpoint, input ?? undefined);
+  const options = pagedQuery(useAccount().lists.api, endpoint, input ?? undefined);
   const query = useInfiniteQuery({ ...options, enabled: input !== null });
   const { data, hasNextPage, fetchNextPage } = query;
-  const items = useMemo(() => data?.pages.flatMap((page) => page.items) ?? [], [data]);
+  const items = useMemo(() => itemsOf(data), [data]);
+
+  // Deletions can empty the loaded part, and an empty list has no end to reach.
+  const isEmptied = items.length === 0 && hasNextPage;
+  useEffect(() => void (isEmptied && fetchNextPage()), [isEmptied, fetchNextPage]);
 
   async function loadMore() {
     // Asking during a refresh only joins it, and a list asks once for each end that it reaches.

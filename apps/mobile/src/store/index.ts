@@ -10,6 +10,7 @@ export {
   useTimeline,
   type Timeline,
 } from './chats';
+export { useWithChoices } from './choices';
 export { useEndpoint, useEndpointMutation, usePagedEndpoint, type Paged } from './endpoints';
 export {
   useCanSendNow,

@@ -228,15 +228,6 @@ export function createChats(context: SyncContext, me: () => Me) {
       }
     },
     markRead: (conversationId: string, seq: number) => chat(conversationId).markRead(seq),
-    toggleReaction: async (message: Message, emoji: string) => {
-      requireConnection();
-      const isMine = message.reactions.some(
-        (reaction) => reaction.emoji === emoji && reaction.user_ids.includes(me().id),
-      );
-      const endpoint = isMine ? endpoints.removeReaction : endpoints.addReaction;
-      const updated = await api.call(endpoint, { params: { id: message.id, emoji }, query: {} });
-      chat(updated.conversation_id).receive(updated.stamp, updated);
-    },
     deleteMessage: async ({ id }: Message) => {
       requireConnection();
       await api.call(endpoints.deleteMessage, { params: { id } });

@@ -1,11 +1,29 @@
-import { endpoints, type Endpoint, type Page, type Post, type Topic } from '@pgc/shared';
-import { QueryClient, type InfiniteData, type Query } from '@tanstack/react-query';
+import {
+  changeLimits,
+  endpoints,
+  type Activity,
+  type Endpoint,
+  type ItemChange,
+  type Post,
+  type Topic,
+} from '@pgc/shared';
+import type { Query } from '@tanstack/react-query';
+import { createChangeFeed } from './change-feed';
+import type { Change } from './changes';
 import type { SyncContext } from './context';
-import { identityOf } from './query-options';
-import { persistQueries } from './query-persistence';
-import { createSyncTask } from './sync-task';
+import { createEmitter } from './emitter';
+import { mayShow, showsItems, withChanges } from './item-views';
+import { inChunks, itemsOf, withoutItems, type Pages } from './pages';
+import { createQueryCache } from './query-cache';
+import { identityOf, isFor, subjectOf } from './query-options';
+import { followMessage } from './shared-lists';
 
-type Matcher = (query: Query) => boolean;
+/** What items leave on the device outside the cache: files and notifications. */
+export interface Traces {
+  /** The ids of the items that have left any. */
+  itemIds(): Promise<string[]>;
+  erase(itemIds: string[]): Promise<unknown>;
+}
 
 const topicsByPath = new Map(
   Object.values<Endpoint>(endpoints).flatMap(({ path, topics }) =>
@@ -13,108 +31,162 @@ const topicsByPath = new Map(
   ),
 );
 
-const subjectOf = (query: Query) => identityOf(query).params?.id ?? '';
+/** Events alone keep these true. A plan, though, moves to the past ones with no event. */
+const staysFresh = (query: Query) =>
+  (showsItems(query) && !isFor(query, endpoints.listPlans)) ||
+  isFor(query, endpoints.getMe, endpoints.lookUpPeople);
+const isUnwatchedActivity = (query: Query) =>
+  isFor(query, endpoints.listActivity) && !query.isActive();
 const textOf = (query: Query) => JSON.stringify([query.queryKey, query.state.data]);
-const isFor = (query: Query, ...candidates: Endpoint[]) =>
-  candidates.some(({ path }) => path === identityOf(query).path);
 const hasExpired = ({ expires_at }: Post) =>
   expires_at !== null && Date.parse(expires_at) < Date.now();
 
 export type Lists = ReturnType<typeof createLists>;
 
-/** Everything read from the server other than chats: when it is outdated, and when it must go. */
-export function createLists(context: SyncContext) {
-  const client = new QueryClient({
-    defaultOptions: {
-      // The socket decides what "online" means, and each new connection refreshes every list.
-      queries: {
-        networkMode: 'always',
-        retry: false,
-        gcTime: Infinity,
-        refetchOnWindowFocus: false,
-      },
-      mutations: { networkMode: 'always', gcTime: 0 },
-    },
-  });
-  const stopPersisting = persistQueries(client, context.cache);
-  const all = () => client.getQueryCache().getAll();
-  const changedChats = new Set<string>();
-  const chatsWithDeletions = new Set<string>();
+/** The device's copy of everything but chats. */
+export function createLists(context: SyncContext, traces: Traces) {
+  const events = {
+    itemsChanged: createEmitter<ItemChange[]>(),
+    topicsChanged: createEmitter<{ topics: readonly Topic[]; groupId?: string }>(),
+    /** Nobody can say what has changed, so everything is being checked. */
+    changesMissed: createEmitter(),
+  };
+  const queries = createQueryCache(context, staysFresh);
+  let lastApplied: Promise<unknown> = Promise.resolve();
 
-  async function refresh(predicate?: Matcher) {
-    // A first fetch that is under way may have been answered before the change.
-    await client.cancelQueries({ predicate });
-    await client.invalidateQueries({ predicate });
+  function refreshTopics(topics: readonly Topic[], groupId?: string) {
+    queries.invalidate((query) => {
+      const { path } = identityOf(query);
+      if (groupId && path.startsWith('/groups/:id') && subjectOf(query) !== groupId) return false;
+      return topicsByPath.get(path)?.some((topic) => topics.includes(topic)) ?? false;
+    });
   }
 
-  function drop(queries: Query[]) {
-    void client.resetQueries({ predicate: (query) => queries.includes(query) });
+  async function applyItems(changes: ItemChange[]) {
+    await queries.edit(
+      (query) => changes.some((change) => mayShow(query, change)),
+      (data, query) => withChanges(query, data, changes),
+    );
+    // A person's event leaves out the bio, which fewer people may see.
+    queries.invalidate(
+      (query) =>
+        isFor(query, endpoints.getProfile) && changes.some(({ id }) => id === subjectOf(query)),
+    );
+    const gone = changes.filter(({ value }) => !value);
+    const repliedTo = gone.flatMap(({ kind, parent_id }) => (kind === 'reply' && parent_id) || []);
+    if (gone.length > 0)
+      await forget(
+        gone.map(({ id }) => id),
+        repliedTo,
+      );
+    await events.itemsChanged.emit(changes);
   }
 
-  const afterMessages = createSyncTask(context, async () => {
-    const changed = new Set(changedChats);
-    const deletedIn = [...chatsWithDeletions];
-    changedChats.clear();
-    chatsWithDeletions.clear();
+  /** An Activity entry does not say which reply it quotes, only under which post. */
+  async function forget(ids: string[], repliedTo: string[] = []) {
+    const mayQuote = ({ kind, target }: Activity) =>
+      'id' in target &&
+      (ids.includes(target.id) || (kind === 'post_reply' && repliedTo.includes(target.id)));
     // Nothing refetches a list that is not on screen, so it would keep the deleted text.
-    const { listActivity, listSharedFiles, listSharedLinks } = endpoints;
-    const quoting = all().filter((query) =>
-      isFor(query, listActivity, listSharedFiles, listSharedLinks),
+    await queries.edit(isUnwatchedActivity, (list: Pages<Activity>) =>
+      withoutItems(list, mayQuote),
     );
-    drop(
-      quoting.filter((one) => !one.isActive() && deletedIn.some((id) => textOf(one).includes(id))),
-    );
-    await refresh((query) => changed.has(subjectOf(query)));
+    refreshTopics(['activity']);
+    await traces.erase(ids);
+  }
+
+  async function checkEverything() {
+    const held = new Set(await traces.itemIds());
+    for (const query of await queries.load(showsItems)) {
+      const { data } = query.state;
+      if (data === undefined) continue;
+      if (!identityOf(query).paged) held.add(subjectOf(query));
+      else for (const { id } of itemsOf(data as Pages<{ id: string }>)) held.add(id);
+    }
+    const gone = new Set<string>();
+    for (const ids of inChunks([...held], changeLimits.idsPerCheck)) {
+      const answer = await context.api.call(endpoints.findGoneItems, { body: { ids } });
+      for (const id of answer.ids) gone.add(id);
+    }
+    // What is not on screen is fetched again only when opened, and must not keep what was deleted.
+    await queries.edit(showsItems, (data, query) => {
+      if (gone.has(subjectOf(query))) return undefined;
+      if (!identityOf(query).paged) return data;
+      return withoutItems(data as Pages<{ id: string }>, ({ id }) => gone.has(id));
+    });
+    if (gone.size > 0) await forget([...gone]);
+    drop(await queries.load(isUnwatchedActivity));
+    queries.invalidate((query) => identityOf(query).method === 'GET' || staysFresh(query));
+    await events.changesMissed.emit();
+  }
+
+  const drop = (dropped: Query[]) =>
+    void queries.client.resetQueries({ predicate: (query) => dropped.includes(query) });
+
+  const feed = createChangeFeed(context, {
+    position: queries.position,
+    savePosition: queries.savePosition,
+    holds: ({ ids, ...place }) =>
+      queries.find((query) => ids.some((id) => mayShow(query, { ...place, id }))).length > 0,
+    async applyItems(changes) {
+      if (changes.length === 0) return;
+      // Reading stored pages takes time, in which a later change must not get ahead.
+      const applied = lastApplied.then(() => applyItems(changes));
+      lastApplied = applied.catch(() => undefined);
+      await applied;
+    },
+    invalidate(topics, groupId) {
+      refreshTopics(topics, groupId);
+      void events.topicsChanged.emit({ topics, groupId });
+    },
+    checkEverything,
   });
 
   return {
-    client,
-    refreshAll: () => refresh((query) => identityOf(query).method === 'GET'),
-    refreshTopics(topics: readonly Topic[], groupId?: string) {
-      void refresh((query) => {
-        const { path } = identityOf(query);
-        if (groupId && path.startsWith('/groups/:id') && subjectOf(query) !== groupId) return false;
-        return topicsByPath.get(path)?.some((topic) => topics.includes(topic)) ?? false;
-      });
+    queries,
+    events,
+    /** For reads. One that hangs on a lost network is made again on the next. */
+    api: context.api,
+    refreshTopics,
+    receive: feed.receive,
+    messageChanged: (change: Change) => followMessage(queries, change),
+    /** Resolves when the screens show what was committed before the call, or the try has failed. */
+    async catchUp() {
+      await feed.catchUp();
+      await queries.settled();
     },
-    sharedItemsChanged(conversationId: string, byDeletion: boolean) {
-      changedChats.add(conversationId);
-      if (byDeletion) chatsWithDeletions.add(conversationId);
-      if (byDeletion) void afterMessages.run();
-      else afterMessages.runSoon();
+    /** Checks everything that the device holds, trusting nothing. */
+    async refreshAll() {
+      await feed.startOver();
+      await queries.settled();
     },
     /** Drops every answer that names one of the ids, and what hangs on those answers. */
-    purge(ids: string[]) {
-      drop(all().filter((query) => ids.some((id) => textOf(query).includes(id))));
+    async purge(ids: string[]) {
+      const all = await queries.load(() => true);
+      const lost = all.filter((query) => ids.some((id) => textOf(query).includes(id)));
       // Replies and album photos name only their post or album, never its group.
-      const isChild: Matcher = (one) =>
-        isFor(one, endpoints.listReplies, endpoints.listAlbumPhotos);
-      const parents = JSON.stringify(all().map((one) => !isChild(one) && one.state.data));
-      drop(all().filter((query) => isChild(query) && !parents.includes(subjectOf(query))));
+      const children = all.filter((one) =>
+        isFor(one, endpoints.listReplies, endpoints.listAlbumPhotos),
+      );
+      const kept = all.filter((one) => !lost.includes(one) && !children.includes(one));
+      const parents = kept.map(textOf).join();
+      drop([...lost, ...children.filter((child) => !parents.includes(subjectOf(child)))]);
     },
-    /** Returns the stories that were dropped. */
-    dropExpiredStories(): Post[] {
-      return all().flatMap((query) => {
-        const { data } = query.state;
-        if (data && isFor(query, endpoints.getPost) && hasExpired(data as Post)) {
-          drop([query]);
-          return [data as Post];
-        }
-        if (!data || !isFor(query, endpoints.listStories)) return [];
-        const { paged } = identityOf(query);
-        const before = paged ? (data as InfiniteData<Page<Post>>).pages : [data as Page<Post>];
-        const expired = before.flatMap((page) => page.items.filter(hasExpired));
-        const pages = before.map((page) => ({
-          ...page,
-          items: page.items.filter((story) => !expired.includes(story)),
-        }));
-        if (expired.length > 0) query.setState({ data: paged ? { ...data, pages } : pages[0] });
-        return expired;
-      });
+    async dropExpiredStories() {
+      const expired: string[] = [];
+      const goes = (post: Post) => hasExpired(post) && expired.push(post.id) > 0;
+      await queries.edit(
+        (query) => isFor(query, endpoints.listStories, endpoints.getPost),
+        (data: Post | Pages<Post>) => {
+          if ('pages' in data) return withoutItems(data, goes);
+          return goes(data) ? undefined : data;
+        },
+      );
+      if (expired.length > 0) await forget(expired);
     },
     stop() {
-      stopPersisting();
-      client.clear();
+      feed.stop();
+      queries.stop();
     },
   };
 }

@@ -1,63 +1,72 @@
 import { endpoints, limits, type Me, type Person } from '@pgc/shared';
-import { replaceEqualDeep } from '@tanstack/react-query';
+import { QueryObserver, type Query } from '@tanstack/react-query';
 import { createStore } from 'zustand/vanilla';
-import type { SyncContext } from './context';
-import { createSyncTask } from './sync-task';
+import type { Lists } from './lists';
+import { asList, inChunks, itemsOf, type Pages } from './pages';
+import { endpointQuery, isFor, keyOf } from './query-options';
 
-const CACHED_PEOPLE = 2000;
+const PEOPLE_PER_PAGE = 500;
 
-export type People = ReturnType<typeof createPeople>;
+const isMe = (query: Query) => isFor(query, endpoints.getMe);
+const isPeople = (query: Query) => isFor(query, endpoints.lookUpPeople);
 
-/** The account's own profile, and the names and avatars behind the ids in messages. */
-export function createPeople(context: SyncContext, meAtSignIn: Me) {
-  const { api, cache } = context;
-  const indexed = (people: Person[]) => Object.fromEntries(people.map((one) => [one.id, one]));
-  const state = createStore(() => ({
-    me: cache.restore<Me>('me').get('profile') ?? meAtSignIn,
-    byId: indexed(cache.restore<Person[]>('people').get('all') ?? []),
-  }));
-  const known = new Set(Object.keys(state.getState().byId));
-  const outdated = new Set<string>();
+export type People = Awaited<ReturnType<typeof openPeople>>;
 
-  const ownProfile = createSyncTask(context, async () => {
-    const me = await api.call(endpoints.getMe);
-    state.setState((before) => ({ me: replaceEqualDeep(before.me, me) }));
-    cache.save('me', 'profile', () => me);
-  });
+/**
+ * Two queries that are always watched: the account's own profile, and the names and avatars behind
+ * the ids in messages.
+ */
+export async function openPeople({ queries, api }: Lists, meAtSignIn: Me) {
+  await queries.load((query) => isMe(query) || isPeople(query));
+  const asked = new Set<string>();
+  const unanswered = new Set<string>();
 
-  const lookup = createSyncTask(context, async () => {
-    while (outdated.size > 0) {
-      const ids = [...outdated].slice(0, limits.peopleLookup);
-      // Taken out first, so that a change announced during the request is looked up again.
-      for (const id of ids) outdated.delete(id);
-      const { people } = await api
-        .call(endpoints.lookUpPeople, { body: { ids } })
-        .catch((error: unknown) => {
-          for (const id of ids) outdated.add(id);
-          throw error;
-        });
-      state.setState(({ byId }) => ({
-        byId: replaceEqualDeep(byId, { ...byId, ...indexed(people) }),
-      }));
-      cache.save('people', 'all', () => Object.values(state.getState().byId).slice(-CACHED_PEOPLE));
-    }
-  });
-
-  /** Looks one person up again, or everyone. */
-  function refresh(id?: string) {
-    for (const one of id ? [id] : known) if (known.has(one)) outdated.add(one);
-    void lookup.run();
+  async function lookUp(): Promise<Pages<Person>> {
+    const held = itemsOf(everyone.getCurrentResult().data);
+    const isOutdated = queries.find(isPeople).some(queries.isOutdated);
+    const ids = [...new Set([...unanswered, ...(isOutdated ? held.map(({ id }) => id) : [])])];
+    const found: Person[] = [];
+    for (const some of inChunks(ids, limits.peopleLookup))
+      found.push(...(await api.call(endpoints.lookUpPeople, { body: { ids: some } })).people);
+    for (const id of ids) unanswered.delete(id);
+    const foundIds = new Set(found.map(({ id }) => id));
+    const people = [...found, ...held.filter(({ id }) => !foundIds.has(id))];
+    return asList(inChunks(people, PEOPLE_PER_PAGE).map((items) => ({ items, next_cursor: null })));
   }
+
+  const own = new QueryObserver(queries.client, endpointQuery(api, endpoints.getMe));
+  const everyone: QueryObserver<Pages<Person>> = new QueryObserver<Pages<Person>>(queries.client, {
+    queryKey: keyOf(endpoints.lookUpPeople, undefined, true),
+    queryFn: lookUp,
+  });
+
+  const read = () => ({
+    me: own.getCurrentResult().data ?? meAtSignIn,
+    byId: Object.fromEntries(itemsOf(everyone.getCurrentResult().data).map((one) => [one.id, one])),
+  });
+  /** An index over the two queries, so that a bubble need not search for its sender. */
+  const state = createStore(read);
+
+  function askForMissing() {
+    if (unanswered.size > 0) void everyone.refetch({ cancelRefetch: false });
+  }
+
+  own.subscribe(() => state.setState(read()));
+  everyone.subscribe(({ isSuccess, isFetching }) => {
+    state.setState(read());
+    if (isSuccess && !isFetching) queueMicrotask(askForMissing);
+  });
 
   return {
     state,
-    refresh,
-    refreshMe: ownProfile.run,
     me: () => state.getState().me,
+    /** Resolves once an announced change to the account's own profile has arrived. */
+    meSettled: () => queries.settled(isMe),
     need(id: string) {
-      if (known.has(id)) return;
-      known.add(id);
-      refresh(id);
+      if (asked.has(id) || state.getState().byId[id]) return;
+      asked.add(id);
+      unanswered.add(id);
+      askForMissing();
     },
   };
 }

@@ -1,12 +1,6 @@
 import type { Endpoint, EndpointInput, EndpointResponse, Page } from '@pgc/shared';
-import {
-  infiniteQueryOptions,
-  queryOptions,
-  type Query,
-  type QueryFunctionContext,
-} from '@tanstack/react-query';
+import { infiniteQueryOptions, queryOptions, type Query } from '@tanstack/react-query';
 import type { Api, RequestParts } from '../api/create-api';
-import { serverAnswered } from '../api/request-error';
 
 interface QueryIdentity extends RequestParts {
   method: Endpoint['method'];
@@ -17,32 +11,22 @@ interface QueryIdentity extends RequestParts {
 export type ItemOf<E extends Endpoint> =
   EndpointResponse<E> extends Page<infer Item> ? Item : never;
 
-export const identityOf = (query: Pick<Query, 'queryKey'>) => query.queryKey[0] as QueryIdentity;
+export const identityOf = (query: Query) => query.queryKey[0] as QueryIdentity;
 
-function keyOf({ method, path }: Endpoint, input: object | undefined, paged: boolean) {
+/** The id in a query's path. */
+export const subjectOf = (query: Query) => identityOf(query).params?.id ?? '';
+
+export const isFor = (query: Query, ...candidates: (Endpoint | undefined)[]) =>
+  candidates.some((endpoint) => endpoint?.path === identityOf(query).path);
+
+export function keyOf({ method, path }: Endpoint, input: object | undefined, paged: boolean) {
   return [{ method, path, paged, ...input } satisfies QueryIdentity];
-}
-
-async function fetchOrForget<E extends Endpoint>(
-  api: Api,
-  endpoint: E,
-  input: EndpointInput<E> | undefined,
-  { client, queryKey, signal }: Pick<QueryFunctionContext, 'client' | 'queryKey' | 'signal'>,
-) {
-  try {
-    return await api.call(endpoint, input, signal);
-  } catch (error) {
-    if (serverAnswered(error, 404) || serverAnswered(error, 403)) {
-      client.getQueryCache().find({ queryKey })?.setState({ data: undefined });
-    }
-    throw error;
-  }
 }
 
 export function endpointQuery<E extends Endpoint>(api: Api, endpoint: E, input?: EndpointInput<E>) {
   return queryOptions({
     queryKey: keyOf(endpoint, input, false),
-    queryFn: (context) => fetchOrForget(api, endpoint, input, context),
+    queryFn: () => api.call(endpoint, input),
   });
 }
 
@@ -55,15 +39,9 @@ export function pagedQuery<E extends Endpoint>(
   return infiniteQueryOptions({
     queryKey: keyOf(endpoint, input, true),
     initialPageParam: null as string | null,
-    async queryFn(context) {
-      const query = { ...parts.query, cursor: context.pageParam ?? undefined };
-      const page = await fetchOrForget(
-        api,
-        endpoint,
-        { ...parts, query } as EndpointInput<E>,
-        context,
-      );
-      return page as Page<ItemOf<E>>;
+    async queryFn({ pageParam }) {
+      const query = { ...parts.query, cursor: pageParam ?? undefined };
+      return (await api.call(endpoint, { ...parts, query } as EndpointInput<E>)) as Page<ItemOf<E>>;
     },
     getNextPageParam: (page: Page<ItemOf<E>>) => page.next_cursor,
   });

@@ -39,6 +39,6 @@ export const albumPhotosHandler: JobHandler<AlbumPhotosJob> = {
     // An album holds a photo once, so a repeat needs no `client_id`.
     const body = { photo_ids: [...job.photo_ids, ...attachmentIdsOf(job)] };
     await api.call(endpoints.addAlbumPhotos, { params: { id: job.album_id }, body }, signal);
-    await lists.refreshAll();
+    await lists.catchUp();
   },
 };

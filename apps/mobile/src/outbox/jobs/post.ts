@@ -33,7 +33,7 @@ export const postHandler: JobHandler<PostJob> = {
     const { client_id, post_kind: kind, body: text } = job;
     const body = { client_id, kind, text, photo_ids: attachmentIdsOf(job) };
     await api.call(endpoints.createPost, { params: { id: job.group_id }, body }, signal);
-    await lists.refreshAll();
+    await lists.catchUp();
   },
   withdraw: ({ api }, { client_id }) => api.call(endpoints.cancelPost, { params: { client_id } }),
 };

@@ -33,7 +33,7 @@ export const replyHandler: JobHandler<ReplyJob> = {
   capacity: () => Infinity,
   async send({ api, lists }, { post_id: id, client_id, body: text }, signal) {
     await api.call(endpoints.createReply, { params: { id }, body: { client_id, text } }, signal);
-    await lists.refreshAll();
+    await lists.catchUp();
   },
   withdraw: ({ api }, { client_id }) => api.call(endpoints.cancelReply, { params: { client_id } }),
 };

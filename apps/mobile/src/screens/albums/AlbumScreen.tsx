@@ -27,7 +27,7 @@ import { AlbumUploads, UnsentTile, useAlbumUploads } from './AlbumUploads';
 export function AlbumScreen({ navigation, route }: ScreenProps<'Album'>) {
   const query = useEndpoint(endpoints.getAlbum, { params: { id: route.params.albumId } });
   return (
-    <Loaded title="Album" query={query}>
+    <Loaded title="Album" noun="album" query={query}>
       {(album) => <AlbumPhotos album={album} onDeleted={() => navigation.goBack()} />}
     </Loaded>
   );
@@ -38,7 +38,7 @@ function AlbumPhotos({ album, onDeleted }: { album: Album; onDeleted: () => void
   const { group_id: groupId } = album;
   const params = { id: album.id };
   const canModerate = useCanModerate(groupId);
-  const list = usePagedEndpoint(endpoints.listAlbumPhotos, { params });
+  const list = usePagedEndpoint(endpoints.listAlbumPhotos, { params, query: { order: 'oldest' } });
   const deletePhoto = useEndpointMutation(endpoints.deleteAlbumPhoto);
   const deleteAlbum = useEndpointMutation(endpoints.deleteAlbum);
   const isAllMine =

@@ -26,7 +26,7 @@ export function MomentScreen({ navigation, route }: ScreenProps<'Moment'>) {
   const query = useEndpoint(endpoints.getPost, { params: { id: route.params.postId } });
   const expired = useHasPassed(query.data?.expires_at ?? null);
   return (
-    <Loaded title="Moment" query={query}>
+    <Loaded title="Moment" noun="post" query={query}>
       {(post) => (
         <Screen>
           <AppBar title="Moment" />

@@ -1,7 +1,7 @@
 import { endpoints, type Post } from '@pgc/shared';
 import { View } from 'react-native';
 import { countOf, dayAndTime, Icon, Text, toastError, Touchable, useNow } from '../../components';
-import { useEndpointMutation } from '../../store';
+import { useEndpointMutation, useAccount, useWithChoices } from '../../store';
 import { makeStyles } from '../../theme';
 import { Byline } from '../group/Byline';
 
@@ -21,11 +21,11 @@ export function PostByline({ post, onDeleted }: { post: Post; onDeleted?: () => 
 
 export function PostResponses({ post, onReplies }: { post: Post; onReplies: () => void }) {
   const styles = useStyles();
-  const like = useEndpointMutation(endpoints.likePost);
-  const liked = like.pendingInput?.body.liked ?? post.liked;
-  const likes = countOf(post.like_count - Number(post.liked) + Number(liked), 'like');
+  const { choices } = useAccount();
+  const { liked, like_count: likeCount } = useWithChoices(post);
+  const likes = countOf(likeCount, 'like');
   const toggle = () =>
-    void like.run({ params: { id: post.id }, body: { liked: !liked } }).catch(toastError);
+    void choices.choose({ kind: 'like', id: post.id, liked: !liked }).catch(toastError);
   return (
     <View style={styles.line}>
       <Touchable

@@ -18,7 +18,7 @@ import {
 } from '../../components';
 import { openCalendarFile } from '../../native/calendar';
 import { useAppNavigation } from '../../navigation/params';
-import { useEndpointMutation } from '../../store';
+import { useEndpointMutation, useAccount, useWithChoices } from '../../store';
 import { makeStyles } from '../../theme';
 import { Byline } from '../group/Byline';
 import { answerLabel, AnswersSheet } from './AnswersSheet';
@@ -40,8 +40,9 @@ function describeZones({ starts_at: start, time_zone: zone, author }: Plan) {
 const addToCalendar = async (plan: Plan) =>
   openCalendarFile(safeFileName(`${plan.title}.ics`), toCalendarEvent(plan));
 
-export function PlanCard({ plan, onDeleted }: { plan: Plan; onDeleted?: () => void }) {
-  const answerPlan = useEndpointMutation(endpoints.answerPlan);
+export function PlanCard({ plan: stored, onDeleted }: { plan: Plan; onDeleted?: () => void }) {
+  const { choices } = useAccount();
+  const plan = useWithChoices(stored);
   const deletePlan = useEndpointMutation(endpoints.deletePlan);
   const navigation = useAppNavigation();
   const now = useNow();
@@ -67,7 +68,9 @@ export function PlanCard({ plan, onDeleted }: { plan: Plan; onDeleted?: () => vo
           label: answerLabel(value, plan.counts[value]),
         }))}
         value={plan.my_answer}
-        onChange={(answer) => void answerPlan.run({ params, body: { answer } }).catch(toastError)}
+        onChange={(answer) =>
+          void choices.choose({ kind: 'answer', id: plan.id, answer }).catch(toastError)
+        }
       />
       <PlanActions plan={plan} />
     </Card>

@@ -7,7 +7,7 @@ import { PlanCard } from './PlanCard';
 export function PlanScreen({ navigation, route }: ScreenProps<'Plan'>) {
   const query = useEndpoint(endpoints.getPlan, { params: { id: route.params.planId } });
   return (
-    <DetailScreen title="Plan" query={query}>
+    <DetailScreen title="Plan" noun="plan" query={query}>
       {(plan) => <PlanCard plan={plan} onDeleted={() => navigation.goBack()} />}
     </DetailScreen>
   );

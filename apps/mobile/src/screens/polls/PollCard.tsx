@@ -12,7 +12,7 @@ import {
   useHasPassed,
   useNow,
 } from '../../components';
-import { useAccount, useEndpointMutation } from '../../store';
+import { useAccount, useEndpointMutation, useWithChoices } from '../../store';
 import { makeStyles } from '../../theme';
 import { Byline } from '../group/Byline';
 
@@ -36,17 +36,15 @@ function useRefreshAtClose({ closed, closes_at: closesAt }: Poll) {
   }, [isDue, refreshTopics]);
 }
 
-export function PollCard({ poll, onDeleted }: { poll: Poll; onDeleted?: () => void }) {
+export function PollCard({ poll: stored, onDeleted }: { poll: Poll; onDeleted?: () => void }) {
   const styles = useStyles();
-  const vote = useEndpointMutation(endpoints.vote);
+  const { choices } = useAccount();
+  const poll = useWithChoices(stored);
   const deletePoll = useEndpointMutation(endpoints.deletePoll);
   const now = useNow();
   const params = { id: poll.id };
   useRefreshAtClose(poll);
-  // A second tick must build on the first, even before the server has answered.
-  const chosenIds =
-    vote.pendingInput?.body.option_ids ??
-    poll.options.filter(({ chosen }) => chosen).map(({ id }) => id);
+  const chosenIds = poll.options.filter(({ chosen }) => chosen).map(({ id }) => id);
 
   function choose({ id }: PollOption) {
     const toggled = chosenIds.includes(id)
@@ -54,7 +52,7 @@ export function PollCard({ poll, onDeleted }: { poll: Poll; onDeleted?: () => vo
       : [...chosenIds, id];
     const optionIds = poll.multiple ? toggled : [id];
     if (optionIds.length === 0) toast('Keep at least one choice');
-    else vote.run({ params, body: { option_ids: optionIds } }).catch(toastError);
+    else choices.choose({ kind: 'vote', id: poll.id, optionIds }).catch(toastError);
   }
 
   return (

@@ -7,7 +7,7 @@ import { PollCard } from './PollCard';
 export function PollScreen({ navigation, route }: ScreenProps<'Poll'>) {
   const query = useEndpoint(endpoints.getPoll, { params: { id: route.params.pollId } });
   return (
-    <DetailScreen title="Poll" query={query}>
+    <DetailScreen title="Poll" noun="poll" query={query}>
       {(poll) => <PollCard poll={poll} onDeleted={() => navigation.goBack()} />}
     </DetailScreen>
   );

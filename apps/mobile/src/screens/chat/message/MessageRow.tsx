@@ -39,11 +39,7 @@ export const MessageRow = memo(function MessageRow({ row, highlighted }: Message
             </ThemeProvider>
             <MenuButton onPress={onMenu} />
           </View>
-          {isStored(item) ? (
-            item.reactions.length > 0 && <Reactions message={item} own={own} />
-          ) : (
-            <UnsentActions job={item} />
-          )}
+          {isStored(item) ? <Reactions message={item} own={own} /> : <UnsentActions job={item} />}
         </View>
       </FoldedIfBlocked>
     </>

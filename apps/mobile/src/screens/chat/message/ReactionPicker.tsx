@@ -2,7 +2,8 @@ import { limits, type Message, type Reaction } from '@pgc/shared';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { IconButton, isolate, Text, toastError, Touchable } from '../../../components';
-import { useAccount, usePeople } from '../../../store';
+import { useAccount, usePeople, useWithChoices } from '../../../store';
+import { toggledReaction } from '../../../sync/choice';
 import { makeStyles } from '../../../theme';
 
 const USUAL = ['👍', '❤️', '😂', '😮', '😢'];
@@ -12,9 +13,16 @@ const OTHERS =
   );
 const NAMES_SHOWN = 10;
 
-export function ReactionPicker({ message, onDone }: { message: Message; onDone: () => void }) {
+export function ReactionPicker({
+  message: stored,
+  onDone,
+}: {
+  message: Message;
+  onDone: () => void;
+}) {
   const styles = useStyles();
-  const { chats, userId } = useAccount();
+  const { choices, userId } = useAccount();
+  const message = useWithChoices(stored);
   const [expanded, setExpanded] = useState(false);
   const mine = message.reactions
     .filter(({ user_ids }) => user_ids.includes(userId))
@@ -23,7 +31,7 @@ export function ReactionPicker({ message, onDone }: { message: Message; onDone: 
 
   function toggle(emoji: string) {
     onDone();
-    chats.toggleReaction(message, emoji).catch(toastError);
+    choices.choose(toggledReaction(message, emoji, userId)).catch(toastError);
   }
 
   return (

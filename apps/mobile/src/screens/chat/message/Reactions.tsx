@@ -1,12 +1,15 @@
 import type { Message } from '@pgc/shared';
 import { View } from 'react-native';
 import { Text, toastError, Touchable } from '../../../components';
-import { useAccount } from '../../../store';
+import { useAccount, useWithChoices } from '../../../store';
+import { toggledReaction } from '../../../sync/choice';
 import { makeStyles } from '../../../theme';
 
-export function Reactions({ message, own }: { message: Message; own: boolean }) {
+export function Reactions({ message: stored, own }: { message: Message; own: boolean }) {
   const styles = useStyles();
-  const { chats, userId } = useAccount();
+  const { choices, userId } = useAccount();
+  const message = useWithChoices(stored);
+  if (message.reactions.length === 0) return null;
   return (
     <View style={[styles.line, own && styles.ownLine]}>
       {message.reactions.map(({ emoji, user_ids: userIds }) => {
@@ -16,7 +19,9 @@ export function Reactions({ message, own }: { message: Message; own: boolean }) 
             key={emoji}
             label={`${emoji} ${userIds.length}${mine ? ', with yours' : ''}`}
             feedback="fade"
-            onPress={() => void chats.toggleReaction(message, emoji).catch(toastError)}
+            onPress={() =>
+              void choices.choose(toggledReaction(message, emoji, userId)).catch(toastError)
+            }
             style={styles.target}
           >
             <View style={[styles.chip, mine && styles.mine]}>
