@@ -35,7 +35,13 @@ const reach = host === '127.0.0.1' ? '--localhost' : '--lan';
 
 const children = [
   spawn(process.execPath, [join(root, 'apps/api/dist/main.js')], {
-    env: { ...process.env, HOST: host, PUBLIC_URL: serverUrl, INSECURE_DEV_NETWORK: '1' },
+    env: {
+      SIGN_UP: 'open',
+      ...process.env,
+      HOST: host,
+      PUBLIC_URL: serverUrl,
+      INSECURE_DEV_NETWORK: '1',
+    },
     stdio: ['ignore', 'inherit', 'inherit'],
   }),
   spawn(process.execPath, [expo, 'start', '--dev-client', reach, ...process.argv.slice(2)], {

@@ -83,6 +83,7 @@ CREATE INDEX "memberships_invite_id_index" ON "memberships" USING btree ("invite
 UPDATE "activity" SET "seen" = true;
 --> statement-breakpoint
 UPDATE "album_photos" SET "sender_id" = "files"."uploader_id" FROM "files" WHERE "files"."id" = "album_photos"."file_id" AND "files"."uploader_id" <> "album_photos"."uploader_id";--> statement-breakpoint
+UPDATE "accounts" SET "last_active_at" = greatest((SELECT max("created_at") FROM "sessions" WHERE "user_id" = "accounts"."user_id"), (SELECT max("created_at") FROM "messages" WHERE "sender_id" = "accounts"."user_id"));--> statement-breakpoint
 INSERT INTO "jobs" ("name", "key", "payload", "run_at", "created_at")
 SELECT 'link-cards', "message_id", jsonb_build_object('messageId', "message_id"), now(), now()
 FROM "message_links" WHERE "pending";--> statement-breakpoint

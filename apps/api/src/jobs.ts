@@ -1,10 +1,12 @@
 import { forgetLapsed } from './features/accounts/clean-up';
 import { eraseAccounts } from './features/accounts/erasure';
 import { mailResetLink } from './features/accounts/passwords';
+import { expireProbeAccount } from './features/accounts/probe-account';
 import { mailVerificationLink } from './features/accounts/sign-up';
 import type { Job } from './features/job';
 import { sendMail } from './features/mail/send-mail';
 import { addPreview } from './features/media/documents';
+import { eraseBlobs } from './features/media/loose-blobs';
 import { sweepFiles } from './features/media/sweep';
 import { fetchLinkCards } from './features/messages/link-cards';
 import { expireStories } from './features/moments/expire-stories';
@@ -15,6 +17,8 @@ export const jobs: Job<unknown>[] = [
   mailVerificationLink,
   mailResetLink,
   fetchLinkCards,
+  eraseBlobs,
+  expireProbeAccount,
   eraseAccounts,
   forgetLapsed,
   expireStories,

@@ -28,7 +28,8 @@ export async function openContext(options: ContextOptions, closers: Closers) {
   const { dataDir, redisUrl, smtpUrl, mailFrom: from } = settings;
   const log = createLog(settings.logLevel);
 
-  const { db, blobs, scratchDir } = await openStorage(settings, log, closers);
+  const storage = await openStorage(settings, log, closers);
+  const { db, scratchDir } = storage;
   await migrateDatabase(db.$client);
 
   const redis = redisUrl ? await connectRedis(redisUrl, log, closers) : undefined;
@@ -53,16 +54,13 @@ export async function openContext(options: ContextOptions, closers: Closers) {
   closers.add(finishBackgroundWork);
 
   const ctx: Context = {
-    settings,
+    ...storage,
     clock,
     log,
-    db,
-    blobs,
     bus,
     jobs: new JobRunner(createJobStore(db), clock, log),
     mailer,
     limiter,
-    scratchDir,
     inBackground,
   };
   return { ctx, finishBackgroundWork };

@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import { posix } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
 import { inChat } from './chatting';
 import { firstRelease, startAtFirstRelease, startOnFirstRelease } from './first-release';
@@ -21,8 +22,13 @@ const askedAbout = {
   listAlbumPhotos: albumId,
 };
 
+/** An avatar is the same file, in whichever size a release serves. */
+const anyAvatarSize = (key: string, value) =>
+  key === 'avatar_url' && value ? expect.stringContaining(posix.dirname(value)) : value;
+const expected = JSON.parse(JSON.stringify(answers), anyAvatarSize);
+
 async function expectWhole({ ann, ben, call }) {
-  for (const [name, answer] of Object.entries(answers))
+  for (const [name, answer] of Object.entries(expected))
     expect(await ann.call(name, { params: { id: askedAbout[name] } }), name).toMatchObject(answer);
   for (const { id, sha256 } of Object.values(firstRelease.files)) {
     const bytes = await download(ann, `/media/${id}`);

@@ -1,12 +1,7 @@
 // What release 0.1.0 wrote: a data folder, a backup of it, and its own answers about both. The
 // fixtures stand for hosts' real data, so they are never made again with a later release.
-import { createReadStream } from 'node:fs';
-import { mkdir, writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
-import { buffer } from 'node:stream/consumers';
 import { fileURLToPath } from 'node:url';
-import { createBrotliDecompress } from 'node:zlib';
-import { extract } from 'tar-stream';
+import { unpackArchive } from '../src/platform/disk/archive';
 import contents from './fixtures/release-0.1.0/contents.json';
 import { clientOf, newFolder, PASSWORD, removeFolder, startServer, type Env } from './harness';
 
@@ -15,16 +10,7 @@ const fixture = (name: string) =>
 
 export const firstRelease = { ...contents, backupPath: fixture('backup.tar.gz') };
 
-export async function unpackFirstRelease(folder: string) {
-  const archive = extract();
-  createReadStream(fixture('data.tar.br')).pipe(createBrotliDecompress()).pipe(archive);
-  for await (const entry of archive) {
-    const path = join(folder, entry.header.name);
-    const bytes = await buffer(entry);
-    if (entry.header.type === 'directory') await mkdir(path, { recursive: true });
-    else await writeFile(path, bytes);
-  }
-}
+export const unpackFirstRelease = (folder: string) => unpackArchive(fixture('data.tar.br'), folder);
 
 /** A server whose clock starts when the fixtures were written, with their people signed in. */
 export async function startAtFirstRelease(env: Env) {

@@ -10,7 +10,7 @@ import { migrateDatabase } from '../src/db/migrate';
 import { openDatabase } from '../src/db/open-database';
 import { Closers } from '../src/platform/closers';
 import { createLog } from '../src/platform/log';
-import { migrationsDir } from '../src/platform/paths';
+import { emptyDatabasePath, migrationsDir } from '../src/platform/paths';
 import { readSettings } from '../src/platform/settings/settings';
 
 export type Env = Record<string, string | undefined>;
@@ -34,9 +34,9 @@ export async function freePort(): Promise<number> {
   return isFree ? port : freePort();
 }
 
-/** Creating an embedded database takes seconds, and copying one does not. */
+/** Migrating an embedded database takes seconds, and copying one does not. */
 async function migratedTemplate() {
-  const hash = createHash('sha256');
+  const hash = createHash('sha256').update(readFileSync(emptyDatabasePath));
   for (const name of readdirSync(migrationsDir, { recursive: true, encoding: 'utf8' }).sort()) {
     if (/\.(sql|json)$/.test(name)) hash.update(readFileSync(join(migrationsDir, name)));
   }

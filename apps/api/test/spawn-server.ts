@@ -6,11 +6,11 @@ import { newPlace, type Env } from './place';
 const command = fileURLToPath(new URL('../dist/main.js', import.meta.url));
 
 /** The built `private-group-chat` command, with no settings but `env`. */
-export function runCommand(args: string[], env: Env = {}) {
+export function runCommand(args: string[], env: Env = {}, input = '') {
   const child = spawn(process.execPath, [command, ...args], {
     env: { PATH: process.env.PATH, ...env },
-    stdio: ['ignore', 'pipe', 'pipe'],
   });
+  child.stdin.on('error', () => {}).end(input);
   const killChild = () => child.kill('SIGKILL');
   process.once('exit', killChild);
 

@@ -1,3 +1,4 @@
+import './plain-http';
 import './without-eval';
 import { AppRegistry } from 'react-native';
 import { name } from '../app.json';

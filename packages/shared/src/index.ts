@@ -23,6 +23,7 @@ export * from './rules/byte-ranges';
 export * from './rules/password';
 export * from './rules/describe-files';
 export * from './rules/domains';
+export * from './rules/email';
 export * from './rules/file-names';
 export * from './rules/file-types';
 export * from './rules/files';

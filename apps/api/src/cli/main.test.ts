@@ -1,17 +1,22 @@
 import { once } from 'node:events';
-import { chmod, stat } from 'node:fs/promises';
+import { chmod, stat, writeFile } from 'node:fs/promises';
 import { request } from 'node:http';
+import { join } from 'node:path';
 import { expect, test } from 'vitest';
 import { countTo, newChat, sendFrame } from '../../test/chatting';
+import { refusal } from '../../test/commands';
 import { runCommand, spawnServer } from '../../test/harness';
 import { temporary, temporaryFolder } from '../../test/temporary';
 import { version } from '../platform/version';
 
 test.each([
   [['--version'], {}, 0, version],
-  [['--help'], { PORT: 'x' }, 0, 'backup FILE'],
+  [['--help'], { PORT: 'x' }, 0, 'backup [options] <file>'],
   [['bakcup'], {}, 1, '"bakcup" is not a command'],
-  [['restore'], {}, 1, 'Usage: private-group-chat restore FILE'],
+  [['restore'], {}, 1, 'Usage: private-group-chat restore'],
+  [['backup', 'one', 'two'], {}, 1, 'too many arguments'],
+  [['accounts'], {}, 1, /no database in .*DATA_DIR/],
+  [['accounts', '--settings', 'absent.env'], {}, 1, /settings file.*absent.env/],
   [[], { PORT: 'x' }, 1, 'PORT must be a number'],
   [[], { PUBLIC_URL: 'http://chat.example.org' }, 1, /not safe.*TLS_CERT.*PUBLIC_URL.*SMTP_URL/s],
 ])('%j with %j', async (args, env, exitCode, text) => {
@@ -20,6 +25,22 @@ test.each([
   expect(code).toBe(exitCode);
   expect(output).toMatch(text);
   expect(output).not.toContain('main.js');
+});
+
+test('on Alpine, --version works and starting names the supported systems', async ({ skip }) => {
+  skip(process.platform !== 'linux');
+  const DATA_DIR = await temporaryFolder();
+  const preload = join(DATA_DIR, 'alpine.cjs');
+  await writeFile(
+    preload,
+    `const fs = require('fs'), { existsSync } = fs;
+     fs.existsSync = (path) => path === '/etc/alpine-release' || existsSync(path);`,
+  );
+  const env = { DATA_DIR, PORT: '0', NODE_OPTIONS: `--require ${JSON.stringify(preload)}` };
+  expect(await runCommand(['--version'], env).ended).toEqual({ code: 0, output: `${version}\n` });
+  expect(await runCommand([], env).ended).toEqual(
+    refusal(/^This system is not supported.*Debian.*Alpine/),
+  );
 });
 
 test('start prints the address and makes the data private; a taken port is explained', async () => {

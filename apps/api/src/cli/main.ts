@@ -1,48 +1,82 @@
 #!/usr/bin/env node
+import { Command, Option } from 'commander';
 import { describeError } from '../platform/log';
 import { readSettings } from '../platform/settings/settings';
-import { SetupError } from '../platform/settings/setup-error';
+import { withSettingsFile } from '../platform/settings/settings-file';
 import { version } from '../platform/version';
-import { runArchiveCommand, serve } from './commands';
+import * as accounts from './account-commands';
+import { backUpTo, restoreFrom } from './backup-commands';
+import { check } from './check';
+import { plainWordsFor } from './plain-words';
 
-const HELP = `Usage:
-  private-group-chat               Serve the app until stopped
-  private-group-chat backup FILE   Save all rows and files as FILE, a .tar.gz
-  private-group-chat restore FILE  Load FILE into an empty database
-  private-group-chat --version
-  private-group-chat --help
-
-Settings come from the environment. The main ones:
+const SETTINGS_HELP = `
+Settings come from the environment, or from a file. The main ones:
   HOST, PORT            Where to listen (127.0.0.1, 8080)
-  DATA_DIR              Where the database, files and mail are kept
+  DATA_DIR              Where the database and files are kept
   PUBLIC_URL            The address that people use
   TLS_CERT, TLS_KEY     Certificate and key files for HTTPS
   TLS_PROXY             Or the IP address of your TLS proxy
   SMTP_URL, MAIL_FROM   The mail server and sender
+  SIGN_UP               "invite" or "open"
   DATABASE_URL          PostgreSQL in place of the embedded database
   REDIS_URL, S3_URL     What several servers share
 
-docs/hosting.md, in this package, describes them all.`;
+Give a command the server's settings. All but restore work while the server runs.
+docs/hosting.md, in this package, has the rest.`;
 
-async function main(args: string[]): Promise<void> {
-  const [command, path] = args;
-  if (args.includes('--help') || args.includes('-h')) return console.log(HELP);
-  if (args.includes('--version') || args.includes('-v')) return console.log(version);
-  if (command === undefined) return serve(readSettings(process.env));
-  if (command !== 'backup' && command !== 'restore') {
-    throw new SetupError(`"${command}" is not a command or an option.\n\n${HELP}`);
-  }
-  if (!path || path.startsWith('-') || args.length > 2)
-    throw new SetupError(`Usage: private-group-chat ${command} FILE`);
-  return runArchiveCommand(command, readSettings(process.env), path);
-}
+const program = new Command('private-group-chat')
+  .description('With no command, serves the app until it is stopped.')
+  .version(version, '-v, --version', 'Print the version')
+  .helpOption('-h, --help', 'Print this help')
+  .addOption(new Option('-s, --settings <file>', 'A file of NAME=value lines').env('SETTINGS_FILE'))
+  .addHelpText('after', SETTINGS_HELP)
+  .showHelpAfterError();
+
+const settings = () =>
+  readSettings(withSettingsFile(process.env, program.opts<{ settings?: string }>().settings));
+const command = (usage: string, description: string) =>
+  program.command(usage).description(description);
+
+command('invite', 'Print a link with which one person can sign up').action(() =>
+  accounts.invite(settings()),
+);
+command('accounts', 'List the accounts, with their state, last activity and storage').action(() =>
+  accounts.list(settings()),
+);
+command('disable <email>', 'Sign an account out everywhere, and keep it out').action(
+  (email: string) => accounts.disable(settings(), email),
+);
+command('enable <email>', 'Let a disabled account sign in again').action((email: string) =>
+  accounts.enable(settings(), email),
+);
+command('delete <email>', 'Erase an account and its files for good')
+  .option('-y, --yes', 'Do not ask first')
+  .action((email: string, options: object) => accounts.erase(settings(), email, options));
+command(
+  'reset-link <email>',
+  'Print a link that sets a new password, for someone who gets no mail',
+).action((email: string) => accounts.resetLink(settings(), email));
+command('check', 'Test the database, files, disk, mail and public address').action(() =>
+  check(settings()),
+);
+command('backup <file>', 'Save all rows and files as a .tar.gz')
+  .option('--allow-missing', 'Save what remains, even if files are missing')
+  .action((path: string, options: object) => backUpTo(settings(), path, options));
+command('restore <file>', 'Load a backup into an empty database')
+  .option('--allow-missing', 'Restore what the backup holds, even if files are missing')
+  .action((path: string, options: object) => restoreFrom(settings(), path, options));
+
+program.allowExcessArguments().action(async () => {
+  if (program.args.length > 0) program.error(`"${program.args[0]}" is not a command.`);
+  const given = settings();
+  const { serve } = await import('./serve');
+  await serve(given);
+});
 
 process.on('uncaughtException', (error) => {
-  console.error(
-    error instanceof SetupError ? error.message : JSON.stringify(describeError(error), null, 2),
-  );
+  console.error(plainWordsFor(error) ?? JSON.stringify(describeError(error), null, 2));
   process.exit(1);
 });
 // Whatever this process creates is for its owner alone.
 process.umask(0o077);
-await main(process.argv.slice(2));
+await program.parseAsync();

@@ -1,24 +1,16 @@
-import { MINUTE, SECOND } from '@pgc/shared';
+import { SECOND } from '@pgc/shared';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import type { FastifyBaseLogger } from 'fastify';
 import pg from 'pg';
 import type { Closers } from '../platform/closers';
 import { repeat } from '../platform/repeat';
 import type { Settings } from '../platform/settings/settings';
-import { failSetup } from '../platform/settings/setup-error';
+import { connectToServer } from './connect-to-server';
+import { endCopyOnWrite } from './embedded/copy-on-write';
 import { startEmbedded } from './embedded/start-embedded';
 import { runMaintenance } from './embedded/upkeep';
 
 const UPKEEP_EVERY_MS = 2 * SECOND;
-
-const serverConnection = (connectionString: string): pg.PoolConfig => ({
-  connectionString,
-  max: 10,
-  keepAlive: true,
-  keepAliveInitialDelayMillis: 10 * SECOND,
-  // Frees the locks of a server whose machine vanished in the middle of a transaction.
-  idle_in_transaction_session_timeout: MINUTE,
-});
 
 /** Drizzle never gives back a connection on which `begin` failed, so outages would drain the pool. */
 function dropBrokenConnections(pool: pg.Pool): void {
@@ -35,9 +27,9 @@ function dropBrokenConnections(pool: pg.Pool): void {
 }
 
 export async function openDatabase(settings: Settings, log: FastifyBaseLogger, closers: Closers) {
-  const { databaseUrl, dataDir } = settings;
+  const { databaseUrl } = settings;
   const pool = new pg.Pool({
-    ...(databaseUrl ? serverConnection(databaseUrl) : await startEmbedded(dataDir, closers)),
+    ...(databaseUrl ? await connectToServer(databaseUrl) : await startEmbedded(settings, closers)),
     // Connections are kept, because they hold the prepared statements.
     idleTimeoutMillis: 0,
     connectionTimeoutMillis: 30 * SECOND,
@@ -46,9 +38,9 @@ export async function openDatabase(settings: Settings, log: FastifyBaseLogger, c
   pool.on('error', (err) => log.warn({ err }, 'Lost a database connection'));
   dropBrokenConnections(pool);
 
-  if (databaseUrl) {
-    await pool.query('select 1').catch(failSetup('DATABASE_URL'));
-  } else {
+  if (!databaseUrl) {
+    // A backup may have been killed.
+    await endCopyOnWrite(pool);
     const report = (err: unknown) => log.error({ err }, 'Database upkeep failed');
     closers.add(repeat(UPKEEP_EVERY_MS, () => runMaintenance(pool), report));
   }

@@ -3,6 +3,7 @@ import type { Socket } from 'node:net';
 import { SECOND } from '@pgc/shared';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { errorCode } from '../platform/disk/disk';
+import { DISK_FULL_CODES } from '../platform/disk/space';
 import { ApiError, invalid, unavailable } from '../platform/errors';
 
 // Node's network errors, then PostgreSQL's for lost connections, overload, deadlock and shutdown.
@@ -10,7 +11,6 @@ const OUTAGE_CODES =
   /^(ECONN\w+|EPIPE|ETIMEDOUT|E(HOST|NET)UNREACH|ENOTFOUND|EAI_AGAIN|08...|53[23]00|40P01|57P0.)$/;
 // The errors that `pg` raises itself have no code.
 const OUTAGE_MESSAGES = /^(Connection terminated|timeout exceeded when|Client .* not queryable)/;
-const DISK_FULL_CODES = /^(ENOSPC|EDQUOT|53100)$/;
 
 const frameworkRefusals: Record<string, ApiError> = {
   FST_ERR_BAD_URL: invalid('That address is not valid'),

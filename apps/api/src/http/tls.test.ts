@@ -1,28 +1,16 @@
 import { once } from 'node:events';
-import { writeFile } from 'node:fs/promises';
 import { get } from 'node:https';
-import { join } from 'node:path';
-import { generate } from 'selfsigned';
 import { expect, test } from 'vitest';
 import { answerTo, newChat, sendFrame } from '../../test/chatting';
+import { issueCertificate } from '../../test/fixtures/certificate';
 import { connectSocket, startServer } from '../../test/harness';
 import { temporary, temporaryFolder } from '../../test/temporary';
 import { followRenewals } from './tls';
 
-async function issueCertificate({ TLS_CERT, TLS_KEY }) {
-  const { cert, private: key } = await generate([{ name: 'commonName', value: 'localhost' }], {
-    algorithm: 'sha256',
-    extensions: [{ name: 'subjectAltName', altNames: [{ type: 7, ip: '127.0.0.1' }] }],
-  });
-  await writeFile(TLS_CERT, cert);
-  await writeFile(TLS_KEY, key);
-  return cert;
-}
-
 test('with a certificate there is HTTPS and WSS, no plain HTTP, and renewal is followed', async () => {
   const folder = await temporaryFolder();
-  const paths = { TLS_CERT: join(folder, 'cert.pem'), TLS_KEY: join(folder, 'key.pem') };
-  const ca = await issueCertificate(paths);
+  const { cert: ca, certPath, keyPath } = await issueCertificate(folder);
+  const paths = { TLS_CERT: certPath, TLS_KEY: keyPath };
   const server = await temporary(startServer({ LOG_LEVEL: 'silent' }));
   const { ann, chatId } = await newChat(server);
   await server.restart(() => Object.assign(server.env, paths));
@@ -40,7 +28,7 @@ test('with a certificate there is HTTPS and WSS, no plain HTTP, and renewal is f
   expect(await answerTo(socket, sendFrame(chatId))).toMatchObject({ type: 'message.ack' });
   await expect(server.request('GET', '/health')).rejects.toThrow();
 
-  const renewed = await issueCertificate(paths);
+  const { cert: renewed } = await issueCertificate(folder);
   followRenewals(server.app, settings);
   await expect.poll(async () => (await health(renewed)).statusCode).toBe(200);
 });

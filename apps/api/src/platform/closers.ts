@@ -15,3 +15,8 @@ export class Closers {
     for (const step of this.steps.splice(0).reverse()) await step();
   }
 }
+
+export function withClosers<Result>(work: (closers: Closers) => Promise<Result>): Promise<Result> {
+  const closers = new Closers();
+  return work(closers).finally(() => closers.close());
+}

@@ -7,3 +7,4 @@ const inPackage = (path: string) => fileURLToPath(new URL(path, packageUrl));
 export const migrationsDir = inPackage('../../infra/migrations');
 export const browserBuildDir = inPackage('../mobile/dist');
 export const workerPath = (name: string) => inPackage(`dist/${name}.worker.js`);
+export const emptyDatabasePath = inPackage('dist/empty-database.tar.br');

@@ -35,7 +35,7 @@ export const mediaRoutes: Routes = async (router, ctx) => {
     },
     async handler(request, reply) {
       const status = await uploads.accept(request.caller.userId, (folder) =>
-        receiveUpload(request, folder),
+        receiveUpload(ctx, request, folder),
       );
       return reply.code(status.attachment ? 200 : 202).send(status.attachment ?? status);
     },

@@ -1,6 +1,8 @@
-import { endpoints } from '@pgc/shared';
+import { endpoints, limits } from '@pgc/shared';
 import { sql } from 'drizzle-orm';
 import type { Routes } from '../http/router';
+import { diskSpace } from '../platform/disk/space';
+import { ApiError } from '../platform/errors';
 import { version } from '../platform/version';
 
 export const serverRoutes: Routes = (router, ctx) => {
@@ -19,7 +21,9 @@ export const serverRoutes: Routes = (router, ctx) => {
     },
     async () => {
       await ctx.db.execute(sql`select 1`);
-      return { status: 'ok' };
+      const { isFull, forFiles } = await diskSpace(ctx.settings);
+      if (isFull) throw new ApiError(503, 'storage_full', "The server's disk is full");
+      return { status: forFiles < limits.uploadBytes ? 'low_disk' : 'ok' };
     },
   );
 };

@@ -4,9 +4,11 @@ import { limits, MB } from '@pgc/shared';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { contentKey } from '../../src/features/media/loose-blobs';
 import { openS3Store } from '../../src/platform/blobs/s3-store';
+import { refusal, success } from '../commands';
 import { makePdf } from '../fixtures';
-import { newDatabase, runCommand, spawnServer } from '../harness';
+import { newDatabase, runCommand, runSql, spawnServer } from '../harness';
 import { moveIn } from '../household';
+import { blobKeys } from '../stored';
 import { temporary, temporaryFolder } from '../temporary';
 import { at, chatAcross, startPair } from './cluster';
 import { startPostgres, startRedis, startS3 } from './services';
@@ -71,6 +73,36 @@ test('the pieces of one upload may go to different servers, and deleting it empt
   await ann.erase(ack);
   const store = await openS3Store(s3.url);
   await expect.poll(async () => (await store.read(contentKey(file.id)))?.destroy()).toBeUndefined();
+});
+
+test('a command erases an account from PostgreSQL and S3, and ends its socket on any server', async () => {
+  const S3_URL = `${s3.url}-erasure`;
+  const [first, second] = await startPair(postgres, redis, { S3_URL });
+  const { ann, ben } = await chatAcross(first, second);
+  await ben.say('Tickets', { attachment_ids: [(await ben.upload(makePdf(), 'a.pdf')).id] });
+  const stored = async () => blobKeys({ ctx: { blobs: await openS3Store(S3_URL) } });
+  expect(await stored()).toHaveLength(2);
+
+  const elsewhere = { ...first.env, DATA_DIR: await temporaryFolder() };
+  const withoutFiles = runCommand(['backup', join(elsewhere.DATA_DIR, 'b')], {
+    ...elsewhere,
+    S3_URL: '',
+  });
+  expect(await withoutFiles.ended).toEqual(refusal('"a.pdf") is missing'));
+  expect(await runCommand(['delete', ben.email, '--yes'], elsewhere).ended).toEqual(
+    success('is erased'),
+  );
+  await ben.socket.closed;
+  expect(await stored()).toEqual([]);
+  expect(await ann.history()).toMatchObject([{ body: 'Tickets', attachments: [] }]);
+  const { rows } = await runSql(first.env.DATABASE_URL, 'select email from accounts');
+  expect(rows).toEqual([{ email: ann.email }]);
+});
+
+test('a wrong secret for the store is explained', async () => {
+  await expect(openS3Store(s3.url.replace('cret', 'wrong'))).rejects.toThrow(
+    'Check the key and secret',
+  );
 });
 
 test('while the store is down, uploads are told to retry and text still flows', async () => {

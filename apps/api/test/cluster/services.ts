@@ -6,14 +6,16 @@ import { delimiter, join } from 'node:path';
 import { promisify } from 'node:util';
 import { vi } from 'vitest';
 import { openS3Store } from '../../src/platform/blobs/s3-store';
+import { issueCertificate } from '../fixtures/certificate';
 import { freePort, newFolder, removeFolder, runSql } from '../place';
 
 const DEBIAN_POSTGRES = '/usr/lib/postgresql';
 
-function findProgram(name: string, from: string) {
+export function findProgram(name: string, from: string) {
   const versions = existsSync(DEBIAN_POSTGRES) ? readdirSync(DEBIAN_POSTGRES) : [];
   const folders = [
     ...process.env.PATH.split(delimiter),
+    '/usr/sbin',
     ...versions.map((version) => join(DEBIAN_POSTGRES, version, 'bin')),
   ];
   const path = folders.map((folder) => join(folder, name)).find(existsSync);
@@ -22,13 +24,14 @@ function findProgram(name: string, from: string) {
 }
 
 /** `checkReady` throws until the service answers. */
-async function startService({
+export async function startService({
   program,
   args,
   folder,
   url,
   checkReady,
   user = {},
+  env = process.env,
   crash = 'SIGKILL',
 }) {
   let child, exited;
@@ -36,7 +39,7 @@ async function startService({
 
   async function start() {
     let output = '';
-    child = spawn(program, args, { cwd: folder, stdio: ['ignore', 'pipe', 'pipe'], ...user });
+    child = spawn(program, args, { cwd: folder, env, stdio: ['ignore', 'pipe', 'pipe'], ...user });
     exited = once(child, 'exit');
     for (const stream of [child.stdout, child.stderr])
       stream.on('data', (text) => (output += text));
@@ -57,22 +60,30 @@ async function startService({
   return { url, start, kill, signal, stop: () => kill().then(() => removeFolder(folder)) };
 }
 
+/** PostgreSQL and PgBouncer refuse to run as root. */
+async function unprivilegedOwnerOf(path: string) {
+  if (process.getuid() !== 0) return undefined;
+  const [uid, gid] = ['-u', '-g'].map((flag) => Number(execFileSync('id', [flag, 'postgres'])));
+  await chown(path, uid, gid);
+  return { uid, gid };
+}
+
 export async function startPostgres() {
   const [initdb, program] = ['initdb', 'postgres'].map((name) =>
     findProgram(name, "Debian's postgresql"),
   );
   const [folder, port] = [await newFolder(), await freePort()];
-  // PostgreSQL refuses to run as root.
-  const idOf = (flag: string) => Number(execFileSync('id', [flag, 'postgres']));
-  const user = process.getuid() === 0 ? { uid: idOf('-u'), gid: idOf('-g') } : undefined;
-  if (user) await chown(folder, user.uid, user.gid);
+  const user = await unprivilegedOwnerOf(folder);
   const setUp = ['-D', '.', '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--no-sync'];
   await promisify(execFile)(initdb, setUp, { cwd: folder, ...user });
+  const { certPath, keyPath } = await issueCertificate(folder);
+  await unprivilegedOwnerOf(keyPath);
+  const tls = ['--ssl=on', `--ssl_cert_file=${certPath}`, `--ssl_key_file=${keyPath}`];
 
   const adminUrl = `postgres://postgres@127.0.0.1:${port}/postgres`;
   const service = await startService({
     program,
-    args: ['-D', '.', '-h', '127.0.0.1', '-p', port, '-k', ''],
+    args: ['-D', '.', '-h', '127.0.0.1', '-p', port, '-k', '', ...tls],
     folder,
     user,
     url: `postgres://chat@127.0.0.1:${port}/postgres`,
@@ -81,7 +92,33 @@ export async function startPostgres() {
     checkReady: () => runSql(adminUrl, 'select 1'),
   });
   await runSql(adminUrl, 'create role chat login createdb');
-  return service;
+  return { ...service, adminUrl, certPath };
+}
+
+export async function startPgBouncer(databaseUrl: string, mode: 'session' | 'transaction') {
+  const [folder, port] = [await newFolder(), await freePort()];
+  const target = new URL(databaseUrl);
+  await writeFile(
+    join(folder, 'pgbouncer.ini'),
+    `[databases]
+     * = host=127.0.0.1 port=${target.port} user=${target.username}
+     [pgbouncer]
+     listen_addr = 127.0.0.1
+     listen_port = ${port}
+     unix_socket_dir = ${folder}
+     auth_type = any
+     pool_mode = ${mode}
+    `,
+  );
+  const url = Object.assign(target, { port }).href;
+  return startService({
+    program: findProgram('pgbouncer', "Debian's pgbouncer"),
+    args: ['pgbouncer.ini'],
+    folder,
+    user: await unprivilegedOwnerOf(folder),
+    url,
+    checkReady: () => runSql(url, 'select 1'),
+  });
 }
 
 export async function startRedis() {

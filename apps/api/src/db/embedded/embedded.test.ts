@@ -1,11 +1,12 @@
 import { existsSync } from 'node:fs';
-import { readdir, rm, stat, writeFile } from 'node:fs/promises';
+import { readdir, readFile, rm, stat, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { MB } from '@pgc/shared';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { countTo, newChat } from '../../../test/chatting';
-import { runCommand, spawnServer, startServer } from '../../../test/harness';
+import { refusal } from '../../../test/commands';
+import { newPlace, runCommand, spawnServer, startServer } from '../../../test/harness';
 import { temporary, temporaryFolder } from '../../../test/temporary';
 
 const embedded = { DATABASE_URL: undefined };
@@ -64,6 +65,23 @@ test('a second process is refused, and disturbs nothing of the first', async () 
   expect((await server.request('GET', '/health')).status).toBe(200);
 });
 
+test("another PostgreSQL version's folder, and a damaged one, are explained", async () => {
+  const place = await newPlace(embedded);
+  onTestFinished(() => place.remove());
+  const versionFile = join(place.dataDir, 'database/PG_VERSION');
+  const ours = await readFile(versionFile);
+  await writeFile(versionFile, '16\n');
+  expect(await runCommand([], place.env).ended).toEqual(
+    refusal(/PostgreSQL 16.*"backup".*"restore"/),
+  );
+
+  await writeFile(versionFile, ours);
+  await writeFile(join(place.dataDir, 'database/global/pg_control'), '');
+  expect(await runCommand([], place.env).ended).toEqual(
+    refusal(/^The database in .* did not start/),
+  );
+});
+
 test('kill -9 while the database is first created does no harm', async () => {
   const env = { ...embedded, DATA_DIR: await temporaryFolder() };
   const first = runCommand([], { ...env, PORT: '0' });
@@ -102,7 +120,7 @@ test('the log and a much rewritten table stay bounded', async () => {
   expect(await ask(`pg_relation_size('churn')`)).toBeLessThan(70 * MB);
 });
 
-test('requests are answered while a slow query runs', async () => {
+test('a slow query does not hold up a request that needs no database', async () => {
   const server = await temporary(startServer(embedded));
   const slow = server.ctx.db.execute('select pg_sleep(4)').then(() => 'query');
   const request = server.call('getServerInfo').then(() => 'request');

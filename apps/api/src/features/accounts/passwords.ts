@@ -25,6 +25,7 @@ export async function createResetToken(ctx: Context, userId: string): Promise<st
 export const mailResetLink = mailJob<{ email: string }>('reset-mail', async (ctx, { email }) => {
   const { publicUrl } = ctx.settings;
   const account = await findAccount(ctx.db, email);
+  if (account?.disabledAt) return null;
   if (account) return resetMail(publicUrl, email, await createResetToken(ctx, account.userId));
   const isUnverified = await ctx.db.$count(pendingSignUps, eq(pendingSignUps.email, email));
   return isUnverified ? neverVerifiedMail(publicUrl, email) : null;
@@ -45,7 +46,7 @@ async function accountToReset(ctx: Context, token: string): Promise<Account> {
     .from(passwordResets)
     .innerJoin(accounts, eq(accounts.userId, passwordResets.userId))
     .where(and(eq(passwordResets.tokenHash, digest(token)), gt(passwordResets.createdAt, oldest)));
-  if (!account) throw deadLink();
+  if (!account || account.disabledAt) throw deadLink();
   return account;
 }
 

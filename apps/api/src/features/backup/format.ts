@@ -16,7 +16,27 @@ export const Manifest = z.object({
 });
 export type Manifest = z.infer<typeof Manifest>;
 
-export interface Totals {
+/** What has been copied so far. */
+export interface Progress {
   rows: number;
   files: number;
+  bytes: number;
+  /** The size of all the files. Known once the rows are done. */
+  totalBytes?: number;
+}
+
+export interface Outcome extends Progress {
+  /** A line for each file that rows refer to and that is not there whole. */
+  missing: string[];
+}
+
+export interface ArchiveOptions {
+  allowMissing?: boolean;
+}
+
+const NAMED_AT_MOST = 50;
+
+export function shortened(lines: readonly string[]): string[] {
+  const more = lines.length - NAMED_AT_MOST;
+  return [...lines.slice(0, NAMED_AT_MOST), ...(more > 0 ? [`and ${more} more`] : [])];
 }

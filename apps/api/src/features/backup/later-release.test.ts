@@ -1,17 +1,17 @@
 import { cp, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { expect, test, vi } from 'vitest';
-import { startServer } from '../../../test/harness';
-import { temporary, temporaryFolder } from '../../../test/temporary';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { withStorage } from '../../../test/commands';
+import { firstRelease } from '../../../test/first-release';
+import { newPlace } from '../../../test/harness';
+import { temporaryFolder } from '../../../test/temporary';
 import * as paths from '../../platform/paths';
-import { backUp } from './backup';
 import { restore } from './restore';
 
 test('a later release restores a backup and then migrates its rows', async () => {
-  const [old, fresh] = [await temporary(startServer()), await temporary(startServer())];
+  const place = await newPlace();
+  onTestFinished(place.remove);
   const folder = await temporaryFolder();
-  await old.newUser('Ann');
-  await backUp(old.ctx, join(folder, 'backup'));
 
   await cp(paths.migrationsDir, folder, { recursive: true });
   const journal = join(folder, 'meta/_journal.json');
@@ -21,8 +21,10 @@ test('a later release restores a backup and then migrates its rows', async () =>
   await writeFile(join(folder, 'later.sql'), 'alter table users rename display_name to nickname');
   vi.spyOn(paths, 'migrationsDir', 'get').mockReturnValue(folder);
 
-  await restore(fresh.ctx, join(folder, 'backup'));
-  expect((await fresh.ctx.db.execute('select nickname from users')).rows).toEqual([
-    { nickname: 'Ann' },
-  ]);
+  await withStorage(place.env, async (storage) => {
+    await restore(storage, firstRelease.backupPath);
+    expect(
+      (await storage.db.execute('select nickname from users order by 1 limit 1')).rows,
+    ).toEqual([{ nickname: 'Ann' }]);
+  });
 });

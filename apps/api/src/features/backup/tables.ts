@@ -1,29 +1,22 @@
-import { getTableName } from 'drizzle-orm';
-import { escapeIdentifier, type PoolClient } from 'pg';
-import { jobTurns } from '../../db/schema';
+import { readMigrationFiles } from 'drizzle-orm/migrator';
+import { escapeIdentifier, type Pool, type PoolClient } from 'pg';
+import { listTables } from '../../db/snapshot';
+import { migrationsDir } from '../../platform/paths';
 
-const ROWS_AT_ONCE = 1000;
-
-/** Read from the database and not from the schema, which may be of a later release. */
-export async function listTables(client: PoolClient): Promise<string[]> {
-  const { rows } = await client.query<{ tablename: string }>(
-    `select tablename from pg_tables where schemaname = 'public' and tablename <> $1 order by 1`,
-    [getTableName(jobTurns)],
-  );
-  return rows.map(({ tablename }) => tablename);
+/** Until someone has signed up, a database holds only what a server writes for itself. */
+export async function holdsData(pool: Pool): Promise<boolean> {
+  if (!(await listTables(pool)).includes('users')) return false;
+  return Boolean((await pool.query('select from users limit 1')).rowCount);
 }
 
-/** Yields batches of rows, each row as JSON. Needs a transaction. */
-export async function* readRows(client: PoolClient, table: string): AsyncGenerator<string[]> {
-  await client.query(
-    `declare batches cursor for select to_json(t.*)::text as json from ${escapeIdentifier(table)} t`,
-  );
-  for (;;) {
-    const { rows } = await client.query<{ json: string }>(`fetch ${ROWS_AT_ONCE} from batches`);
-    if (rows.length === 0) break;
-    yield rows.map(({ json }) => json);
-  }
-  await client.query('close batches');
+/** Undoes the migrations of a database that holds no data. Other programs' tables stay. */
+export async function dropOurTables(pool: Pool): Promise<void> {
+  const wasMigrated = (await listTables(pool)).includes('loose_blobs');
+  if (!wasMigrated) return;
+  const names = readMigrationFiles({ migrationsFolder: migrationsDir })
+    .flatMap(({ sql }) => sql)
+    .flatMap((statement) => /CREATE TABLE ("\w+")/.exec(statement)?.[1] ?? []);
+  await pool.query(`drop table if exists ${names.join()}, drizzle.__drizzle_migrations cascade`);
 }
 
 export async function insertRows(client: PoolClient, table: string, json: string): Promise<number> {
@@ -33,14 +26,6 @@ export async function insertRows(client: PoolClient, table: string, json: string
     [json],
   );
   return rowCount ?? 0;
-}
-
-export async function holdsRows(client: PoolClient): Promise<boolean> {
-  for (const table of await listTables(client)) {
-    const { rowCount } = await client.query(`select from ${escapeIdentifier(table)} limit 1`);
-    if (rowCount) return true;
-  }
-  return false;
 }
 
 /** Tables refer to each other in circles, so no order of loading suits the foreign keys. */

@@ -1,11 +1,16 @@
+import { SECOND } from '@pgc/shared';
 import { inArray, lt, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context';
 import type { Db } from '../../db/database';
 import { looseBlobs } from '../../db/schema';
+import { isSnapshotOpen } from '../../db/snapshot';
+import { enqueue, type Job } from '../job';
 
 // Rows and blobs cannot change in one transaction, so a blob is listed as loose whenever a crash
 // could orphan it. Only listed blobs are ever erased: a server that is pointed at the wrong
 // database leaves the files alone.
+
+const BACKUP_POLL_MS = 20 * SECOND;
 
 export const contentKey = (fileId: string) => fileId;
 export const thumbnailKey = (fileId: string) => `${fileId}.thumbnail`;
@@ -36,8 +41,18 @@ export async function deleteWithBlobs(ctx: Context, deleteRows: (tx: Db) => Prom
     await markLoose(tx, freed, ctx.clock.now());
     return freed;
   });
-  await eraseOrLeaveToSweep(ctx, keys);
+  if (keys.length > 0) await eraseBlobs.run(ctx, { keys });
 }
+
+/** Waits for a running backup, whose rows may still refer to the blobs. */
+export const eraseBlobs: Job<{ keys: string[] }> = {
+  name: 'erase-blobs',
+  async run(ctx, { keys }) {
+    if (!(await isSnapshotOpen(ctx.db))) return eraseOrLeaveToSweep(ctx, keys);
+    const runAt = new Date(ctx.clock.now().getTime() + BACKUP_POLL_MS);
+    await enqueue(ctx, eraseBlobs, { keys }, { runAt });
+  },
+};
 
 async function eraseOrLeaveToSweep(ctx: Context, keys: string[]): Promise<void> {
   if (keys.length === 0) return;

@@ -6,6 +6,7 @@ import { and, eq } from 'drizzle-orm';
 import type { Context } from '../../context';
 import type { Db } from '../../db/database';
 import { uploadPieces } from '../../db/schema';
+import { requireDiskSpace } from '../../platform/disk/space';
 import { ApiError } from '../../platform/errors';
 import { deleteWithBlobs, insertWithBlobs } from './loose-blobs';
 import { requireRoom } from './quota';
@@ -88,6 +89,7 @@ export async function joinPieces(
   pieces: (Piece | NewPiece)[],
   path: string,
 ): Promise<ScratchFile> {
+  await requireDiskSpace(ctx.settings, pieces[0]?.totalSize ?? 0);
   let size = 0;
   async function* readAll() {
     for (const piece of [...pieces].sort((a, b) => a.start - b.start)) {

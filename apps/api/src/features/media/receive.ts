@@ -2,8 +2,10 @@ import { writeFile } from 'node:fs/promises';
 import type { IncomingMessage } from 'node:http';
 import { join } from 'node:path';
 import type {} from '@fastify/multipart';
-import { limits, SECOND, tooLarge, UploadFields } from '@pgc/shared';
+import { limits, MB, SECOND, tooLarge, UploadFields } from '@pgc/shared';
 import type { FastifyRequest } from 'fastify';
+import type { Context } from '../../context';
+import { requireDiskSpace } from '../../platform/disk/space';
 import { ApiError, invalid } from '../../platform/errors';
 import { checkStart, refuse } from './examine';
 import type { ScratchFile } from './scratch';
@@ -26,6 +28,7 @@ function discardRest(body: IncomingMessage): void {
 
 /** Streams the form's one file into `folder`. */
 export async function receiveUpload(
+  ctx: Context,
   request: FastifyRequest,
   folder: string,
 ): Promise<ReceivedUpload> {
@@ -41,6 +44,7 @@ export async function receiveUpload(
   }
 
   async function* readForm() {
+    let roomFor = 0;
     try {
       // The parser would wait for ever for an end that has already passed.
       if (request.raw.destroyed) throw invalid('The upload was cut off');
@@ -54,6 +58,8 @@ export async function receiveUpload(
         for await (const chunk of part.file as AsyncIterable<Buffer>) {
           file.size += chunk.length;
           if (file.size > limits.uploadBytes) await refuseOversize();
+          // Asked as the file grows, since other uploads are filling the disk too.
+          for (; roomFor < file.size; roomFor += MB) await requireDiskSpace(ctx.settings, MB);
           yield chunk;
         }
       }

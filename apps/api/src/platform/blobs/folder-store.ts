@@ -1,12 +1,7 @@
 import { mkdir, open, opendir, rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
-import { errorCode, moveFileDurably } from '../disk/disk';
+import { moveFileDurably, nullIfMissing } from '../disk/disk';
 import { isBlobKey, type BlobStore } from './blob-store';
-
-function nullIfMissing(error: unknown): null {
-  if (errorCode(error) === 'ENOENT') return null;
-  throw error;
-}
 
 export async function openFolderStore(folder: string): Promise<BlobStore> {
   await mkdir(folder, { recursive: true });

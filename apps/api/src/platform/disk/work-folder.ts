@@ -1,5 +1,6 @@
-import { chmod, mkdir, rm } from 'node:fs/promises';
+import { chmod, mkdir, readdir, rm } from 'node:fs/promises';
 import { join } from 'node:path';
+import { nullIfMissing } from './disk';
 import { tryLockFile } from './lock';
 
 /**
@@ -21,4 +22,11 @@ export async function claimWorkFolder(dataDir: string) {
     await mkdir(scratchDir);
     return { workDir, scratchDir, release };
   }
+}
+
+export async function listWorkFolders(dataDir: string): Promise<string[]> {
+  const slots = await readdir(join(dataDir, 'work')).catch(nullIfMissing);
+  return (slots ?? [])
+    .filter((slot) => /^\d+$/.test(slot))
+    .map((slot) => join(dataDir, 'work', slot));
 }

@@ -14,8 +14,9 @@ interface SmtpFailure {
 /** Mail holds reset links, so it leaves this machine only encrypted. */
 function transportUrl(smtpUrl: string): string {
   const url = new URL(smtpUrl);
+  const mayBePlain = isLoopback(url.hostname) && !url.searchParams.has('requireTLS');
   const defaults = {
-    [isLoopback(url.hostname) ? 'ignoreTLS' : 'requireTLS']: true,
+    [mayBePlain ? 'ignoreTLS' : 'requireTLS']: true,
     connectionTimeout: TIMEOUT_MS,
     greetingTimeout: TIMEOUT_MS,
     socketTimeout: TIMEOUT_MS,
@@ -25,6 +26,9 @@ function transportUrl(smtpUrl: string): string {
   }
   return url.href;
 }
+
+/** Connects and logs in, and sends nothing. */
+export const verifySmtp = (smtpUrl: string) => createTransport(transportUrl(smtpUrl)).verify();
 
 export function createSmtpMailer(smtpUrl: string, from: string, log: FastifyBaseLogger): Mailer {
   const transport = createTransport(transportUrl(smtpUrl));

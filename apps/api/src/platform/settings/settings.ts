@@ -6,9 +6,22 @@ import { z } from 'zod';
 import { SetupError } from './setup-error';
 import { isLoopback } from './unsafe-settings';
 
+const ENCODE_PASSWORD = {
+  error:
+    'must have its user and password percent-encoded: write # as %23, / as %2F, ? as %3F and % as %25',
+  abort: true,
+};
+
+/** Any of these ends the host early, which can leave a valid address that leads elsewhere. */
+const hasRawPassword = (url: string) =>
+  /^\w+:\/\/[^/:]*:.*[#/?].*@/.test(url.replace(/\?\w+=.*/, ''));
+const hasRawPercent = (url: string) => /%(?![\da-f]{2})/i.test(url);
+
+const urlText = z.string().refine((value) => !hasRawPassword(value), ENCODE_PASSWORD);
+
 function urlWith(protocol: RegExp, example: string) {
   const isValid = (value: string) => protocol.test(URL.parse(value)?.protocol ?? '');
-  return z.string().refine(isValid, { error: `must look like ${example}`, abort: true });
+  return urlText.refine(isValid, { error: `must look like ${example}`, abort: true });
 }
 
 function listOf(isValid: (item: string) => boolean, what: string) {
@@ -31,12 +44,12 @@ const Environment = z.object({
     .refine((url) => url.href === `${url.origin}/`, 'must be an address with no path')
     .optional(),
   DATA_DIR: z.string().default(envPaths('private-group-chat', { suffix: '' }).data),
-  DATABASE_URL: z
-    .string()
+  DATABASE_URL: urlText
     .regex(/^postgres(ql)?:\/\//, 'must look like postgres://user:password@host/database')
     .optional(),
   REDIS_URL: urlWith(/^rediss?:$/, 'redis://host:6379').optional(),
   S3_URL: urlWith(/^https?:$/, 'https://key:secret@host/bucket')
+    .refine((value) => !hasRawPercent(value), ENCODE_PASSWORD)
     .refine((value) => /^\/[^/]+\/?$/.test(new URL(value).pathname), 'must end in a bucket name')
     .optional(),
   SMTP_URL: urlWith(/^smtps?:$/, 'smtps://user:password@host').optional(),
@@ -56,7 +69,10 @@ const Environment = z.object({
   RATE_LIMIT_FACTOR: positiveNumber.default(1),
   LINK_PREVIEW_ALLOW: listOf(isAddress, 'IP addresses'),
   ACCOUNT_QUOTA_MB: positiveNumber.default(10_240),
+  DISK_RESERVE_MB: z.coerce.number('must be a number, 0 or more').min(0).optional(),
 });
+
+export const settingNames = Object.keys(Environment.shape);
 
 export type Settings = ReturnType<typeof readSettings>;
 
@@ -98,6 +114,7 @@ export function readSettings(environment: Record<string, string | undefined>) {
     logLevel: env.LOG_LEVEL,
     rateLimitFactor: env.RATE_LIMIT_FACTOR,
     linkPreviewAllow: env.LINK_PREVIEW_ALLOW,
+    diskReserveBytes: env.DISK_RESERVE_MB && env.DISK_RESERVE_MB * MB,
     accountQuotaBytes: Math.round(env.ACCOUNT_QUOTA_MB * MB),
   };
 }

@@ -5,9 +5,17 @@ export class SetupError extends Error {
   }
 }
 
+/** Node gives no message, only a code, when every address of a host has failed. */
+export function reasonOf(error: unknown): string {
+  const { message, code } = error as NodeJS.ErrnoException;
+  return message || code || 'no reason was given';
+}
+
 /** For `.catch` at start: names the setting behind a failure, and never its value. */
 export function failSetup(setting: string) {
-  return (error: NodeJS.ErrnoException): never => {
-    throw new SetupError(`Could not use ${setting}: ${error.message || error.code}`);
+  return (error: unknown): never => {
+    throw error instanceof SetupError
+      ? error
+      : new SetupError(`Could not use ${setting}: ${reasonOf(error)}`);
   };
 }
