@@ -67,7 +67,7 @@ async function openFamily() {
     });
     await socket.next('message.ack').finally(socket.close);
   }
-  return { ben, benSays };
+  return { ann, ben, group, benSays };
 }
 
 test('a newcomer names a server, signs up, creates a group and shares an invite', async () => {
@@ -117,6 +117,30 @@ test('a link, a photo and a PDF are sent, opened, answered and found again', asy
   await press('Files', 'radio');
   await press('Show in chat');
   await find('Attach');
+});
+
+test('after 300 messages arrive behind another tab, the chat shows the first of them', async () => {
+  const { ann, ben, group, benSays } = await openFamily();
+  const params = { id: group.conversation_id };
+  const readSeq = async () => (await ann.call('getConversation', { params })).read_seq;
+  await benSays('Seen');
+  await until(async () => expect(await readSeq()).toBe(1));
+
+  await press(/Plans/, 'tab');
+  const socket = await ben.connect();
+  for (let n = 1; n <= 300; n++) {
+    socket.send({ type: 'message.send', client_id: randomUUID(), conversation_id: params.id, body: `m${n}` });
+  }
+  const chat = client.session.getState().account.chats.chat(params.id);
+  await until(() => expect(chat.cachedStamp()).toBe(301));
+  socket.close();
+
+  await press(/Chat/, 'tab');
+  await see('New messages');
+  await see('m1');
+  await until(async () => expect(await readSeq()).toBeGreaterThan(1));
+  expect(await readSeq()).toBeLessThan(20);
+  await find(/^Jump to latest/);
 });
 
 test('a denied camera leads to system settings, and a file that no app opens offers Share', async () => {
