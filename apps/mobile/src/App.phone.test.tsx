@@ -129,7 +129,12 @@ test('after 300 messages arrive behind another tab, the chat shows the first of 
   await press(/Plans/, 'tab');
   const socket = await ben.connect();
   for (let n = 1; n <= 300; n++) {
-    socket.send({ type: 'message.send', client_id: randomUUID(), conversation_id: params.id, body: `m${n}` });
+    socket.send({
+      type: 'message.send',
+      client_id: randomUUID(),
+      conversation_id: params.id,
+      body: `m${n}`,
+    });
   }
   const chat = client.session.getState().account.chats.chat(params.id);
   await until(() => expect(chat.cachedStamp()).toBe(301));

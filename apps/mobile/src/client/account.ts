@@ -81,13 +81,13 @@ function keepInSync(parts: AccountParts): Unsubscribe {
   const { device, socket, cache, work, chats, lists, push, timings } = parts;
 
   /** Covers what no event announces: a lost last event, an expiry, a tab closed in mid-write. */
-  function compare() {
+  function compare(afterResume: boolean) {
     void lists.dropExpiredStories();
     work.readAll().catch(() => undefined);
-    if (socket.isOnline()) chats.check();
+    if (socket.isOnline()) chats.check(afterResume);
   }
 
-  const timer = setInterval(compare, timings.compareMs);
+  const timer = setInterval(() => compare(false), timings.compareMs);
   const subscriptions = [
     chats.events.messageChanged.subscribe((change) => messageChanged(parts, change)),
     ...keepFilesInStep(parts),
@@ -104,7 +104,7 @@ function keepInSync(parts: AccountParts): Unsubscribe {
         void chats.refresh();
       }
     }),
-    device.foreground.subscribe((visible) => (visible ? compare() : void cache.flush())),
+    device.foreground.subscribe((visible) => (visible ? compare(true) : void cache.flush())),
   ];
   void lists.dropExpiredStories();
   socket.start();

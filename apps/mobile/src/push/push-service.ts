@@ -30,6 +30,7 @@ export function createPushService({ device, register }: PushParts): PushService 
   const { notifier } = device;
   // With no vendor to issue one, the token only has to tell this device from others.
   const localToken = `local:${device.newId()}`;
+  let isRegistered = false;
   const handlers = new Set<(payload: NotificationPayload) => void>();
 
   // Changes go in order, so that a withdrawal cannot overtake the notification it is meant for.
@@ -49,6 +50,7 @@ export function createPushService({ device, register }: PushParts): PushService 
   const service: PushService = {
     async registerDevice(token, platform) {
       await register({ push_token: token, platform });
+      isRegistered = true;
       console.debug(`Registered this ${platform} device for notifications`);
     },
     onNotification(handler) {
@@ -60,7 +62,7 @@ export function createPushService({ device, register }: PushParts): PushService 
     },
     connected() {
       // A registration that is cut off is repeated by the next connection.
-      service.registerDevice(localToken, notifier.platform).catch(() => {});
+      if (!isRegistered) service.registerDevice(localToken, notifier.platform).catch(() => {});
     },
     receive: (payload) => handlers.forEach((handler) => handler(payload)),
     watchConversation: (conversationId) => attention.watch(conversationId),

@@ -214,11 +214,11 @@ export function createChat(
       return hasUnread ? readSeq : null;
     },
     /** Takes an event or, without `change`, only the news that its stamp exists. */
-    receive(stamp: number, change?: Change) {
+    receive(stamp: number, change?: Change, wasMissed = false) {
       if (summary) history.keep();
       if (change) publish(change);
       log.note(stamp, change);
-      history.update();
+      history.update(wasMissed ? { missedSeq: stamp } : {});
       void history.restore().then(catchUpIfBehind);
     },
     /** Call it before asking for a summary, and give the answer to the function that it returns. */

@@ -73,6 +73,7 @@ export function createChats(context: SyncContext, me: () => Me) {
   /** Taken as a connection opens, since its events may come from a later epoch. */
   let progressAtConnect: Map<string, Progress> | null = null;
   let waiting: Chat[] = [];
+  let isResuming = false;
 
   const list = createStore<ChatList>(() => {
     const byId: ChatList['byId'] = {};
@@ -111,9 +112,14 @@ export function createChats(context: SyncContext, me: () => Me) {
    * Where several servers run, one's start ends an epoch while the others carry on. So a copy that
    * got further is still sound if the server has the message that it got to.
    */
-  async function hasDiverged({ id }: Conversation, intactStamp: number, progress?: Progress) {
+  async function hasDiverged(
+    { id, last_message }: Conversation,
+    intactStamp: number,
+    progress?: Progress,
+  ) {
     if (!progress || progress.stamp <= intactStamp) return false;
     if (!progress.messageId) return true;
+    if (progress.messageId === last_message?.id) return false;
     const query = { after: progress.stamp - 1 };
     const { messages } = await api.call(endpoints.listMessages, { params: { id }, query });
     return messages[0]?.id !== progress.messageId;
@@ -169,7 +175,9 @@ export function createChats(context: SyncContext, me: () => Me) {
 
     const queue = (waiting = all.filter((one) => !one.isOpen() && one.isBehind()));
     async function work() {
-      while (queue === waiting && queue.length > 0) await queue.shift()?.catchUp();
+      while (queue === waiting && queue.length > 0 && !socket.isOffline()) {
+        await queue.shift()?.catchUp();
+      }
     }
     for (let worker = 0; worker < BACKGROUND_CATCH_UPS; worker++) void work();
   }
@@ -194,19 +202,27 @@ export function createChats(context: SyncContext, me: () => Me) {
     },
     /** Call it as the socket opens, before any of its frames. */
     connected() {
+      isResuming = false;
       progressAtConnect = takeProgress();
       return sync.run();
     },
-    /** Finds out, in a few bytes, whether an event was lost. */
-    check: () => socket.send({ type: 'checksum.get' }),
+    /**
+     * Finds out, in a few bytes, whether an event was lost. After a resume, the events that come
+     * before the answer had queued up while the app was frozen, so nobody watched them arrive.
+     */
+    check(afterResume: boolean) {
+      isResuming ||= afterResume;
+      socket.send({ type: 'checksum.get' });
+    },
     receive(frame: ServerFrame) {
       if ('stamp' in frame) {
         const change = changeOf(frame);
-        chat(change.conversation_id).receive(frame.stamp, change);
+        chat(change.conversation_id).receive(frame.stamp, change, isResuming);
         if (!list.getState().byId[change.conversation_id]) sync.runSoon();
       } else if (frame.type === 'read.changed') {
         chat(frame.conversation_id).serverReadTo(frame.read_seq);
       } else if (frame.type === 'checksum') {
+        isResuming = false;
         if (frame.checksum !== chatListChecksum(owner.epoch(), expectedSummaries())) sync.runSoon();
       }
     },

@@ -4,7 +4,7 @@ import { describe, expect, test } from 'vitest';
 import { countTo, inChat } from '../../../api/test/chatting';
 import { makePdf } from '../../../api/test/fixtures';
 import { newGroup } from '../../../api/test/harness';
-import { bodiesOf, scenesOnOneServer, signedInApp, until } from '../../test/test-app';
+import { bodiesOf, newGate, scenesOnOneServer, signedInApp, until } from '../../test/test-app';
 
 const newScene = scenesOnOneServer();
 
@@ -66,6 +66,21 @@ test('the chat list and a page that met a 502 come by themselves', async () => {
   await until(() => app.summary(added.conversation_id));
   await expect.poll(() => app.messages(chatId)).toHaveLength(150);
   expect([chats.list.getState().error, chat.history.getState().error]).toEqual([null, null]);
+});
+
+test('events that queued up while the app was frozen count as missed, and later ones do not', async () => {
+  const { app, proxy, ben, chatId } = await newScene();
+  const frozen = newGate();
+  proxy.onFrame = () => frozen.passed;
+  await sayMany(ben, 3);
+  app.hardware.foreground.set(true);
+  frozen.open();
+  await new Promise((resolve) =>
+    app.account.socket.onFrame(({ type }) => type === 'checksum' && resolve(type)),
+  );
+  await ben.say('live');
+  await until(() => app.messages(chatId).length === 4);
+  expect(app.account.chats.chat(chatId).history.getState().missedSeq).toBe(3);
 });
 
 describe('storage', () => {
