@@ -1,3 +1,5 @@
+// The library that writes calendar files draws a random id, for which Hermes has no source.
+import 'react-native-get-random-values';
 import { writeFile } from '@dr.pogodin/react-native-fs';
 import { openFile } from './open-file';
 import { uriOfPath, withScratchFile } from './phone/paths';
