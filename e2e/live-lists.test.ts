@@ -59,7 +59,7 @@ test('choices show before the server answers, and a deleted thing says so', asyn
   await ben.call('deleteAlbum', at(album));
   await see(page, 'This album was deleted');
   await page.reload();
-  await see(page, 'This album was deleted');
+  await see(page, /This album (was deleted|is gone)/);
 
   const { options } = await ann.call('getPoll', at(poll));
   expect(options.map(({ chosen }) => chosen)).toEqual([true, true, true]);

@@ -4,6 +4,7 @@ export const OFFLINE_MESSAGE = "You're offline";
 
 /** The code of an answer that did not come from our server, such as a proxy's error page. */
 const FOREIGN_ANSWER = 'foreign_answer';
+const DELETED = 'deleted';
 
 export class RequestError extends Error {
   /** 0 when no answer came. */
@@ -29,6 +30,13 @@ export function noAnswerError(): RequestError {
 export function timeoutError(): RequestError {
   return new RequestError(0, { code: 'timeout', message: 'The server took too long to answer' });
 }
+
+/** For what is known to be deleted. A 404 from the server may also mean that it is hidden. */
+export function deletedError(): RequestError {
+  return new RequestError(404, { code: DELETED, message: 'This was deleted' });
+}
+
+export const wasDeleted = (error: unknown) => toRequestError(error).code === DELETED;
 
 function explainForeignAnswer(status: number): string {
   if (status === 413) return 'This is larger than the server accepts';

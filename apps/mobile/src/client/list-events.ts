@@ -90,6 +90,11 @@ function connectChats({ lists, people, chats }: Parts): Unsubscribe[] {
           void chats.refreshOne({ user_id: id });
       }
     }),
+    // No news came of people with whom no chat was shared for a while.
+    chats.list.subscribe(({ byId }, before) => {
+      const hasJoined = Object.values(byId).some(({ id, group }) => group && !before.byId[id]);
+      if (hasJoined && before.loaded) people.refresh();
+    }),
     chats.events.messageChanged.subscribe(lists.messageChanged),
     chats.events.conversationLost.subscribe(({ id, group }) =>
       lists.purge(group ? [id, group.id] : [id]),

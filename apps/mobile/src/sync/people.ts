@@ -16,7 +16,7 @@ export type People = Awaited<ReturnType<typeof openPeople>>;
  * Two queries that are always watched: the account's own profile, and the names and avatars behind
  * the ids in messages.
  */
-export async function openPeople({ queries, api }: Lists, meAtSignIn: Me) {
+export async function openPeople({ queries, api, events }: Lists, meAtSignIn: Me) {
   await queries.load((query) => isMe(query) || isPeople(query));
   const asked = new Set<string>();
   const unanswered = new Set<string>();
@@ -51,6 +51,8 @@ export async function openPeople({ queries, api }: Lists, meAtSignIn: Me) {
     if (unanswered.size > 0) void everyone.refetch({ cancelRefetch: false });
   }
 
+  // Someone whom the server would not name may have become a member.
+  events.topicsChanged.subscribe(({ topics }) => topics.includes('members') && asked.clear());
   own.subscribe(() => state.setState(read()));
   everyone.subscribe(({ isSuccess, isFetching }) => {
     state.setState(read());
@@ -62,6 +64,7 @@ export async function openPeople({ queries, api }: Lists, meAtSignIn: Me) {
     me: () => state.getState().me,
     /** Resolves once an announced change to the account's own profile has arrived. */
     meSettled: () => queries.settled(isMe),
+    refresh: () => queries.invalidate(isPeople),
     need(id: string) {
       if (asked.has(id) || state.getState().byId[id]) return;
       asked.add(id);

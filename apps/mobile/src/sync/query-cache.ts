@@ -4,7 +4,7 @@ import {
   type Query,
   type QueryCacheNotifyEvent,
 } from '@tanstack/react-query';
-import { isGone, isWorthRetrying, RequestError } from '../api/request-error';
+import { deletedError, isGone, isWorthRetrying } from '../api/request-error';
 import { retryDelay } from '../ws/timings';
 import type { SyncContext } from './context';
 import { asList, type Pages } from './pages';
@@ -64,8 +64,7 @@ export function createQueryCache({ cache, socket, timings }: SyncContext, staysF
     if (before === undefined) return;
     const data = replaceEqualDeep(before, edit(before as never, query));
     if (data === undefined) {
-      const error = new RequestError(404, { code: 'not_found', message: 'This was deleted' });
-      query.setState({ data, error, status: 'error' });
+      query.setState({ data, error: deletedError(), status: 'error' });
     } else if (data !== before) {
       query.setState({ data });
     }
