@@ -143,7 +143,7 @@ test('an album takes photos from the chat and the gallery, which their adder or 
   await pick(benPhone, 'Gallery', { 'mine.jpg': photo });
   await press(benPhone, 'Photo mine.jpg');
   await button(benPhone, 'Delete').waitFor();
-  await press(benPhone, 'Next photo');
+  await press(benPhone, 'Previous photo');
   await sheet(benPhone).getByRole('img', { name: 'chat.jpg' }).waitFor();
   expect(await button(benPhone, 'Delete').count()).toBe(0);
 

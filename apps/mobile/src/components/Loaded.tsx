@@ -16,7 +16,10 @@ interface LoadedProps<Data> {
 const describeLoss = (noun: string, error: unknown) =>
   wasDeleted(error)
     ? { title: `This ${noun} was deleted`, message: 'Nobody in the group can see it any more.' }
-    : { title: `This ${noun} is gone`, message: "It was deleted, or you're no longer in its group." };
+    : {
+        title: `This ${noun} is gone`,
+        message: "It was deleted, or you're no longer in its group.",
+      };
 
 /** Draws a screen once its data is there, and until then a bar over a spinner or the error. */
 export function Loaded<Data>({ title, noun, query, children }: LoadedProps<Data>) {
