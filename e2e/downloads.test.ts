@@ -45,7 +45,10 @@ const inkOf = (page) =>
 
 test('a PDF that was never opened can be found, read, zoomed and saved with no connection', async () => {
   const { page, ann, receive } = await openChat();
-  const pdf = makePdf({ pages: 120 });
+  const script = '/Catalog /OpenAction << /S /JavaScript /JS (app.alert("ran")) >>';
+  const pdf = Buffer.from(makePdf({ pages: 120 }).toString('latin1').replace('/Catalog', script), 'latin1');
+  const alerts = [];
+  page.on('dialog', (dialog) => alerts.push(dialog.dismiss()));
   const { sent } = await receive('Счёт №7.pdf', pdf);
   await receive('scan.pdf', makePdf({ size: 3 * MB }));
   await see(button(page, 'Счёт №7.pdf'), 'On this device');
@@ -88,6 +91,7 @@ test('a PDF that was never opened can be found, read, zoomed and saved with no c
   await page.evaluate(() => dispatchEvent(new Event('online')));
   await reader(page).waitFor({ state: 'hidden' });
   expect(page.context().pages()).toHaveLength(1);
+  expect(alerts).toEqual([]);
 });
 
 test('a download can be cancelled, resumes after a reload, and opens only for someone who waits', async () => {
@@ -226,7 +230,7 @@ test.skipIf(listSamples('documents/').length === 0)('every sample PDF and TXT sh
     'shift-jis.txt': /[ぁ-ん]{3}/,
     'utf-16le-bom.txt': /00:00:\d\d,\d+ --> /,
     'utf-8.txt': /[α-ω]{4}/,
-    'windows-1252.txt': /[a-z][àâçèéêëîïô][a-z]/,
+    'windows-1252.txt': /Schülerinnen[^]*10€/,
   };
   for (const [name, expected] of Object.entries(words)) {
     await receive(name, readSample(`documents/${name}`));

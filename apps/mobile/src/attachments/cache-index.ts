@@ -6,6 +6,9 @@ import { partialKeyOf } from './downloader';
 import { accountFolder, toSegment, type FileContext } from './file-context';
 import { Referrer, withReferrer } from './referrers';
 
+/** The SQLite of older Android phones takes 999 parameters. */
+const KEYS_PER_READ = 500;
+
 const CacheEntry = z.object({
   url: z.string(),
   referrers: z.array(Referrer),
@@ -88,9 +91,9 @@ export function createCacheIndex(context: FileContext) {
 
   async function readAll() {
     const keys = await storedKeys();
-    for (const text of Object.values(keys.length > 0 ? await storage.getMany(keys) : {})) {
-      const entry = parse(text);
-      if (entry) remember(entry.url, entry);
+    for (let start = 0; start < keys.length; start += KEYS_PER_READ) {
+      const texts = await storage.getMany(keys.slice(start, start + KEYS_PER_READ));
+      for (const entry of Object.values(texts).map(parse)) if (entry) remember(entry.url, entry);
     }
     eraseOrphans(keys).catch(console.warn);
   }

@@ -81,10 +81,10 @@ export function createRetention(
         .catch(console.warn)
         .finally(() => (eviction = undefined))),
 
-    /** Removes every file, or every one in a holder, that is not marked "Keep offline". */
+    /** Removes every file, or every one in a holder, that is neither kept nor on its way. */
     async evictAll(holderId?: string): Promise<void> {
-      const isMeant = ({ referrers }: CacheEntry) =>
-        !holderId || referrers.some(({ holders }) => holders.includes(holderId));
+      const isMeant = ({ url, referrers }: CacheEntry) =>
+        !isBusy(url) && (!holderId || referrers.some(({ holders }) => holders.includes(holderId)));
       await inOrder(() => Promise.all(index.all().filter(isMeant).map(removeUnlessKept)));
     },
 

@@ -60,6 +60,7 @@ test('a download that gets nowhere fails, unless its caller waits for the server
 
   const shown = cache.load(file, patiently);
   await until(() => site.hits('/tile') > 6);
+  await cache.evictAll();
   site.serve('/tile', 'picture', 'image/webp');
   expect(await shown).toMatchObject({ status: 'ready' });
 });

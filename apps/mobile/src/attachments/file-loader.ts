@@ -51,6 +51,7 @@ export function createFileLoader(
   const jobs = createSharedJobs<FetchOutcome>({ status: 'cancelled' });
   const inTurn = createDownloadQueue();
   const resting = new Set<() => void>();
+  const underWay = new Set<{ url: string }>();
   let stopped = false;
   index.subscribe((url) => index.get(url) ?? jobs.stop(url));
 
@@ -95,8 +96,8 @@ export function createFileLoader(
 
   const retryNow = () => resting.forEach((wake) => wake());
 
-  /** Downloads a file that the index knows. A try that moved forward is always followed by another. */
-  async function fetchFile(url: string, options: LoadOptions): Promise<FetchOutcome> {
+  /** A try that moved forward is always followed by another. */
+  async function keepTrying(url: string, options: LoadOptions): Promise<FetchOutcome> {
     const wasKnown = Boolean(index.get(url));
     let furthest: number | undefined;
     let failures = 0;
@@ -121,11 +122,18 @@ export function createFileLoader(
     return { status: 'cancelled' };
   }
 
+  /** Downloads a file that the index knows. */
+  function fetchFile(url: string, options: LoadOptions): Promise<FetchOutcome> {
+    const fetching = { url };
+    underWay.add(fetching);
+    return keepTrying(url, options).finally(() => underWay.delete(fetching));
+  }
+
   return {
     inTurn,
     fetchFile,
     retryNow,
-    isBusy: jobs.isRunning,
+    isBusy: (url: string) => [...underWay].some((fetching) => fetching.url === url),
 
     async load(file: RemoteFile, options: LoadOptions = {}): Promise<LoadOutcome> {
       if (stopped) return { status: 'cancelled' };

@@ -25,6 +25,7 @@ export function createOfflineDocuments(
   const running = new Map<string, { cancel: () => void; outcome: Promise<FetchOutcome> }>();
   const lifetime = new AbortController();
   let readerIsWanted = false;
+  let keptAreInDoubt = false;
 
   function report(url: string, change: Partial<DownloadProgress>) {
     const before = progress.getState()[url] ?? { fraction: 0, setback: null };
@@ -56,7 +57,7 @@ export function createOfflineDocuments(
     if (readerIsWanted) return;
     readerIsWanted = true;
     loader
-      .inTurn({ priority: () => 'background', signal: lifetime.signal }, (signal) =>
+      .inTurn({ priority: () => 'idle', signal: lifetime.signal }, (signal) =>
         context.device.files.storePdfReader(signal),
       )
       .catch(() => (readerIsWanted = false));
@@ -83,6 +84,15 @@ export function createOfflineDocuments(
   }
   index.subscribe(follow);
 
+  /** Asks the server whether each kept document still exists, now or when it is next reached. */
+  async function verifyKept() {
+    keptAreInDoubt = true;
+    for (const { url, kept } of index.all()) {
+      if (kept && (await isGone(context, url))) await index.update(url, () => undefined);
+    }
+    keptAreInDoubt = false;
+  }
+
   const want = (attachment: Attachment, referrer: Referrer, marks: Partial<CacheEntry>) =>
     index.record({ url: attachment.url, attachment, referrer }, marks);
 
@@ -108,14 +118,13 @@ export function createOfflineDocuments(
     keep: (file: Attachment, referrer: Referrer, kept: boolean) =>
       want(file, referrer, kept ? { kept, wanted: 'awaited' } : { kept }),
 
-    /** Asks the server whether each kept document still exists. */
-    async verifyKept(): Promise<void> {
-      for (const { url, kept } of index.all()) {
-        if (kept && (await isGone(context, url))) await index.update(url, () => undefined);
-      }
+    verifyKept,
+
+    retryNow() {
+      for (const { url } of index.all()) follow(url);
+      if (keptAreInDoubt) verifyKept().catch(() => undefined);
     },
 
-    retryNow: () => index.all().forEach(({ url }) => follow(url)),
     stop: () => lifetime.abort(),
   };
 }

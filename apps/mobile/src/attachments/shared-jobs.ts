@@ -49,8 +49,6 @@ export function createSharedJobs<Outcome>(cancelled: Outcome) {
   }
 
   return {
-    isRunning: (key: string) => running.has(key),
-
     join(key: string, { signal, ...watcher }: Watcher, work: Work): Promise<Outcome> {
       if (signal?.aborted) return Promise.resolve(cancelled);
       const current = running.get(key);

@@ -9,26 +9,30 @@ const PIXELS_PER_PAGE = 2 ** 22;
 const REDRAW_DELAY_MS = 300;
 const WHEEL_PIXELS_TO_DOUBLE = 200;
 
-/** A browser never repeats a failed import of one address, so each try gets its own. */
-let failedImports = 0;
+declare const pdfjsLib: typeof Library;
+declare const pdfjsViewer: typeof Components;
 
+/** A browser never asks again for a module that failed, so each try gets an address of its own. */
+let failedLoads = 0;
+
+/** Not by `import()`, whose failure the app takes for a new release, and reloads. */
 async function loadReader(signal: AbortSignal) {
-  const load = (name: string) =>
-    import(/* @vite-ignore */ `${readerPath(name)}#${failedImports}`) as Promise<unknown>;
-  const styles = Object.assign(document.createElement('link'), {
-    rel: 'stylesheet',
-    href: readerPath('pdf_viewer.css'),
-  });
-  const styled = new Promise((onload, onerror) => Object.assign(styles, { onload, onerror }));
-  document.head.prepend(styles);
-  signal.addEventListener('abort', () => styles.remove());
+  const add = (tag: 'link' | 'script', attributes: object) =>
+    new Promise((onload, onerror) => {
+      const element = Object.assign(document.createElement(tag), attributes, { onload, onerror });
+      document.head.prepend(element);
+      signal.addEventListener('abort', () => element.remove());
+    });
+  const run = (name: string) => add('script', { type: 'module', src: `${readerPath(name)}#${failedLoads}` });
   try {
-    // The components look for the library as they load.
-    const [library] = await Promise.all([load('pdf.min.mjs'), styled]);
-    const components = await load('pdf_viewer.mjs');
-    return { library: library as typeof Library, components: components as typeof Components };
+    await Promise.all([
+      add('link', { rel: 'stylesheet', href: readerPath('pdf_viewer.css') }),
+      // The components look for the library as they load.
+      run('pdf.min.mjs').then(() => run('pdf_viewer.mjs')),
+    ]);
+    return { library: pdfjsLib, components: pdfjsViewer };
   } catch {
-    failedImports++;
+    failedLoads++;
     return null;
   }
 }
