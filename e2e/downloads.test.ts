@@ -46,7 +46,10 @@ const inkOf = (page) =>
 test('a PDF that was never opened can be found, read, zoomed and saved with no connection', async () => {
   const { page, ann, receive } = await openChat();
   const script = '/Catalog /OpenAction << /S /JavaScript /JS (app.alert("ran")) >>';
-  const pdf = Buffer.from(makePdf({ pages: 120 }).toString('latin1').replace('/Catalog', script), 'latin1');
+  const pdf = Buffer.from(
+    makePdf({ pages: 120 }).toString('latin1').replace('/Catalog', script),
+    'latin1',
+  );
   const alerts = [];
   page.on('dialog', (dialog) => alerts.push(dialog.dismiss()));
   const { sent } = await receive('Счёт №7.pdf', pdf);

@@ -4,7 +4,13 @@ export type Priority = (typeof PRIORITIES)[number];
 
 /** A browser has six connections to a server, and messages and uploads need some. */
 const SLOTS = 4;
-const SLOTS_FOR: Record<Priority, number> = { awaited: 2, visible: 4, offscreen: 2, background: 1, idle: 1 };
+const SLOTS_FOR: Record<Priority, number> = {
+  awaited: 2,
+  visible: 4,
+  offscreen: 2,
+  background: 1,
+  idle: 1,
+};
 /** Scrolling changes priorities without telling anyone. */
 const REVIEW_MS = 200;
 
@@ -24,7 +30,11 @@ function entitled(tickets: Ticket[]): Ticket[] {
       .flatMap((one) => (one.priority === priority ? one.ticket : []))
       .slice(0, SLOTS_FOR[priority]);
   const urgent = [...first('awaited'), ...first('visible')].slice(0, SLOTS);
-  return [urgent, first('offscreen'), first('background'), first('idle')].find(({ length }) => length > 0) ?? [];
+  return (
+    [urgent, first('offscreen'), first('background'), first('idle')].find(
+      ({ length }) => length > 0,
+    ) ?? []
+  );
 }
 
 export type DownloadQueue = ReturnType<typeof createDownloadQueue>;

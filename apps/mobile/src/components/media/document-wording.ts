@@ -2,7 +2,11 @@ import { extensionOf, formatSize } from '@pgc/shared';
 import { countOf } from '../wording';
 
 /** How many letters stay at each end of a name. */
-const ends = { long: { start: 16, end: 22 }, short: { start: 8, end: 11 } };
+const ends = {
+  long: { start: 16, end: 22 },
+  title: { start: 10, end: 17 },
+  short: { start: 8, end: 11 },
+};
 
 /** What `page_count` counts in each type. */
 const units = { pdf: 'page', docx: 'page', xlsx: 'sheet', pptx: 'slide', txt: 'page' };

@@ -23,7 +23,8 @@ async function loadReader(signal: AbortSignal) {
       document.head.prepend(element);
       signal.addEventListener('abort', () => element.remove());
     });
-  const run = (name: string) => add('script', { type: 'module', src: `${readerPath(name)}#${failedLoads}` });
+  const run = (name: string) =>
+    add('script', { type: 'module', src: `${readerPath(name)}#${failedLoads}` });
   try {
     await Promise.all([
       add('link', { rel: 'stylesheet', href: readerPath('pdf_viewer.css') }),

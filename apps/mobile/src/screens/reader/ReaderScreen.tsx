@@ -33,7 +33,7 @@ export function ReaderScreen({ navigation, route }: ScreenProps<'Reader'>) {
   return (
     <Screen>
       <AppBar
-        title={cutInTheMiddle(file.name)}
+        title={cutInTheMiddle(file.name, 'title')}
         subtitle={pdf.status === 'open' ? `Page ${pdf.page} of ${pdf.pages}` : undefined}
       />
       {reader && !isGone && (
