@@ -12,7 +12,7 @@ function project(platform) {
       '<rootDir>/test/phone/setup.js',
     ],
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
-      pattern.replace('(?!(', '(?!(@bam.tech|@dr.pogodin|@gorhom|@notifee|@shopify|'),
+      pattern.replace('(?!(', '(?!(@bam.tech|@dr.pogodin|@gorhom|@notifee|@shopify|nanoid|'),
     ),
   };
 }
