@@ -1,9 +1,7 @@
 import { SECOND } from '@pgc/shared';
-import { createLinkSpeed } from './link-speed';
+import { createLinkSpeed, ROUND_TRIP_MS } from './link-speed';
 
 const MOST_AT_ONCE = 3;
-/** A piece starts this long before the last one's answer is due, which hides the round trip. */
-const LEAD_MS = 0.6 * SECOND;
 const REQUEST_OVERHEAD_BYTES = 1300;
 /** After a pause the device may be on another network. */
 const FORGET_AFTER_MS = 30 * SECOND;
@@ -18,7 +16,7 @@ export interface StartedPiece {
 export type PieceSource = (bytes: number) => StartedPiece | 'none' | 'wait';
 
 /**
- * Shares one link between uploads. A slow link carries one piece at a time and a fast one several.
+ * Shares one link between uploads. A slow link has at most two pieces in flight, and a fast one three.
  * Lanes take turns piece by piece, and within a lane the earliest upload goes first.
  */
 export function createPieceScheduler() {
@@ -28,6 +26,7 @@ export function createPieceScheduler() {
   /** When the link began on what is in flight: at the last answer, or after being idle. */
   let since = performance.now();
   let lastFate: Awaited<StartedPiece['fate']> | undefined;
+  let pacedUntil = 0;
   let lostAfterMs: number | undefined;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
@@ -55,12 +54,10 @@ export function createPieceScheduler() {
     const startedAt = performance.now();
     if (inFlight.size === 0) [since, lastFate] = [startedAt, undefined];
     inFlight.add(piece);
+    pacedUntil = startedAt + speed.paceMs(bytesOf([piece]));
     const fate = await piece.fate;
     const ms = performance.now() - since;
-    const ownMs = performance.now() - startedAt;
-    // Part of a piece's own time is the round trip, which would make the link look slower.
-    const sendingMs = Math.min(ms, Math.max(ownMs - LEAD_MS, ownMs / 2));
-    if (fate === 'stored') speed.delivered(bytesOf([piece]), sendingMs);
+    if (fate === 'stored') speed.delivered(bytesOf([piece]), ms, performance.now() - startedAt);
     // Pieces that are cut together count as one loss.
     if (fate === 'lost' && lastFate !== 'lost') {
       speed.lost(bytesOf([...inFlight]), ms);
@@ -71,13 +68,20 @@ export function createPieceScheduler() {
     startDue();
   }
 
+  /** On a slow link, one piece at most waits behind the oldest. */
+  const hasRoom = () =>
+    inFlight.size < MOST_AT_ONCE && speed.msFor(bytesOf([...inFlight].slice(1))) < ROUND_TRIP_MS;
+
+  /** Before the last piece's answer is due, so that the link is not idle for a round trip. */
+  const nextStart = () =>
+    Math.min(pacedUntil, since + speed.msFor(bytesOf([...inFlight])) - ROUND_TRIP_MS);
+
   function startDue() {
     clearTimeout(timer);
     if (inFlight.size === 0 && performance.now() - since > FORGET_AFTER_MS)
       speed = createLinkSpeed();
-    // An overdue answer means that the link has slowed down, so no more is piled on it.
-    while (inFlight.size < MOST_AT_ONCE && speed.msFor(bytesOf([...inFlight].slice(1))) < LEAD_MS) {
-      const dueInMs = since + speed.msFor(bytesOf([...inFlight])) - LEAD_MS - performance.now();
+    while (hasRoom()) {
+      const dueInMs = nextStart() - performance.now();
       if (dueInMs > 0) {
         timer = setTimeout(startDue, Math.ceil(dueInMs));
         return;
@@ -93,7 +97,7 @@ export function createPieceScheduler() {
     startDue,
     /** The server turned out to hold this much of the pieces that were last lost. */
     recovered(bytes: number) {
-      if (bytes > 0 && lostAfterMs !== undefined) speed.delivered(bytes, lostAfterMs);
+      if (bytes > 0 && lostAfterMs !== undefined) speed.recovered(bytes, lostAfterMs);
       lostAfterMs = undefined;
     },
     /** Returns the way to remove the source again. */
