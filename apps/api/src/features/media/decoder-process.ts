@@ -10,6 +10,8 @@ import {
   type TaskResult,
 } from './tasks';
 
+const { LD_LIBRARY_PATH, TMPDIR } = process.env;
+
 /** `wasCutShort`: the process ended under the task, which may have been another task's doing. */
 export interface Attempt {
   result: TaskResult;
@@ -28,9 +30,9 @@ export class DecoderProcess {
     execArgv: ['--expose-gc'],
     serialization: 'advanced',
     stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
-    // It reads strangers' files, so it gets none of the server's secrets. Without this setting,
+    // It reads strangers' files, so it gets none of the server's secrets. Without the threshold,
     // glibc would keep the large blocks that a photo has freed.
-    env: { MALLOC_MMAP_THRESHOLD_: String(MB / 4) },
+    env: { LD_LIBRARY_PATH, TMPDIR, MALLOC_MMAP_THRESHOLD_: String(MB) },
   });
 
   constructor() {

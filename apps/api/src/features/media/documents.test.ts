@@ -70,6 +70,11 @@ describe('an Office file', () => {
     }
   });
 
+  it('is read when a download left stray bytes at its end', async () => {
+    const untidy = Buffer.concat([makeLetter(paragraph('Dear all')), Buffer.from('\r\n')]);
+    expect((await ann.upload(untidy, 'a.docx')).excerpt).toBe('Dear all');
+  });
+
   it('is read only so far when it inflates hugely', async () => {
     const letter = makeLetter(paragraph('First') + ' '.repeat(20 * MB) + paragraph('Last'));
     const file = await ann.upload(Buffer.from(zipSync(unzipSync(letter), { level: 1 })), 'a.docx');
@@ -88,6 +93,7 @@ describe('a text file', () => {
     ['big-endian UTF-16', Buffer.from(`\ufeff${words}`, 'utf16le').swap16(), words],
     ['Windows-1252', Buffer.from(windows1252, 'latin1'), words],
     ['Shift JIS', Buffer.from('82b182f182c982bf82cd'.repeat(5), 'hex'), 'こんにちは'.repeat(5)],
+    ["a terminal's coloured output", Buffer.from('\x1b[32mDone\x1b[0m'), 'Done'],
     ['one word of UTF-8', Buffer.from('Łódź'), 'Łódź'],
     ['UTF-8 that names another', Buffer.from('<meta charset=koi8-r> é'), '<meta charset=koi8-r> é'],
   ])('is read from %s', async (_, bytes, wanted) => {

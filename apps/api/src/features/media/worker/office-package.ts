@@ -1,10 +1,12 @@
+import { readFile } from 'node:fs/promises';
 import { posix } from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import { MB } from '@pgc/shared';
 import { getEncoding } from 'encoding-sniffer';
 import { Parser } from 'htmlparser2';
-import { openPromise, type Entry, type ZipFile } from 'yauzl';
+import { fromBufferPromise, type Entry, type ZipFile } from 'yauzl';
 
+const END_RECORD_BYTES = 22;
 const MAX_ENTRIES = 20_000;
 /** No part is inflated beyond this, whatever its size. */
 const PART_BYTES = 16 * MB;
@@ -21,23 +23,29 @@ interface XmlHandler {
 
 const localName = (name: string) => name.slice(name.indexOf(':') + 1);
 
+/** Some sites add stray bytes to a download, which Office forgives and the ZIP reader does not. */
+function withoutTrailer(zip: Buffer): Buffer {
+  const commentAt = zip.lastIndexOf('PK\x05\x06') + END_RECORD_BYTES;
+  return zip.subarray(0, commentAt + zip.readUInt16LE(commentAt - 2));
+}
+
 /** The ZIP of XML parts that a DOCX, XLSX or PPTX is. Parts are named from its root: `/a/b.xml`. */
 export class OfficePackage {
   private readonly entries = new Map<string, Entry>();
 
   private constructor(private readonly zip: ZipFile) {}
 
-  static async use<Result>(path: string, work: (office: OfficePackage) => Promise<Result>) {
-    const zip = await openPromise(path, { autoClose: false });
-    try {
-      const office = new OfficePackage(zip);
-      if (zip.entryCount > MAX_ENTRIES) throw new Error('Too many parts');
-      for await (const entry of zip.eachEntry())
-        office.entries.set(`/${entry.fileName.toLowerCase()}`, entry);
-      return await work(office);
-    } finally {
-      zip.close();
+  static async open(path: string): Promise<OfficePackage> {
+    // Names are never used as paths here, so they are taken unchecked, as bytes.
+    const bytes = withoutTrailer(await readFile(path));
+    const zip = await fromBufferPromise(bytes, { decodeStrings: false });
+    if (zip.entryCount > MAX_ENTRIES) throw new Error('Too many parts');
+    const office = new OfficePackage(zip);
+    for await (const entry of zip.eachEntry()) {
+      const name = entry.fileNameRaw.toString().replaceAll('\\', '/').toLowerCase();
+      office.entries.set(posix.resolve('/', name), entry);
     }
+    return office;
   }
 
   /** Null when the part is missing or outsize. */

@@ -45,7 +45,7 @@ async function readOwnThumbnail(office: OfficePackage): Promise<Preview | null> 
 }
 
 export async function identifyOffice(path: string): Promise<Rendition | Refused> {
-  const main = await OfficePackage.use(path, findMainPart);
+  const main = await findMainPart(await OfficePackage.open(path));
   return main ? { mime: fileTypes[main.format].mime } : { refusal: unsupportedType };
 }
 
@@ -56,12 +56,14 @@ export async function identifyEncryptedOffice(file: DocumentFile): Promise<Rendi
   return isEncrypted ? { mime: file.mime } : { refusal: unsupportedType };
 }
 
-export const previewOffice = (path: string): Promise<Preview> =>
-  OfficePackage.use(path, async (office) => {
-    const { text, pageCount } = await readContent(office, EXCERPT_SOURCE_LENGTH);
-    const face = (await readOwnThumbnail(office)) ?? { excerpt: toExcerpt(text) };
-    return { ...face, pageCount: pageCount || undefined };
-  });
+export async function previewOffice(path: string): Promise<Preview> {
+  const office = await OfficePackage.open(path);
+  const { text, pageCount } = await readContent(office, EXCERPT_SOURCE_LENGTH);
+  const preview = (await readOwnThumbnail(office)) ?? { excerpt: toExcerpt(text) };
+  return { ...preview, pageCount: pageCount || undefined };
+}
 
-export const readOfficeText = (path: string): Promise<string> =>
-  OfficePackage.use(path, async (office) => (await readContent(office, DOCUMENT_TEXT_LENGTH)).text);
+export async function readOfficeText(path: string): Promise<string> {
+  const { text } = await readContent(await OfficePackage.open(path), DOCUMENT_TEXT_LENGTH);
+  return text;
+}

@@ -1,3 +1,4 @@
+import { stripVTControlCharacters } from 'node:util';
 import { DOCUMENT_TEXT_LENGTH } from '@pgc/shared';
 
 const EXCERPT = { lines: 8, length: 400 };
@@ -8,7 +9,7 @@ export const EXCERPT_SOURCE_LENGTH = 4096;
 const UNPRINTABLE = /[^\P{Cc}\t]|[\p{Cs}\u202a-\u202e\u2066-\u2069\ufeff\ufffe]/gu;
 
 const linesOf = (text: string) =>
-  text
+  stripVTControlCharacters(text)
     .split(/[\n\v\f\r\u0085\u2028\u2029]+/)
     .map((line) => line.replace(UNPRINTABLE, '').replace(/ +/g, ' ').trim())
     .filter((line) => line !== '');
