@@ -1,5 +1,4 @@
 import { fork } from 'node:child_process';
-import { MB } from '@pgc/shared';
 import { workerPath } from '../../platform/paths';
 import {
   OUT_OF_MEMORY,
@@ -30,9 +29,9 @@ export class DecoderProcess {
     execArgv: ['--expose-gc'],
     serialization: 'advanced',
     stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
-    // It reads strangers' files, so it gets none of the server's secrets. Without the threshold,
-    // glibc would keep the large blocks that a photo has freed.
-    env: { LD_LIBRARY_PATH, TMPDIR, MALLOC_MMAP_THRESHOLD_: String(MB) },
+    // It reads strangers' files, so it gets none of the server's secrets. With more arenas, glibc
+    // would keep a photo's worth of freed memory for every thread.
+    env: { LD_LIBRARY_PATH, TMPDIR, MALLOC_ARENA_MAX: '2' },
   });
 
   constructor() {

@@ -1,7 +1,7 @@
 import { MB, type FileRefusal } from '@pgc/shared';
 
 /** For all the files being decoded at one time. With the server's own memory, it fits in 1 GB. */
-export const DECODER_MEMORY_BYTES = 420 * MB;
+export const DECODER_MEMORY_BYTES = 450 * MB;
 
 /** What was found out about a file, and made from it. */
 export interface Rendition {

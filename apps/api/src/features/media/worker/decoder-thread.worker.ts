@@ -1,6 +1,7 @@
 import { fileTypes } from '@pgc/shared';
 import type { DocumentFile, Preview, Task, TaskResult } from '../tasks';
 import { renderHeic } from './heic';
+import { collectIfHalfFull } from './memory';
 import { identifyEncryptedOffice, identifyOffice, previewOffice, readOfficeText } from './office';
 import { previewPdf, readPdfText, warmUpPdf } from './pdf';
 import { previewPlainText, readPlainText } from './plain-text';
@@ -33,5 +34,4 @@ async function perform(task: BlockingTask): Promise<TaskResult> {
   }
 }
 
-export default (task: BlockingTask) =>
-  perform(task).finally(() => setImmediate(() => globalThis.gc?.()));
+export default (task: BlockingTask) => perform(task).finally(() => setImmediate(collectIfHalfFull));

@@ -13,9 +13,10 @@ import {
   type TaskResult,
 } from '../tasks';
 import type { BlockingTask } from './decoder-thread.worker';
+import { collectIfHalfFull } from './memory';
 import { renderLinkImage, renderPhoto, warmUpPhotos } from './photo';
 
-const MEMORY_CHECK_MS = 4;
+const MEMORY_CHECK_MS = 8;
 
 const send = (message: DecoderMessage) => process.send?.(message);
 // `process.exit` would wait for native code that is still allocating.
@@ -61,12 +62,13 @@ async function answer({ id, task }: TaskRequest): Promise<void> {
   const result = await perform(task).catch((error: unknown) => ({ failure: String(error) }));
   clearInterval(memoryCheck);
   send({ id, result });
-  // Pixels lie outside the JavaScript heap, so the collector would let them pile up.
-  setImmediate(() => globalThis.gc?.());
+  setImmediate(collectIfHalfFull);
 }
 
 // No picture is seen twice, and the cache would hold scratch files open.
 sharp.cache(false);
+// Each further thread would hold rows of its own, and take a core from messages.
+sharp.concurrency(1);
 
 try {
   // Should the machine run out of memory anyway, Linux ends this process and spares the server.

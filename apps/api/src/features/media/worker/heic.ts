@@ -6,6 +6,7 @@ import type { Refused, Rendition } from '../tasks';
 import { colourInProfile, isHdr } from './colour';
 import { decodeNarrowed, layoutOf } from './heic-pixels';
 import { HeifImage, type Tile } from './libheif';
+import { collectIfHalfFull } from './memory';
 import { renderPhoto } from './photo';
 import { checkPixels, fromPixels, toPixels } from './pixels';
 
@@ -45,7 +46,7 @@ export async function renderHeic(path: string): Promise<Rendition | Refused> {
 
   const { narrowed, layout, height, profile } = await decodePrimary(path, header.icc);
   // Frees libheif's memory before the next steps take theirs.
-  globalThis.gc?.();
+  collectIfHalfFull();
   const shrunk = fromPixels(narrowed).resize(narrowed.info.width, height, { fit: 'fill' });
   const png = await fromPixels(await toPixels(shrunk.flop(layout.mirrored)))
     .rotate(layout.clockwiseDegrees)

@@ -34,6 +34,9 @@ export interface Tile extends YCbCrPicture {
   release: () => void;
 }
 
+/** While one copy of the library lives, V8 gives new copies the code that it has compiled. */
+const idleCopies: Library[] = [];
+
 /** A file's primary image. Each has its own copy of the library, whose memory goes with it. */
 export class HeifImage {
   readonly channels: 3 | 4;
@@ -49,6 +52,7 @@ export class HeifImage {
 
   static async open(bytes: Uint8Array): Promise<HeifImage> {
     const { default: load } = await import('libheif-js/libheif-wasm/libheif-bundle.js');
+    if (idleCopies.length === 0) idleCopies.push(load());
     return new HeifImage(load(), bytes);
   }
 

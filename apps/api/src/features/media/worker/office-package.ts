@@ -1,10 +1,10 @@
-import { readFile } from 'node:fs/promises';
 import { posix } from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import { MB } from '@pgc/shared';
 import { getEncoding } from 'encoding-sniffer';
 import { Parser } from 'htmlparser2';
 import { fromBufferPromise, type Entry, type ZipFile } from 'yauzl';
+import { readWhole } from './memory';
 
 const END_RECORD_BYTES = 22;
 const MAX_ENTRIES = 20_000;
@@ -37,7 +37,7 @@ export class OfficePackage {
 
   static async open(path: string): Promise<OfficePackage> {
     // Names are never used as paths here, so they are taken unchecked, as bytes.
-    const bytes = withoutTrailer(await readFile(path));
+    const bytes = withoutTrailer(readWhole(path));
     const zip = await fromBufferPromise(bytes, { decodeStrings: false });
     if (zip.entryCount > MAX_ENTRIES) throw new Error('Too many parts');
     const office = new OfficePackage(zip);

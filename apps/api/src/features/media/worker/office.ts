@@ -1,4 +1,3 @@
-import { readFile } from 'node:fs/promises';
 import {
   DOCUMENT_TEXT_LENGTH,
   fileTypes,
@@ -7,6 +6,7 @@ import {
   unsupportedType,
 } from '@pgc/shared';
 import type { DocumentFile, Preview, Refused, Rendition } from '../tasks';
+import { readWhole } from './memory';
 import { OfficePackage } from './office-package';
 import { readDocx, readPptx } from './paragraphs';
 import { renderThumbnail } from './photo';
@@ -50,8 +50,8 @@ export async function identifyOffice(path: string): Promise<Rendition | Refused>
 }
 
 /** Encryption hides which Office format it is, so the name's word is taken for that. */
-export async function identifyEncryptedOffice(file: DocumentFile): Promise<Rendition | Refused> {
-  const bytes = await readFile(file.path);
+export function identifyEncryptedOffice(file: DocumentFile): Rendition | Refused {
+  const bytes = readWhole(file.path);
   const isEncrypted = bytes.includes(Buffer.from('EncryptedPackage', 'utf16le'));
   return isEncrypted ? { mime: file.mime } : { refusal: unsupportedType };
 }

@@ -1,7 +1,7 @@
-import { readFile } from 'node:fs/promises';
 import type { PDFiumDocument, PDFiumLibrary } from '@hyzyla/pdfium';
 import { DOCUMENT_TEXT_LENGTH, SECOND } from '@pgc/shared';
 import type { Preview } from '../tasks';
+import { readWhole } from './memory';
 import { makeThumbnail, THUMBNAIL_EDGE } from './photo';
 
 const TEXT_PAGES = 300;
@@ -67,10 +67,10 @@ function readPages(document: PDFiumDocument): string {
   return text;
 }
 
-export const previewPdf = async (path: string) => withPdf(await readFile(path), renderFirstPage);
+export const previewPdf = (path: string) => withPdf(readWhole(path), renderFirstPage);
 
 export const warmUpPdf = () => withPdf(Buffer.from(WARM_UP_PDF), renderFirstPage);
 
 /** The library cannot close a page that it has not drawn, so the next document gets a new one. */
-export const readPdfText = async (path: string) =>
-  withPdf(await readFile(path), readPages).finally(() => (library = undefined));
+export const readPdfText = (path: string) =>
+  withPdf(readWhole(path), readPages).finally(() => (library = undefined));
