@@ -5,6 +5,8 @@ import { NativeModules } from 'react-native';
 
 test('a plan reaches the calendar app as a file, on an engine with no Web Crypto', async () => {
   Object.defineProperty(globalThis, 'crypto', { value: undefined, writable: true });
+  // Without this hook, the library takes Jest for a remote debugger.
+  globalThis.nativeCallSyncHook = () => {};
   NativeModules.RNGetRandomValues = {
     getRandomBase64: (length) => randomBytes(length).toString('base64'),
   };
