@@ -118,7 +118,8 @@ function signedInScreens() {
     ['delete-account', '/app/settings/delete-account', 'Groups you own'],
     ['empty-chat', chatPath(quiet), 'No messages yet'],
     ['composing', null, 'No messages yet', compose],
-    ['offline-chat', null, 'No messages yet', sendOffline],
+    ['review', null, '1 of 2', (page) => press(page, 'Review hill.jpg')],
+    ['offline-chat', null, '1 of 2', sendOffline],
     ['outbox', null, 'sending', openOutbox],
   ];
 }

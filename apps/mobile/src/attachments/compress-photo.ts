@@ -77,7 +77,5 @@ export async function compressPhoto(original: LocalFile, output: Output): Promis
   if (!shape) return [original];
   const parts = mayBeScrollingScreenshot(shape) ? await cutScreenshot(original, output) : [];
   const photos = parts.length > 0 ? parts : [await toLocalFile(original.name, shape, output)];
-  if (photos.some(({ size }) => size === 0)) return [original];
-  await device.files.remove(original.key);
-  return photos;
+  return photos.some(({ size }) => size === 0) ? [original] : photos;
 }

@@ -2,11 +2,13 @@ import { DAY, safeFileName, typeOfName } from '@pgc/shared';
 import type { PickedFile } from '../native/ports';
 import { accountFolder, type FileContext } from './file-context';
 import type { LocalFile } from './local-file';
-import { prepareFile, SOURCE_PHOTO_BYTES, type Refusal } from './prepare-file';
+import { prepareFile, SOURCE_PHOTO_BYTES, UNREADABLE, type Refusal } from './prepare-file';
 
 export type { Refusal };
 
 export type LocalFiles = ReturnType<typeof createLocalFiles>;
+
+const NEVER_COPIED = 'The app closed before it had saved this file. Pick it again';
 
 const folderOf = (key: string) => key.slice(0, key.lastIndexOf('/'));
 
@@ -18,14 +20,23 @@ export function createLocalFiles(context: FileContext) {
   // `sweep` reads the age from the folder's name.
   const newFolder = () => `${root}/${Date.now()}-${device.newId()}`;
 
+  /** Takes a file out of the picker's temporary storage, unless it is too large to be sent. */
+  async function copyIn(file: LocalFile): Promise<LocalFile> {
+    const { unprepared } = file;
+    if (!unprepared?.uri || file.size > SOURCE_PHOTO_BYTES) return file;
+    const size = await device.files.keep(unprepared.uri, file.key);
+    return { ...file, size, unprepared: { ...unprepared, uri: null } };
+  }
+
   return {
     /** Stands for a picked file until it is prepared. Nothing is read or copied yet. */
     describe({ uri, name, size }: PickedFile, photosOnly = false): LocalFile {
       const safeName = safeFileName(name ?? '');
       const type = typeOfName(safeName);
-      pickedInThisRun.add(uri);
+      const id = device.newId();
+      pickedInThisRun.add(id);
       return {
-        id: device.newId(),
+        id,
         key: `${newFolder()}/picked.dat`,
         kind: photosOnly ? 'photo' : (type?.kind ?? 'document'),
         name: safeName,
@@ -38,29 +49,18 @@ export function createLocalFiles(context: FileContext) {
       };
     },
 
-    /** Takes a file out of the picker's temporary storage, unless it is too large to be sent. */
-    async copyIn(file: LocalFile): Promise<LocalFile> {
-      const { unprepared } = file;
-      if (!unprepared?.uri || file.size > SOURCE_PHOTO_BYTES) return file;
-      const size = await device.files.keep(unprepared.uri, file.key);
-      return { ...file, size, unprepared: { ...unprepared, uri: null } };
-    },
+    copyIn,
 
-    /** The files to send in its place. The first has its id. */
+    /** The files to send in its place, which may be its own copy. The first has its id. */
     async prepare(file: LocalFile): Promise<LocalFile[] | Refusal> {
       const { id, name, unprepared } = file;
       if (!unprepared) return [file];
+      const copy = await copyIn(file).catch(() => null);
+      if (!copy) return { name, message: pickedInThisRun.has(id) ? UNREADABLE : NEVER_COPIED };
       const folder = newFolder();
-      const uri = unprepared.uri ?? (await device.files.uriOf(file.key).catch(() => ''));
-      const source = { uri, name, size: file.size || null };
-      const result = await prepareFile(source, { device, id, folder }, unprepared.photosOnly);
-      if (Array.isArray(result)) return result;
-
-      await device.files.remove(folder).catch(console.warn);
-      const wasNeverCopied = unprepared.uri !== null && !pickedInThisRun.has(unprepared.uri);
-      return wasNeverCopied
-        ? { name, message: 'The app closed before it had saved this file. Pick it again' }
-        : result;
+      const result = await prepareFile(copy, { device, id, folder }, unprepared.photosOnly);
+      if (!Array.isArray(result)) await device.files.remove(folder).catch(console.warn);
+      return result;
     },
 
     uri: (file: LocalFile) => device.files.uriOf(file.key),

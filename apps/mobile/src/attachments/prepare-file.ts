@@ -5,18 +5,18 @@ import {
   limits,
   MB,
   nameForType,
-  safeFileName,
   tooLarge,
   typeOfName,
   unsupportedType,
   type FileRefusal,
 } from '@pgc/shared';
-import type { PickedFile } from '../native/ports';
 import { compressPhoto, staysLossless, type Destination } from './compress-photo';
 import type { LocalFile } from './local-file';
 
 /** The size of a photo before compression. The largest phone cameras reach half of this. */
 export const SOURCE_PHOTO_BYTES = 100 * MB;
+
+export const UNREADABLE = "This file couldn't be read, or there is no room for a copy of it";
 
 export interface Refusal {
   name: string;
@@ -32,27 +32,22 @@ function refusalOfHuge(name: string, size: number): FileRefusal {
 }
 
 /**
- * Copies a picked file into `folder` and judges the copy, since pickers omit and mistake facts.
+ * Checks the app's copy of a picked file by its bytes, since pickers omit and mistake facts.
  * Gives the files to send in its place, of which the first has the destination's id.
  */
 export async function prepareFile(
-  picked: PickedFile,
+  { name, size, key }: Pick<LocalFile, 'name' | 'size' | 'key'>,
   destination: Destination,
   photosOnly: boolean,
 ): Promise<LocalFile[] | Refusal> {
-  const { device, id, folder } = destination;
-  const name = safeFileName(picked.name ?? '');
+  const { device, id } = destination;
   const refuse = ({ message }: { message: string }): Refusal => ({ name, message });
 
-  if (picked.size !== null && picked.size > SOURCE_PHOTO_BYTES)
-    return refuse(refusalOfHuge(name, picked.size));
+  if (size > SOURCE_PHOTO_BYTES) return refuse(refusalOfHuge(name, size));
   try {
-    const key = `${folder}/original.dat`;
-    const size = await device.files.keep(picked.uri, key);
     const head = size > 0 ? await device.files.readStart(key, FILE_HEAD_BYTES) : new Uint8Array();
     const check = checkFile({ name, size, head });
     if (!check.ok) return refuse(check);
-    if (size > SOURCE_PHOTO_BYTES) return refuse(tooLarge(size, SOURCE_PHOTO_BYTES));
     const { kind, mime, format } = check;
     if (photosOnly && kind !== 'photo') return refuse({ message: "This file isn't a photo" });
 
@@ -75,6 +70,6 @@ export async function prepareFile(
     const outsize = photos.find((photo) => photo.size > limits.uploadBytes);
     return outsize ? refuse(tooLarge(outsize.size, limits.uploadBytes)) : photos;
   } catch {
-    return refuse({ message: "This file couldn't be read, or there is no room for a copy of it" });
+    return refuse({ message: UNREADABLE });
   }
 }

@@ -28,7 +28,12 @@ beforeAll(async () => {
 });
 afterAll(() => server.stop());
 
-const prepare = ({ files: [picked] }) => localFiles.prepare(localFiles.describe(picked));
+async function prepare({ files: [picked] }) {
+  const original = localFiles.describe(picked);
+  const result = await localFiles.prepare(original);
+  if ('message' in result) await localFiles.remove([original]);
+  return result;
+}
 
 async function prepareDocument(bytes, name) {
   willPickDocument(bytes, name);

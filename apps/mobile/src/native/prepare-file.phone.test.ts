@@ -1,12 +1,13 @@
 import { MB } from '@pgc/shared';
 import { fileURLToPath } from 'node:url';
 import { willPickPhoto } from '../../test/phone/person';
-import { prepareFile } from '../attachments/prepare-file';
+import { createLocalFiles } from '../attachments/local-files';
 import { device } from './device';
 import { pickPhotos } from './pickers';
 
 const { readFixture, sharp } = globalThis.outside;
-const prepare = (picked) => prepareFile(picked, { device, id: 'first', folder: 'out/1' }, false);
+const localFiles = createLocalFiles({ device, serverUrl: 'server', userId: 'ann' });
+const prepare = (picked) => localFiles.prepare({ ...localFiles.describe(picked), id: 'first' });
 
 test('a scrolling screenshot becomes consecutive photos, pixel for pixel', async () => {
   const screenshot = await readFixture('scrolling-screenshot.png');

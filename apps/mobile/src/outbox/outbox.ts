@@ -14,7 +14,7 @@ import { canSendTheRest, isPending, refusedFilesOf, type ContentOf } from './job
 import { isUnsent, type Job } from './jobs';
 import { albumPhotosOf } from './jobs/album-photos';
 import { editOf } from './jobs/edit';
-import { forwardOf, type Forwardable } from './jobs/forward';
+import { forwardsOf, type Forwardable } from './jobs/forward';
 import type { MessageJob } from './jobs/message';
 import { uploadPicture, type PictureWatcher } from './picture-upload';
 import { startPreparation } from './preparation';
@@ -52,8 +52,8 @@ export function createOutbox(parts: OutboxParts) {
   const stopFollowing = followChats(context, drafts);
   void sweepFiles(context);
 
-  const enqueue = (contents: ContentOf<Job>[], files?: LocalFile[]) =>
-    work.commit([], () => ({ save: contents.flatMap((one) => newJobs(context, one, files)) }));
+  const enqueue = (content: ContentOf<Job>, files?: LocalFile[]) =>
+    work.commit([], () => ({ save: newJobs(context, content, files) }));
 
   const retry = (...refs: JobRef[]) =>
     work.commit(refs, (stored) => ({
@@ -69,19 +69,19 @@ export function createOutbox(parts: OutboxParts) {
     drain: () => worker.drain(),
 
     forward: (message: Forwardable, toChatIds: string[]) =>
-      enqueue(toChatIds.map((id) => forwardOf(context, message, id))),
+      work.commit([], () => ({
+        save: forwardsOf(context, message, toChatIds).flatMap((one) => newJobs(context, one)),
+      })),
     async editMessage(message: Message, text: string) {
-      await enqueue([editOf(context, message, text)]);
+      await enqueue(editOf(context, message, text));
     },
     async uploadToAlbum(album: Album, picked: PickedFile[]) {
-      await preparation.add(picked, true, (files) =>
-        enqueue([albumPhotosOf(context, album)], files),
-      );
+      await preparation.add(picked, true, (files) => enqueue(albumPhotosOf(context, album), files));
     },
     /** For photos that are on the server already. */
     async addToAlbum(album: Album, photoIds: string[]) {
       if (socket.isOffline()) throw noAnswerError();
-      await enqueue([albumPhotosOf(context, album, photoIds)]);
+      await enqueue(albumPhotosOf(context, album, photoIds));
     },
     uploadPicture: (picked: PickedFile, watcher: PictureWatcher) =>
       uploadPicture(context, picked, watcher),

@@ -18,10 +18,12 @@ export async function uploadPicture(
   picked: PickedFile,
   { signal, onProgress }: PictureWatcher,
 ): Promise<Attachment | null> {
-  const prepared = await localFiles.prepare(localFiles.describe(picked, true));
-  if ('message' in prepared) throw new Error(prepared.message);
-  const [file] = prepared;
+  const original = localFiles.describe(picked, true);
+  const prepared = await localFiles.prepare(original);
+  const parts = Array.isArray(prepared) ? prepared : [];
+  const [file] = parts;
   try {
+    if ('message' in prepared) throw new Error(prepared.message);
     for (let tries = UNTRIED; file;) {
       const outcome = await uploader.upload(file, {
         signal,
@@ -39,6 +41,6 @@ export async function uploadPicture(
     return null;
   } finally {
     // A copy that can't be removed now is swept at a later start.
-    await localFiles.remove(prepared).catch(() => undefined);
+    await localFiles.remove([original, ...parts]).catch(() => undefined);
   }
 }

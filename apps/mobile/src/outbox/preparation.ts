@@ -25,8 +25,8 @@ export function startPreparation(context: OutboxContext) {
   }
 
   async function prepareNext() {
-    // The tab whose turn it was may have written more than it has announced.
-    await work.readAll();
+    // The tab whose turn it was may have prepared that file, and not yet said so.
+    await work.commitToHolder(nextFile()?.id ?? '', () => undefined);
     const file = nextFile();
     if (!file) return;
     const result = await localFiles.prepare(file);
@@ -51,7 +51,7 @@ export function startPreparation(context: OutboxContext) {
   }
 
   async function copy(file: LocalFile) {
-    const isWaiting = work.wantedFiles().some(({ key }) => key === file.key);
+    const isWaiting = work.wantedFiles().some(({ id, unprepared }) => id === file.id && unprepared);
     if (stopped || !isWaiting) return;
     // Preparing a file that could not be copied says why.
     const copied = await localFiles.copyIn(file).catch(() => file);

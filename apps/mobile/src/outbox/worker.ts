@@ -129,7 +129,10 @@ export function startWorker(context: OutboxContext) {
   const subscriptions = [
     work.queue.subscribe(review),
     work.drafts.subscribe(reviewSoon),
-    device.online.subscribe(reviewSoon),
+    device.online.subscribe(() => {
+      server.reset();
+      reviewSoon();
+    }),
     socket.state.subscribe(() => {
       if (socket.isOnline()) server.reset();
       review();

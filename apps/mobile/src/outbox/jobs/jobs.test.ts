@@ -128,7 +128,7 @@ test('edits and forwards wait offline, through a restart, and upload nothing', a
   const { outbox } = app.account;
   await expect(outbox.editMessage(own, ' ')).rejects.toThrow('needs text');
   for (const text of ['Tuesday', 'Wednesday']) await outbox.editMessage(own, text);
-  for (const message of [deleted, kept]) await outbox.forward(message, [other]);
+  for (const message of [deleted, kept, kept]) await outbox.forward(message, [other]);
   await ben.erase({ message_id: deleted.id });
   await app.restart();
   app.goOnline();
