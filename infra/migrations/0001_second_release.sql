@@ -53,6 +53,37 @@ CREATE TABLE "jobs" (
 	CONSTRAINT "jobs_key" UNIQUE("name","key")
 );
 --> statement-breakpoint
+CREATE TABLE "file_passages" (
+	"file_id" uuid NOT NULL,
+	"passage" smallint NOT NULL,
+	"text" text NOT NULL,
+	CONSTRAINT "file_passages_file_id_passage_pk" PRIMARY KEY("file_id","passage")
+);
+--> statement-breakpoint
+CREATE TABLE "search_cursors" (
+	"conversation_id" uuid PRIMARY KEY NOT NULL,
+	"stamp" bigint NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "search_entries" (
+	"conversation_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"seq" bigint NOT NULL,
+	"position" smallint DEFAULT -1 NOT NULL,
+	"passage" smallint DEFAULT 0 NOT NULL,
+	"sender_id" uuid NOT NULL,
+	"keys" "tsvector" NOT NULL,
+	CONSTRAINT "search_entries_place" PRIMARY KEY("conversation_id","created_at","seq","position","passage")
+);
+--> statement-breakpoint
+CREATE TABLE "search_segments" (
+	"conversation_id" uuid NOT NULL,
+	"segment" integer NOT NULL,
+	"oldest_at" timestamp (3) with time zone NOT NULL,
+	"newest_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "search_segments_conversation_id_segment_pk" PRIMARY KEY("conversation_id","segment")
+);
+--> statement-breakpoint
 ALTER TABLE "message_links" ALTER COLUMN "pending" SET DEFAULT false;--> statement-breakpoint
 ALTER TABLE "accounts" ADD COLUMN "disabled_at" timestamp (3) with time zone;--> statement-breakpoint
 ALTER TABLE "accounts" ADD COLUMN "last_active_at" timestamp (3) with time zone;--> statement-breakpoint
@@ -73,9 +104,14 @@ ALTER TABLE "messages" ADD COLUMN "forwarded" boolean DEFAULT false NOT NULL;-->
 ALTER TABLE "messages" ADD COLUMN "edited_at" timestamp (3) with time zone;--> statement-breakpoint
 ALTER TABLE "client_ids" ADD CONSTRAINT "client_ids_user_id_accounts_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."accounts"("user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "epoch_stamps" ADD CONSTRAINT "epoch_stamps_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "file_passages" ADD CONSTRAINT "file_passages_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "search_cursors" ADD CONSTRAINT "search_cursors_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "search_entries" ADD CONSTRAINT "search_entries_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "search_segments" ADD CONSTRAINT "search_segments_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "change_log_stamp_index" ON "change_log" USING btree ("stamp");--> statement-breakpoint
 CREATE INDEX "change_log_audience_id_stamp_index" ON "change_log" USING btree ("audience_id","stamp");--> statement-breakpoint
 CREATE INDEX "jobs_name_run_at_index" ON "jobs" USING btree ("name","run_at");--> statement-breakpoint
+CREATE INDEX "search_entries_keys" ON "search_entries" USING gin ("keys") WITH (fastupdate=false);--> statement-breakpoint
 ALTER TABLE "album_photos" ADD CONSTRAINT "album_photos_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_invite_id_invites_id_fk" FOREIGN KEY ("invite_id") REFERENCES "public"."invites"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "activity_unseen" ON "activity" USING btree ("user_id") WHERE not seen;--> statement-breakpoint

@@ -10,6 +10,8 @@ import { eraseBlobs } from './features/media/loose-blobs';
 import { sweepFiles } from './features/media/sweep';
 import { fetchLinkCards } from './features/messages/link-cards';
 import { expireStories } from './features/moments/expire-stories';
+import { indexDocuments } from './features/search/index-documents';
+import { indexMessages } from './features/search/index-messages';
 
 /** Every kind of job that a server runs. */
 export const jobs: Job<unknown>[] = [
@@ -24,4 +26,6 @@ export const jobs: Job<unknown>[] = [
   expireStories,
   sweepFiles,
   addPreview,
+  indexMessages,
+  indexDocuments,
 ];

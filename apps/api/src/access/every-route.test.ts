@@ -147,6 +147,7 @@ const table = {
   removeReaction: [MEMBERS, onReaction],
   listSharedFiles: [MEMBERS, ({ chat }) => ({ params: chat, query: { kind: 'photo' } })],
   listSharedLinks: [MEMBERS, onChat()],
+  search: [ANYONE, ({ make }) => make.message().then(() => ({ query: { q: SECRET } }))],
   previewLink: [ANYONE, () => ({ body: { url: server.url } })],
   getUploadStatus: [
     ANYONE,

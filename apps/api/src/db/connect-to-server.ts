@@ -44,8 +44,8 @@ export async function connectToServer(connectionString: string): Promise<pg.Pool
     keepAlive: true,
     keepAliveInitialDelayMillis: 10 * SECOND,
     // Frees the locks of a server whose machine vanished in the middle of a transaction. PgBouncer
-    // would refuse it as a start-up parameter.
+    // would refuse it as a start-up parameter. Compiling a query takes longer than any of ours runs.
     verify: (client, done) =>
-      client.query(`set idle_in_transaction_session_timeout = '1min'`, done),
+      client.query(`set idle_in_transaction_session_timeout = '1min'; set jit = off`, done),
   };
 }

@@ -13,6 +13,7 @@ import { notificationRoutes } from './notifications';
 import { peopleRoutes } from './people';
 import { planRoutes } from './plans';
 import { pollRoutes } from './polls';
+import { searchRoutes } from './search';
 import { sendingRoutes } from './sending';
 import { serverRoutes } from './server';
 
@@ -32,5 +33,6 @@ export const routes: Routes[] = [
   sendingRoutes,
   mediaRoutes,
   linkRoutes,
+  searchRoutes,
   serverRoutes,
 ];

@@ -1,6 +1,7 @@
 import { endpoints } from '@pgc/shared';
 import { previewLink } from '../features/links/preview-link';
 import { listSharedLinks } from '../features/links/shared-links';
+import { searchSharedLinks } from '../features/search/search';
 import type { Routes } from '../http/router';
 
 export const linkRoutes: Routes = (router, ctx) => {
@@ -8,6 +9,6 @@ export const linkRoutes: Routes = (router, ctx) => {
     previewLink(ctx, caller.userId, body.url),
   );
   router.serve(endpoints.listSharedLinks, ({ params, query, caller }) =>
-    listSharedLinks(ctx, caller.userId, { ...params, ...query }),
+    query.q ? searchSharedLinks(ctx, caller.userId, { ...params, ...query, q: query.q }) : listSharedLinks(ctx, caller.userId, { ...params, ...query }),
   );
 };

@@ -5,6 +5,7 @@ import { receiveUpload } from '../features/media/receive';
 import { sendDownload } from '../features/media/send-download';
 import { listSharedFiles } from '../features/media/shared-files';
 import { createUploadRequests } from '../features/media/upload-requests';
+import { searchSharedFiles } from '../features/search/search';
 import type { Routes } from '../http/router';
 
 const downloads = [
@@ -57,6 +58,6 @@ export const mediaRoutes: Routes = async (router, ctx) => {
     uploads.discard({ uploaderId: caller.userId, uploadId: params.id }),
   );
   router.serve(endpoints.listSharedFiles, ({ params, query, caller }) =>
-    listSharedFiles(ctx, caller.userId, { ...params, ...query }),
+    query.q ? searchSharedFiles(ctx, caller.userId, { ...params, ...query, q: query.q }) : listSharedFiles(ctx, caller.userId, { ...params, ...query }),
   );
 };

@@ -11,6 +11,7 @@ import { notificationEndpoints } from './notifications';
 import { peopleEndpoints } from './people';
 import { planEndpoints } from './plans';
 import { pollEndpoints } from './polls';
+import { searchEndpoints } from './search';
 import { serverEndpoints } from './server';
 import { sharedItemEndpoints } from './shared-items';
 
@@ -24,6 +25,7 @@ export const endpoints = {
   ...mediaEndpoints,
   ...linkEndpoints,
   ...sharedItemEndpoints,
+  ...searchEndpoints,
   ...momentEndpoints,
   ...planEndpoints,
   ...pollEndpoints,

@@ -16,7 +16,7 @@ export const sharedItemEndpoints = {
   listSharedFiles: {
     method: 'GET',
     path: '/conversations/:id/attachments',
-    summary: "A chat's photos or documents, newest first, searched by name",
+    summary: "A chat's photos or documents, newest first, searched by name, caption and text",
     params: byId,
     query: searchQuery.extend({ kind: AttachmentKind }),
     response: pageOf(SharedFile),
@@ -24,7 +24,7 @@ export const sharedItemEndpoints = {
   listSharedLinks: {
     method: 'GET',
     path: '/conversations/:id/links',
-    summary: "A chat's links, newest first, searched by title and domain",
+    summary: "A chat's links, newest first, searched by title and address",
     params: byId,
     query: searchQuery,
     response: pageOf(SharedLink),

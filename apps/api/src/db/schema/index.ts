@@ -9,3 +9,4 @@ export * from './groups';
 export * from './jobs';
 export * from './links';
 export * from './messages';
+export * from './search';

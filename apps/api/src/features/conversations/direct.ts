@@ -4,10 +4,10 @@ import { isContactOf, requireContact } from '../../access/conversations';
 import type { Context } from '../../context';
 import { keyset } from '../../db/paging';
 import { conversations, users } from '../../db/schema';
-import { containsText } from '../../db/search';
 import { single } from '../../db/single';
 import { announce } from '../../platform/bus/announce';
 import { invalid } from '../../platform/errors';
+import { namedLike } from '../people/named-like';
 import { personColumns, toPerson } from '../people/person';
 import { getConversation } from './list';
 
@@ -23,7 +23,7 @@ export async function listContacts(
       place: sql`row_number() over (order by ${byName})`.mapWith(Number).as('place'),
     })
     .from(users)
-    .where(and(isContactOf(userId), q ? containsText(users.displayName, q) : undefined))
+    .where(q ? await namedLike(db, isContactOf(userId), q) : isContactOf(userId))
     .as('contacts');
   const paging = keyset([{ expression: sql`place`, kind: 'number' }], 'asc', cursor);
   const rows = await db

@@ -1,5 +1,5 @@
 import type { Member, Page, Role } from '@pgc/shared';
-import { and, eq, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, type SQL } from 'drizzle-orm';
 import {
   isActive,
   requireAdmin,
@@ -11,8 +11,8 @@ import type { Context } from '../../context';
 import type { Db } from '../../db/database';
 import { keyset } from '../../db/paging';
 import { accounts, memberships, users } from '../../db/schema';
-import { containsText } from '../../db/search';
 import { ApiError, invalid } from '../../platform/errors';
+import { namedLike } from '../people/named-like';
 import { personColumns, toPerson } from '../people/person';
 import { changeGroup } from './change-group';
 import { assignRole, endMembership, MEMBERSHIP_TOPICS } from './membership';
@@ -60,7 +60,11 @@ export async function listMembers(
   { q, cursor }: { q?: string; cursor?: string },
 ) {
   await requireMember(ctx.db, callerId, groupId);
-  const matchesName = q ? containsText(users.displayName, q) : undefined;
+  const memberIds = ctx.db
+    .select({ id: memberships.userId })
+    .from(memberships)
+    .where(eq(memberships.groupId, groupId));
+  const matchesName = q ? await namedLike(ctx.db, inArray(users.id, memberIds), q) : undefined;
   return pageOfMembers(ctx.db, groupId, and(isActive, matchesName), cursor);
 }
 

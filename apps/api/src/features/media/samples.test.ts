@@ -1,10 +1,11 @@
-import { basename } from 'node:path';
+import { basename, extname } from 'node:path';
 import sharp from 'sharp';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { newChat } from '../../../test/chatting';
 import { decodeHeicWhole, listSamples, readSample } from '../../../test/fixtures';
 import { startServer } from '../../../test/harness';
+import { searchIndexed } from '../../../test/searching';
 import { download, refusalOf } from '../../../test/stored';
-import { extractText } from './documents';
 
 const samples = ['photos/', 'documents/', 'unsupported/'].flatMap(listSamples);
 const accepted = (prefix) =>
@@ -16,7 +17,7 @@ describe.skipIf(samples.length === 0)('real files from SAMPLES_DIR', () => {
   let server, ann;
   beforeAll(async () => {
     server = await startServer();
-    ann = await server.newUser();
+    ({ ann } = await newChat(server));
   });
   afterAll(() => server.stop());
 
@@ -72,8 +73,11 @@ describe.skipIf(samples.length === 0)('real files from SAMPLES_DIR', () => {
     ['utf-8.txt', 'γλώσσα'],
     ['windows-1252.txt', 'gehört'],
   ])('finds in %s the word %s', async (name, word) => {
-    const document = await ann.upload(readSample(`documents/${name}`), name);
-    expect(await extractText(server.ctx, document)).toContain(word);
+    const document = await ann.upload(readSample(`documents/${name}`), `a${extname(name)}`);
+    await ann.say('', { attachment_ids: [document.id] });
+    const [newest] = (await searchIndexed(server, ann, word)).items;
+    expect(newest.message.attachments).toEqual([document]);
+    expect(newest.snippets).toMatchObject([{ source: 'file_text' }]);
     if (!name.endsWith('.pdf')) expect(document.excerpt).toContain(word);
   });
 

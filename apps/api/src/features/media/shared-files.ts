@@ -4,7 +4,6 @@ import { requireParticipant } from '../../access/conversations';
 import type { Context } from '../../context';
 import { keyset } from '../../db/paging';
 import { files, messageAttachments, messages } from '../../db/schema';
-import { containsText } from '../../db/search';
 import { toAttachment } from './attachment';
 
 export const originColumns = {
@@ -26,18 +25,17 @@ export const toOrigin = (
 export async function listSharedFiles(
   ctx: Context,
   userId: string,
-  { id, kind, q, cursor }: { id: string; kind: AttachmentKind; q?: string; cursor?: string },
+  { id, kind, cursor }: { id: string; kind: AttachmentKind; cursor?: string },
 ): Promise<Page<SharedFile>> {
   await requireParticipant(ctx.db, userId, id);
   const { conversationId, messageId, fileId, seq, position } = messageAttachments;
   const paging = keyset([seq, position], 'desc', cursor);
-  const search = q ? containsText(files.name, q) : undefined;
   const rows = await ctx.db
     .select({ origin: originColumns, position, file: files })
     .from(messageAttachments)
     .innerJoin(messages, eq(messages.id, messageId))
     .innerJoin(files, eq(files.id, fileId))
-    .where(and(eq(conversationId, id), eq(files.kind, kind), search, paging.where))
+    .where(and(eq(conversationId, id), eq(files.kind, kind), paging.where))
     .orderBy(...paging.orderBy)
     .limit(paging.limit);
   const page = paging.page(rows, (row) => [row.origin.seq, row.position]);

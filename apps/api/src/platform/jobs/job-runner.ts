@@ -13,6 +13,8 @@ export interface JobHandler {
   name: string;
   /** Makes the job recur. One server at a time runs it. */
   everyMs?: number;
+  /** A recurring job that every server runs, with no row, so that an idle server writes nothing. */
+  unqueued?: boolean;
   /** How many each server runs at once; 1 by default. */
   concurrency?: number;
   run(payload: unknown): Promise<void>;
@@ -39,7 +41,8 @@ export class JobRunner {
 
   /** Returns the way to stop, which waits for the jobs in progress. */
   start(handlers: readonly JobHandler[]): () => Promise<void> {
-    for (const handler of handlers) {
+    const queued = handlers.filter(({ unqueued }) => !unqueued);
+    for (const handler of queued) {
       const worker = {
         handler,
         runningIds: new Set<string>(),
@@ -49,9 +52,10 @@ export class JobRunner {
       this.workers.set(handler.name, worker);
     }
     const loops = [
-      repeat(MINUTE, () => this.scheduleRecurring(handlers), this.report),
+      repeat(MINUTE, () => this.scheduleRecurring(queued), this.report),
       repeat(POLL_MS, () => this.poll(), this.report),
       repeat(LOCK_MS / 3, () => this.extendLocks(), this.report),
+      ...handlers.filter(({ unqueued }) => unqueued).map((handler) => this.loop(handler)),
     ];
     return async () => {
       this.stopped = true;
@@ -75,6 +79,11 @@ export class JobRunner {
   }
 
   private readonly report = (err: unknown) => this.log.error({ err }, 'Cannot reach the job queue');
+
+  private loop(handler: JobHandler): () => Promise<void> {
+    const report = (err: unknown) => this.log.error({ err, job: handler.name }, 'A job failed');
+    return repeat(handler.everyMs ?? POLL_MS, () => handler.run(undefined), report);
+  }
 
   private after(ms: number): Date {
     return new Date(this.clock.now().getTime() + ms);

@@ -10,6 +10,7 @@ import { activityOfMessage } from '../../activity/message-activity';
 import { linksOf } from '../../links/message-links';
 import { toAttachment } from '../../media/attachment';
 import { quoted, quotedJson } from '../message-json';
+import { loadNames, mentionedIn } from './mentions';
 import type { Accepted, Send } from './send';
 
 const byId = <Row extends { id: string }>(rows: Row[]) => new Map(rows.map((row) => [row.id, row]));
@@ -27,8 +28,8 @@ async function loadAttachments(db: Db, sends: Send[], now: Date, lock: boolean) 
 }
 
 /**
- * The files and messages that the sends name. Plain text and links need no query. In a transaction,
- * `holdsFiles` keeps the sweep off the files until the commit.
+ * The files, messages and people that the sends name. Plain text and links need no query. In a
+ * transaction, `holdsFiles` keeps the sweep off the files until the commit.
  */
 export async function loadReferences(
   db: Db,
@@ -45,7 +46,7 @@ export async function loadReferences(
           .from(quoted)
           .where(inArray(quoted.id, originalIds))
       : [];
-  return { attachments, originals: byId(originals) };
+  return { attachments, originals: byId(originals), names: await loadNames(db, sends) };
 }
 
 export function validate(
@@ -82,7 +83,7 @@ export function validate(
     sender_id: senderId,
     client_id: frame.client_id,
     body: frame.body,
-    mention_ids: frame.mention_ids?.filter((id) => roster.userIds.includes(id)) ?? [],
+    mention_ids: mentionedIn({ senderId, frame }, roster, references.names),
     reply_to: original?.id ?? null,
     quote: original ? toQuote(original.json) : null,
     created_at: createdAt,

@@ -1,0 +1,34 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { SECOND } from '@pgc/shared';
+import type { Pool } from 'pg';
+
+const QUIET_MS = 20;
+/** Beside other work, steps get at most one part of the time in this many. */
+const BUSY_SHARE = 25;
+/** Shutdown waits for a turn to end. */
+const TURN_MS = 3 * SECOND;
+
+async function waitForQuiet(pool: Pool, until: number): Promise<void> {
+  let wasUsed: boolean;
+  const noteUse = () => (wasUsed = true);
+  pool.on('release', noteUse);
+  do {
+    wasUsed = false;
+    await sleep(QUIET_MS);
+  } while ((wasUsed || pool.idleCount < pool.totalCount) && performance.now() < until);
+  pool.off('release', noteUse);
+}
+
+/**
+ * Repeats a short `step` for a few seconds, or until it resolves to false, giving way to every other
+ * use of the database. Resolves to whether work is left.
+ */
+export async function inSpareTime(pool: Pool, step: () => Promise<boolean>): Promise<boolean> {
+  const end = performance.now() + TURN_MS;
+  while (performance.now() < end) {
+    const start = performance.now();
+    if (!(await step())) return false;
+    await waitForQuiet(pool, Math.min(end, start + (performance.now() - start) * BUSY_SHARE));
+  }
+  return true;
+}

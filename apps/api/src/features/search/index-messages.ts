@@ -1,0 +1,103 @@
+import { SECOND } from '@pgc/shared';
+import { eq, gt, inArray, sql, type SQL } from 'drizzle-orm';
+import type { Context } from '../../context';
+import type { Db } from '../../db/database';
+import { inSpareTime } from '../../db/in-spare-time';
+import { conversations, files, messageAttachments, messages, searchCursors } from '../../db/schema';
+import { groupBy } from '../../platform/group-by';
+import type { Job } from '../job';
+import { hasDocumentsWaiting, indexDocuments } from './index-documents';
+import { fillWrite, keysOfMessage, type Holding } from './keys';
+import { loadLinks } from './load-links';
+import { records } from './records';
+import { storeEntries, type MessageEntry } from './store-entries';
+
+const MESSAGES_PER_STEP = 100;
+
+const indexedStamp = sql`coalesce(${searchCursors.stamp}, 0)`;
+const lag = sql`${conversations.stamp} - ${indexedStamp}`;
+
+const selectProgress = (db: Db, which: SQL) =>
+  db
+    .select({ id: conversations.id, stamp: indexedStamp.mapWith(Number), lag: lag.mapWith(Number) })
+    .from(conversations)
+    .leftJoin(searchCursors, eq(searchCursors.conversationId, conversations.id))
+    .where(which)
+    // A long history that is being indexed holds up no other chat.
+    .orderBy(lag);
+
+type Progress = Awaited<ReturnType<typeof selectProgress>>[number];
+type ChangedMessage = Omit<MessageEntry, 'keys' | 'has_documents'> & { body: string };
+
+/** Whatever changes a message stamps it anew, so this also brings edits, deletions and link cards. */
+async function readChanged(db: Db, chats: Progress[]) {
+  let room = MESSAGES_PER_STEP;
+  const shares = chats.flatMap((chat) => {
+    const wanted = Math.min(chat.lag, room);
+    room -= wanted;
+    return wanted > 0 ? { chat_id: chat.id, indexed: chat.stamp, wanted } : [];
+  });
+  const { rows } = await db.execute<{ message: ChangedMessage }>(sql`
+    select to_json(message) as message
+    from ${records(shares)} as chat(chat_id uuid, indexed bigint, wanted int), lateral (
+      select id, conversation_id, seq, stamp, sender_id, created_at, body from ${messages}
+      where conversation_id = chat_id and stamp > indexed order by stamp limit wanted) message
+    order by stamp - indexed`);
+  return rows.map(({ message }) => message);
+}
+
+/** Resolves to how many messages it took. */
+async function indexSome(ctx: Context, chats: Progress[]): Promise<number> {
+  const { db } = ctx;
+  const changed = chats.length > 0 ? await readChanged(db, chats) : [];
+  if (changed.length === 0) return 0;
+  const ids = changed.map(({ id }) => id);
+  const attached = await db
+    .select({ messageId: messageAttachments.messageId, name: files.name, kind: files.kind })
+    .from(messageAttachments)
+    .innerJoin(files, eq(files.id, messageAttachments.fileId))
+    .where(inArray(messageAttachments.messageId, ids));
+  const filesOf = groupBy(attached, ({ messageId }) => messageId);
+  const linksOf = await loadLinks(db, ids);
+
+  const entries = fillWrite(changed, ({ body, ...message }) => {
+    const content = { body, files: filesOf.get(message.id) ?? [], links: linksOf(message.id) };
+    const holdings: Holding[] = content.files.map(({ kind }) => kind);
+    if (content.links.length > 0) holdings.push('link');
+    const place = { conversationId: message.conversation_id, seq: message.seq };
+    return {
+      ...message,
+      keys: keysOfMessage(place, content, holdings),
+      has_documents: holdings.includes('document'),
+    };
+  });
+  await storeEntries(db, entries, ctx.clock.now());
+  if (entries.some((entry) => entry.has_documents)) ctx.jobs.wake(indexDocuments.name);
+  return entries.length;
+}
+
+/** Follows each conversation's stamp, so that sending writes nothing for the index. */
+export const indexMessages: Job = {
+  name: 'index-messages',
+  everyMs: SECOND,
+  unqueued: true,
+  async run(ctx) {
+    await inSpareTime(ctx.db.$client, async () => {
+      const behind = await selectProgress(ctx.db, gt(lag, 0)).limit(MESSAGES_PER_STEP);
+      const taken = await indexSome(ctx, behind);
+      return taken > 0 && taken < behind.reduce((sum, chat) => sum + chat.lag, 0);
+    });
+  },
+};
+
+/**
+ * Before a search: takes one step in the chats that are nearly indexed, so that what was just sent
+ * is found. Resolves to whether anything in the chosen chats still waits.
+ */
+export async function catchUpIndex(ctx: Context, chosen: SQL): Promise<boolean> {
+  let chats = await selectProgress(ctx.db, chosen);
+  const near = chats.filter((chat) => chat.lag > 0 && chat.lag <= MESSAGES_PER_STEP);
+  if ((await indexSome(ctx, near)) > 0) chats = await selectProgress(ctx.db, chosen);
+  const ids = chats.map(({ id }) => id);
+  return chats.some((chat) => chat.lag > 0) || hasDocumentsWaiting(ctx.db, ids);
+}
