@@ -9,6 +9,8 @@ export const linkRoutes: Routes = (router, ctx) => {
     previewLink(ctx, caller.userId, body.url),
   );
   router.serve(endpoints.listSharedLinks, ({ params, query, caller }) =>
-    query.q ? searchSharedLinks(ctx, caller.userId, { ...params, ...query, q: query.q }) : listSharedLinks(ctx, caller.userId, { ...params, ...query }),
+    query.q
+      ? searchSharedLinks(ctx, caller.userId, { ...params, ...query, q: query.q })
+      : listSharedLinks(ctx, caller.userId, { ...params, ...query }),
   );
 };

@@ -58,6 +58,8 @@ export const mediaRoutes: Routes = async (router, ctx) => {
     uploads.discard({ uploaderId: caller.userId, uploadId: params.id }),
   );
   router.serve(endpoints.listSharedFiles, ({ params, query, caller }) =>
-    query.q ? searchSharedFiles(ctx, caller.userId, { ...params, ...query, q: query.q }) : listSharedFiles(ctx, caller.userId, { ...params, ...query }),
+    query.q
+      ? searchSharedFiles(ctx, caller.userId, { ...params, ...query, q: query.q })
+      : listSharedFiles(ctx, caller.userId, { ...params, ...query }),
   );
 };

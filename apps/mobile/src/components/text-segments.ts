@@ -1,4 +1,4 @@
-import { findLinks } from '@pgc/shared';
+import { findLinks, findMentions } from '@pgc/shared';
 
 export interface Mention {
   id: string;
@@ -10,25 +10,15 @@ type Span = Mark & { start: number; end: number };
 
 export type Segment = (Mark | { kind: 'plain' }) & { text: string };
 
-const WORD_CHARACTER = /^[\p{Script=Latin}\p{Script=Cyrillic}\p{Script=Greek}\p{N}]/u;
-
-function mentionSpans(text: string, { id, name }: Mention): Span[] {
-  const written = `@${name}`;
-  const spans: Span[] = [];
-  for (let start = text.indexOf(written); start >= 0; start = text.indexOf(written, start + 1)) {
-    const end = start + written.length;
-    if (!WORD_CHARACTER.test(text.charAt(end))) {
-      spans.push({ kind: 'mention', userId: id, start, end });
-    }
-  }
-  return spans;
-}
-
 /** Cuts a message into plain text, links and mentions. Joined again, the parts are the message. */
 export function toSegments(text: string, mentions: readonly Mention[]): Segment[] {
   const spans = [
     ...findLinks(text).map((link): Span => ({ kind: 'link', ...link })),
-    ...mentions.flatMap((mention) => mentionSpans(text, mention)),
+    ...findMentions(text, mentions).map(({ ids: [userId = ''], ...place }): Span => ({
+      kind: 'mention',
+      userId,
+      ...place,
+    })),
   ].sort((a, b) => a.start - b.start || b.end - a.end);
 
   const segments: Segment[] = [];

@@ -8,9 +8,9 @@ import { TextField } from './TextField';
 import { useSettled } from './use-settled';
 
 /** A search `field` to render, and as `q` what it held at the last pause in typing. */
-export function useSearch(label: string) {
+export function useSearch(label: string, { initial = '', autoFocus = false } = {}) {
   const styles = useStyles();
-  const [typed, setTyped] = useState('');
+  const [typed, setTyped] = useState(initial);
   const field = (
     <View style={styles.bar}>
       <TextField
@@ -20,6 +20,8 @@ export function useSearch(label: string) {
         value={typed}
         onChangeText={setTyped}
         maxLength={limits.search}
+        autoFocus={autoFocus}
+        selectTextOnFocus
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

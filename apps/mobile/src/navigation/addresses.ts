@@ -69,6 +69,7 @@ const signedIn: Paths = {
   Poll: 'app/polls/:pollId',
   Album: 'app/albums/:albumId',
   Shared: 'app/shared/:conversationId',
+  Search: 'app/search/:conversationId?',
   Outbox: 'app/outbox',
   Person: 'app/people/:userId',
   EditProfile: 'app/profile/edit',

@@ -55,6 +55,7 @@ export type StackParams = {
   DeleteAccount: undefined;
 
   Shared: { conversationId: string };
+  Search: { conversationId?: string } | undefined;
   Outbox: undefined;
   Viewer: undefined;
   Reader: OpenedDocument;

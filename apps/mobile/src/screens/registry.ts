@@ -28,6 +28,7 @@ import { InvitationsScreen } from './profile/InvitationsScreen';
 import { PersonScreen } from './profile/PersonScreen';
 import { ReaderScreen } from './reader/ReaderScreen';
 import { ReviewScreen } from './review/ReviewScreen';
+import { SearchScreen } from './search/SearchScreen';
 import { BlockedUsersScreen } from './settings/BlockedUsersScreen';
 import { ChangePasswordScreen } from './settings/ChangePasswordScreen';
 import { DeleteAccountScreen } from './settings/DeleteAccountScreen';
@@ -43,6 +44,7 @@ export const signedInScreens: Screens = {
   NewDirect: NewDirectScreen,
   Direct: DirectScreen,
   Shared: SharedScreen,
+  Search: SearchScreen,
   Outbox: OutboxScreen,
   Viewer: ViewerScreen,
   Reader: ReaderScreen,

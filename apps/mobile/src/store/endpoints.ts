@@ -1,8 +1,13 @@
 import { endpoints, type Endpoint, type EndpointInput, type EndpointResponse } from '@pgc/shared';
-import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import {
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
 import { useCallback, useEffect, useId, useMemo } from 'react';
 import { noAnswerError, toRequestError, type RequestError } from '../api/request-error';
-import { itemsOf } from '../sync/pages';
+import { itemsOf, type Pages } from '../sync/pages';
 import { endpointQuery, pagedQuery, type ItemOf } from '../sync/query-options';
 import { useAccount } from './providers';
 
@@ -45,7 +50,10 @@ export function usePagedEndpoint<E extends Endpoint>(
   input?: Partial<EndpointInput<E>> | null,
 ): Paged<ItemOf<E>> {
   const options = pagedQuery(useAccount().lists.api, endpoint, input ?? undefined);
-  const query = useInfiniteQuery({ ...options, enabled: input !== null });
+  return usePaged(useInfiniteQuery({ ...options, enabled: input !== null }));
+}
+
+export function usePaged<Item>(query: UseInfiniteQueryResult<Pages<Item>>): Paged<Item> {
   const { data, hasNextPage, fetchNextPage } = query;
   const items = useMemo(() => itemsOf(data), [data]);
 

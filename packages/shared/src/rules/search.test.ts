@@ -66,7 +66,12 @@ const seeded = { seed: 14, numRuns: 500 };
 test('folding ignores letter case and Unicode form, and leaves nothing that a query must quote', () => {
   const holds = fc.property(anyText, (text) => {
     for (const { written, folded } of wordsOf(text)) {
-      const forms = [folded, written.toUpperCase(), written.toLowerCase(), written.normalize('NFD')];
+      const forms = [
+        folded,
+        written.toUpperCase(),
+        written.toLowerCase(),
+        written.normalize('NFD'),
+      ];
       expect(new Set(forms.map(foldWord))).toEqual(new Set([folded]));
       expect(folded).not.toMatch(/[\s'\\]/);
     }

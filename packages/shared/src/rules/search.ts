@@ -92,7 +92,9 @@ function cutNear(text: string, at: number): number {
 function toSnippet({ text, ...part }: Part, matches: Match[]): Snippet {
   const anchor = best(matches, ({ start }, index) =>
     countTerms(
-      matches.slice(index, index + BEFORE_MATCH).filter((one) => one.start < start + VISIBLE_LENGTH),
+      matches
+        .slice(index, index + BEFORE_MATCH)
+        .filter((one) => one.start < start + VISIBLE_LENGTH),
     ),
   );
   const from = cutNear(text, (anchor?.start ?? 0) - BEFORE_MATCH);

@@ -15,8 +15,7 @@ const wordPattern = (joiners: string) =>
 const WORD = wordPattern(INSIDE_WORD);
 const COMPOUND = wordPattern(`${INSIDE_WORD}\\u2010\\u2011\\-`);
 /** Ends at an apostrophe, between letters and digits, and before a capital. */
-const PIECE =
-  /\p{N}+|(?:\p{Lu}\p{M}*)+(?![\p{Ll}\p{M}])|\p{Lu}?[\p{Ll}\p{Lt}\p{Lo}\p{M}\u0640]+/gu;
+const PIECE = /\p{N}+|(?:\p{Lu}\p{M}*)+(?![\p{Ll}\p{M}])|\p{Lu}?[\p{Ll}\p{Lt}\p{Lo}\p{M}\u0640]+/gu;
 const PLAIN = /^(?:[A-Z]?[a-z]*|\d+)$/;
 const STARTS_SPACED = new RegExp(`^-?${SPACED}`, 'u');
 const WRAPPED_LINE = new RegExp(`(${UNSPACED})\\n(?=${UNSPACED})`, 'gu');

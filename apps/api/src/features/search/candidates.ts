@@ -101,7 +101,11 @@ export async function findCandidates(db: Db, query: CandidateQuery): Promise<Pag
   let found: Candidate[] = [];
   let since: Date | undefined;
 
-  for (let count = 1; segments.length > 0; count = Math.min(count * GROWTH, MOST_SEGMENTS_AT_ONCE)) {
+  for (
+    let count = 1;
+    segments.length > 0;
+    count = Math.min(count * GROWTH, MOST_SEGMENTS_AT_ONCE)
+  ) {
     const more: Candidate[] = await db
       .select({
         conversationId: sql<string>`conversation_id`,

@@ -115,7 +115,13 @@ test('a query is text, and bad input is refused', async () => {
     expect(await bodies(ann, q)).toEqual(["it's a & b"]);
   for (const q of ['a | z', '%', "'", '*']) expect(await bodies(ann, q)).toEqual([]);
   expect(await bodies(ann, 'e'.repeat(200))).toEqual([long]);
-  for (const query of [{}, { q: ' ' }, { q: 'a\0' }, { q: 'a'.repeat(201) }, { q: 'a', cursor: 'x' }])
+  for (const query of [
+    {},
+    { q: ' ' },
+    { q: 'a\0' },
+    { q: 'a'.repeat(201) },
+    { q: 'a', cursor: 'x' },
+  ])
     expect((await ann.attempt('search', { query })).status).toBe(400);
 });
 
@@ -161,7 +167,10 @@ test('the pages are what reading every message would give, after indexers have r
   const { ann, chatId } = await newChat(server);
   const chatIds = [chatId, (await newGroup(ann)).conversation_id];
   const word = fc.constantFrom('tea', 'Team', 'té', 'milk', "mum's", '火车票', '车站', '票', '🎂');
-  const texts = fc.sample(fc.array(word, { minLength: 1, maxLength: 5 }), { seed: 14, numRuns: 400 });
+  const texts = fc.sample(fc.array(word, { minLength: 1, maxLength: 5 }), {
+    seed: 14,
+    numRuns: 400,
+  });
   // Times tie, run backwards a little, and lie far back at the start of each segment.
   const rows = texts.map((words, n) => ({
     id: randomUUID(),
@@ -183,7 +192,9 @@ test('the pages are what reading every message would give, after indexers have r
 
   rows.sort(
     (a, b) =>
-      +b.createdAt - +a.createdAt || b.seq - a.seq || (a.conversationId < b.conversationId ? 1 : -1),
+      +b.createdAt - +a.createdAt ||
+      b.seq - a.seq ||
+      (a.conversationId < b.conversationId ? 1 : -1),
   );
   for (const q of ['t', 'milk tea', 'tea mum', '票', '车票', '🎂 车']) {
     const expected = rows.filter((row) => matchTerms(termsOf(q), row)).map(({ id }) => id);
@@ -208,7 +219,8 @@ test('a name typed out in full is a mention where only one member bears it', asy
 test('what the first release stored is indexed in the background', async ({ onTestFinished }) => {
   const old = await startOnFirstRelease();
   const stopIndexing = old.ctx.jobs.start([
- { ...indexMessages, run: () => indexMessages.run(old.ctx) }]);
+    { ...indexMessages, run: () => indexMessages.run(old.ctx) },
+  ]);
   onTestFinished(() => stopIndexing().then(old.stop));
 
   const passages = sql`select from search_entries where position >= 0`;

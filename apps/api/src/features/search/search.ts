@@ -82,12 +82,16 @@ export const searchSharedFiles = (
   userId: string,
   { id, kind, ...search }: SharedSearch & { kind: AttachmentKind },
 ): Promise<Page<SharedFile>> =>
-  find(ctx, userId, { ...search, conversation_id: id, holding: kind }, ({ message, files }, terms) =>
-    files
-      .filter(({ attachment }) => attachment.kind === kind)
-      .filter((file) => matchTerms(terms, { body: message.body, files: [file] }))
-      .map(({ attachment }) => ({ ...originOf(message), attachment }))
-      .reverse(),
+  find(
+    ctx,
+    userId,
+    { ...search, conversation_id: id, holding: kind },
+    ({ message, files }, terms) =>
+      files
+        .filter(({ attachment }) => attachment.kind === kind)
+        .filter((file) => matchTerms(terms, { body: message.body, files: [file] }))
+        .map(({ attachment }) => ({ ...originOf(message), attachment }))
+        .reverse(),
   );
 
 /** A link is found by its title and its address. */
@@ -96,9 +100,13 @@ export const searchSharedLinks = (
   userId: string,
   { id, ...search }: SharedSearch,
 ): Promise<Page<SharedLink>> =>
-  find(ctx, userId, { ...search, conversation_id: id, holding: 'link' }, ({ message, links }, terms) =>
-    links
-      .filter((link) => matchTerms(terms, { body: link.url, links: [link] }))
-      .map((link) => ({ ...originOf(message), link }))
-      .reverse(),
+  find(
+    ctx,
+    userId,
+    { ...search, conversation_id: id, holding: 'link' },
+    ({ message, links }, terms) =>
+      links
+        .filter((link) => matchTerms(terms, { body: link.url, links: [link] }))
+        .map((link) => ({ ...originOf(message), link }))
+        .reverse(),
   );

@@ -11,6 +11,7 @@ import {
 } from '../../components';
 import type { ScreenProps } from '../../navigation/params';
 import { useConversation, useEndpointMutation, useMe } from '../../store';
+import { SearchButton } from '../search/SearchButton';
 import { ChatView } from './ChatView';
 import { MissingChat } from './MissingChat';
 
@@ -37,6 +38,7 @@ export function DirectScreen({ navigation, route }: ScreenProps<'Direct'>) {
           onPress: () => navigation.push('Person', { userId: peer.id }),
         }}
       >
+        <SearchButton conversationId={conversationId} />
         <IconButton
           icon="folder"
           label="Shared"

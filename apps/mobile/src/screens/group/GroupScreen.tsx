@@ -14,6 +14,7 @@ import { MissingChat } from '../chat/MissingChat';
 import { MomentsTab } from '../moments/MomentsTab';
 import { PlansTab } from '../plans/PlansTab';
 import { PollsTab } from '../polls/PollsTab';
+import { SearchButton } from '../search/SearchButton';
 import { useCloseWhenLost } from './use-close-when-lost';
 import { useGroup } from './use-group';
 
@@ -71,6 +72,7 @@ function GroupBar({
           onPress={() => navigation.navigate('GroupInvites', { groupId })}
         />
       )}
+      <SearchButton conversationId={conversationId} />
       <IconButton
         icon="folder"
         label="Shared"

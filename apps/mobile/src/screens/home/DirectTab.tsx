@@ -1,5 +1,6 @@
 import { AppBar, EmptyState, OptionRow } from '../../components';
 import { useAppNavigation } from '../../navigation/params';
+import { SearchButton } from '../search/SearchButton';
 import { ChatList } from './ChatList';
 
 export function DirectTab() {
@@ -7,7 +8,9 @@ export function DirectTab() {
   const start = () => navigation.navigate('NewDirect');
   return (
     <>
-      <AppBar home title="Direct" />
+      <AppBar home title="Direct">
+        <SearchButton />
+      </AppBar>
       <ChatList
         kind="direct"
         add={{ label: 'New message', onPress: start }}

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { AppBar, EmptyState, OptionRow, Sheet } from '../../components';
 import { useAppNavigation } from '../../navigation/params';
+import { SearchButton } from '../search/SearchButton';
 import { ChatList } from './ChatList';
 
 export function GroupsTab() {
@@ -24,7 +25,9 @@ export function GroupsTab() {
   );
   return (
     <>
-      <AppBar home title="Groups" />
+      <AppBar home title="Groups">
+        <SearchButton />
+      </AppBar>
       <ChatList
         kind="group"
         add={{ label: 'Add a group', onPress: () => setAdding(true) }}

@@ -1,12 +1,11 @@
-import { endpoints, type AttachmentKind, type SharedLink } from '@pgc/shared';
+import { endpoints, matchTerms, termsOf, type AttachmentKind, type SharedLink } from '@pgc/shared';
 import { referrerOf } from '../../attachments/referrers';
+import { searchableFile } from '../../client/search-device';
 import { useConnection, usePagedEndpoint } from '../../store';
 import { useHeldFiles } from '../../store/files';
 
 export const referrerIn = (conversationId: string, item: Omit<SharedLink, 'link'>) =>
   referrerOf.message({ ...item, id: item.message_id, conversation_id: conversationId });
-
-const fold = (text: string) => text.normalize('NFKD').replace(/\p{M}/gu, '').toLowerCase();
 
 /** A chat's photos or documents. Without the server, they are those that the device holds. */
 export function useSharedFiles(
@@ -19,7 +18,7 @@ export function useSharedFiles(
     ({ conversation_id: conversationId, attachment }) =>
       conversationId === id &&
       attachment.kind === kind &&
-      fold(attachment.name).includes(fold(q ?? '')),
+      (!q || matchTerms(termsOf(q), { files: [searchableFile(attachment)] })),
   );
   const items = (held ?? list.items).map((one) => ({
     ...one,

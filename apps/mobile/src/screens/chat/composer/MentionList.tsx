@@ -1,4 +1,4 @@
-import { endpoints, type Person } from '@pgc/shared';
+import { endpoints, matchesName, type Person } from '@pgc/shared';
 import { ScrollView } from 'react-native';
 import { PersonRow } from '../../../components';
 import { keepsFocus } from '../../../native/desktop-input';
@@ -20,8 +20,7 @@ export function MentionList({ groupId, typed, onChoose }: MentionListProps) {
   const search = members.hasMore && typed ? { params, query: { q: typed } } : null;
   const found = usePagedEndpoint(endpoints.listMembers, search);
   const matches = (found.status === 'ready' ? found : members).items.filter(
-    ({ id, display_name: name }) =>
-      id !== userId && name.toLowerCase().includes(typed.toLowerCase()),
+    ({ id, display_name: name }) => id !== userId && matchesName(name, typed),
   );
 
   if (matches.length === 0) return null;

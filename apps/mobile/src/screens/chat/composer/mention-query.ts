@@ -1,4 +1,4 @@
-import { limits } from '@pgc/shared';
+import { limits, mentionStarts } from '@pgc/shared';
 
 export interface MentionQuery {
   /** Where the `@` stands. */
@@ -11,7 +11,7 @@ export interface MentionQuery {
 export function mentionQueryAt(text: string, caret: number): MentionQuery | null {
   const before = text.slice(0, caret);
   const start = before.lastIndexOf('@');
-  if (start < 0 || /[\w./]/.test(before.charAt(start - 1))) return null;
+  if (!mentionStarts(before).includes(start)) return null;
   const typed = before.slice(start + 1);
   return typed.length > limits.displayName || /\s/.test(typed) ? null : { start, typed };
 }
