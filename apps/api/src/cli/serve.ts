@@ -12,7 +12,9 @@ export async function serve(settings: Settings): Promise<void> {
   const stopRequested = new Promise((resolve) =>
     process.on('SIGTERM', resolve).on('SIGINT', resolve),
   );
+  const decodersWarm = warmUpDecoders().catch((error: unknown) => console.error(reasonOf(error)));
   const server = await buildServer({ settings, jobs });
+  await decodersWarm;
   await server.listen();
   const { ctx } = server;
   // Some file systems cannot hold a socket.
@@ -28,7 +30,6 @@ export async function serve(settings: Settings): Promise<void> {
   checkMail(settings).then(console.log, (error: unknown) =>
     console.error(`No mail can be sent. ${reasonOf(error)}`),
   );
-  ctx.inBackground(warmUpDecoders());
 
   await stopRequested;
   await commands?.close();

@@ -2,7 +2,7 @@ import { writeFile } from 'node:fs/promises';
 import type { IncomingMessage } from 'node:http';
 import { join } from 'node:path';
 import type {} from '@fastify/multipart';
-import { limits, MB, SECOND, tooLarge, UploadFields } from '@pgc/shared';
+import { limits, MB, MINUTE, SECOND, tooLarge, UploadFields } from '@pgc/shared';
 import type { FastifyRequest } from 'fastify';
 import type { Context } from '../../context';
 import { requireDiskSpace } from '../../platform/disk/space';
@@ -14,6 +14,7 @@ export type ReceivedUpload = UploadFields & { name: string; file: ScratchFile };
 
 const FORM_LIMITS = { fileSize: limits.uploadBytes + 1, fieldSize: 16_384, parts: 16 };
 const LINGER_MS = 10 * SECOND;
+const DECODING_WAIT_MS = 15 * MINUTE;
 
 /**
  * Closing a socket with unread data resets it, and the client then never sees why it was refused.
@@ -76,6 +77,9 @@ export async function receiveUpload(
     discardRest(request.raw);
     throw error;
   }
+
+  // From here the client waits for us, perhaps behind other photos, so its silence is no stall.
+  request.raw.setTimeout(DECODING_WAIT_MS);
 
   const [partName] = partNames;
   if (partName === undefined) throw invalid('Choose a file to upload', 'file');
