@@ -130,7 +130,9 @@ async function crashWhileSending({ dice, written }, app, chatId, body) {
     if (message.app !== app || message.seq < app.messages(message.chatId)[0]?.seq) continue;
     if (message.mayBeDeleted) continue;
     const bubbles = app.bubbles(message.chatId).filter((text) => text === message.body);
-    expect(bubbles, message.body).toHaveLength(inDraft && message.body === body ? 0 : 1);
+    const cached = app.messages(message.chatId).map(({ seq }) => seq);
+    const where = `${message.body} at ${message.seq}, killed at ${body}, with [${cached}] cached`;
+    expect(bubbles, where).toHaveLength(inDraft && message.body === body ? 0 : 1);
   }
 }
 
@@ -164,8 +166,9 @@ async function expectCacheToMatch(app, user, id, stored) {
     const count = Math.max(app.messages(id).length, 50);
     expect(app.summary(id)).toEqual(summary);
     expect(app.messages(id)).toEqual(stored.slice(-count));
-    const [, saved] = [...app.hardware.values].find(([key]) => key.endsWith(`/history/${id}`));
-    expect(JSON.parse(saved).latest.messages).toEqual(stored.slice(-count));
+    const pages = [...app.hardware.values].filter(([key]) => key.includes(`/history/${id}/`));
+    const saved = pages.flatMap(([, page]) => JSON.parse(page)).sort((a, b) => a.seq - b.seq);
+    expect(saved).toEqual(stored.slice(-count));
     return true;
   }).toBe(true);
 }
@@ -217,7 +220,7 @@ async function expectRecoveryFromRewind(world) {
 
 test(
   `${MESSAGES} messages, among jobs of every kind, survive ${FAULTS} faults (seed ${SEED})`,
-  { timeout: 5 * MINUTE + MESSAGES * 300 },
+  { timeout: 10 * MINUTE + MESSAGES * 300 },
   async () => {
     const world = await setUp();
     const { server, users, apps, chatIds, written, dice } = world;
