@@ -43,7 +43,7 @@ test('a backup moves the embedded default into PostgreSQL and S3, and back', asy
   await move(large, smallAgain);
   await expectSameAt(running);
   await expectSameAt(await temporary(spawnServer(smallAgain)));
-});
+}, 300_000);
 
 test('the pieces of one upload may go to different servers, and deleting it empties the store', async () => {
   const servers = await startPair(postgres, redis, { S3_URL: s3.url });

@@ -95,7 +95,10 @@ function lockOut(ctx: Context, { userId, email }: Account, changes: Partial<Acco
 export async function setDisabled(ctx: Context, typed: string, isDisabled: boolean): Promise<void> {
   const { email } = await describeAccount(ctx, typed);
   const account = await findAccount(ctx.db, email);
-  if (!account) throw new SetupError(`${email} is only an unverified sign-up. "delete" removes it, and "reset-link" lets it in.`);
+  if (!account)
+    throw new SetupError(
+      `${email} is only an unverified sign-up. "delete" removes it, and "reset-link" lets it in.`,
+    );
   if (isDisabled) await lockOut(ctx, account);
   else
     await ctx.db

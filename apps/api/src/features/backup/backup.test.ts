@@ -90,6 +90,8 @@ test('a backup holds the moment of its start, whatever is sent and deleted meanw
   const pdf = makePdf({ size: MB });
   const file = await ann.upload(pdf, 'tickets.pdf');
   const sent = await ann.say('Tickets', { attachment_ids: [file.id] });
+  const hitsOf = async (user) => (await download(user, '/search?q=tickets')).items;
+  await expect.poll(() => hitsOf(ann)).toHaveLength(1);
   const before = { history: await ann.history(), keys: await blobKeys(source) };
 
   const parts = backUp(source.ctx);
@@ -108,6 +110,7 @@ test('a backup holds the moment of its start, whatever is sent and deleted meanw
   const returned = await inChat(clientOf(restored.url, ann.token), chatId);
   expect({ history: await returned.history(), keys: await blobKeys(restored) }).toEqual(before);
   expect(pdf.equals(await download(returned, file.url))).toBe(true);
+  expect(await hitsOf(returned)).toHaveLength(1);
 });
 
 test('missing and cut files fail a backup and a restore by name, unless they are allowed', async () => {
