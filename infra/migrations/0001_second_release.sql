@@ -53,6 +53,20 @@ CREATE TABLE "jobs" (
 	CONSTRAINT "jobs_key" UNIQUE("name","key")
 );
 --> statement-breakpoint
+CREATE TABLE "notification_cursors" (
+	"conversation_id" uuid PRIMARY KEY NOT NULL,
+	"stamp" bigint NOT NULL,
+	"start_seq" bigint DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "unread_mail_states" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"reached_through" timestamp (3) with time zone,
+	"mailed_at" timestamp (3) with time zone,
+	"unsubscribe_token" uuid DEFAULT gen_random_uuid() NOT NULL,
+	CONSTRAINT "unread_mail_token" UNIQUE("unsubscribe_token")
+);
+--> statement-breakpoint
 CREATE TABLE "file_passages" (
 	"file_id" uuid NOT NULL,
 	"passage" smallint NOT NULL,
@@ -87,9 +101,12 @@ CREATE TABLE "search_segments" (
 ALTER TABLE "message_links" ALTER COLUMN "pending" SET DEFAULT false;--> statement-breakpoint
 ALTER TABLE "accounts" ADD COLUMN "disabled_at" timestamp (3) with time zone;--> statement-breakpoint
 ALTER TABLE "accounts" ADD COLUMN "last_active_at" timestamp (3) with time zone;--> statement-breakpoint
+ALTER TABLE "devices" ADD COLUMN "sends_receipts" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "notification_prefs" ADD COLUMN "unread_mail" boolean DEFAULT true NOT NULL;--> statement-breakpoint
 ALTER TABLE "pending_sign_ups" ADD COLUMN "invite_code" text;--> statement-breakpoint
 ALTER TABLE "sessions" ADD COLUMN "last_used_at" timestamp (3) with time zone DEFAULT now() NOT NULL;--> statement-breakpoint
 ALTER TABLE "activity" ADD COLUMN "seen" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "activity" ADD COLUMN "dispatched" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "album_photos" ADD COLUMN "sender_id" uuid;--> statement-breakpoint
 ALTER TABLE "plans" ADD COLUMN "time_zone" text;--> statement-breakpoint
 ALTER TABLE "plans" ADD COLUMN "revision" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
@@ -104,6 +121,8 @@ ALTER TABLE "messages" ADD COLUMN "forwarded" boolean DEFAULT false NOT NULL;-->
 ALTER TABLE "messages" ADD COLUMN "edited_at" timestamp (3) with time zone;--> statement-breakpoint
 ALTER TABLE "client_ids" ADD CONSTRAINT "client_ids_user_id_accounts_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."accounts"("user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "epoch_stamps" ADD CONSTRAINT "epoch_stamps_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notification_cursors" ADD CONSTRAINT "notification_cursors_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "unread_mail_states" ADD CONSTRAINT "unread_mail_states_user_id_accounts_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."accounts"("user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "file_passages" ADD CONSTRAINT "file_passages_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "search_cursors" ADD CONSTRAINT "search_cursors_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "search_entries" ADD CONSTRAINT "search_entries_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -115,6 +134,7 @@ CREATE INDEX "search_entries_keys" ON "search_entries" USING gin ("keys") WITH (
 ALTER TABLE "album_photos" ADD CONSTRAINT "album_photos_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_invite_id_invites_id_fk" FOREIGN KEY ("invite_id") REFERENCES "public"."invites"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "activity_unseen" ON "activity" USING btree ("user_id") WHERE not seen;--> statement-breakpoint
+CREATE INDEX "activity_undispatched" ON "activity" USING btree ("created_at") WHERE not seen and not dispatched;--> statement-breakpoint
 CREATE INDEX "memberships_invite_id_index" ON "memberships" USING btree ("invite_id");--> statement-breakpoint
 UPDATE "activity" SET "seen" = true;
 --> statement-breakpoint
@@ -125,4 +145,5 @@ SELECT 'link-cards', "message_id", jsonb_build_object('messageId', "message_id")
 FROM "message_links" WHERE "pending";--> statement-breakpoint
 INSERT INTO "jobs" ("name", "key", "payload", "run_at", "created_at")
 SELECT 'add-preview', "id", jsonb_build_object('fileId', "id"), "created_at", now()
-FROM "files" WHERE "kind" = 'document' AND "mime" <> 'application/pdf';
+FROM "files" WHERE "kind" = 'document' AND "mime" <> 'application/pdf';--> statement-breakpoint
+INSERT INTO "notification_cursors" ("conversation_id", "stamp", "start_seq") SELECT "id", "stamp", "stamp" FROM "conversations";

@@ -10,6 +10,8 @@ import { eraseBlobs } from './features/media/loose-blobs';
 import { sweepFiles } from './features/media/sweep';
 import { fetchLinkCards } from './features/messages/link-cards';
 import { expireStories } from './features/moments/expire-stories';
+import { notify } from './features/notifications/notify';
+import { mailUnread } from './features/notifications/unread-mail';
 import { indexDocuments } from './features/search/index-documents';
 import { indexMessages } from './features/search/index-messages';
 
@@ -18,6 +20,8 @@ export const jobs: Job<unknown>[] = [
   sendMail,
   mailVerificationLink,
   mailResetLink,
+  notify,
+  mailUnread,
   fetchLinkCards,
   eraseBlobs,
   expireProbeAccount,

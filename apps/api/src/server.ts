@@ -3,6 +3,7 @@ import { createSignUpLink, needsFirstInvite } from './features/accounts/sign-up-
 import { beginEpoch } from './features/conversations/epochs';
 import type { Job } from './features/job';
 import { importUnsentMail } from './features/mail/import-unsent-mail';
+import { queueNotify } from './features/notifications/notify';
 import { createApp } from './http/create-app';
 import { createRouter } from './http/router';
 import { openContext, type ContextOptions } from './open-context';
@@ -21,6 +22,8 @@ async function assemble(options: ServerOptions, closers: Closers) {
   const { ctx, finishBackgroundWork } = await openContext(options, closers);
   await importUnsentMail(ctx);
   await beginEpoch(ctx.db);
+  // The last run may have ended between storing a message and notifying of it.
+  await queueNotify(ctx);
   const app = closers.use(await createApp(ctx, options.browserBuildDir ?? browserBuildDir));
   const router = createRouter(app);
   for (const addRoutes of routes) await addRoutes(router, ctx);

@@ -65,8 +65,9 @@ export function clientOf(url: string, token?: string) {
 }
 
 export async function parseMail(source: Buffer) {
-  const { to, subject, text } = await PostalMime.parse(source);
-  return { to: to[0].address, subject, text, token: text.match(/token=([\w-]+)/)?.[1] };
+  const { to, subject, text, headers } = await PostalMime.parse(source);
+  const header = (name: string) => headers.find(({ key }) => key === name)?.value;
+  return { to: to[0].address, subject, text, header, token: text.match(/token=([\w-]+)/)?.[1] };
 }
 
 export function signUpForm(name = 'Someone') {

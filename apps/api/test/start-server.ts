@@ -21,7 +21,8 @@ export async function startServer(
   };
 
   async function listen() {
-    const settings = readSettings(place.env);
+    // Tests that move the clock on would otherwise find unread mail among the mail they expect.
+    const settings = readSettings({ UNREAD_MAIL_SECONDS: '0', ...place.env });
     const built = await buildServer({ settings, clock, jobs: oneOffJobs, print() {}, ...options });
     await built.listen();
     return built;

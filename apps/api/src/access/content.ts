@@ -1,4 +1,4 @@
-import { and, desc, eq, gte, inArray, isNull, or } from 'drizzle-orm';
+import { and, desc, eq, gte, inArray, isNull, or, type Placeholder } from 'drizzle-orm';
 import type { Db } from '../db/database';
 import {
   albums,
@@ -30,7 +30,7 @@ export interface ItemAccess {
   member: Membership;
 }
 
-export const isUnexpired = (now: Date) => or(isNull(posts.expiresAt), gte(posts.expiresAt, now));
+export const isUnexpired = (now: Date | Placeholder) => or(isNull(posts.expiresAt), gte(posts.expiresAt, now));
 
 export async function requireItem(db: Db, userId: string, { kind, id, part }: Item, now: Date) {
   const table = tables[kind];

@@ -195,6 +195,9 @@ const table = {
   listActivity: [ANYONE, afterNews],
   countUnseenActivity: [ANYONE, none],
   markActivitySeen: [ANYONE, only({ through: PLAN.starts_at })],
+  listNotifications: [ANYONE, afterNews],
+  markNotificationsRead: [ANYONE, ({ group }) => ({ body: { kind: 'post', id: group.id } })],
+  unregisterDevice: [ANYONE, none],
   getNotificationPrefs: [ANYONE, none],
   updateNotificationPrefs: [ANYONE, only({ polls: false })],
   muteGroup: [MEMBERS, onGroup({ muted: true })],
@@ -230,6 +233,17 @@ const everything = {
     async ({ make }, _, client) =>
       client.request('GET', (await make.albumPhoto()).photo.thumbnail_url),
   ],
+  'GET /media/:id/tile': [
+    MEMBERS,
+    async ({ make }, _, client) => client.request('GET', (await make.albumPhoto()).photo.tile_url),
+  ],
+  'frame checksum.get': [
+    ANYONE,
+    overSocket((socket) => {
+      socket.send({ type: 'checksum.get' });
+      return socket.next('checksum');
+    }),
+  ],
   'frame ping': [ANYONE, ping],
   'frame message.send': [
     MEMBERS,
@@ -250,7 +264,7 @@ test('the table holds every route and frame that needs a session', async () => {
   expect(Object.keys(everything).sort()).toEqual([...guarded, ...frames].sort());
   for (const { path } of routes.filter(({ isPublic }) => isPublic)) {
     expect(path).toMatch(
-      /^\/(auth\/(signup|signin|verify|reset)\b|invites\/inspect$|health$|server$)/,
+      /^\/(auth\/(signup|signin|verify|reset)\b|invites\/inspect$|unsubscribe$|health$|server$)/,
     );
   }
 });
@@ -282,6 +296,7 @@ test("a group's events reach its members' sockets and nobody else's", async () =
   await dan.call('addReaction', { params: { id, emoji: '👍' } });
   await dan.call('deleteMessage', at({ id }));
 
+  await Promise.all(sockets.slice(ROLES.indexOf('member')).map((one) => one.next('notification')));
   const heard = await Promise.all(
     sockets.map(async (socket) => {
       await received(socket, 'pong');

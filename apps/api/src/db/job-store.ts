@@ -1,4 +1,4 @@
-import { and, eq, gt, inArray, isNull, lte, or, sql } from 'drizzle-orm';
+import { and, eq, gt, inArray, isNull, lte, or, sql, type SQLWrapper } from 'drizzle-orm';
 import type { JobStore } from '../platform/jobs/job-store';
 import type { Db } from './database';
 import { jobs } from './schema';
@@ -20,6 +20,26 @@ export async function insertJob(db: Db, job: typeof jobs.$inferInsert): Promise<
       target: [jobs.name, jobs.key],
       set: { payload, createdAt, runAt, attempts: 0 },
     });
+}
+
+/**
+ * Makes sure that a job waits for each of the `keys`, a query of one column, with its key as its
+ * payload. One that waits already keeps its time and is not written again.
+ */
+export async function insertMissingJobs(
+  db: Db,
+  keys: SQLWrapper,
+  { name, runAt, createdAt }: Pick<typeof jobs.$inferInsert, 'name' | 'runAt' | 'createdAt'>,
+): Promise<void> {
+  await db.execute(sql`
+    insert into ${jobs} (name, key, payload, run_at, created_at)
+    select ${name}, key, to_jsonb(key), ${runAt.toISOString()}, ${createdAt.toISOString()}
+    from (
+      select key::text from ${keys} as wanted(key)
+      except select key from ${jobs} where name = ${name} and locked_until is null) as missing
+    on conflict (name, key) do update
+    set run_at = least(excluded.run_at, case when jobs.attempts = 0 then jobs.run_at end),
+      created_at = excluded.created_at, attempts = 0`);
 }
 
 export const createJobStore = (db: Db): JobStore => ({

@@ -4,9 +4,13 @@ import {
   getPreferences,
   muteGroup,
   registerDevice,
+  unregisterDevice,
   updatePreferences,
 } from '../features/notifications/preferences';
+import { listNotifications } from '../features/notifications/receipts';
+import { markEntriesRead } from '../features/notifications/unread-entries';
 import type { Routes } from '../http/router';
+import { unsubscribeRoutes } from './unsubscribe';
 
 export const notificationRoutes: Routes = (router, ctx) => {
   router.serve(endpoints.listActivity, ({ caller, query }) =>
@@ -18,6 +22,8 @@ export const notificationRoutes: Routes = (router, ctx) => {
   router.serve(endpoints.markActivitySeen, ({ caller, body }) =>
     markActivitySeen(ctx, caller.userId, body.through),
   );
+  router.serve(endpoints.listNotifications, ({ caller }) => listNotifications(ctx, caller));
+  router.serve(endpoints.markNotificationsRead, ({ caller, body }) => markEntriesRead(ctx, caller.userId, body));
   router.serve(endpoints.getNotificationPrefs, ({ caller }) => getPreferences(ctx, caller.userId));
   router.serve(endpoints.updateNotificationPrefs, ({ caller, body }) =>
     updatePreferences(ctx, caller.userId, body),
@@ -26,4 +32,6 @@ export const notificationRoutes: Routes = (router, ctx) => {
     muteGroup(ctx, caller.userId, params.id, body.muted),
   );
   router.serve(endpoints.registerDevice, ({ caller, body }) => registerDevice(ctx, caller, body));
+  router.serve(endpoints.unregisterDevice, ({ caller }) => unregisterDevice(ctx, caller));
+  return unsubscribeRoutes(router, ctx);
 };

@@ -3,6 +3,7 @@ import { MB, type ServerFrame } from '@pgc/shared';
 import type { WebSocket } from 'ws';
 import type { Caller } from '../context';
 import { encodeFrames } from './encode-frames';
+import { ReceiptProbe, type ReceiptOptions } from './receipt-probe';
 
 /** A reader further behind than this is dropped, and catches up from the database instead. */
 const LARGEST_BACKLOG = 8 * MB;
@@ -26,6 +27,7 @@ function flushSome(): void {
 
 /** The writing side of one signed-in socket. */
 export class Connection {
+  readonly receipts: ReceiptProbe;
   private answeredPing = true;
   private unwritten: Buffer[] = [];
 
@@ -33,7 +35,9 @@ export class Connection {
     readonly caller: Caller,
     readonly socket: WebSocket,
     private readonly stream: Writable,
+    receiptOptions: ReceiptOptions,
   ) {
+    this.receipts = new ReceiptProbe(socket, (data) => this.flushWithPing(data), receiptOptions);
     socket.on('pong', () => (this.answeredPing = true));
     socket.on('ping', () => this.dropIfBehind());
   }
@@ -66,6 +70,13 @@ export class Connection {
   close({ code, reason }: Closing): void {
     this.flush();
     this.socket.close(code, reason);
+  }
+
+  private flushWithPing(data: string): void {
+    this.stream.cork();
+    this.flush();
+    this.socket.ping(data);
+    this.stream.uncork();
   }
 
   private dropIfBehind(): void {

@@ -47,6 +47,10 @@ export class Hub {
         return deliver(this.byUser, event.userIds, event.frames);
       case 'to-sessions':
         return deliver(this.bySession, event.sessionIds, event.frames);
+      case 'receipts-wanted':
+        return event.sessionIds
+          .flatMap((sessionId) => this.bySession.get(sessionId) ?? [])
+          .forEach(({ receipts }) => receipts.request(event.through));
       case 'sessions-ended':
         return this.endSessions(event.sessionIds);
       case 'interrupted':

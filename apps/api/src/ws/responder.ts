@@ -1,7 +1,8 @@
 import type { ServerFrame } from '@pgc/shared';
-import type { Context } from '../context';
+import type { Caller, Context } from '../context';
 import { checksumOfChatList } from '../features/conversations/sync';
 import type { SendQueue } from '../features/messages/send/send-queue';
+import { recordReceipt } from '../features/notifications/receipts';
 import { ApiError, unavailable } from '../platform/errors';
 import type { Connection } from './connection';
 import { createFrameAllowance } from './frame-allowance';
@@ -30,7 +31,7 @@ export class Responder {
     socket.on('message', (bytes: Buffer) => {
       if (this.stopped || socket.readyState !== socket.OPEN) return;
       if (++unanswered === MOST_UNANSWERED) socket.pause();
-      const work = this.answer(caller.userId, readFrame(bytes.toString())).then((answer) => {
+      const work = this.answer(caller, readFrame(bytes.toString())).then((answer) => {
         this.answering.delete(work);
         connection.send(answer);
         if (unanswered-- === MOST_UNANSWERED) socket.resume();
@@ -45,11 +46,16 @@ export class Responder {
     await Promise.all(this.answering);
   }
 
-  private async answer(senderId: string, { frame, clientId }: ReadFrame): Promise<ServerFrame> {
+  private async answer(caller: Caller, { frame, clientId }: ReadFrame): Promise<ServerFrame> {
+    const { userId: senderId, sessionId } = caller;
     try {
       this.countFrame(senderId);
       if (frame instanceof ApiError) throw frame;
-      if (frame.type === 'ping') return { type: 'pong' };
+      if (frame.type === 'ping') {
+        if (frame.notified_through)
+          recordReceipt(this.ctx, { sessionId, through: Date.parse(frame.notified_through) });
+        return { type: 'pong' };
+      }
       if (frame.type === 'checksum.get') {
         return { type: 'checksum', checksum: await checksumOfChatList(this.ctx, senderId) };
       }

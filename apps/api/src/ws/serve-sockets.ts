@@ -3,6 +3,8 @@ import { SECOND, SOCKET_PATH, SOCKET_PROTOCOL } from '@pgc/shared';
 import type { FastifyInstance } from 'fastify';
 import type { Context } from '../context';
 import type { SendQueue } from '../features/messages/send/send-queue';
+import { recordReceipt } from '../features/notifications/receipts';
+import { recordReturn } from '../features/notifications/unread-mail';
 import { rateLimited } from '../platform/ratelimit/rate-limiter';
 import { closings, Connection } from './connection';
 import { HEARTBEAT_MS, startHeartbeat } from './heartbeat';
@@ -10,6 +12,8 @@ import { Hub } from './hub';
 import { Responder } from './responder';
 
 const SOCKETS_PER_USER = 100;
+/** A busy socket is asked for a receipt this often within the wait for unread mail. */
+const RECEIPTS_PER_WAIT = 60;
 
 const options = {
   // The longest message takes 48 KB with every character escaped.
@@ -50,7 +54,12 @@ export async function serveSockets(app: FastifyInstance, ctx: Context, sends: Se
       },
     },
     (socket, request) => {
-      const connection = new Connection(request.caller, socket, request.socket);
+      const { userId, sessionId } = request.caller;
+      const connection = new Connection(request.caller, socket, request.socket, {
+        pauseMs: ctx.settings.unreadMailMs / RECEIPTS_PER_WAIT,
+        onReceipt: (through) => recordReceipt(ctx, { sessionId, through }),
+      });
+      recordReturn(ctx, userId);
       hub.add(connection);
       responder.listenTo(connection);
     },

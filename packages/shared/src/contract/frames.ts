@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { ChangeEvent } from './changes';
 import { ErrorDetail } from './endpoint';
-import { id } from './fields';
+import { id, instant } from './fields';
 import { Message, MessageAck, MessageForm, Reaction } from './messages';
 import { NotificationPayload } from './notifications';
 
@@ -16,9 +16,15 @@ export const SendFrame = MessageForm.safeExtend({
 });
 export type SendFrame = z.infer<typeof SendFrame>;
 
+const PingFrame = z.object({
+  type: z.literal('ping'),
+  /** The `created_at` of the notification that the device has just received. */
+  notified_through: instant.optional(),
+});
+
 export const ClientFrame = z.discriminatedUnion(
   'type',
-  [SendFrame, z.object({ type: z.literal('ping') }), z.object({ type: z.literal('checksum.get') })],
+  [SendFrame, PingFrame, z.object({ type: z.literal('checksum.get') })],
   'Unknown frame type',
 );
 export type ClientFrame = z.infer<typeof ClientFrame>;

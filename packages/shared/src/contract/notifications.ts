@@ -10,6 +10,8 @@ export const Target = z.discriminatedUnion('kind', [
     conversation_id: id,
     group_id: id.nullable(),
     seq: z.int(),
+    /** In a notification, whether the message mentions its reader. */
+    mention: z.boolean().optional(),
   }),
   z.object({ kind: z.enum(['post', 'plan', 'poll']), group_id: id, id }),
   z.object({ kind: z.enum(['join_requests', 'group']), group_id: id }),
@@ -25,8 +27,14 @@ export const NotificationPayload = z.object({
   title: z.string(),
   body: z.string(),
   target: Target,
+  created_at: instant,
+  /** In `GET /notifications`, how many messages wait in this one's chat, up to 100. */
+  count: z.int().optional(),
 });
 export type NotificationPayload = z.infer<typeof NotificationPayload>;
+
+/** Nothing older is notified. */
+export const NOTIFICATION_DAYS = 30;
 
 const switches = z.object({
   enabled: z.boolean(),
@@ -35,9 +43,14 @@ const switches = z.object({
   moments: z.boolean(),
   plans: z.boolean(),
   polls: z.boolean(),
+  unread_mail: z.boolean(),
 });
 
-export const NotificationPrefs = switches.extend({ muted_group_ids: z.array(id) });
+export const NotificationPrefs = switches.extend({
+  muted_group_ids: z.array(id),
+  /** False when the host has set no SMTP server, or has turned unread mail off. */
+  unread_mail_offered: z.boolean(),
+});
 export type NotificationPrefs = z.infer<typeof NotificationPrefs>;
 
 export const ActivityKind = z.enum([
@@ -94,6 +107,22 @@ export const notificationEndpoints = {
     summary: 'Mark the Activity entries made up to a time as seen',
     body: z.object({ through: instant }),
   },
+  listNotifications: {
+    method: 'GET',
+    path: '/notifications',
+    summary: 'What the caller should be told of and has not read, newest first',
+    response: z.object({
+      items: z.array(NotificationPayload),
+      /** How many messages and other things the items stand for. */
+      count: z.int(),
+    }),
+  },
+  markNotificationsRead: {
+    method: 'PUT',
+    path: '/notifications/read',
+    summary: "Mark as read the notifications about an item, or about a group's items of one kind",
+    body: z.object({ kind: z.enum(['post', 'plan', 'poll', 'join_requests', 'group']), id }),
+  },
   getNotificationPrefs: {
     method: 'GET',
     path: '/me/notifications',
@@ -123,6 +152,13 @@ export const notificationEndpoints = {
     body: z.object({
       push_token: requiredText('The push token', 500),
       platform: requiredText('The platform', 40),
+      /** The device reports each notification itself, so the socket's own pong does not count. */
+      sends_receipts: z.boolean().optional(),
     }),
+  },
+  unregisterDevice: {
+    method: 'DELETE',
+    path: '/me/device',
+    summary: "Stop notifications on this session's socket",
   },
 } as const satisfies Endpoints;

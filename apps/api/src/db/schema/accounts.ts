@@ -98,6 +98,7 @@ export const devices = pgTable(
     userId: accountReference(),
     pushToken: text().notNull(),
     platform: text().notNull(),
+    sendsReceipts: boolean().notNull().default(false),
   },
   (table) => [index().on(table.userId)],
 );
@@ -113,6 +114,7 @@ export const notificationPrefs = pgTable('notification_prefs', {
   moments: onByDefault(),
   plans: onByDefault(),
   polls: onByDefault(),
+  unreadMail: onByDefault(),
 });
 
 export const blocks = pgTable(

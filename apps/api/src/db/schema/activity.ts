@@ -14,7 +14,8 @@ export const activity = pgTable(
     id: primaryId(),
     userId: accountReference(),
     actorId: accountReference(),
-    kind: text().$type<ActivityKind>().notNull(),
+    /** A `post` is notified, but not listed in Activity. */
+    kind: text().$type<ActivityKind | 'post'>().notNull(),
     groupId: groupReference(),
     messageId: messageReference(),
     postId: postReference(),
@@ -22,6 +23,8 @@ export const activity = pgTable(
     planId: planReference(),
     pollId: pollReference(),
     seen: boolean().notNull().default(false),
+    /** Whether the `notify` job has dealt with it. */
+    dispatched: boolean().notNull().default(false),
     createdAt: instant().notNull(),
   },
   (table) => [
@@ -29,6 +32,9 @@ export const activity = pgTable(
     index('activity_unseen')
       .on(table.userId)
       .where(sql`not seen`),
+    index('activity_undispatched')
+      .on(table.createdAt)
+      .where(sql`not seen and not dispatched`),
     ...[
       table.groupId,
       table.messageId,

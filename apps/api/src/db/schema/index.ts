@@ -9,4 +9,5 @@ export * from './groups';
 export * from './jobs';
 export * from './links';
 export * from './messages';
+export * from './notifications';
 export * from './search';

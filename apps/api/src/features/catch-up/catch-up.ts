@@ -47,7 +47,7 @@ const selectPosition = preparedOnce((db) =>
       hasAfter: isLogged('after'),
       hasSeen: isLogged('seen'),
       newestActivityId: sql<string | null>`(
-        select entry.id from ${activity} entry where entry.user_id = ${userId}
+        select entry.id from ${activity} entry where entry.user_id = ${userId} and entry.kind <> 'post'
         order by entry.created_at desc, entry.id desc limit 1)`,
     })
     .from(users)

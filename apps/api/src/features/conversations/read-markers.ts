@@ -6,6 +6,7 @@ import { conversations, readMarkers } from '../../db/schema';
 import { announce } from '../../platform/bus/announce';
 import { ApiError } from '../../platform/errors';
 import type { BodyOf } from '../inputs';
+import { recordReturn } from '../notifications/unread-mail';
 import { findEpoch } from './epochs';
 
 /** Returns whether the marker moved; it never moves back. */
@@ -41,6 +42,7 @@ export async function markRead(
   const { stamp } = await requireParticipant(ctx.db, userId, conversationId);
   if (epoch && epoch !== (await findEpoch(ctx.db, epoch)).currentId)
     throw new ApiError(409, 'epoch_ended', 'The server has restarted. Catch up, then try again.');
+  recordReturn(ctx, userId);
   // A marker beyond the end would hide messages that are yet to come.
   const readSeq = Math.min(seq, stamp);
   if (await advanceMarker(ctx.db, conversationId, userId, readSeq))

@@ -1,14 +1,11 @@
 import type { Context } from '../../context';
-import { excerpt } from '../activity/excerpt';
 import type { GroupChange } from './change-group';
-import { notifyGroup } from './notify-group';
 import { recordGroupActivity } from './record-activity';
 
 interface AnnouncedItem {
   kind: 'plan' | 'poll';
   id: string;
   actorId: string;
-  heading: string;
   edited?: boolean;
 }
 
@@ -18,19 +15,12 @@ export async function announceItem(
   change: GroupChange,
   item: AnnouncedItem,
 ): Promise<void> {
-  const { kind, id, actorId, heading, edited } = item;
+  const { kind, id, actorId, edited } = item;
   const reference = kind === 'plan' ? { planId: id } : { pollId: id };
   change.itemChanged({ kind, id });
   await recordGroupActivity(ctx, change, {
     kind: edited ? 'plan_changed' : kind,
     actorId,
     ...reference,
-  });
-  notifyGroup(ctx, change, {
-    id,
-    type: `${kind}s`,
-    actorId,
-    action: `${edited ? 'changed' : 'added'} a ${kind}: ${excerpt(heading)}`,
-    target: { kind, group_id: change.groupId, id },
   });
 }

@@ -3,15 +3,16 @@ import { isActive } from '../../access/groups';
 import type { Context } from '../../context';
 import { memberships } from '../../db/schema';
 import { announceActivity, insertActivity, type ActivityEntry } from '../activity/record';
+import { notifySoon } from '../notifications/notify';
 import type { GroupChange } from './change-group';
 
-/** Adds to the Activity of the group's other members, or of those that `audience` picks. */
+/** Tells the group's other members, or those that `audience` picks, by Activity and notification. */
 export async function recordGroupActivity(
   ctx: Context,
   change: GroupChange,
   entry: Omit<ActivityEntry, 'userId' | 'groupId' | 'createdAt'>,
   audience?: SQL,
-): Promise<string[]> {
+): Promise<void> {
   const { tx, groupId, now } = change;
   const isOther = ne(memberships.userId, entry.actorId);
   const members = await tx
@@ -21,6 +22,7 @@ export async function recordGroupActivity(
   const entries = members.map(({ userId }) => ({ ...entry, userId, groupId, createdAt: now }));
   const { rows } = await tx.execute<{ user_id: string }>(insertActivity(JSON.stringify(entries)));
   const userIds = rows.map((row) => row.user_id);
-  change.afterCommit(() => announceActivity(ctx, userIds));
-  return userIds;
+  if (userIds.length === 0) return;
+  if (entry.kind !== 'post') change.afterCommit(() => announceActivity(ctx, userIds));
+  change.afterCommit(() => notifySoon(ctx));
 }

@@ -8,7 +8,6 @@ import { ApiError } from '../../platform/errors';
 import { changeGroup, type GroupChange } from '../groups/change-group';
 import { headCount } from '../groups/groups';
 import { addMembership } from '../groups/membership';
-import { notifyGroup } from '../groups/notify-group';
 import { recordGroupActivity } from '../groups/record-activity';
 import { addUses } from './code-uses';
 import { photoDataUrl } from './photo-data-url';
@@ -77,14 +76,7 @@ export async function previewInvite(ctx: Context, callerId: string, code: string
 
 async function alertAdmins(ctx: Context, change: GroupChange, actorId: string) {
   const admins = ne(memberships.role, 'member');
-  notifyGroup(ctx, change, {
-    id: `${change.groupId}:${actorId}`,
-    type: null,
-    actorId,
-    action: 'asked to join',
-    target: { kind: 'join_requests', group_id: change.groupId },
-    userIds: await recordGroupActivity(ctx, change, { kind: 'join_request', actorId }, admins),
-  });
+  await recordGroupActivity(ctx, change, { kind: 'join_request', actorId }, admins);
 }
 
 export async function joinGroup(ctx: Context, callerId: string, code: string) {

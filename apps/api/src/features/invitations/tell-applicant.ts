@@ -1,10 +1,8 @@
-import { requestAnswers } from '@pgc/shared';
-import { eq } from 'drizzle-orm';
+import type { requestAnswers } from '@pgc/shared';
 import type { Context } from '../../context';
-import { activity, groups } from '../../db/schema';
-import { single } from '../../db/single';
+import { activity } from '../../db/schema';
 import type { GroupChange } from '../groups/change-group';
-import { deliver, findDevicesOf } from '../notifications/listeners';
+import { notifySoon } from '../notifications/notify';
 
 export async function tellApplicant(
   ctx: Context,
@@ -15,15 +13,6 @@ export async function tellApplicant(
   const { tx, groupId, now } = change;
   // The applicant stands as the actor, since an outsider must not learn who the admins are.
   await tx.insert(activity).values({ userId, actorId: userId, kind, groupId, createdAt: now });
-  const group = single(await tx.select().from(groups).where(eq(groups.id, groupId)));
-  const devices = await findDevicesOf(tx, userId);
   change.invalidateFor([userId], ['activity']);
-  change.afterCommit(() => {
-    deliver(ctx, devices, {
-      id: `${groupId}:answer`,
-      title: group.name,
-      body: requestAnswers[kind],
-      target: { kind: 'group', group_id: groupId },
-    });
-  });
+  change.afterCommit(() => notifySoon(ctx));
 }

@@ -5,19 +5,11 @@ import { requireAuthorOrAdmin, requireMember } from '../../access/groups';
 import type { Context } from '../../context';
 import { createOnce } from '../../db/create-once';
 import { postPhotos, posts } from '../../db/schema';
-import { excerpt } from '../activity/excerpt';
 import { changeGroup, type GroupChange } from '../groups/change-group';
 import { changeItem } from '../groups/change-item';
-import { notifyGroup } from '../groups/notify-group';
+import { recordGroupActivity } from '../groups/record-activity';
 import type { BodyOf } from '../inputs';
 import { getPost } from './read-posts';
-
-function describePosting({ kind, text, photo_ids }: BodyOf<'createPost'>): string {
-  // A notification can outlast a story, so it does not quote one.
-  if (kind === 'story') return 'added a story';
-  if (text) return `posted: ${excerpt(text)}`;
-  return photo_ids.length === 1 ? 'posted a photo' : `posted ${photo_ids.length} photos`;
-}
 
 export async function createPost(
   ctx: Context,
@@ -48,13 +40,7 @@ export async function createPost(
       if (photos.length > 0) await tx.insert(postPhotos).values(photos);
 
       change.itemChanged({ kind: 'post', id });
-      notifyGroup(ctx, change, {
-        id,
-        type: 'moments',
-        actorId: callerId,
-        action: describePosting(form),
-        target: { kind: 'post', group_id: groupId, id },
-      });
+      await recordGroupActivity(ctx, change, { kind: 'post', actorId: callerId, postId: id });
     });
   });
   return getPost(ctx, callerId, postId);

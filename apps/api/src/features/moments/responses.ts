@@ -9,14 +9,13 @@ import { keyset } from '../../db/paging';
 import { activity, likes, memberships, postReplies, users } from '../../db/schema';
 import { notFound } from '../../platform/errors';
 import { groupBy } from '../../platform/group-by';
-import { excerpt } from '../activity/excerpt';
 import type { Chooser } from '../changes/latest-choice';
 import { announceChange, changeWithUpdate } from '../changes/record';
 import type { GroupChange } from '../groups/change-group';
 import { changeItem, recordChoice } from '../groups/change-item';
-import { notifyGroup } from '../groups/notify-group';
 import { recordGroupActivity } from '../groups/record-activity';
 import type { BodyOf } from '../inputs';
+import { notifySoon } from '../notifications/notify';
 import { personColumns, toPerson } from '../people/person';
 import { getPost } from './read-posts';
 
@@ -25,24 +24,10 @@ interface Response {
   actorId: string;
   postId: string;
   replyId?: string;
-  action: string;
 }
 
-async function tellAuthor(
-  ctx: Context,
-  change: GroupChange,
-  authorId: string,
-  { action, ...entry }: Response,
-) {
-  notifyGroup(ctx, change, {
-    id: entry.replyId ?? `${entry.postId}:${entry.actorId}`,
-    type: 'moments',
-    actorId: entry.actorId,
-    action,
-    target: { kind: 'post', group_id: change.groupId, id: entry.postId },
-    userIds: await recordGroupActivity(ctx, change, entry, eq(memberships.userId, authorId)),
-  });
-}
+const tellAuthor = (ctx: Context, change: GroupChange, authorId: string, entry: Response) =>
+  recordGroupActivity(ctx, change, entry, eq(memberships.userId, authorId));
 
 /** The count goes to everyone in the event itself, so a like sets off no requests. */
 async function announceLikes(
@@ -62,31 +47,29 @@ async function announceLikes(
   change.itemUpdated({ ...item, value });
 }
 
-async function addLike(tx: Db, userId: string, postId: string): Promise<boolean> {
-  const added = await tx.insert(likes).values({ postId, userId }).onConflictDoNothing().returning();
-  return added.length > 0;
+/** Resolves to whether it changed anything. */
+async function setLike(tx: Db, userId: string, postId: string, liked: boolean): Promise<boolean> {
+  const { rowCount } = liked
+    ? await tx.insert(likes).values({ postId, userId }).onConflictDoNothing()
+    : await tx.delete(likes).where(and(eq(likes.postId, postId), eq(likes.userId, userId)));
+  return rowCount === 1;
 }
 
-async function withdrawLike(change: GroupChange, userId: string, postId: string) {
-  await change.tx.delete(likes).where(and(eq(likes.postId, postId), eq(likes.userId, userId)));
-  const [entry] = await change.tx
-    .delete(activity)
-    .where(
-      and(eq(activity.postId, postId), eq(activity.actorId, userId), eq(activity.kind, 'like')),
-    )
-    .returning();
-  if (entry) change.invalidateFor([entry.userId], ['activity']);
+async function hasLikeEntry(tx: Db, userId: string, postId: string): Promise<boolean> {
+  const isEntry = and(eq(activity.postId, postId), eq(activity.actorId, userId), eq(activity.kind, 'like'));
+  return (await tx.$count(activity, isEntry)) > 0;
 }
 
 export async function likePost(ctx: Context, chooser: Chooser, postId: string, liked: boolean) {
   const { userId } = chooser;
   const post = { kind: 'post', id: postId } as const;
   const outcome = await recordChoice(ctx, chooser, post, async (change, { authorId }) => {
-    if (!liked) {
-      await withdrawLike(change, userId, postId);
-    } else if (await addLike(change.tx, userId, postId)) {
-      const action = 'liked your moment';
-      await tellAuthor(ctx, change, authorId, { kind: 'like', actorId: userId, postId, action });
+    if (await setLike(change.tx, userId, postId, liked)) {
+      // Only the first like makes an entry, which then shows for as long as a like stands.
+      if (await hasLikeEntry(change.tx, userId, postId)) change.invalidateFor([authorId], ['activity']);
+      else if (liked) await tellAuthor(ctx, change, authorId, { kind: 'like', actorId: userId, postId });
+      // The first may have been withdrawn before anyone was told.
+      if (liked) change.afterCommit(() => notifySoon(ctx));
     }
     await announceLikes(ctx, change, postId, userId, liked);
   });
@@ -151,7 +134,6 @@ export function createReply(
         actorId: callerId,
         postId,
         replyId: id,
-        action: `replied to your moment: ${excerpt(text)}`,
       });
     });
     const [reply] = await readReplies(tx, [replyId]);

@@ -14,9 +14,18 @@ afterAll(() => server.stop());
 /** Waits for the server's background work, so that an empty result really means none. */
 async function notified({ socket }) {
   await Promise.all(background.mock.calls.flat());
+  await server.ctx.jobs.drain();
   return (await received(socket, 'notification')).map((frame) => frame.notification);
 }
 const bodies = async (user) => (await notified(user)).map(({ body }) => body).sort();
+const missed = async (user) =>
+  (await user.call('listNotifications')).items.map(({ body }) => body).sort();
+
+/** The socket and the route must agree. */
+async function expectTold(user, expected: string[]) {
+  expect(await bodies(user)).toEqual(expected);
+  expect(await missed(user)).toEqual(expected);
+}
 
 async function withDevices() {
   const family = await newFamily(server);
@@ -53,8 +62,9 @@ test("only registered devices are notified, and never the sender's", async () =>
   });
   const unregistered = { socket: await clientOf(server.url, token).connect() };
   await doOneOfEach(family);
-  expect(await bodies(family.cat)).toEqual(Object.values(oneOfEach));
-  expect(await bodies(family.ann)).toEqual([]);
+  await expectTold(family.cat, Object.values(oneOfEach));
+  await expectTold(family.ann, []);
+  expect(await missed(family.ben)).toEqual(Object.values(oneOfEach));
   expect(await bodies(unregistered)).toEqual([]);
 });
 
@@ -62,7 +72,8 @@ test.each(Object.keys(oneOfEach))('turning off %s silences that type alone', asy
   const family = await withDevices();
   await family.cat.call('updateNotificationPrefs', { body: { [type]: false } });
   await doOneOfEach(family);
-  expect(await bodies(family.cat)).toEqual(
+  await expectTold(
+    family.cat,
     Object.values(oneOfEach).filter((body) => body !== oneOfEach[type]),
   );
 });
@@ -80,7 +91,7 @@ test.each([
   await silence(family);
   await family.ann.say('@Cat', { mention_ids: [family.cat.id] });
   await doOneOfEach(family);
-  expect(await bodies(family.cat)).toEqual([]);
+  await expectTold(family.cat, []);
   expect(await bodies(family.dan)).toEqual(expect.arrayContaining(Object.values(oneOfEach)));
 });
 
@@ -110,9 +121,10 @@ test('a burst loses neither a mention nor its last message', async () => {
   await Promise.all(
     countTo(60).map((n) => ann.say(`${n}`, { mention_ids: n === 30 ? [cat.id] : [] })),
   );
-  expect(await bodies(cat)).toEqual(['Ann: 30']);
+  await expectTold(cat, ['Ann: 30']);
   expect(await allPages(cat, 'listActivity')).toMatchObject([{ excerpt: '30' }]);
   expect((await notified(dan)).at(-1).body).toBe('Ann: 60');
+  expect(await dan.call('listNotifications')).toMatchObject({ items: [{ body: 'Ann: 60', count: 60 }], count: 60 });
 });
 
 test('likes and replies notify the author, and join requests the admins', async () => {
@@ -122,6 +134,60 @@ test('likes and replies notify the author, and join requests the admins', async 
   await dan.call('createReply', at(post, { text: 'Nice' }));
   await ann.call('updateGroup', { params, body: { join_mode: 'request' } });
   await (await quickUser(server, 'Eve')).call('joinGroup', { body: await invite() });
-  expect(await bodies(cat)).toEqual(['Dan liked your moment', 'Dan replied to your moment: Nice']);
-  expect(await bodies(ann)).toEqual(['Cat added a story', 'Eve asked to join']);
+  await expectTold(cat, ['Dan liked your moment', 'Dan replied to your moment: Nice']);
+  await expectTold(ann, ['Cat added a story', 'Eve asked to join']);
+});
+
+test('with Mentions off a mention is silent, and an edit notifies nobody', async () => {
+  const { ann, cat, dan } = await withDevices();
+  await cat.call('updateNotificationPrefs', { body: { mentions: false } });
+  const { message_id: id } = await ann.say('@Cat', { mention_ids: [cat.id] });
+  await expectTold(dan, ['Ann: @Cat']);
+  await ann.call('editMessage', at({ id }, { body: '@Cat and @Dan' }));
+  await expectTold(cat, []);
+  expect(await bodies(dan)).toEqual(['Ann: @Cat']);
+});
+
+test('like, unlike, like notifies once', async () => {
+  const { cat, dan, params } = await withDevices();
+  const post = await cat.call('createPost', { params, body: { kind: 'update', text: 'News' } });
+  const like = (liked) => dan.call('likePost', at(post, { liked }));
+  for (const liked of [true, false, true]) await like(liked);
+  await expectTold(cat, ['Dan liked your moment']);
+  await like(false);
+  expect(await missed(cat)).toEqual([]);
+  await like(true);
+  await expectTold(cat, ['Dan liked your moment']);
+});
+
+test('what was missed follows reading, deletion and settings as they are now', async () => {
+  const family = await withDevices();
+  const { ann, ben, cat, dan, group, chatId } = family;
+  const mention = await ann.say('@Ben', { mention_ids: [ben.id] });
+  await doOneOfEach(family);
+  await ann.erase(await ann.say('Regretted'));
+  expect((await ben.call('listNotifications')).count).toBe(5);
+  expect(await missed(ben)).toEqual([...Object.values(oneOfEach), 'Ann: @Ben'].sort());
+
+  await ben.call('markRead', at({ id: chatId }, { seq: mention.seq }));
+  await ben.call('markActivitySeen', { body: { through: server.clock.now().toISOString() } });
+  expect(await missed(ben)).toEqual([oneOfEach.moments, oneOfEach.messages]);
+  await ben.call('markRead', at({ id: chatId }, { seq: mention.seq + 1 }));
+  await ben.call('markNotificationsRead', { body: { kind: 'post', id: group.id } });
+  await cat.call('muteGroup', at(group, { muted: true }));
+  await dan.call('block', at(ann));
+  for (const user of [ben, cat, dan]) expect(await missed(user)).toEqual([]);
+});
+
+test.each([
+  [true, 'Your request to join was approved'],
+  [false, 'Your request to join was declined'],
+])('an answered request leaves the admins and waits for the applicant', async (approve, answer) => {
+  const { ann, ben, params, invite, seat } = await newFamily(server);
+  const eve = await quickUser(server, 'Eve');
+  await ann.call('updateGroup', { params, body: { join_mode: 'request' } });
+  await eve.call('joinGroup', { body: await invite() });
+  await ann.call('answerJoinRequest', { params: seat(eve), body: { approve } });
+  expect(await missed(ben)).toEqual([]);
+  expect(await missed(eve)).toEqual([answer]);
 });

@@ -8,17 +8,22 @@ import { announceToUsers } from '../changes/record';
 import type { BodyOf } from '../inputs';
 
 export async function getPreferences(
-  { db }: Context,
+  { db, settings }: Context,
   callerId: string,
 ): Promise<NotificationPrefs> {
-  const { userId, ...switches } = single(
+  const { userId, unreadMail, ...switches } = single(
     await db.select().from(notificationPrefs).where(eq(notificationPrefs.userId, callerId)),
   );
   const muted = await db
     .select({ groupId: memberships.groupId })
     .from(memberships)
     .where(and(eq(memberships.userId, userId), isActive, memberships.muted));
-  return { ...switches, muted_group_ids: muted.map(({ groupId }) => groupId) };
+  return {
+    ...switches,
+    unread_mail: unreadMail,
+    unread_mail_offered: settings.unreadMailMs > 0 && settings.smtpUrl !== undefined,
+    muted_group_ids: muted.map(({ groupId }) => groupId),
+  };
 }
 
 async function publishPreferences(ctx: Context, callerId: string) {
@@ -29,12 +34,13 @@ async function publishPreferences(ctx: Context, callerId: string) {
 export async function updatePreferences(
   ctx: Context,
   callerId: string,
-  switches: BodyOf<'updateNotificationPrefs'>,
+  form: BodyOf<'updateNotificationPrefs'>,
 ) {
-  if (Object.keys(switches).length > 0)
+  const { unread_mail: unreadMail, ...switches } = form;
+  if (Object.keys(form).length > 0)
     await ctx.db
       .update(notificationPrefs)
-      .set(switches)
+      .set({ ...switches, unreadMail })
       .where(eq(notificationPrefs.userId, callerId));
   return publishPreferences(ctx, callerId);
 }
@@ -46,7 +52,7 @@ export async function muteGroup(ctx: Context, callerId: string, groupId: string,
 }
 
 export function registerDevice(ctx: Context, caller: Caller, form: BodyOf<'registerDevice'>) {
-  const device = { pushToken: form.push_token, platform: form.platform };
+  const device = { pushToken: form.push_token, platform: form.platform, sendsReceipts: form.sends_receipts ?? false };
   return ctx.db.transaction(async (tx) => {
     // A sign-out may overtake the registration that the app repeats at each launch.
     const [session] = await tx
@@ -60,4 +66,8 @@ export function registerDevice(ctx: Context, caller: Caller, form: BodyOf<'regis
       .values({ ...caller, ...device })
       .onConflictDoUpdate({ target: devices.sessionId, set: device });
   });
+}
+
+export async function unregisterDevice({ db }: Context, { sessionId }: Caller): Promise<void> {
+  await db.delete(devices).where(eq(devices.sessionId, sessionId));
 }

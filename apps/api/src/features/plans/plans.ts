@@ -39,7 +39,7 @@ export async function createPlan(
         timeZone: form.time_zone,
         createdAt: change.now,
       });
-      await announceItem(ctx, change, { kind: 'plan', id, actorId: callerId, heading: form.title });
+      await announceItem(ctx, change, { kind: 'plan', id, actorId: callerId });
     });
   });
   return getPlan(ctx, callerId, planId);
@@ -71,7 +71,6 @@ export async function updatePlan(
       kind: 'plan',
       id,
       actorId: callerId,
-      heading: next.title,
       edited: true,
     });
   });

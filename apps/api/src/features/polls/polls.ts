@@ -30,7 +30,7 @@ export async function createPoll(
         .values({ id, groupId, authorId: callerId, question, multiple, closesAt, createdAt: now });
       const options = form.options.map((label, position) => ({ pollId: id, label, position }));
       await tx.insert(pollOptions).values(options);
-      await announceItem(ctx, change, { kind: 'poll', id, actorId: callerId, heading: question });
+      await announceItem(ctx, change, { kind: 'poll', id, actorId: callerId });
     });
   });
   return getPoll(ctx, callerId, pollId);

@@ -2,6 +2,8 @@
 export type BusEvent =
   | { kind: 'to-users'; userIds: readonly string[]; frames: readonly string[] }
   | { kind: 'to-sessions'; sessionIds: readonly string[]; frames: readonly string[] }
+  /** Asks these sockets to confirm that they have had the notifications made up to a time. */
+  | { kind: 'receipts-wanted'; sessionIds: readonly string[]; through: number }
   | { kind: 'sessions-ended'; sessionIds: readonly string[] }
   /** Raised by the bus itself when this server may have missed events. */
   | { kind: 'interrupted' };

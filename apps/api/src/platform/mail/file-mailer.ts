@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { mkdir, rename, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import type { Mailer } from './mailer';
+import { unsubscribeHeaders, type Mailer } from './mailer';
 
 interface FileMailerOptions {
   folder: string;
@@ -17,12 +17,14 @@ export async function openFileMailer(options: FileMailerOptions): Promise<Mailer
   let lastStamp = 0;
 
   return {
-    async send({ to, subject, text, link }) {
+    async send(mail) {
+      const { to, subject, text, link } = mail;
       const headers = [
         `From: ${from}`,
         `To: ${to}`,
         `Subject: ${subject}`,
         `Date: ${new Date().toUTCString()}`,
+        ...unsubscribeHeaders(mail).map(({ key, value }) => `${key}: ${value}`),
         'MIME-Version: 1.0',
         'Content-Type: text/plain; charset=utf-8',
         'Content-Transfer-Encoding: 8bit',

@@ -2,7 +2,7 @@ import { SECOND } from '@pgc/shared';
 import type { FastifyBaseLogger } from 'fastify';
 import { createTransport } from 'nodemailer';
 import { isLoopback } from '../settings/unsafe-settings';
-import type { Mailer } from './mailer';
+import { unsubscribeHeaders, type Mailer } from './mailer';
 
 const TIMEOUT_MS = 20 * SECOND;
 
@@ -33,9 +33,11 @@ export const verifySmtp = (smtpUrl: string) => createTransport(transportUrl(smtp
 export function createSmtpMailer(smtpUrl: string, from: string, log: FastifyBaseLogger): Mailer {
   const transport = createTransport(transportUrl(smtpUrl));
   return {
-    async send({ to, subject, text }) {
+    async send(mail) {
+      const { to, subject, text } = mail;
+      const headers = unsubscribeHeaders(mail);
       try {
-        await transport.sendMail({ from, to: { name: '', address: to }, subject, text });
+        await transport.sendMail({ from, to: { name: '', address: to }, subject, text, headers });
       } catch (error) {
         const { command, responseCode } = error as SmtpFailure;
         if (!responseCode) throw error;

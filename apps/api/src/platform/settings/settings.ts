@@ -1,6 +1,6 @@
 import { isIP, isIPv6 } from 'node:net';
 import { resolve } from 'node:path';
-import { MB, PRODUCT_NAME } from '@pgc/shared';
+import { MB, PRODUCT_NAME, SECOND } from '@pgc/shared';
 import envPaths from 'env-paths';
 import { z } from 'zod';
 import { SetupError } from './setup-error';
@@ -54,6 +54,7 @@ const Environment = z.object({
     .optional(),
   SMTP_URL: urlWith(/^smtps?:$/, 'smtps://user:password@host').optional(),
   MAIL_FROM: z.string().includes('@', 'must hold an email address').optional(),
+  UNREAD_MAIL_SECONDS: z.coerce.number('must be a number from 0 to 604800').min(0).max(604_800).default(600),
   TLS_CERT: z.string().optional(),
   TLS_KEY: z.string().optional(),
   TLS_PROXY: listOf((item) => isAddress(item) || isRange(item), 'IP addresses or ranges'),
@@ -105,6 +106,8 @@ export function readSettings(environment: Record<string, string | undefined>) {
     s3Url: env.S3_URL,
     smtpUrl: env.SMTP_URL,
     mailFrom: env.MAIL_FROM ?? `${PRODUCT_NAME} <no-reply@${publicUrl.hostname}>`,
+    /** 0 for no such mail. */
+    unreadMailMs: env.UNREAD_MAIL_SECONDS * SECOND,
     tlsCert: env.TLS_CERT,
     tlsKey: env.TLS_KEY,
     tlsProxy: env.TLS_PROXY,

@@ -2,7 +2,7 @@ import type { ServerFrame } from '@pgc/shared';
 import type { Context } from '../../../context';
 import { groupBy } from '../../../platform/group-by';
 import { announceActivity } from '../../activity/record';
-import { createMessageNotifier } from '../../notifications/message-notices';
+import { notifySoon } from '../../notifications/notify';
 import { fetchLinkCards } from '../link-cards';
 import type { Accepted } from './send';
 
@@ -17,10 +17,9 @@ function publish({ bus }: Context, stored: Accepted[]): void {
 
 /** Gives the function that sets off all that follows the commit of a batch. It waits for nothing. */
 export function createAfterSend(ctx: Context): (stored: Accepted[]) => void {
-  const notify = createMessageNotifier(ctx);
   return (stored) => {
     publish(ctx, stored);
-    notify(stored);
+    if (stored.length > 0) notifySoon(ctx);
     const addressed = stored.flatMap(({ activity }) => activity.map(({ userId }) => userId));
     announceActivity(ctx, [...new Set(addressed)]);
     if (stored.some(({ wantsCard }) => wantsCard)) ctx.jobs.wake(fetchLinkCards.name);

@@ -1,0 +1,31 @@
+import { setImmediate as nextTurn, setTimeout as delay } from 'node:timers/promises';
+import type { Context } from '../context';
+
+/**
+ * Gives a function that has `flush` run in the background: at once, and then no more often than
+ * every `pauseMs`, with the items that have gathered.
+ */
+export function batched<Item = void>(
+  pauseMs: number,
+  flush: (ctx: Context, items: Item[]) => Promise<unknown>,
+): (ctx: Context, item: Item) => void {
+  const batches = new WeakMap<Context, Item[]>();
+
+  async function drain(ctx: Context, batch: Item[]) {
+    batches.set(ctx, batch);
+    await nextTurn();
+    while (batch.length > 0) {
+      await flush(ctx, batch.splice(0)).catch((err: unknown) =>
+        ctx.log.error({ err }, 'Background work failed'),
+      );
+      await delay(pauseMs);
+    }
+    batches.delete(ctx);
+  }
+
+  return (ctx, item) => {
+    const batch = batches.get(ctx);
+    if (batch) batch.push(item);
+    else ctx.inBackground(drain(ctx, [item]));
+  };
+}
