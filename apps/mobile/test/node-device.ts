@@ -42,6 +42,9 @@ export async function newHardware() {
     secret: null as string | null,
     allowsPlainHttp: true,
     notifications: new Map(),
+    /** Every notification that was shown, withdrawn since or not. */
+    alerts: [],
+    badge: 0,
     online: newSignal(),
     foreground: newSignal(),
     /** Runs in place of each storage, file and photo call, so that a test can fail or hold it. */
@@ -106,10 +109,14 @@ export async function newHardware() {
         platform: 'node',
         permission: async () => 'granted',
         requestPermission: async () => 'granted',
-        show: async (notice) => void hardware.notifications.set(notice.id, notice),
+        async show(notice) {
+          hardware.notifications.set(notice.id, notice);
+          hardware.alerts.push(notice);
+        },
+        setBadge: async (count) => void (hardware.badge = count),
         async dismiss(matches) {
           for (const [id, { target }] of hardware.notifications) {
-            if (target && matches(target, id)) hardware.notifications.delete(id);
+            if (!matches || (target && matches(target, id))) hardware.notifications.delete(id);
           }
         },
         onTap: () => () => {},

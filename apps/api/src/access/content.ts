@@ -30,7 +30,8 @@ export interface ItemAccess {
   member: Membership;
 }
 
-export const isUnexpired = (now: Date | Placeholder) => or(isNull(posts.expiresAt), gte(posts.expiresAt, now));
+export const isUnexpired = (now: Date | Placeholder) =>
+  or(isNull(posts.expiresAt), gte(posts.expiresAt, now));
 
 export async function requireItem(db: Db, userId: string, { kind, id, part }: Item, now: Date) {
   const table = tables[kind];

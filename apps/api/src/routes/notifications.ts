@@ -23,7 +23,9 @@ export const notificationRoutes: Routes = (router, ctx) => {
     markActivitySeen(ctx, caller.userId, body.through),
   );
   router.serve(endpoints.listNotifications, ({ caller }) => listNotifications(ctx, caller));
-  router.serve(endpoints.markNotificationsRead, ({ caller, body }) => markEntriesRead(ctx, caller.userId, body));
+  router.serve(endpoints.markNotificationsRead, ({ caller, body }) =>
+    markEntriesRead(ctx, caller.userId, body),
+  );
   router.serve(endpoints.getNotificationPrefs, ({ caller }) => getPreferences(ctx, caller.userId));
   router.serve(endpoints.updateNotificationPrefs, ({ caller, body }) =>
     updatePreferences(ctx, caller.userId, body),

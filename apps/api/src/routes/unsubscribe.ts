@@ -41,7 +41,8 @@ export const unsubscribeRoutes: Routes = async ({ app }, ctx) => {
   async function answer({ method, query }: FastifyRequest, reply: FastifyReply) {
     const token = Query.safeParse(query).data?.token;
     const userId = token && (await findSubscriber(ctx.db, token));
-    const show = (html: string, status = 200) => reply.code(status).type('text/html; charset=utf-8').send(html);
+    const show = (html: string, status = 200) =>
+      reply.code(status).type('text/html; charset=utf-8').send(html);
     if (!userId) return show(unknown, 404);
     // Mail scanners open links, so only a POST changes anything.
     if (method !== 'POST') return show(question);
@@ -52,12 +53,17 @@ export const unsubscribeRoutes: Routes = async ({ app }, ctx) => {
   await app.register((scope, _options, registered) => {
     // Mail programs post a form, in either encoding, that says nothing more than the address does.
     scope.removeAllContentTypeParsers();
-    scope.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, _body, parsed) => parsed(null));
+    scope.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, _body, parsed) =>
+      parsed(null),
+    );
     const config = { public: true, rate: 'credentials' } as const;
     scope.get(UNSUBSCRIBE_PATH, { config, schema: { hide: true } }, answer);
     scope.post(
       UNSUBSCRIBE_PATH,
-      { config, schema: { summary: 'Turn off unread mail, with the `token` of its link in the query' } },
+      {
+        config,
+        schema: { summary: 'Turn off unread mail, with the `token` of its link in the query' },
+      },
       answer,
     );
     registered();

@@ -22,7 +22,8 @@ export class ReceiptProbe {
   ) {
     socket.on('pong', (data) => {
       const through = Number(data.toString());
-      if (Number.isInteger(through) && through > 0 && through <= this.asked) options.onReceipt(through);
+      if (Number.isInteger(through) && through > 0 && through <= this.asked)
+        options.onReceipt(through);
     });
   }
 

@@ -6,7 +6,7 @@ import { createUploader } from '../attachments/uploader';
 import type { Device, Unsubscribe } from '../native/ports';
 import { createOutbox } from '../outbox/outbox';
 import { openUnsentWork } from '../outbox/unsent-work';
-import { createPushService } from '../push/push-service';
+import { createPushService, type PushService } from '../push/push-service';
 import { openCache } from '../storage/cache';
 import { accountPrefix } from '../storage/keys';
 import { createChats } from '../sync/chats';
@@ -48,9 +48,11 @@ async function assemble(options: AccountOptions) {
   const sync = { api: repeatOnReconnect(api, socket), socket, cache, timings };
   const files = { device, serverUrl, userId: user.id, token };
   const fileCache = createFileCache(files, { timings });
-  const push = createPushService({
+  const push: PushService = createPushService({
+    ...sync,
     device,
-    register: (body) => api.call(endpoints.registerDevice, { body }),
+    prefix,
+    conversation: (id) => parts.chats.list.getState().byId[id],
   });
   const lists = createLists(sync, tracesIn(fileCache, push));
   const people = await openPeople(lists, user);
@@ -96,8 +98,8 @@ function keepInSync(parts: AccountParts): Unsubscribe {
     socket.onFrame((frame) => frameArrived(parts, frame)),
     socket.state.subscribe(({ status }) => {
       if (status === 'online') {
-        void chats.connected();
-        push.connected();
+        // The chats come first when a restarted server has everyone to answer.
+        void chats.connected().then(() => (socket.isOnline() ? push.catchUp() : undefined));
         void lists.catchUp();
       } else if (!chats.list.getState().loaded) {
         // With nothing cached, the list needs an answer or an error to show.
@@ -153,7 +155,7 @@ export async function openAccount(options: AccountOptions) {
       await Promise.all([cache.close(), work.close()]);
       if (erase === 'nothing') return;
       // One part that cannot be erased must not keep the others, or keep anyone signed in.
-      await Promise.allSettled([cache.erase(), fileCache.clear(), push.dismiss()]);
+      await Promise.allSettled([cache.erase(), fileCache.clear(), push.erase()]);
       if (erase === 'everything') await Promise.allSettled([work.erase(), localFiles.clear()]);
     },
   };

@@ -1,4 +1,4 @@
-import { id as Id, type Conversation, type ItemChange, type Target } from '@pgc/shared';
+import type { Conversation, ItemChange } from '@pgc/shared';
 import type { FileCache } from '../attachments/file-cache';
 import { referrerOf, urlsOf } from '../attachments/referrers';
 import type { Unsubscribe } from '../native/ports';
@@ -14,25 +14,17 @@ interface Parts {
   fileCache: FileCache;
 }
 
-/** A reply's notification opens its post, and bears the reply's own id. */
-const itemsBehind = (target: Target, noticeId: string) =>
-  'id' in target ? [target.id, Id.safeParse(noticeId).data ?? target.id] : [];
-
 export const tracesIn = (fileCache: FileCache, push: PushService): Traces => ({
   async itemIds() {
-    const ids = (await fileCache.referrers())
+    return (await fileCache.referrers())
       .filter(({ kind }) => kind === 'post' || kind === 'album' || kind === 'album_photo')
       .map(({ id }) => id);
-    await push.dismiss((...notice) => {
-      ids.push(...itemsBehind(...notice));
-      return false;
-    });
-    return ids;
   },
   erase: (ids) =>
     Promise.allSettled([
       fileCache.release(ids),
-      push.dismiss((...notice) => itemsBehind(...notice).some((id) => ids.includes(id))),
+      // A reply's notification opens its post, and bears the reply's own id.
+      push.dismiss((target, id) => 'id' in target && (ids.includes(target.id) || ids.includes(id))),
     ]),
 });
 

@@ -40,6 +40,7 @@ const asPlainText = (text: string) =>
 
 export const notifier: Notifier = {
   platform: getSystemName().toLowerCase(),
+  appKind: Platform.OS === 'ios' ? 'ios' : 'android',
   async permission() {
     const { authorizationStatus } = await notifee.getNotificationSettings();
     if (authorizationStatus === AuthorizationStatus.NOT_DETERMINED) return 'undecided';
@@ -52,7 +53,7 @@ export const notifier: Notifier = {
     await storage.setMany({ [ASKED]: '1' });
     return notifier.permission();
   },
-  async show({ id, title, body, target }) {
+  async show({ id, title, body, target, count }) {
     const channelId = await notifee.createChannel({
       id: 'activity',
       name: 'Messages and activity',
@@ -64,15 +65,23 @@ export const notifier: Notifier = {
       title: asPlainText(title),
       body: asPlainText(body),
       data: { target: JSON.stringify(target) },
-      android: { channelId, smallIcon: 'ic_notification', pressAction: { id: 'default' } },
+      android: {
+        channelId,
+        smallIcon: 'ic_notification',
+        badgeCount: count ?? 1,
+        pressAction: { id: 'default' },
+      },
       ios: { sound: 'default' },
     });
   },
   async dismiss(matches) {
     for (const { id, notification } of await notifee.getDisplayedNotifications()) {
       const target = parseTarget(notification.data?.target);
-      if (id && (!target || matches(target, id))) await notifee.cancelDisplayedNotification(id);
+      if (id && (!matches || (target && matches(target, id))))
+        await notifee.cancelDisplayedNotification(id);
     }
   },
+  // It does nothing on Android, whose launchers add up the notifications' own counts.
+  setBadge: (count) => notifee.setBadgeCount(count),
   onTap,
 };

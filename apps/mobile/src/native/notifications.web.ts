@@ -1,8 +1,11 @@
+import { PRODUCT_NAME } from '@pgc/shared';
 import type * as Phone from './notifications';
 import { createTapRelay, parseTarget } from './tap-relay';
 
 // Safari on an iPhone has notifications only once the app is on the Home Screen.
 const supported = 'Notification' in window && 'serviceWorker' in navigator;
+const isInstalled = matchMedia('(display-mode: standalone)').matches;
+const tabKind = !supported && 'standalone' in navigator ? 'iphone-tab' : 'tab';
 
 const { tapped, onTap } = createTapRelay();
 
@@ -18,8 +21,9 @@ if (tappedAtLaunch) {
 
 export const notifier: typeof Phone.notifier = {
   platform: 'web',
+  appKind: isInstalled ? 'home-screen' : tabKind,
   permission() {
-    const answer = supported ? Notification.permission : 'denied';
+    const answer = supported ? Notification.permission : 'unsupported';
     return Promise.resolve(answer === 'default' ? 'undecided' : answer);
   },
   async requestPermission() {
@@ -28,9 +32,10 @@ export const notifier: typeof Phone.notifier = {
   },
   async show({ id, title, body, target }) {
     const worker = await navigator.serviceWorker.ready;
-    // Every open tab asks for this; the shared tag makes it one notification.
+    // Without `renotify`, a notification that replaces another makes no sound.
+    const replacing = { tag: id, renotify: true };
     await worker.showNotification(title, {
-      tag: id,
+      ...replacing,
       body,
       icon: '/icon-192.png',
       data: JSON.stringify(target),
@@ -40,8 +45,13 @@ export const notifier: typeof Phone.notifier = {
     const worker = supported ? await navigator.serviceWorker.getRegistration() : undefined;
     for (const notification of (await worker?.getNotifications()) ?? []) {
       const target = parseTarget(notification.data);
-      if (!target || matches(target, notification.tag)) notification.close();
+      if (!matches || (target && matches(target, notification.tag))) notification.close();
     }
+  },
+  async setBadge(count) {
+    document.title = count > 0 ? `(${count}) ${PRODUCT_NAME}` : PRODUCT_NAME;
+    // Only an installed app has an icon to mark, and a tab may refuse.
+    await navigator.setAppBadge?.(count).catch(() => undefined);
   },
   onTap,
 };

@@ -107,20 +107,26 @@ export interface PhotoResizer {
   open(sourceKey: string): Promise<OpenPhoto | null>;
 }
 
-export type NotificationPermission = 'granted' | 'denied' | 'undecided';
+export type NotificationPermission = 'granted' | 'denied' | 'undecided' | 'unsupported';
+
+/** An iPhone's browser tab has no notifications, while the same app on its Home Screen has. */
+export type AppKind = 'tab' | 'iphone-tab' | 'home-screen' | 'android' | 'ios';
 
 /** A test notification has no target. */
-export type Notice = Omit<NotificationPayload, 'target'> & { target: Target | null };
+export type Notice = Omit<NotificationPayload, 'target' | 'created_at'> & { target: Target | null };
 
 /** The system's notifications. */
 export interface Notifier {
   platform: string;
+  appKind: AppKind;
   permission(): Promise<NotificationPermission>;
   requestPermission(): Promise<NotificationPermission>;
   /** A repeat of one `id` replaces the earlier notification. */
   show(notice: Notice): Promise<void>;
-  /** Withdraws the notifications whose target matches, and those without one. */
-  dismiss(matches: (target: Target, id: string) => boolean): Promise<void>;
+  /** Withdraws the notifications whose target matches or, with no test, all of them. */
+  dismiss(matches?: (target: Target, id: string) => boolean): Promise<void>;
+  /** Shows the count on the app's icon, and in a browser tab's title. */
+  setBadge(count: number): Promise<void>;
   /** The tap that started the app is delivered too, once. */
   onTap(listener: (target: Target) => void): Unsubscribe;
 }

@@ -34,6 +34,19 @@ export function useOpenTarget() {
   );
 }
 
+/** A chat's notification stands for all its unread messages, so it opens at the first of them. */
+export function useOpenNotification() {
+  const openChat = useOpenChat();
+  const openTarget = useOpenTarget();
+  return useCallback(
+    (target: Target) =>
+      target.kind === 'message' && !target.mention
+        ? openChat({ ...target, seq: undefined })
+        : openTarget(target),
+    [openChat, openTarget],
+  );
+}
+
 function pushFor(target: Exclude<Target, { kind: 'message' }>) {
   switch (target.kind) {
     case 'post':

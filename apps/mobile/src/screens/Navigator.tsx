@@ -1,5 +1,4 @@
 import { PortalProvider } from '@gorhom/portal';
-import { PRODUCT_NAME } from '@pgc/shared';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useMemo, useState, type ComponentType, type ReactNode } from 'react';
@@ -10,7 +9,7 @@ import { dismissQuestion, QuestionHost } from '../components/confirm';
 import { addresses } from '../navigation/addresses';
 import { useFollowLinks } from '../navigation/incoming-links';
 import { useAppNavigation } from '../navigation/params';
-import { useOpenTarget } from '../navigation/use-open-target';
+import { useOpenNotification } from '../navigation/use-open-target';
 import { waitingInvite } from '../navigation/waiting-invite';
 import { useAccount, useSession } from '../store';
 import { makeStyles, useTheme } from '../theme';
@@ -28,7 +27,8 @@ const identifyingParam: Record<string, string> = {
   ResetLink: 'token',
 };
 
-const documentTitle = { formatter: () => PRODUCT_NAME };
+/** The title carries the unread count instead. */
+const documentTitle = { enabled: false };
 
 export function Navigator({ signedIn, screens }: { signedIn: boolean; screens: Screens }) {
   const { colors } = useTheme();
@@ -93,9 +93,9 @@ function BehindSheets({ children }: { children: ReactNode }) {
 function SignedInArrivals() {
   const { push, serverUrl } = useAccount();
   const navigation = useAppNavigation();
-  const openTarget = useOpenTarget();
+  const open = useOpenNotification();
   useFollowLinks();
-  useEffect(() => push.onTap(openTarget), [push, openTarget]);
+  useEffect(() => push.onTap(open), [push, open]);
   useEffect(() => {
     waitingInvite
       .read(serverUrl)

@@ -5,7 +5,14 @@ import { keyset } from '../../db/paging';
 import { activity } from '../../db/schema';
 import { announceToUsers } from '../changes/record';
 import { toGroupLabel, toPerson } from '../people/person';
-import { isListed, isUnseen, isVisible, selectActivity, targetOf, type ActivityRow } from './entries';
+import {
+  isListed,
+  isUnseen,
+  isVisible,
+  selectActivity,
+  targetOf,
+  type ActivityRow,
+} from './entries';
 import { excerpt } from './excerpt';
 
 function toActivity(row: ActivityRow): Activity {

@@ -24,18 +24,16 @@ export async function createPost(
     return createOnce(tx, 'post', callerId, form, async (id) => {
       await requireOwnPhotos(tx, callerId, photoIds);
       const expiresAt = kind === 'story' ? new Date(now.getTime() + limits.storyLifetimeMs) : null;
-      await tx
-        .insert(posts)
-        .values({
-          id,
-          groupId,
-          authorId: callerId,
-          kind,
-          text,
-          clientId,
-          expiresAt,
-          createdAt: now,
-        });
+      await tx.insert(posts).values({
+        id,
+        groupId,
+        authorId: callerId,
+        kind,
+        text,
+        clientId,
+        expiresAt,
+        createdAt: now,
+      });
       const photos = photoIds.map((fileId, position) => ({ postId: id, fileId, position }));
       if (photos.length > 0) await tx.insert(postPhotos).values(photos);
 

@@ -56,7 +56,11 @@ async function setLike(tx: Db, userId: string, postId: string, liked: boolean): 
 }
 
 async function hasLikeEntry(tx: Db, userId: string, postId: string): Promise<boolean> {
-  const isEntry = and(eq(activity.postId, postId), eq(activity.actorId, userId), eq(activity.kind, 'like'));
+  const isEntry = and(
+    eq(activity.postId, postId),
+    eq(activity.actorId, userId),
+    eq(activity.kind, 'like'),
+  );
   return (await tx.$count(activity, isEntry)) > 0;
 }
 
@@ -66,8 +70,10 @@ export async function likePost(ctx: Context, chooser: Chooser, postId: string, l
   const outcome = await recordChoice(ctx, chooser, post, async (change, { authorId }) => {
     if (await setLike(change.tx, userId, postId, liked)) {
       // Only the first like makes an entry, which then shows for as long as a like stands.
-      if (await hasLikeEntry(change.tx, userId, postId)) change.invalidateFor([authorId], ['activity']);
-      else if (liked) await tellAuthor(ctx, change, authorId, { kind: 'like', actorId: userId, postId });
+      if (await hasLikeEntry(change.tx, userId, postId))
+        change.invalidateFor([authorId], ['activity']);
+      else if (liked)
+        await tellAuthor(ctx, change, authorId, { kind: 'like', actorId: userId, postId });
       // The first may have been withdrawn before anyone was told.
       if (liked) change.afterCommit(() => notifySoon(ctx));
     }

@@ -124,7 +124,10 @@ test('a burst loses neither a mention nor its last message', async () => {
   await expectTold(cat, ['Ann: 30']);
   expect(await allPages(cat, 'listActivity')).toMatchObject([{ excerpt: '30' }]);
   expect((await notified(dan)).at(-1).body).toBe('Ann: 60');
-  expect(await dan.call('listNotifications')).toMatchObject({ items: [{ body: 'Ann: 60', count: 60 }], count: 60 });
+  expect(await dan.call('listNotifications')).toMatchObject({
+    items: [{ body: 'Ann: 60', count: 60 }],
+    count: 60,
+  });
 });
 
 test('likes and replies notify the author, and join requests the admins', async () => {

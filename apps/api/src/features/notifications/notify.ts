@@ -2,7 +2,13 @@ import type { NotificationPayload, ServerFrame } from '@pgc/shared';
 import { and, eq, gt, inArray, not, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { fixedLimit, isAmong, preparedOnce } from '../../db/prepared';
-import { activity, conversations, devices, notificationCursors as cursors, participants } from '../../db/schema';
+import {
+  activity,
+  conversations,
+  devices,
+  notificationCursors as cursors,
+  participants,
+} from '../../db/schema';
 import { groupBy } from '../../platform/group-by';
 import { isNotWithdrawn, isUnseen } from '../activity/entries';
 import { batched } from '../batched';
@@ -24,7 +30,11 @@ interface Delivery {
 
 const devicesOf = preparedOnce((db) =>
   db
-    .select({ userId: devices.userId, sessionId: devices.sessionId, sendsReceipts: devices.sendsReceipts })
+    .select({
+      userId: devices.userId,
+      sessionId: devices.sessionId,
+      sendsReceipts: devices.sendsReceipts,
+    })
     .from(devices)
     .where(isAmong(devices.userId, 'userIds'))
     .prepare('devices_of'),
@@ -33,15 +43,26 @@ const devicesOf = preparedOnce((db) =>
 async function deliver({ db, bus, settings }: Context, deliveries: Delivery[]) {
   if (deliveries.length === 0) return;
   const everyone = [...new Set(deliveries.flatMap(({ userIds }) => userIds))];
-  const byUser = groupBy(await devicesOf(db).execute({ userIds: everyone }), ({ userId }) => userId);
+  const byUser = groupBy(
+    await devicesOf(db).execute({ userIds: everyone }),
+    ({ userId }) => userId,
+  );
 
   for (const { notification, userIds } of deliveries) {
     const audience = userIds.flatMap((userId) => byUser.get(userId) ?? []);
     const frames = [JSON.stringify({ type: 'notification', notification } satisfies ServerFrame)];
-    bus.publish({ kind: 'to-sessions', sessionIds: audience.map(({ sessionId }) => sessionId), frames });
+    bus.publish({
+      kind: 'to-sessions',
+      sessionIds: audience.map(({ sessionId }) => sessionId),
+      frames,
+    });
     const sessionIds = audience.flatMap((device) => (device.sendsReceipts ? [] : device.sessionId));
     if (settings.unreadMailMs > 0 && sessionIds.length > 0)
-      bus.publish({ kind: 'receipts-wanted', sessionIds, through: Date.parse(notification.created_at) });
+      bus.publish({
+        kind: 'receipts-wanted',
+        sessionIds,
+        through: Date.parse(notification.created_at),
+      });
   }
 }
 
@@ -71,7 +92,10 @@ async function dispatchMessages(ctx: Context, chats: { id: string; stamp: number
 
   await scheduleUnreadMail(
     ctx,
-    db.select({ id: participants.userId }).from(participants).where(inArray(participants.conversationId, chatIds)),
+    db
+      .select({ id: participants.userId })
+      .from(participants)
+      .where(inArray(participants.conversationId, chatIds)),
   );
   await db.execute(sql`
     insert into ${cursors} (conversation_id, stamp)
@@ -94,7 +118,10 @@ const undispatchedEntries = preparedOnce((db) =>
 async function dispatchEntries(ctx: Context, ids: string[]) {
   const { db, clock } = ctx;
   const rows = await unreadEntriesAmong(db).execute({ ids, ...asOf(clock.now()) });
-  const mentions = await describeMessages(db, rows.flatMap(({ entry }) => entry.messageId ?? []));
+  const mentions = await describeMessages(
+    db,
+    rows.flatMap(({ entry }) => entry.messageId ?? []),
+  );
   await deliver(
     ctx,
     rows.flatMap((row) => {
@@ -105,7 +132,10 @@ async function dispatchEntries(ctx: Context, ids: string[]) {
   );
 
   const isAmongThem = inArray(activity.id, ids);
-  await scheduleUnreadMail(ctx, db.select({ id: activity.userId }).from(activity).where(isAmongThem));
+  await scheduleUnreadMail(
+    ctx,
+    db.select({ id: activity.userId }).from(activity).where(isAmongThem),
+  );
   await db.update(activity).set({ dispatched: true }).where(isAmongThem);
 }
 
@@ -118,13 +148,18 @@ export const notify: Job = {
   async run(ctx) {
     const chats = await chatsPastCursor(ctx.db).execute();
     const entries = await undispatchedEntries(ctx.db).execute();
-    if (entries.length > 0) await dispatchEntries(ctx, entries.map(({ id }) => id));
+    if (entries.length > 0)
+      await dispatchEntries(
+        ctx,
+        entries.map(({ id }) => id),
+      );
     while (chats.length > 0) await dispatchMessages(ctx, chats.splice(0, CHATS_PER_QUERY));
     if (entries.length === ENTRIES_PER_QUERY) await queueNotify(ctx);
   },
 };
 
-export const queueNotify = (ctx: Context): Promise<void> => enqueue(ctx, notify, undefined, { key: 'all' });
+export const queueNotify = (ctx: Context): Promise<void> =>
+  enqueue(ctx, notify, undefined, { key: 'all' });
 
 /** Call it after committing a message or an Activity entry. */
 export const notifySoon = batched(PAUSE_MS, queueNotify);

@@ -52,7 +52,11 @@ export async function muteGroup(ctx: Context, callerId: string, groupId: string,
 }
 
 export function registerDevice(ctx: Context, caller: Caller, form: BodyOf<'registerDevice'>) {
-  const device = { pushToken: form.push_token, platform: form.platform, sendsReceipts: form.sends_receipts ?? false };
+  const device = {
+    pushToken: form.push_token,
+    platform: form.platform,
+    sendsReceipts: form.sends_receipts ?? false,
+  };
   return ctx.db.transaction(async (tx) => {
     // A sign-out may overtake the registration that the app repeats at each launch.
     const [session] = await tx

@@ -4,7 +4,13 @@ import type { Context } from '../../context';
 import type { Db } from '../../db/database';
 import { fixedLimit, isAmong, preparedOnce } from '../../db/prepared';
 import { activity, messages, notificationPrefs, readMarkers } from '../../db/schema';
-import { isUnseen, isVisible, selectActivity, targetOf, type ActivityRow } from '../activity/entries';
+import {
+  isUnseen,
+  isVisible,
+  selectActivity,
+  targetOf,
+  type ActivityRow,
+} from '../activity/entries';
 import { excerpt } from '../activity/excerpt';
 import { announceToUsers } from '../changes/record';
 import type { BodyOf } from '../inputs';
@@ -21,7 +27,10 @@ const selectUnread = (db: Db, which: SQL | undefined) =>
     .innerJoin(notificationPrefs, eq(notificationPrefs.userId, activity.userId))
     .leftJoin(
       readMarkers,
-      and(eq(readMarkers.conversationId, messages.conversationId), eq(readMarkers.userId, activity.userId)),
+      and(
+        eq(readMarkers.conversationId, messages.conversationId),
+        eq(readMarkers.userId, activity.userId),
+      ),
     )
     .where(
       and(
@@ -37,7 +46,10 @@ const selectUnread = (db: Db, which: SQL | undefined) =>
 export const unreadEntriesOf = preparedOnce((db) =>
   selectUnread(
     db,
-    and(eq(activity.userId, sql.placeholder('userId')), lte(activity.createdAt, sql.placeholder('until'))),
+    and(
+      eq(activity.userId, sql.placeholder('userId')),
+      lte(activity.createdAt, sql.placeholder('until')),
+    ),
   )
     .orderBy(desc(activity.createdAt))
     .limit(fixedLimit(limits.pageSize))
@@ -45,7 +57,9 @@ export const unreadEntriesOf = preparedOnce((db) =>
 );
 
 export const unreadEntriesAmong = preparedOnce((db) =>
-  selectUnread(db, isAmong(activity.id, 'ids')).orderBy(activity.createdAt, messages.seq).prepare('unread_entries_among'),
+  selectUnread(db, isAmong(activity.id, 'ids'))
+    .orderBy(activity.createdAt, messages.seq)
+    .prepare('unread_entries_among'),
 );
 
 function describePost({ postKind, text, photoCount }: ActivityRow): string {

@@ -75,7 +75,9 @@ test('only a device that has had the notification spares its owner the mail', as
     const sends_receipts = user === reporting || user === frozen;
     await user.call('registerDevice', { body: { ...DEVICE, sends_receipts } });
   }
-  const [plain, app] = await Promise.all([live, reporting, frozen, unregistered].map((user) => user.connect()));
+  const [plain, app] = await Promise.all(
+    [live, reporting, frozen, unregistered].map((user) => user.connect()),
+  );
   await connectSocket(server.url, dead.token, { autoPong: false });
 
   await ann.say();
@@ -148,7 +150,8 @@ test('nothing that 0.1.0 stored is notified or mailed', async () => {
   const passThere = timeOf(upgraded);
   const unreadMails = () => smtp.mails.filter(({ subject }) => subject.includes('unread'));
   await ben.call('addReaction', { params: { id: firstRelease.messageIds.pdf, emoji: '🎉' } });
-  for (const user of [ann, ben, cat]) expect((await user.call('listNotifications')).items).toEqual([]);
+  for (const user of [ann, ben, cat])
+    expect((await user.call('listNotifications')).items).toEqual([]);
   await passThere();
   expect(unreadMails()).toEqual([]);
 

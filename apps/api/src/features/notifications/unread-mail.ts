@@ -28,12 +28,22 @@ function composeMail(publicUrl: string, to: string, count: number, token: string
     'While you are away, you get at most one of these a day. To unsubscribe:',
     unsubscribeUrl,
   ];
-  return { to, subject: `${news} - ${PRODUCT_NAME}`, text: `${paragraphs.join('\n\n')}\n`, link, unsubscribeUrl };
+  return {
+    to,
+    subject: `${news} - ${PRODUCT_NAME}`,
+    text: `${paragraphs.join('\n\n')}\n`,
+    link,
+    unsubscribeUrl,
+  };
 }
 
 const recipientById = preparedOnce((db) =>
   db
-    .select({ email: accounts.email, reachedThrough: states.reachedThrough, mailedAt: states.mailedAt })
+    .select({
+      email: accounts.email,
+      reachedThrough: states.reachedThrough,
+      mailedAt: states.mailedAt,
+    })
     .from(accounts)
     .innerJoin(notificationPrefs, eq(notificationPrefs.userId, accounts.userId))
     .leftJoin(states, eq(states.userId, accounts.userId))
@@ -86,7 +96,10 @@ export const mailUnread: Job<string> = {
     await ctx.mailer.send(composeMail(settings.publicUrl, email, unread.count, token));
     await db
       .update(states)
-      .set({ mailedAt: now, reachedThrough: sql`greatest(${states.reachedThrough}, ${now.toISOString()})` })
+      .set({
+        mailedAt: now,
+        reachedThrough: sql`greatest(${states.reachedThrough}, ${now.toISOString()})`,
+      })
       .where(eq(states.userId, userId));
   },
 };
@@ -99,15 +112,18 @@ export async function scheduleUnreadMail({ db, clock, settings }: Context, userI
   await insertMissingJobs(db, userIds, { name: mailUnread.name, runAt, createdAt });
 }
 
-const recordReturns = batched<{ userId: string; at: Date }>(RETURNS_PAUSE_MS, async (ctx, visits) => {
-  const { rows } = await ctx.db.execute<{ user_id: string }>(sql`
+const recordReturns = batched<{ userId: string; at: Date }>(
+  RETURNS_PAUSE_MS,
+  async (ctx, visits) => {
+    const { rows } = await ctx.db.execute<{ user_id: string }>(sql`
     update ${states} set mailed_at = null, reached_through = greatest(reached_through, visit.at)
     from jsonb_to_recordset(${JSON.stringify(visits)}::text::jsonb) as visit("userId" uuid, at timestamptz)
     where user_id = "userId" and mailed_at <= visit.at
     returning user_id`);
-  // Their job may be waiting for the day to pass.
-  for (const { user_id } of rows) await enqueue(ctx, mailUnread, user_id, { key: user_id });
-});
+    // Their job may be waiting for the day to pass.
+    for (const { user_id } of rows) await enqueue(ctx, mailUnread, user_id, { key: user_id });
+  },
+);
 
 /** The person has opened the app or read a chat, so what they miss from now on may be mailed. */
 export const recordReturn = (ctx: Context, userId: string) =>

@@ -34,7 +34,12 @@ function selectUnread(db: Db, { readers, after, which, countLimit }: Scope) {
     .select({ id: messages.id, seq: messages.seq, createdAt: messages.createdAt })
     .from(messages)
     .where(
-      and(eq(messages.conversationId, conversations.id), gt(messages.seq, start), messageNotifies, which),
+      and(
+        eq(messages.conversationId, conversations.id),
+        gt(messages.seq, start),
+        messageNotifies,
+        which,
+      ),
     )
     .orderBy(desc(messages.seq))
     .limit(fixedLimit(countLimit))
@@ -48,24 +53,26 @@ function selectUnread(db: Db, { readers, after, which, countLimit }: Scope) {
     .from(newest)
     .as('unread');
 
-  return db
-    .select({ userId: prefs.userId, messageId: unread.messageId, count: unread.count })
-    .from(participants)
-    .innerJoin(conversations, eq(conversations.id, participants.conversationId))
-    .innerJoin(prefs, eq(prefs.userId, participants.userId))
-    .leftJoin(
-      memberships,
-      and(eq(memberships.groupId, conversations.groupId), eq(memberships.userId, prefs.userId)),
-    )
-    .leftJoin(
-      readMarkers,
-      and(eq(readMarkers.conversationId, conversations.id), eq(readMarkers.userId, prefs.userId)),
-    )
-    .leftJoin(cursors, eq(cursors.conversationId, conversations.id))
-    .innerJoinLateral(unread, gt(unread.latestAt, sql.placeholder('oldest')))
-    // With Messages off, Activity finds the mentions, and no chat need be searched for them.
-    .where(and(readers, prefs.messages, gt(conversations.stamp, start)))
-    .orderBy(desc(unread.latestAt));
+  return (
+    db
+      .select({ userId: prefs.userId, messageId: unread.messageId, count: unread.count })
+      .from(participants)
+      .innerJoin(conversations, eq(conversations.id, participants.conversationId))
+      .innerJoin(prefs, eq(prefs.userId, participants.userId))
+      .leftJoin(
+        memberships,
+        and(eq(memberships.groupId, conversations.groupId), eq(memberships.userId, prefs.userId)),
+      )
+      .leftJoin(
+        readMarkers,
+        and(eq(readMarkers.conversationId, conversations.id), eq(readMarkers.userId, prefs.userId)),
+      )
+      .leftJoin(cursors, eq(cursors.conversationId, conversations.id))
+      .innerJoinLateral(unread, gt(unread.latestAt, sql.placeholder('oldest')))
+      // With Messages off, Activity finds the mentions, and no chat need be searched for them.
+      .where(and(readers, prefs.messages, gt(conversations.stamp, start)))
+      .orderBy(desc(unread.latestAt))
+  );
 }
 
 /** One person's chats, as they stood at the time `until`. */

@@ -20,7 +20,10 @@ export async function findUnread({ db, clock }: Context, userId: string, until?:
 
   const items: NotificationPayload[] = entries.flatMap(describeEntry);
   let total = items.length;
-  for (const inChat of groupBy(described.toReversed(), ({ target }) => target.conversation_id).values()) {
+  for (const inChat of groupBy(
+    described.toReversed(),
+    ({ target }) => target.conversation_id,
+  ).values()) {
     const count = Math.max(inChat.length, ...inChat.map(({ id }) => counts.get(id) ?? 0));
     for (const item of inChat)
       items.push({ ...(mentionIds.includes(item.id) ? asMention(item) : item), count });

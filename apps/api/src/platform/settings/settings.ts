@@ -54,7 +54,11 @@ const Environment = z.object({
     .optional(),
   SMTP_URL: urlWith(/^smtps?:$/, 'smtps://user:password@host').optional(),
   MAIL_FROM: z.string().includes('@', 'must hold an email address').optional(),
-  UNREAD_MAIL_SECONDS: z.coerce.number('must be a number from 0 to 604800').min(0).max(604_800).default(600),
+  UNREAD_MAIL_SECONDS: z.coerce
+    .number('must be a number from 0 to 604800')
+    .min(0)
+    .max(604_800)
+    .default(600),
   TLS_CERT: z.string().optional(),
   TLS_KEY: z.string().optional(),
   TLS_PROXY: listOf((item) => isAddress(item) || isRange(item), 'IP addresses or ranges'),

@@ -8,6 +8,7 @@ import { memo } from 'react';
 import { AppBar, Avatar, countOf, IconButton, Screen, TabBar } from '../../components';
 import { useAppNavigation, type GroupTabParams, type ScreenProps } from '../../navigation/params';
 import { useConversation, useGroupConversation } from '../../store';
+import { useMarkRead } from '../activity/use-mark-read';
 import { AlbumsTab } from '../albums/AlbumsTab';
 import { ChatView } from '../chat/ChatView';
 import { MissingChat } from '../chat/MissingChat';
@@ -53,6 +54,7 @@ function GroupBar({
 }: GroupLabel & { role: Role; conversationId: string }) {
   const navigation = useAppNavigation();
   const { data: group } = useGroup(groupId);
+  useMarkRead('group', groupId);
   const waiting = group?.request_count ? ` · ${group.request_count} waiting` : '';
   return (
     <AppBar

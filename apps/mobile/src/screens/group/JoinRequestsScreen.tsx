@@ -21,11 +21,13 @@ import {
 import type { ScreenProps } from '../../navigation/params';
 import { useEndpointMutation, useGroupConversation, usePagedEndpoint } from '../../store';
 import { makeStyles } from '../../theme';
+import { useMarkRead } from '../activity/use-mark-read';
 
 export function JoinRequestsScreen({ route }: ScreenProps<'JoinRequests'>) {
   const { groupId } = route.params;
   const requests = usePagedEndpoint(endpoints.listJoinRequests, { params: { id: groupId } });
   const items = useSteadyRows(requests.items);
+  useMarkRead('join_requests', groupId);
   return (
     <Screen>
       <AppBar title="Join requests" />

@@ -7,6 +7,7 @@ import { ActivityTab } from '../activity/ActivityTab';
 import { ProfileTab } from '../profile/ProfileTab';
 import { DirectTab } from './DirectTab';
 import { GroupsTab } from './GroupsTab';
+import { useUnreadBadge } from './use-unread-badge';
 
 const Tabs = createBottomTabNavigator<HomeTabParams>();
 const icons = { Groups: 'group', Threads: 'chat', Activity: 'bell', Profile: 'person' } as const;
@@ -31,6 +32,7 @@ const useUnread = (kind: Conversation['kind']) =>
   useConversations(kind).items.reduce((sum, chat) => sum + chat.unread_count, 0);
 
 function HomeTabBar(props: BottomTabBarProps) {
+  useUnreadBadge();
   const unread = {
     Groups: useUnread('group'),
     Threads: useUnread('direct'),

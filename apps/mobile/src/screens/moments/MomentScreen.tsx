@@ -18,12 +18,14 @@ import {
 import type { ScreenProps } from '../../navigation/params';
 import { draftIds } from '../../outbox/draft';
 import { useDraft, useEndpoint, useEndpointMutation, useJobs, usePagedEndpoint } from '../../store';
+import { useMarkRead } from '../activity/use-mark-read';
 import { Byline } from '../group/Byline';
 import { PostCard } from './PostCard';
 import { UnsentCard, unsentRows } from './UnsentCard';
 
 export function MomentScreen({ navigation, route }: ScreenProps<'Moment'>) {
   const query = useEndpoint(endpoints.getPost, { params: { id: route.params.postId } });
+  useMarkRead('post', route.params.postId);
   const expired = useHasPassed(query.data?.expires_at ?? null);
   return (
     <Loaded title="Moment" noun="post" query={query}>

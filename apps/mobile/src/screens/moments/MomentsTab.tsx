@@ -2,6 +2,7 @@ import { endpoints } from '@pgc/shared';
 import { EmptyState, FloatingButton, PagedList } from '../../components';
 import { useAppNavigation } from '../../navigation/params';
 import { useJobs, usePagedEndpoint } from '../../store';
+import { useMarkRead } from '../activity/use-mark-read';
 import { PostCard } from './PostCard';
 import { StoryRings } from './StoryRings';
 import { UnsentCard, unsentRows } from './UnsentCard';
@@ -9,6 +10,7 @@ import { UnsentCard, unsentRows } from './UnsentCard';
 export function MomentsTab({ groupId }: { groupId: string }) {
   const navigation = useAppNavigation();
   const posts = usePagedEndpoint(endpoints.listPosts, { params: { id: groupId } });
+  useMarkRead('post', groupId, posts.items[0]?.id);
   const unsent = unsentRows(posts, useJobs('post', groupId)).reverse();
   return (
     <>

@@ -5,6 +5,7 @@ import { EmptyState, FloatingButton, PagedList, Segments } from '../../component
 import { useAppNavigation } from '../../navigation/params';
 import { usePagedEndpoint } from '../../store';
 import { makeStyles } from '../../theme';
+import { useMarkRead } from '../activity/use-mark-read';
 import { PlanCard } from './PlanCard';
 
 const periods = [
@@ -17,6 +18,7 @@ export function PlansTab({ groupId }: { groupId: string }) {
   const navigation = useAppNavigation();
   const [when, setWhen] = useState<'upcoming' | 'past'>('upcoming');
   const plans = usePagedEndpoint(endpoints.listPlans, { params: { id: groupId }, query: { when } });
+  useMarkRead('plan', groupId);
   return (
     <>
       <PagedList

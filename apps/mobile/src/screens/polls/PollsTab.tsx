@@ -2,10 +2,12 @@ import { endpoints } from '@pgc/shared';
 import { EmptyState, FloatingButton, PagedList } from '../../components';
 import { useAppNavigation } from '../../navigation/params';
 import { usePagedEndpoint } from '../../store';
+import { useMarkRead } from '../activity/use-mark-read';
 import { PollCard } from './PollCard';
 
 export function PollsTab({ groupId }: { groupId: string }) {
   const navigation = useAppNavigation();
+  useMarkRead('poll', groupId);
   return (
     <>
       <PagedList

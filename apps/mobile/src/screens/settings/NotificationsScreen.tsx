@@ -34,9 +34,20 @@ export function NotificationsScreen() {
               <>
                 <SwitchRow
                   title="Allow notifications"
-                  subtitle="They arrive while the app is running"
+                  subtitle="On all your devices"
                   value={prefs.enabled}
                   onChange={(enabled) => setSwitches({ enabled })}
+                />
+                <SwitchRow
+                  title="Email me when I miss something"
+                  subtitle={
+                    prefs.unread_mail_offered
+                      ? 'Only a count and a link, at most daily while you are away'
+                      : "Your server isn't set up to send these"
+                  }
+                  disabled={!prefs.enabled}
+                  value={prefs.unread_mail}
+                  onChange={(unread_mail) => setSwitches({ unread_mail })}
                 />
                 <SectionLabel>Tell me about</SectionLabel>
                 {NotificationType.options.map((type) => (

@@ -1,12 +1,17 @@
 import { ListRow, toastError } from '../../components';
+import type { AppKind, NotificationPermission } from '../../native/ports';
 import { openSystemSettings } from '../../native/system-settings';
 import { useAccount } from '../../store';
-import { useNotificationPermission } from './use-notification-permission';
+
+interface PermissionRowProps {
+  appKind: AppKind;
+  permission: NotificationPermission;
+  ask: () => void;
+}
 
 /** The one thing worth doing about the system's permission: ask, repair or try it out. */
-export function PermissionRow() {
+export function PermissionRow({ appKind, permission, ask }: PermissionRowProps) {
   const { push } = useAccount();
-  const { permission, ask } = useNotificationPermission();
 
   switch (permission) {
     case 'undecided':
@@ -39,7 +44,17 @@ export function PermissionRow() {
           onPress={() => void push.sendTest().catch(toastError)}
         />
       );
-    default:
-      return null;
+    case 'unsupported':
+      return (
+        <ListRow
+          icon="bellOff"
+          title="This browser can't show notifications"
+          subtitle={
+            appKind === 'iphone-tab'
+              ? 'Tap Share, then Add to Home Screen, and open the app from there'
+              : undefined
+          }
+        />
+      );
   }
 }

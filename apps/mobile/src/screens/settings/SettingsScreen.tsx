@@ -16,7 +16,7 @@ import { hostOf } from '../../navigation/app-links';
 import type { ScreenProps } from '../../navigation/params';
 import { useAccount, useClient, usePreferences } from '../../store';
 import { makeStyles } from '../../theme';
-import { PermissionRow } from './PermissionRow';
+import { DeviceNotifications } from './DeviceNotifications';
 import { useUnsentWarning } from './use-unsent-warning';
 
 const themes = [
@@ -40,7 +40,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
           chevron
           onPress={() => navigation.navigate('Notifications')}
         />
-        <PermissionRow />
+        <DeviceNotifications />
 
         <SectionLabel>Appearance</SectionLabel>
         <View style={styles.inset}>

@@ -22,7 +22,8 @@ export function useNotificationPrefs() {
     });
   }
 
-  const setSwitches = (body: Omit<Change, 'muted_group_ids'>) => apply(body, update.run({ body }));
+  const setSwitches = (body: Omit<Change, 'muted_group_ids' | 'unread_mail_offered'>) =>
+    apply(body, update.run({ body }));
   const setMuted = (id: string, muted: boolean) => {
     const others = prefs?.muted_group_ids.filter((other) => other !== id) ?? [];
     apply(
