@@ -11,14 +11,15 @@ const useIncoming = create<{ link: AppLink | null }>(() => ({ link: null }));
 
 export const receiveLink = (link: AppLink | null) => useIncoming.setState({ link });
 
-/** Takes links from the phone's system. In a browser the address bar leads to the same screens. */
+const receiveUrl = (url?: string | null) => url && receiveLink(findAppLink(url));
+
+// An app that was started for background work gets its link before anything is rendered.
+if (Platform.OS !== 'web') Linking.addEventListener('url', ({ url }) => receiveUrl(url));
+
+/** Takes the link that opened the app. In a browser the address bar leads to the same screens. */
 export function useIncomingLinks() {
   useEffect(() => {
-    if (Platform.OS === 'web') return;
-    const receive = (url?: string | null) => url && receiveLink(findAppLink(url));
-    Linking.getInitialURL().then(receive, toastError);
-    const subscription = Linking.addEventListener('url', ({ url }) => receive(url));
-    return () => subscription.remove();
+    if (Platform.OS !== 'web') Linking.getInitialURL().then(receiveUrl, toastError);
   }, []);
 }
 

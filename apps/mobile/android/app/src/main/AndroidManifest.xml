@@ -1,7 +1,11 @@
 <manifest xmlns:android="http://schemas.android.com/apk/res/android" xmlns:tools="http://schemas.android.com/tools">
+  <uses-permission android:name="android.permission.FOREGROUND_SERVICE"/>
+  <uses-permission android:name="android.permission.FOREGROUND_SERVICE_DATA_SYNC"/>
+  <uses-permission android:name="android.permission.FOREGROUND_SERVICE_REMOTE_MESSAGING"/>
   <uses-permission android:name="android.permission.INTERNET"/>
   <uses-permission android:name="android.permission.POST_NOTIFICATIONS"/>
   <uses-permission android:name="android.permission.VIBRATE"/>
+  <uses-permission android:name="android.permission.WAKE_LOCK"/>
   <!-- For saving photos up to Android 9. The system's picker and camera app need no permission. -->
   <uses-permission android:name="android.permission.WRITE_EXTERNAL_STORAGE" android:maxSdkVersion="28" tools:replace="android:maxSdkVersion"/>
 
@@ -67,5 +71,11 @@
         <data android:scheme="privategroupchat"/>
       </intent-filter>
     </activity>
+    <!-- Notifee's service, which finishes sends (dataSync) and stays connected (remoteMessaging). -->
+    <service
+      android:name="app.notifee.core.ForegroundService"
+      android:exported="false"
+      android:foregroundServiceType="dataSync|remoteMessaging"
+      tools:replace="android:foregroundServiceType"/>
   </application>
 </manifest>
