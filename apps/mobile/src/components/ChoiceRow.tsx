@@ -34,11 +34,7 @@ export function ChoiceRow({
       aria-checked={selected}
       style={[styles.row, selected && styles.rowSelected]}
     >
-      <View
-        style={[styles.mark, role === 'radio' && styles.round, selected && styles.markSelected]}
-      >
-        {selected && <Icon name="check" color="onAccent" size="small" />}
-      </View>
+      <ChoiceMark selected={selected} round={role === 'radio'} />
       <View style={styles.words}>
         <Text variant="strong" align="left">
           {title}
@@ -50,6 +46,15 @@ export function ChoiceRow({
         ) : null}
       </View>
     </Touchable>
+  );
+}
+
+export function ChoiceMark({ selected, round }: { selected: boolean; round?: boolean }) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.mark, round && styles.round, selected && styles.markSelected]}>
+      {selected && <Icon name="check" color="onAccent" size="small" />}
+    </View>
   );
 }
 

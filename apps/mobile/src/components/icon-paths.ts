@@ -25,6 +25,7 @@ export const iconPaths = {
   file: 'M5 3h9l5 5v13H5zM14 3v5h5',
   folder: 'M3 5h7l2 3h9v12H3z',
   forward: 'M9 5l7 7-7 7',
+  forwardMessage: 'M15 5l5 5-5 5M19 10h-9a6 6 0 0 0-6 6v3',
   group: 'M6 5h6v6H6zM2 20v-2l3-3h8l3 3v2M16 5h2v6h-2M19 15l3 3v2',
   heart: 'M12 20l-7.5-7.5a4.8 4.8 0 0 1 7.5-6 4.8 4.8 0 0 1 7.5 6z',
   invite: 'M6 4h7v7H6zM2 20v-2l3-3h9l3 3v2M19.5 7v5M17 9.5h5',

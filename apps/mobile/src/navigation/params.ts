@@ -9,6 +9,7 @@ import type {
 } from '@react-navigation/native-stack';
 import { useContext, useMemo } from 'react';
 import type { OpenedDocument } from '../components/media/use-open-document';
+import type { Forwardable } from '../outbox/jobs/forward';
 
 export type HomeTabParams = Record<'Groups' | 'Threads' | 'Activity' | 'Profile', undefined>;
 
@@ -59,6 +60,9 @@ export type StackParams = {
   Outbox: undefined;
   Viewer: undefined;
   Reader: OpenedDocument;
+  /** It has no address, so it can take any number of files. */
+  Forward: Forwardable;
+  ShareIn: undefined;
   Review: { draftId: string; fileId: string };
 
   Moment: { postId: string };

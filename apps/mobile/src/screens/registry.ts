@@ -2,6 +2,7 @@ import { AlbumScreen } from './albums/AlbumScreen';
 import { NewAlbumScreen } from './albums/NewAlbumScreen';
 import { mailLinkScreens, type Screens } from './auth/registry';
 import { DirectScreen } from './chat/DirectScreen';
+import { ForwardScreen } from './forward/ForwardScreen';
 import { DeleteGroupScreen } from './group/DeleteGroupScreen';
 import { EditGroupScreen } from './group/EditGroupScreen';
 import { GroupInvitesScreen } from './group/GroupInvitesScreen';
@@ -49,6 +50,7 @@ export const signedInScreens: Screens = {
   Viewer: ViewerScreen,
   Reader: ReaderScreen,
   Review: ReviewScreen,
+  Forward: ForwardScreen,
   Group: GroupScreen,
   GroupSettings: GroupSettingsScreen,
   EditGroup: EditGroupScreen,

@@ -10,13 +10,13 @@ import { useAccount } from './providers';
 
 const NO_MESSAGES: Message[] = [];
 
-export function useConversations(kind: Conversation['kind']): Paged<Conversation> {
+export function useConversations(kind?: Conversation['kind']): Paged<Conversation> {
   const { chats } = useAccount();
   const { byId, loaded, error } = useStore(chats.list);
   const items = useMemo(
     () =>
       Object.values(byId)
-        .filter((chat) => chat.kind === kind)
+        .filter((chat) => !kind || chat.kind === kind)
         .sort(latestFirst),
     [byId, kind],
   );

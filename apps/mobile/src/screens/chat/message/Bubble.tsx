@@ -10,6 +10,8 @@ import { QuoteText } from '../QuoteText';
 import { useChat } from '../chat-context';
 import { isStored, type ChatItem } from '../timeline/rows';
 import { BubbleFiles } from './BubbleFiles';
+import { ForwardedMark } from './ForwardedMark';
+import { useUnsentEdit, withEdit } from './use-unsent-edit';
 
 const stateNames = { pending: 'sending', failed: 'failed', sent: 'sent', cancelled: 'cancelled' };
 
@@ -29,10 +31,12 @@ interface BubbleProps {
   onMenu: () => void;
 }
 
-export function Bubble({ item, own, onMenu }: BubbleProps) {
+export function Bubble({ item: unedited, own, onMenu }: BubbleProps) {
   const styles = useStyles();
   const { outbox } = useAccount();
   const { conversationId, jumpTo } = useChat();
+  const edit = useUnsentEdit(unedited);
+  const item = withEdit(unedited, edit);
   const { files, mentionIds, link, deleted, job } = contentOf(item);
   const { body, quote } = item;
   const referrer = isStored(item) ? referrerOf.message(item) : referrerOf.draft(conversationId);
@@ -52,6 +56,7 @@ export function Bubble({ item, own, onMenu }: BubbleProps) {
         (card || files.length > 0) && styles.wide,
       ]}
     >
+      {item.forwarded && <ForwardedMark />}
       {quote && (
         <Touchable onPress={() => jumpTo(quote.seq)} onLongPress={onMenu}>
           <QuoteText quote={quote} />
@@ -66,7 +71,8 @@ export function Bubble({ item, own, onMenu }: BubbleProps) {
         {body !== '' && <LinkedText body={body} mentionIds={mentionIds} onLongPress={onMenu} />}
         <Text variant="micro" color="muted" align="right">
           {clockTime(item.created_at)}
-          {own && !deleted && ` · ${stateNames[job?.state ?? 'sent']}`}
+          {isStored(item) && item.edited_at && ' · edited'}
+          {own && !deleted && ` · ${stateNames[(job ?? edit)?.state ?? 'sent']}`}
         </Text>
       </View>
     </Pressable>

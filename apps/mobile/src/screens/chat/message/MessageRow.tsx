@@ -8,7 +8,7 @@ import { DayDivider, Divider } from '../timeline/Divider';
 import { isStored, type ChatRow } from '../timeline/rows';
 import { Bubble } from './Bubble';
 import { Reactions } from './Reactions';
-import { UnsentActions } from './UnsentActions';
+import { EditFailure, UnsentActions } from './UnsentActions';
 
 interface MessageRowProps {
   row: ChatRow;
@@ -39,6 +39,7 @@ export const MessageRow = memo(function MessageRow({ row, highlighted }: Message
             </ThemeProvider>
             <MenuButton onPress={onMenu} />
           </View>
+          {own && isStored(item) && <EditFailure message={item} />}
           {isStored(item) ? <Reactions message={item} own={own} /> : <UnsentActions job={item} />}
         </View>
       </FoldedIfBlocked>
