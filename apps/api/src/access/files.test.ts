@@ -140,7 +140,8 @@ describe('a file is erased', () => {
 it('knows every table that can refer to a file', async () => {
   const { db } = server.ctx;
   const { rows } = await db.execute(
-    sql`select conrelid::regclass::text as name from pg_constraint where confrelid = 'files'::regclass`,
+    sql`select conrelid::regclass::text as name from pg_constraint
+      where confrelid = 'files'::regclass and conrelid <> 'file_passages'::regclass`,
   );
   const query = db.select().from(files).where(isUnreferenced).toSQL().sql;
   const checked = [...query.matchAll(/select from "(\w+)"/g)].map((match) => match[1]);

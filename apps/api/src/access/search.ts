@@ -1,12 +1,21 @@
-import { sql, type SQL } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { Db } from '../db/database';
-import { conversations, participants } from '../db/schema';
+import { preparedOnce } from '../db/prepared';
+import { participants } from '../db/schema';
 import { requireParticipant } from './conversations';
 
-/** Of a `conversations` row: the user may read it now, and it is `onlyId` if that is given. */
-export async function readableChats(db: Db, userId: string, onlyId?: string): Promise<SQL> {
-  if (onlyId) await requireParticipant(db, userId, onlyId);
-  return sql`${conversations.id} in (
-    select mine.conversation_id from ${participants} mine
-    where mine.user_id = ${userId} ${sql`and mine.conversation_id = ${onlyId}`.if(onlyId)})`;
+/** The conversations that the placeholder `userId` may read now. */
+export const selectReadableChats = (db: Db) =>
+  db
+    .select({ id: participants.conversationId })
+    .from(participants)
+    .where(eq(participants.userId, sql.placeholder('userId')));
+
+const readableChats = preparedOnce((db) => selectReadableChats(db).prepare('readable_chats'));
+
+export async function searchableChatIds(db: Db, userId: string, onlyId?: string) {
+  const chats = onlyId
+    ? [await requireParticipant(db, userId, onlyId)]
+    : await readableChats(db).execute({ userId });
+  return chats.map(({ id }) => id);
 }

@@ -21,7 +21,6 @@ export function useSearch(label: string, { initial = '', autoFocus = false } = {
         onChangeText={setTyped}
         maxLength={limits.search}
         autoFocus={autoFocus}
-        selectTextOnFocus
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

@@ -1,17 +1,19 @@
-import { fromCursor, type Page } from '@pgc/shared';
-import { and, desc, eq, lte, sql, type SQL } from 'drizzle-orm';
+import { fromCursor, limits, type Page } from '@pgc/shared';
+import { and, desc, sql, type SQL } from 'drizzle-orm';
 import { hasNotBlocked } from '../../access/people';
 import type { Db } from '../../db/database';
 import { keyset } from '../../db/paging';
-import { conversations, searchEntries, searchSegments } from '../../db/schema';
-import { lookUpsIn, maskOfAll, type WantedKey } from './keys';
+import { fixedLimit, isAmong, preparedOnce } from '../../db/prepared';
+import { searchEntries, searchSegments } from '../../db/schema';
+import { single } from '../../db/single';
+import { lookUpsIn, maskOfAll, queryFor, SEGMENT_SIZE, type WantedKey } from './keys';
 import { records } from './records';
 
-/** A common word fills its page from the first segment, so the statements start small and grow. */
-const GROWTH = 3;
-const MOST_SEGMENTS_AT_ONCE = 48;
+/** A common word fills its page from the first segment, so the statements start small and double. */
+const MOST_SEGMENTS_AT_ONCE = 16;
 /** When no more of a segment than this can reach the page, reading that part beats the index. */
-const SHARE_WORTH_READING = 1 / 32;
+const SHARE_WORTH_READING = 1 / 12;
+const COMMON_IN_A_SEGMENT = SEGMENT_SIZE / 16;
 
 type Segment = typeof searchSegments.$inferSelect;
 
@@ -24,13 +26,14 @@ export interface Candidate {
   passages: [position: number, passage: number, mask: number][] | null;
 }
 
-export interface CandidateQuery {
+interface CandidateQuery {
   userId: string;
-  /** A condition on `conversations`. */
-  chats: SQL;
+  chatIds: string[];
   wanted: WantedKey[];
   cursor: string | undefined;
 }
+
+const sortColumns = [searchEntries.createdAt, searchEntries.seq, searchEntries.conversationId];
 
 export const sortKeyOf = ({ createdAt, seq, conversationId }: Candidate) => [
   createdAt.getTime(),
@@ -43,85 +46,113 @@ const newestFirst = (a: Candidate, b: Candidate) =>
   b.seq - a.seq ||
   (a.conversationId < b.conversationId ? 1 : -1);
 
-const pageAfter = (cursor: string | undefined) =>
-  keyset(
-    [
-      { expression: sql`created_at`, kind: 'time' },
-      { expression: sql`seq`, kind: 'number' },
-      { expression: sql`conversation_id`, kind: 'id' },
-    ],
-    'desc',
-    cursor,
-  );
+const cursorTime = sql`coalesce(${sql.placeholder('cursorTime')}::timestamptz, 'infinity')`;
+const isRecent = sql`created_at >= coalesce(${sql.placeholder('since')}::timestamptz, '-infinity')`;
+const followsCursor = sql`(created_at, seq, conversation_id)
+  < (${cursorTime}, ${sql.placeholder('cursorSeq')}::bigint, ${sql.placeholder('cursorId')}::uuid)`;
 
-async function listSegments(db: Db, { chats, cursor }: CandidateQuery): Promise<Segment[]> {
-  const start = cursor ? new Date(Number(fromCursor(cursor)[0])) : undefined;
-  const rows = await db
-    .select({ segment: searchSegments })
+const segmentsOfChats = preparedOnce((db) =>
+  db
+    .select()
     .from(searchSegments)
-    .innerJoin(conversations, eq(conversations.id, searchSegments.conversationId))
-    .where(and(chats, start && lte(searchSegments.oldestAt, start)))
-    .orderBy(desc(searchSegments.newestAt));
-  return rows.map(({ segment }) => segment);
-}
+    .where(
+      and(
+        isAmong(searchSegments.conversationId, 'chatIds'),
+        sql`${searchSegments.oldestAt} <= ${cursorTime}`,
+      ),
+    )
+    .orderBy(desc(searchSegments.newestAt))
+    .prepare('search_segments'),
+);
 
-/** The matching entries of `segments` from `since` on. `offset 0` pins each half to its index. */
-function entriesIn(segments: Segment[], wanted: WantedKey[], since: Date | undefined): SQL {
-  const isWorthReading = ({ oldestAt, newestAt }: Segment) =>
-    since !== undefined && +newestAt - +since < (+newestAt - +oldestAt) * SHARE_WORTH_READING;
-  function lookUps(chosen: Segment[]) {
-    const rows = chosen.flatMap((segment) =>
-      lookUpsIn(segment, wanted).map((lookUp) => ({
-        ...lookUp,
-        chat_id: segment.conversationId,
-        newest_at: segment.newestAt,
-      })),
-    );
-    return sql`${records(rows)} as look_up(query tsquery, mask int, chat_id uuid, newest_at timestamptz)`;
-  }
-  const columns = sql`conversation_id, created_at, seq, position, passage, sender_id, mask`;
-  const isRecent = sql`created_at >= ${since?.toISOString() ?? '-infinity'}::timestamptz`;
-  return sql`(
-    select ${columns} from ${lookUps(segments.filter((one) => !isWorthReading(one)))},
-      lateral (select * from ${searchEntries} where keys @@ query offset 0) entry
-    where conversation_id = chat_id and ${isRecent}
-    union all
-    select ${columns} from ${lookUps(segments.filter(isWorthReading))},
-      lateral (
-        select * from ${searchEntries}
-        where conversation_id = chat_id and ${isRecent} and created_at <= newest_at offset 0) entry
-    where keys @@ query) entry`;
+/** `offset 0` keeps the planner to the index that `reach` is written for. */
+const entriesBy = (lookUps: string, reach: SQL, check: SQL) => sql`
+  select conversation_id, created_at, seq, position, passage, sender_id, mask
+  from ${records(sql.placeholder(lookUps))}
+      as look_up(query tsquery, rest tsquery, mask int, chat_id uuid, newest_at timestamptz),
+    lateral (select * from ${searchEntries} where ${reach} offset 0) entry
+  where ${check} and (rest is null or keys @@ rest)`;
+
+const hasKeys = sql`keys @@ query`;
+const isInSpan = sql`conversation_id = chat_id and ${isRecent} and created_at <= newest_at`;
+
+const candidatesInSegments = preparedOnce((db) =>
+  db
+    .select({
+      conversationId: sql<string>`conversation_id`,
+      seq: sql`seq`.mapWith(Number),
+      createdAt: sql`created_at`.mapWith(searchEntries.createdAt),
+      passages: sql<Candidate['passages']>`
+        json_agg(array[position, passage, mask]) filter (where position >= 0)`,
+    })
+    .from(
+      sql`(${entriesBy('byKeys', hasKeys, isInSpan)}
+        union all ${entriesBy('byTime', isInSpan, hasKeys)}) entry`,
+    )
+    .where(and(followsCursor, hasNotBlocked(sql.placeholder('userId'), sql`sender_id`)))
+    .groupBy(sql`created_at, seq, conversation_id`)
+    .having(sql`bit_or(mask) = ${sql.placeholder('mask')}`)
+    .orderBy(sql`created_at desc, seq desc, conversation_id desc`)
+    .limit(fixedLimit(limits.pageSize + 1))
+    .prepare('search_candidates'),
+);
+
+const countMatches = preparedOnce((db) =>
+  db
+    .select({ count: sql<number>`count(*)::int` })
+    .from(searchEntries)
+    .where(sql`keys @@ ${sql.placeholder('query')}::tsquery`)
+    .prepare('search_key_count'),
+);
+
+/**
+ * The index gathers every match of a prefix, however rare the other words are. So a prefix that is
+ * common in one full segment is checked only in the entries that those words find.
+ */
+async function findCommonPrefix(db: Db, segments: Segment[], wanted: WantedKey[]) {
+  const prefix = wanted.findLast(({ isPrefix }) => isPrefix);
+  const later = segments.find(({ segment }) => segment > 0);
+  if (!prefix || !later || wanted.length === 1) return undefined;
+  const query = queryFor({ ...later, segment: later.segment - 1 }, prefix);
+  const { count } = single(await countMatches(db).execute({ query }));
+  return count >= COMMON_IN_A_SEGMENT ? prefix : undefined;
 }
 
 /** Goes through the chats' segments, newest first, until the rest are too old to reach the page. */
-export async function findCandidates(db: Db, query: CandidateQuery): Promise<Page<Candidate>> {
-  const { userId, wanted, cursor } = query;
-  const paging = pageAfter(cursor);
-  let segments = await listSegments(db, query);
-  let found: Candidate[] = [];
-  let since: Date | undefined;
+export async function findCandidates(
+  db: Db,
+  { userId, chatIds, wanted, cursor }: CandidateQuery,
+): Promise<Page<Candidate>> {
+  const paging = keyset(sortColumns, 'desc', cursor);
+  const [time, cursorSeq, cursorId] = cursor ? fromCursor(cursor) : [];
+  const place = { cursorTime: time && new Date(Number(time)).toISOString(), cursorSeq, cursorId };
+  let segments = await segmentsOfChats(db).execute({ chatIds, ...place });
+  const commonPrefix = await findCommonPrefix(db, segments, wanted);
+  const lookUps = (chosen: Segment[]) =>
+    JSON.stringify(
+      chosen.flatMap((segment) => {
+        const span = { chat_id: segment.conversationId, newest_at: segment.newestAt.toISOString() };
+        return lookUpsIn(segment, wanted, commonPrefix).map((lookUp) => ({ ...lookUp, ...span }));
+      }),
+    );
 
-  for (
-    let count = 1;
-    segments.length > 0;
-    count = Math.min(count * GROWTH, MOST_SEGMENTS_AT_ONCE)
-  ) {
-    const more: Candidate[] = await db
-      .select({
-        conversationId: sql<string>`conversation_id`,
-        seq: sql`seq`.mapWith(Number),
-        createdAt: sql`created_at`.mapWith(searchEntries.createdAt),
-        passages: sql<Candidate['passages']>`
-          json_agg(array[position, passage, mask]) filter (where position >= 0)`,
-      })
-      .from(entriesIn(segments.splice(0, count), wanted, since))
-      .where(and(paging.where, hasNotBlocked(userId, sql`sender_id`)))
-      .groupBy(sql`created_at, seq, conversation_id`)
-      .having(sql`bit_or(mask) = ${maskOfAll(wanted)}`)
-      .orderBy(...paging.orderBy)
-      .limit(paging.limit);
+  let found: Candidate[] = [];
+  const oldestOnFullPage = () => found[paging.limit - 1]?.createdAt;
+  for (let count = 1; segments.length > 0; count = Math.min(2 * count, MOST_SEGMENTS_AT_ONCE)) {
+    const next = segments.splice(0, count);
+    const since = oldestOnFullPage();
+    const isWorthReading = ({ oldestAt, newestAt }: Segment) =>
+      since !== undefined && +newestAt - +since < (+newestAt - +oldestAt) * SHARE_WORTH_READING;
+    const more = await candidatesInSegments(db).execute({
+      ...place,
+      userId,
+      since: since?.toISOString(),
+      mask: maskOfAll(wanted),
+      byKeys: lookUps(next.filter((segment) => !isWorthReading(segment))),
+      byTime: lookUps(next.filter(isWorthReading)),
+    });
     found = [...found, ...more].sort(newestFirst).slice(0, paging.limit);
-    const oldest = (since = found[paging.limit - 1]?.createdAt);
+    const oldest = oldestOnFullPage();
     if (oldest) segments = segments.filter(({ newestAt }) => newestAt >= oldest);
   }
   return paging.page(found, sortKeyOf);

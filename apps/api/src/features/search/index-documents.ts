@@ -1,8 +1,9 @@
 import { joinWrappedLines } from '@pgc/shared';
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import type { Db } from '../../db/database';
 import { inSpareTime } from '../../db/in-spare-time';
+import { fixedLimit, preparedOnce } from '../../db/prepared';
 import {
   conversations,
   filePassages,
@@ -108,12 +109,19 @@ export const indexDocuments: Job<{ messageId: string; conversationId: string }> 
   },
 };
 
-export async function hasDocumentsWaiting(db: Db, conversationIds: string[]): Promise<boolean> {
-  const isInChats = inArray(sql`${jobs.payload} ->> 'conversationId'`, conversationIds);
-  const waiting = await db
+const oneWaitingJob = preparedOnce((db) =>
+  db
     .select({ id: jobs.id })
     .from(jobs)
-    .where(and(eq(jobs.name, indexDocuments.name), isInChats))
-    .limit(1);
-  return waiting.length > 0;
-}
+    .where(
+      and(
+        eq(jobs.name, indexDocuments.name),
+        sql`${jobs.payload} ->> 'conversationId' = any(${sql.placeholder('chatIds')}::text[])`,
+      ),
+    )
+    .limit(fixedLimit(1))
+    .prepare('waiting_document'),
+);
+
+export const hasDocumentsWaiting = async (db: Db, chatIds: string[]) =>
+  (await oneWaitingJob(db).execute({ chatIds })).length > 0;

@@ -1,8 +1,9 @@
 import { SECOND } from '@pgc/shared';
-import { eq, gt, inArray, sql, type SQL } from 'drizzle-orm';
+import { eq, inArray, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context';
 import type { Db } from '../../db/database';
 import { inSpareTime } from '../../db/in-spare-time';
+import { fixedLimit, isAmong, preparedOnce } from '../../db/prepared';
 import { conversations, files, messageAttachments, messages, searchCursors } from '../../db/schema';
 import { groupBy } from '../../platform/group-by';
 import type { Job } from '../job';
@@ -25,6 +26,15 @@ const selectProgress = (db: Db, which: SQL) =>
     .where(which)
     // A long history that is being indexed holds up no other chat.
     .orderBy(lag);
+
+const progressOfChats = preparedOnce((db) =>
+  selectProgress(db, isAmong(conversations.id, 'chatIds')).prepare('search_progress'),
+);
+const chatsBehind = preparedOnce((db) =>
+  selectProgress(db, sql`${lag} > 0`)
+    .limit(fixedLimit(MESSAGES_PER_STEP))
+    .prepare('search_backlog'),
+);
 
 type Progress = Awaited<ReturnType<typeof selectProgress>>[number];
 type ChangedMessage = Omit<MessageEntry, 'keys' | 'has_documents'> & { body: string };
@@ -83,7 +93,7 @@ export const indexMessages: Job = {
   unqueued: true,
   async run(ctx) {
     await inSpareTime(ctx.db.$client, async () => {
-      const behind = await selectProgress(ctx.db, gt(lag, 0)).limit(MESSAGES_PER_STEP);
+      const behind = await chatsBehind(ctx.db).execute();
       const taken = await indexSome(ctx, behind);
       return taken > 0 && taken < behind.reduce((sum, chat) => sum + chat.lag, 0);
     });
@@ -92,12 +102,11 @@ export const indexMessages: Job = {
 
 /**
  * Before a search: takes one step in the chats that are nearly indexed, so that what was just sent
- * is found. Resolves to whether anything in the chosen chats still waits.
+ * is found. Resolves to whether anything in these chats still waits.
  */
-export async function catchUpIndex(ctx: Context, chosen: SQL): Promise<boolean> {
-  let chats = await selectProgress(ctx.db, chosen);
+export async function catchUpIndex(ctx: Context, chatIds: string[]): Promise<boolean> {
+  let chats = await progressOfChats(ctx.db).execute({ chatIds });
   const near = chats.filter((chat) => chat.lag > 0 && chat.lag <= MESSAGES_PER_STEP);
-  if ((await indexSome(ctx, near)) > 0) chats = await selectProgress(ctx.db, chosen);
-  const ids = chats.map(({ id }) => id);
-  return chats.some((chat) => chat.lag > 0) || hasDocumentsWaiting(ctx.db, ids);
+  if ((await indexSome(ctx, near)) > 0) chats = await progressOfChats(ctx.db).execute({ chatIds });
+  return chats.some((chat) => chat.lag > 0) || hasDocumentsWaiting(ctx.db, chatIds);
 }

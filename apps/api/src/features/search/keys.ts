@@ -101,13 +101,30 @@ export function wantedKeys(terms: Term[], holding?: Holding): WantedKey[] {
 /** A set of wanted keys is a number, with a bit for each. */
 export const maskOfAll = (wanted: WantedKey[]) => 2 ** wanted.length - 1;
 
-/** One `tsquery` for the messages that are one entry, and one a key for those that are spread. */
-export function lookUpsIn(segment: Segment, wanted: WantedKey[]) {
-  // Folding leaves no quote or backslash in a key.
-  const quote = ({ key, isPrefix }: WantedKey, isSpread: boolean) =>
-    `'${prefixOf(segment, isSpread)}${key}'${isPrefix ? ':*' : ''}`;
+/** A `tsquery`. Folding leaves no quote or backslash in a key. */
+export const queryFor = (segment: Segment, { key, isPrefix }: WantedKey, isSpread = false) =>
+  `'${prefixOf(segment, isSpread)}${key}'${isPrefix ? ':*' : ''}`;
+
+interface LookUp {
+  /** Asked of the index. */
+  query: string;
+  /** Checked in the entries that it finds. */
+  rest?: string;
+  /** The wanted keys that those entries have. */
+  mask: number;
+}
+
+/** One for the messages that are a single entry, and one a key for those that are spread. */
+export function lookUpsIn(segment: Segment, wanted: WantedKey[], common?: WantedKey): LookUp[] {
+  const query = wanted
+    .filter((key) => key !== common)
+    .map((key) => queryFor(segment, key))
+    .join(' & ');
+  const spread = wanted.map((key) => queryFor(segment, key, true));
+  const mask = maskOfAll(wanted);
+  if (wanted.length === 1) return [{ query: [query, ...spread].join(' | '), mask }];
   return [
-    { query: wanted.map((key) => quote(key, false)).join(' & '), mask: maskOfAll(wanted) },
-    ...wanted.map((key, index) => ({ query: quote(key, true), mask: 2 ** index })),
+    { query, rest: common && queryFor(segment, common), mask },
+    ...spread.map((one, index) => ({ query: one, mask: 2 ** index })),
   ];
 }

@@ -1,7 +1,9 @@
 import type { Attachment, LinkPreview, Message } from '@pgc/shared';
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
+import { selectReadableChats } from '../../access/search';
 import type { Db } from '../../db/database';
-import { conversations, filePassages, messageAttachments, messages } from '../../db/schema';
+import { preparedOnce } from '../../db/prepared';
+import { filePassages, messageAttachments, messages } from '../../db/schema';
 import { groupBy } from '../../platform/group-by';
 import { messageJson, toMessage } from '../messages/message-json';
 import type { Candidate } from './candidates';
@@ -46,11 +48,23 @@ async function loadPassages(db: Db, candidates: Candidate[]) {
   return rows;
 }
 
-/** Leaves out those that are no longer in one of `chats`: the caller may have just been removed. */
+const messagesAt = preparedOnce((db) =>
+  db
+    .select({ rank: sql<number>`place.rank`, json: messageJson })
+    .from(messages)
+    .innerJoin(
+      sql`${records(sql.placeholder('places'))} as place(chat_id uuid, seq bigint, rank int)`,
+      and(eq(messages.conversationId, sql`place.chat_id`), eq(messages.seq, sql`place.seq`)),
+    )
+    .where(sql`place.chat_id = any(array${selectReadableChats(db)})`)
+    .prepare('searched_messages'),
+);
+
+/** Access is checked again, since the user may have been removed from a chat meanwhile. */
 export async function loadCandidates(
   db: Db,
+  userId: string,
   candidates: Candidate[],
-  chats: SQL,
 ): Promise<Loaded[]> {
   if (candidates.length === 0) return [];
   const places = candidates.map(({ conversationId, seq }, rank) => ({
@@ -58,16 +72,7 @@ export async function loadCandidates(
     seq,
     rank,
   }));
-  const rows = await db
-    .select({ rank: sql<number>`place.rank`, json: messageJson })
-    .from(messages)
-    .innerJoin(
-      sql`${records(places)} as place(chat_id uuid, seq bigint, rank int)`,
-      and(eq(messages.conversationId, sql`place.chat_id`), eq(messages.seq, sql`place.seq`)),
-    )
-    .where(
-      sql`place.chat_id = any(array(select ${conversations.id} from ${conversations} where ${chats}))`,
-    );
+  const rows = await messagesAt(db).execute({ userId, places: JSON.stringify(places) });
   const byRank = new Map(rows.map(({ rank, json }) => [rank, toMessage(json)]));
   const messageIds = rows.map(({ json }) => json.id);
   const linksOf = await loadLinks(db, messageIds);

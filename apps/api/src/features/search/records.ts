@@ -1,5 +1,5 @@
-import { sql } from 'drizzle-orm';
+import { sql, type Placeholder } from 'drizzle-orm';
 
-/** Objects as a table, in one parameter. Follow it with a name and the columns' types. */
-export const records = (rows: object[]) =>
-  sql`json_to_recordset(${JSON.stringify(rows)}::text::json)`;
+/** Objects, or a placeholder for their JSON, as a table. Follow it with a name and column types. */
+export const records = (rows: object[] | Placeholder) =>
+  sql`json_to_recordset(${Array.isArray(rows) ? JSON.stringify(rows) : rows}::text::json)`;

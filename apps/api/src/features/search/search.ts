@@ -10,7 +10,7 @@ import {
   type SharedLink,
   type Term,
 } from '@pgc/shared';
-import { readableChats } from '../../access/search';
+import { searchableChatIds } from '../../access/search';
 import type { Context } from '../../context';
 import { findCandidates, sortKeyOf } from './candidates';
 import { catchUpIndex } from './index-messages';
@@ -37,16 +37,16 @@ async function find<Item>(
   { q, conversation_id: conversationId, cursor, holding }: Search,
   itemsOf: (loaded: Loaded, terms: Term[]) => Item[],
 ): Promise<Page<Item> & { indexing: boolean }> {
-  const chats = await readableChats(ctx.db, userId, conversationId);
+  const chatIds = await searchableChatIds(ctx.db, userId, conversationId);
   const terms = termsOf(q);
   if (terms.length === 0) return { items: [], next_cursor: null, indexing: false };
-  const indexing = await catchUpIndex(ctx, chats);
+  const indexing = await catchUpIndex(ctx, chatIds);
   const wanted = wantedKeys(terms, holding);
 
   const items: Item[] = [];
   for (let round = 0; round < MOST_ROUNDS && items.length < limits.pageSize; round++) {
-    const candidates = await findCandidates(ctx.db, { userId, chats, wanted, cursor });
-    for (const loaded of await loadCandidates(ctx.db, candidates.items, chats)) {
+    const candidates = await findCandidates(ctx.db, { userId, chatIds, wanted, cursor });
+    for (const loaded of await loadCandidates(ctx.db, userId, candidates.items)) {
       const more = itemsOf(loaded, terms);
       if (cursor && items.length > 0 && items.length + more.length > limits.pageSize)
         return { items, next_cursor: cursor, indexing };
