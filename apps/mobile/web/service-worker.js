@@ -40,6 +40,54 @@ async function openTarget(target) {
   return tab.focus();
 }
 
+/** The files that pages are making, such as a ZIP, by the address that each is served at. */
+const downloads = new Map();
+
+/** Asks the page for each chunk only when the browser has taken the one before. */
+function relayDownload(path) {
+  if (!downloads.has(path)) return new Response(null, { status: 204 });
+  const { name, port } = downloads.get(path);
+  function end() {
+    downloads.delete(path);
+    port.onmessage = null;
+  }
+  const body = new ReadableStream({
+    start(controller) {
+      port.onmessage = ({ data }) => {
+        if (typeof data !== 'string') return controller.enqueue(data);
+        end();
+        if (data === 'end') controller.close();
+        else controller.error(new TypeError('The download was stopped'));
+      };
+    },
+    pull: () =>
+      new Promise((resolve) => {
+        port.addEventListener('message', resolve, { once: true });
+        port.postMessage('more');
+      }),
+    cancel() {
+      end();
+      port.postMessage('cancel');
+    },
+  });
+  const encodedName = encodeURIComponent(name).replace(
+    /['()*]/g,
+    (mark) => `%${mark.charCodeAt(0).toString(16)}`,
+  );
+  const headers = {
+    'content-type': 'application/octet-stream',
+    'content-disposition': `attachment; filename*=UTF-8''${encodedName}`,
+    'x-content-type-options': 'nosniff',
+  };
+  return new Response(body, { headers });
+}
+
+self.addEventListener('message', ({ data, ports: [answer, port] }) => {
+  if (!data?.download) return;
+  if (port) downloads.set(data.download, { name: data.name, port });
+  answer.postMessage(downloads.has(data.download));
+});
+
 self.addEventListener('install', (event) => event.waitUntil(storeShell()));
 self.addEventListener('activate', (event) => event.waitUntil(dropOlderShells()));
 
@@ -47,7 +95,9 @@ self.addEventListener('fetch', (event) => {
   const { request } = event;
   const { pathname } = new URL(request.url);
   if (request.method !== 'GET') return;
-  if (request.mode === 'navigate') {
+  if (pathname.startsWith('/saving/')) {
+    event.respondWith(relayDownload(pathname));
+  } else if (request.mode === 'navigate') {
     event.respondWith(page(request));
   } else if (SHELL.assets.includes(pathname)) {
     event.respondWith(stored(pathname).then((asset) => asset ?? fetch(request)));

@@ -17,7 +17,8 @@ export async function addSafetyHeaders(app: FastifyInstance, settings: Settings)
         imgSrc: [SELF, 'blob:', 'data:'],
         connectSrc: [SELF, 'blob:', 'data:'],
         objectSrc: [NONE],
-        frameSrc: [NONE],
+        // A ZIP is downloaded from the service worker through a hidden frame.
+        frameSrc: [SELF],
         baseUri: [NONE],
         formAction: [SELF],
         frameAncestors: [NONE],

@@ -4,6 +4,7 @@ import { createCacheIndex } from './cache-index';
 import { createRetention } from './cache-retention';
 import type { FileContext } from './file-context';
 import { createFileLoader } from './file-loader';
+import { createFileSaver } from './file-saver';
 import type { LocalFile } from './local-file';
 import { createOfflineDocuments } from './offline-documents';
 import { referrerOf, urlsOf } from './referrers';
@@ -28,12 +29,14 @@ export function createFileCache(
     onStored: () => void evict(),
   });
   const documents = createOfflineDocuments(context, index, loader);
+  const saver = createFileSaver(index, loader);
   const { evict, ...retention } = createRetention(index, maxBytes, loader.isBusy);
   void evict();
 
   return {
     ...retention,
     documents,
+    saver,
     load: loader.load,
     has: index.has,
     entry: index.get,
@@ -99,6 +102,7 @@ export function createFileCache(
     size: (): Promise<number> => evict().then(index.bytesOnDisk),
 
     stop() {
+      saver.stop();
       index.close();
       documents.stop();
       void loader.stop();
@@ -106,6 +110,7 @@ export function createFileCache(
 
     /** Stops, and erases everything, kept files too. */
     async clear(): Promise<void> {
+      saver.stop();
       await loader.stop();
       await evict();
       await index.clear();

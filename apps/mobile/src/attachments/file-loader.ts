@@ -122,15 +122,22 @@ export function createFileLoader(
     return { status: 'cancelled' };
   }
 
+  /** Keeps a file from being evicted, until the returned function is called. */
+  function hold(url: string): () => void {
+    const held = { url };
+    underWay.add(held);
+    return () => void underWay.delete(held);
+  }
+
   /** Downloads a file that the index knows. */
   function fetchFile(url: string, options: LoadOptions): Promise<FetchOutcome> {
-    const fetching = { url };
-    underWay.add(fetching);
-    return keepTrying(url, options).finally(() => underWay.delete(fetching));
+    const release = hold(url);
+    return keepTrying(url, options).finally(release);
   }
 
   return {
     inTurn,
+    hold,
     fetchFile,
     retryNow,
     isBusy: (url: string) => [...underWay].some((fetching) => fetching.url === url),

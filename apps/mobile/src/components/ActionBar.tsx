@@ -15,13 +15,14 @@ interface ActionProps {
   icon: IconName;
   label: string;
   filled?: boolean;
+  disabled?: boolean;
   onPress: () => void;
 }
 
-export function Action({ icon, label, filled, onPress }: ActionProps) {
+export function Action({ icon, label, filled, disabled, onPress }: ActionProps) {
   const styles = useStyles();
   return (
-    <Touchable label={label} onPress={onPress} style={styles.action}>
+    <Touchable label={label} disabled={disabled} onPress={onPress} style={styles.action}>
       <Icon name={icon} filled={filled} />
       <Text variant="micro" color="muted" align="center">
         {label}
@@ -30,7 +31,13 @@ export function Action({ icon, label, filled, onPress }: ActionProps) {
   );
 }
 
-const useStyles = makeStyles(({ space }) => ({
-  bar: { flexDirection: 'row', padding: space.sm },
+const useStyles = makeStyles(({ size, space }) => ({
+  bar: {
+    width: '100%',
+    maxWidth: size.column,
+    alignSelf: 'center',
+    flexDirection: 'row',
+    padding: space.sm,
+  },
   action: { flex: 1, alignItems: 'center', gap: space.xs, paddingVertical: space.sm },
 }));

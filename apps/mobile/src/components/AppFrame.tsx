@@ -9,7 +9,7 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { ToastHost } from './toast';
 
-/** What surrounds every screen: the column, the offline banner, room for the keyboard, toasts. */
+/** What surrounds every screen: the offline banner, room for the keyboard, toasts. */
 export function AppFrame({ children }: { children: ReactNode }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -23,7 +23,7 @@ export function AppFrame({ children }: { children: ReactNode }) {
 
   return (
     <GestureRoot style={styles.window}>
-      <KeyboardAvoidingView behavior="padding" enabled={keyboardShown} style={styles.column}>
+      <KeyboardAvoidingView behavior="padding" enabled={keyboardShown} style={styles.window}>
         {offline && (
           <View
             role="status"
@@ -47,9 +47,8 @@ export function AppFrame({ children }: { children: ReactNode }) {
   );
 }
 
-const useStyles = makeStyles(({ colors, size, space }) => ({
-  window: { flex: 1, alignItems: 'center', backgroundColor: colors.raised },
-  column: { flex: 1, width: '100%', maxWidth: size.column, backgroundColor: colors.page },
+const useStyles = makeStyles(({ colors, space }) => ({
+  window: { flex: 1, backgroundColor: colors.page },
   content: { flex: 1, overflow: 'hidden' },
   banner: {
     flexDirection: 'row',

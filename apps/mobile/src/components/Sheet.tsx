@@ -77,30 +77,32 @@ function Overlay({ title, onClose, children }: SheetProps) {
       style={[StyleSheet.absoluteFill, styles.overlay]}
     >
       <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-      <BottomSheet
-        enablePanDownToClose
-        onClose={onClose}
-        topInset={insets.top + space.xxl}
-        animationConfigs={motion}
-        accessible={false}
-        accessibilityRole={null}
-        accessibilityLabel={null}
-        backgroundComponent={null}
-        handleComponent={Handle}
-        style={styles.sheet}
-      >
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <View style={styles.header}>
-            <View style={styles.title}>
-              <Heading>{title}</Heading>
+      <View style={styles.column}>
+        <BottomSheet
+          enablePanDownToClose
+          onClose={onClose}
+          topInset={insets.top + space.xxl}
+          animationConfigs={motion}
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          backgroundComponent={null}
+          handleComponent={Handle}
+          style={styles.sheet}
+        >
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <View style={styles.header}>
+              <View style={styles.title}>
+                <Heading>{title}</Heading>
+              </View>
+              <IconButton icon="close" label="Close" color="muted" onPress={onClose} />
             </View>
-            <IconButton icon="close" label="Close" color="muted" onPress={onClose} />
-          </View>
-          <View style={[styles.body, { paddingBottom: insets.bottom + space.xxl }]}>
-            {children}
-          </View>
-        </BottomSheetScrollView>
-      </BottomSheet>
+            <View style={[styles.body, { paddingBottom: insets.bottom + space.xxl }]}>
+              {children}
+            </View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </View>
     </View>
   );
 }
@@ -116,6 +118,13 @@ function Handle() {
 
 const useStyles = makeStyles(({ colors, line, size, space }) => ({
   overlay: { backgroundColor: colors.scrim, outlineStyle: 'solid', outlineWidth: 0 },
+  column: {
+    flex: 1,
+    width: '100%',
+    maxWidth: size.column,
+    alignSelf: 'center',
+    pointerEvents: 'box-none',
+  },
   sheet: { backgroundColor: colors.page },
   edge: {
     alignItems: 'center',

@@ -1,9 +1,10 @@
+import { copyFile } from '@dr.pogodin/react-native-fs';
+import { safeFileName } from '@pgc/shared';
 import { CameraRoll } from '@react-native-camera-roll/camera-roll';
 import { PermissionsAndroid, Platform } from 'react-native';
 import { z } from 'zod';
 import { failed, type Denied, type DeviceFile, type SaveOutcome } from './outcomes';
-import { namedCopy } from './phone/named-copy';
-import { uriOfPath } from './phone/paths';
+import { pathOfUri, uriOfPath, withScratchFile } from './phone/paths';
 
 const denied: Denied = {
   status: 'denied',
@@ -24,8 +25,11 @@ export async function savePhoto(file: DeviceFile): Promise<SaveOutcome> {
   try {
     if (!(await mayWriteToGallery())) return denied;
     // Android finds no type for an address with these characters, and the gallery then crashes.
-    const name = file.name.replace(/['!~*]/g, '_');
-    await CameraRoll.saveAsset(uriOfPath(await namedCopy({ ...file, name })), { type: 'photo' });
+    const name = safeFileName(file.name).replace(/['!~*]/g, '_');
+    await withScratchFile(async (path) => {
+      await copyFile(pathOfUri(file.uri), path);
+      await CameraRoll.saveAsset(uriOfPath(path), { type: 'photo' });
+    }, name);
     return { status: 'saved' };
   } catch (error) {
     return AccessError.safeParse(error).success ? denied : failed("This photo couldn't be saved");

@@ -23,15 +23,17 @@ export const shareText: typeof Phone.shareText = async (text) =>
     () => failed("This couldn't be copied"),
   );
 
-export const shareFile: typeof Phone.shareFile = async (file) => {
+export const shareFiles: typeof Phone.shareFiles = async (files) => {
   try {
     const outcome = await openShareSheet({
-      files: [new File([blobAt(file.uri)], file.name, { type: file.mime })],
+      files: files.map(({ uri, name, mime }) => new File([blobAt(uri)], name, { type: mime })),
     });
     if (outcome) return outcome;
-    saveToDownloads(file);
+    files.forEach(saveToDownloads);
     return { status: 'downloaded' };
   } catch {
     return failed("This couldn't be shared");
   }
 };
+
+export const shareFile: typeof Phone.shareFile = (file) => shareFiles([file]);

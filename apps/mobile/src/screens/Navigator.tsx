@@ -1,11 +1,12 @@
 import { PortalProvider } from '@gorhom/portal';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect, useMemo, useState, type ComponentType, type ReactNode } from 'react';
+import { Fragment, useEffect, useMemo, useState, type ComponentType, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { toastError } from '../components';
 import { useSheetIsOpen } from '../components/Sheet';
 import { dismissQuestion, QuestionHost } from '../components/confirm';
+import { SavingFrame } from '../components/media/SavingFrame';
 import { addresses } from '../navigation/addresses';
 import { useFollowLinks } from '../navigation/incoming-links';
 import { useAppNavigation } from '../navigation/params';
@@ -28,13 +29,18 @@ const identifyingParam: Record<string, string> = {
 };
 
 /** The title carries the unread count instead. */
+/** In a wide window, every other screen keeps to a column. */
+const FILL_THE_WINDOW = ['Viewer', 'Reader'];
+
 const documentTitle = { enabled: false };
 
 export function Navigator({ signedIn, screens }: { signedIn: boolean; screens: Screens }) {
+  const styles = useStyles();
   const { colors } = useTheme();
+  const Frame = signedIn ? SavingFrame : Fragment;
   const [ready, setReady] = useState(false);
   const theme = useMemo(
-    () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page } }),
+    () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.raised } }),
     [colors],
   );
   useEffect(() => dismissQuestion, []);
@@ -49,17 +55,24 @@ export function Navigator({ signedIn, screens }: { signedIn: boolean; screens: S
     >
       <PortalProvider>
         <BehindSheets>
-          <Stack.Navigator screenOptions={{ headerShown: false }}>
-            {Object.entries(screens).map(([name, screen]) => (
-              <Stack.Screen
-                key={name}
-                name={name}
-                getId={({ params }) => params?.[identifyingParam[name] ?? '']}
-              >
-                {({ route }) => <Routed screen={screen as ComponentType<object>} route={route} />}
-              </Stack.Screen>
-            ))}
-          </Stack.Navigator>
+          <Frame>
+            <Stack.Navigator
+              screenOptions={({ route }) => ({
+                headerShown: false,
+                contentStyle: !FILL_THE_WINDOW.includes(route.name) && styles.column,
+              })}
+            >
+              {Object.entries(screens).map(([name, screen]) => (
+                <Stack.Screen
+                  key={name}
+                  name={name}
+                  getId={({ params }) => params?.[identifyingParam[name] ?? '']}
+                >
+                  {({ route }) => <Routed screen={screen as ComponentType<object>} route={route} />}
+                </Stack.Screen>
+              ))}
+            </Stack.Navigator>
+          </Frame>
         </BehindSheets>
         <QuestionHost />
         {ready && (signedIn ? <SignedInArrivals /> : <SignedOutArrivals />)}
@@ -114,4 +127,12 @@ function SignedOutArrivals() {
   return null;
 }
 
-const useStyles = makeStyles(() => ({ fill: { flex: 1 } }));
+const useStyles = makeStyles(({ colors, size }) => ({
+  fill: { flex: 1, backgroundColor: colors.raised },
+  column: {
+    width: '100%',
+    maxWidth: size.column,
+    alignSelf: 'center',
+    backgroundColor: colors.page,
+  },
+}));

@@ -46,10 +46,11 @@ export async function newScratchFolder(): Promise<string> {
 
 export async function withScratchFile<Result>(
   work: (path: string) => Promise<Result>,
+  name = 'part',
 ): Promise<Result> {
   const folder = await newScratchFolder();
   try {
-    return await work(`${folder}/part`);
+    return await work(`${folder}/${name}`);
   } finally {
     await removePath(folder);
   }
