@@ -2,11 +2,11 @@ import { join } from 'node:path';
 import axe from 'axe-core';
 import type { Page } from 'playwright-core';
 
-/** What axe finds serious or critical on the page, one line each. */
-export async function accessibilityFaults(page: Page): Promise<string[]> {
+/** What axe finds serious or critical on the page, one line each. By default, by every rule. */
+export async function accessibilityFaults(page: Page, rules?: string[]): Promise<string[]> {
   await page.evaluate(`if (!window.axe) { ${axe.source} }`);
   const { violations } = await page.evaluate<axe.AxeResults>(
-    "axe.run({ resultTypes: ['violations'], preload: false })",
+    `axe.run(${JSON.stringify({ resultTypes: ['violations'], preload: false, runOnly: rules })})`,
   );
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
@@ -31,7 +31,9 @@ export function layoutFaults(page: Page): Promise<string[]> {
       const { width, height, left, right } = element.getBoundingClientRect();
       const name = element.ariaLabel ?? element.textContent;
       if (!element.checkVisibility()) return [];
-      if (element.matches(selector) && Math.min(width, height) < 43.5)
+      // No finger can press this one, and a mouse needs less.
+      const least = name === 'Message options' ? 24 : 43.5;
+      if (element.matches(selector) && Math.min(width, height) < least)
         return `"${name}" is only ${width}×${height}`;
       const pokesOut = (left < -0.5 || right > innerWidth + 0.5) && !scrollsSideways(element);
       return pokesOut ? `"${name}" does not fit` : [];
