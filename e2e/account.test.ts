@@ -165,9 +165,17 @@ test('the open chat is silent, and a tap on a notification opens what it is abou
     .evaluate(`registration.getNotifications().then(([notification]) =>
     openTarget(notification.data).catch(() => {}))`);
   await choice(page, 'Lake').waitFor();
+
+  for (const text of ['One', 'Two']) await ann.say(text);
+  await expect.poll(() => shownNotifications(page)).toEqual(['Family (2 new) / Ann: Two']);
+  await expect.poll(() => page.title()).toBe('(2) Private Group Chat');
+  await page.goto('/app/settings');
+  await see(page, /With this tab closed.*sends no email/);
+  await press(page, 'Notification preferences');
+  await see(page, 'Email me when I miss something');
 });
 
-test('Settings says when the system has notifications off', async () => {
+test('Settings says when the system has notifications off, or the browser has none', async () => {
   const page = await app.openPhone({
     user: await app.server.newUser(),
     path: '/app/settings',
@@ -175,4 +183,10 @@ test('Settings says when the system has notifications off', async () => {
   });
   await see(page, 'Notifications off in system settings');
   expect(await button(page, 'Send a test notification').count()).toBe(0);
+
+  // As in a tab of Safari on an iPhone.
+  await page.addInitScript('delete window.Notification; navigator.standalone = false');
+  await page.reload();
+  await see(page, "This browser can't show notifications");
+  expect(await page.getByText(/system settings|site settings/).count()).toBe(0);
 });

@@ -139,6 +139,7 @@ export async function signedInApp(
       await until(() => app.account.socket.isOnline() && app.account.chats.list.getState().loaded);
       const { list, chat } = app.account.chats;
       await until(() => !Object.keys(list.getState().byId).some((id) => chat(id).isBehind()));
+      await app.account.push.catchUp();
     },
     goOffline() {
       proxy.down = true;
