@@ -1,7 +1,7 @@
-import { eq, sql } from 'drizzle-orm';
+import { eq, sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../db/database';
 import { preparedOnce } from '../db/prepared';
-import { participants } from '../db/schema';
+import { blocks, participants } from '../db/schema';
 import { requireParticipant } from './conversations';
 
 /** The conversations that the placeholder `userId` may read now. */
@@ -10,6 +10,10 @@ export const selectReadableChats = (db: Db) =>
     .select({ id: participants.conversationId })
     .from(participants)
     .where(eq(participants.userId, sql.placeholder('userId')));
+
+/** By the placeholder `userId`. Unlike `hasNotBlocked`, it reads the blocks once for all rows. */
+export const isNotBlocked = (senderId: SQL) => sql`${senderId} <> all(array(
+  select blocked_id from ${blocks} where blocker_id = ${sql.placeholder('userId')}))`;
 
 const readableChats = preparedOnce((db) => selectReadableChats(db).prepare('readable_chats'));
 

@@ -1,6 +1,6 @@
 import { fromCursor, limits, type Page } from '@pgc/shared';
 import { and, desc, sql, type SQL } from 'drizzle-orm';
-import { hasNotBlocked } from '../../access/people';
+import { isNotBlocked } from '../../access/search';
 import type { Db } from '../../db/database';
 import { keyset } from '../../db/paging';
 import { fixedLimit, isAmong, preparedOnce } from '../../db/prepared';
@@ -89,7 +89,7 @@ const candidatesInSegments = preparedOnce((db) =>
       sql`(${entriesBy('byKeys', hasKeys, isInSpan)}
         union all ${entriesBy('byTime', isInSpan, hasKeys)}) entry`,
     )
-    .where(and(followsCursor, hasNotBlocked(sql.placeholder('userId'), sql`sender_id`)))
+    .where(and(followsCursor, isNotBlocked(sql`sender_id`)))
     .groupBy(sql`created_at, seq, conversation_id`)
     .having(sql`bit_or(mask) = ${sql.placeholder('mask')}`)
     .orderBy(sql`created_at desc, seq desc, conversation_id desc`)
@@ -97,11 +97,15 @@ const candidatesInSegments = preparedOnce((db) =>
     .prepare('search_candidates'),
 );
 
-const countMatches = preparedOnce((db) =>
+/** Materialized, because the limit would tempt the planner to read the table instead. */
+const countUpToCommon = preparedOnce((db) =>
   db
     .select({ count: sql<number>`count(*)::int` })
-    .from(searchEntries)
-    .where(sql`keys @@ ${sql.placeholder('query')}::tsquery`)
+    .from(
+      sql`(with matches as materialized (
+          select from ${searchEntries} where keys @@ ${sql.placeholder('query')}::tsquery)
+        select from matches limit ${fixedLimit(COMMON_IN_A_SEGMENT)}) counted`,
+    )
     .prepare('search_key_count'),
 );
 
@@ -114,7 +118,7 @@ async function findCommonPrefix(db: Db, segments: Segment[], wanted: WantedKey[]
   const later = segments.find(({ segment }) => segment > 0);
   if (!prefix || !later || wanted.length === 1) return undefined;
   const query = queryFor({ ...later, segment: later.segment - 1 }, prefix);
-  const { count } = single(await countMatches(db).execute({ query }));
+  const { count } = single(await countUpToCommon(db).execute({ query }));
   return count >= COMMON_IN_A_SEGMENT ? prefix : undefined;
 }
 

@@ -13,7 +13,7 @@ import { loadLinks } from './load-links';
 import { records } from './records';
 import { storeEntries, type MessageEntry } from './store-entries';
 
-const MESSAGES_PER_STEP = 100;
+const MESSAGES_PER_STEP = 50;
 
 const indexedStamp = sql`coalesce(${searchCursors.stamp}, 0)`;
 const lag = sql`${conversations.stamp} - ${indexedStamp}`;

@@ -10,7 +10,7 @@ import {
 
 export const SEGMENT_SIZE = 4096;
 /** What one statement adds to the index, since a send may have to wait for it. */
-const KEYS_PER_WRITE = 1000;
+const KEYS_PER_WRITE = 500;
 const KEY_CHARACTERS = 24;
 /** The index only proposes messages, so it need not be asked about every word of a long query. */
 const KEYS_PER_QUERY = 6;
