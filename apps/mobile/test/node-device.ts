@@ -121,6 +121,12 @@ export async function newHardware() {
         },
         onTap: () => () => {},
       },
+      background: {
+        keepRunning: async () => {},
+        remindOfUnsent: async () => {},
+        onRefresh() {},
+        upload: null,
+      },
       tabs: {
         exclusively: (name, work) =>
           locks

@@ -49,6 +49,8 @@ export function nodeFiles(folder: string): { files: FileStorage; photos: PhotoRe
       return postFile(new Blob([piece]), fields, transfer);
     },
     readyUriOf: pathOf,
+    discardPicked: async () => {},
+    clearTemporary: async () => {},
     storePdfReader: async () => {},
     async append(key, offset, bytes) {
       const path = offset === 0 ? await roomFor(key) : pathOf(key);

@@ -1,6 +1,12 @@
 import { SECOND, type Endpoint, type EndpointInput, type EndpointResponse } from '@pgc/shared';
 import axios, { isAxiosError } from 'axios';
-import { errorFromAnswer, noAnswerError, serverAnswered, timeoutError } from './request-error';
+import {
+  errorFromAnswer,
+  noAnswerError,
+  serverAnswered,
+  timeoutError,
+  untrustedError,
+} from './request-error';
 
 export interface Api {
   call<E extends Endpoint>(
@@ -24,6 +30,17 @@ interface ApiOptions {
 
 function fillPath(path: string, params: RequestParts['params']): string {
   return path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(params?.[name] ?? ''));
+}
+
+/** How Android and iOS word it. A browser never says why a request failed. */
+const CERTIFICATE_FAULT = /certificate|chain validation|trust anchor/i;
+
+function explainSilence(cause: unknown) {
+  if (!isAxiosError(cause)) return noAnswerError();
+  if (cause.code === 'ETIMEDOUT') return timeoutError();
+  // React Native puts the system's own error where the answer would be.
+  const { responseText = '' } = (cause.request ?? {}) as { responseText?: string };
+  return CERTIFICATE_FAULT.test(responseText) ? untrustedError() : noAnswerError();
 }
 
 /** Callers name an endpoint and never a URL, so the token can reach no other server. */
@@ -55,9 +72,7 @@ export function createApi(serverUrl: string, options: ApiOptions = {}): Api {
           signal,
         })
         .catch((cause: unknown) => {
-          throw isAxiosError(cause) && cause.code === 'ETIMEDOUT'
-            ? timeoutError()
-            : noAnswerError();
+          throw explainSilence(cause);
         });
 
       if (answer.status === (endpoint.status ?? (endpoint.response ? 200 : 204))) {

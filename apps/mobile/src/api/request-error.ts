@@ -5,6 +5,7 @@ export const OFFLINE_MESSAGE = "You're offline";
 /** The code of an answer that did not come from our server, such as a proxy's error page. */
 const FOREIGN_ANSWER = 'foreign_answer';
 const DELETED = 'deleted';
+const UNTRUSTED = 'untrusted_certificate';
 
 export class RequestError extends Error {
   /** 0 when no answer came. */
@@ -30,6 +31,14 @@ export function noAnswerError(): RequestError {
 export function timeoutError(): RequestError {
   return new RequestError(0, { code: 'timeout', message: 'The server took too long to answer' });
 }
+
+export function untrustedError(): RequestError {
+  const message =
+    "This phone doesn't trust the server's certificate. Check the phone's date, or tell whoever runs the server";
+  return new RequestError(0, { code: UNTRUSTED, message });
+}
+
+export const isUntrusted = (error: unknown) => toRequestError(error).code === UNTRUSTED;
 
 /** For what is known to be deleted. A 404 from the server may also mean that it is hidden. */
 export function deletedError(): RequestError {

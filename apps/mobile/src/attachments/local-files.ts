@@ -73,6 +73,12 @@ export function createLocalFiles(context: FileContext) {
       await Promise.all(files.map(({ key }) => device.files.remove(folderOf(key))));
     },
 
+    /** Deletes the picker's own copies of these. A failure is left to the sweep. */
+    async discardPicked(files: LocalFile[]): Promise<void> {
+      const uris = files.flatMap(({ unprepared }) => unprepared?.uri ?? []);
+      await Promise.allSettled(uris.map((uri) => device.files.discardPicked(uri)));
+    },
+
     /** Removes what a crash left behind. Recent files are spared: another tab may be using them. */
     async sweep(inUse: LocalFile[]): Promise<void> {
       const strays = new Set((await device.files.list(root)).map(({ key }) => folderOf(key)));
@@ -81,8 +87,9 @@ export function createLocalFiles(context: FileContext) {
         const madeAt = parseInt(folder.slice(root.length + 1), 10);
         if (madeAt < Date.now() - DAY) await device.files.remove(folder);
       }
+      await device.files.clearTemporary(Date.now() - DAY);
     },
 
-    clear: () => device.files.remove(root),
+    clear: () => Promise.all([device.files.remove(root), device.files.clearTemporary(Infinity)]),
   };
 }

@@ -1,7 +1,7 @@
 import { Attachment, endpoints, UPLOAD_PATH, UploadStatus, type ByteRange } from '@pgc/shared';
 import { createApi } from '../api/create-api';
 import { errorFromAnswer, RequestError } from '../api/request-error';
-import type { HttpAnswer } from '../native/ports';
+import type { FilePiece, HttpAnswer } from '../native/ports';
 import type { Timings } from '../ws/timings';
 import { authorised, type FileContext } from './file-context';
 import type { LocalFile } from './local-file';
@@ -14,6 +14,12 @@ export type UploadRequests = ReturnType<typeof createUploadRequests>;
 
 export const wentUnanswered = (error: unknown) =>
   !(error instanceof RequestError) || error.status === 0;
+
+export function pieceOf(file: LocalFile, [start, end]: ByteRange): FilePiece {
+  const isPart = end - start < file.size;
+  const place = isPart && { offset: start, total_size: file.size, any_order: true };
+  return { start, end, fields: { name: file.name, upload_id: file.id, ...place } };
+}
 
 function readAnswer({ status, body }: HttpAnswer): UploadStatus {
   const attachment = Attachment.safeParse(body).data;
@@ -63,21 +69,15 @@ export function createUploadRequests(context: FileContext, timings: Timings) {
         });
       }
       const size = end - start;
-      const place = size < file.size && { offset: start, total_size: file.size, any_order: true };
-      const fields = { name: file.name, upload_id: file.id, ...place };
       const answer = await guardAgainstStall(stallMs, cancel, ({ signal, moved }) =>
-        files.upload(
-          file.key,
-          { start, end, fields },
-          {
-            ...authorised(context, UPLOAD_PATH),
-            signal,
-            onProgress(bytes) {
-              moved(start + bytes >= file.size ? LAST_ANSWER_PATIENCE * stallMs : stallMs);
-              if (!signal.aborted) onProgress(Math.min(bytes, size));
-            },
+        files.upload(file.key, pieceOf(file, [start, end]), {
+          ...authorised(context, UPLOAD_PATH),
+          signal,
+          onProgress(bytes) {
+            moved(start + bytes >= file.size ? LAST_ANSWER_PATIENCE * stallMs : stallMs);
+            if (!signal.aborted) onProgress(Math.min(bytes, size));
           },
-        ),
+        }),
       );
       return readAnswer(answer);
     },

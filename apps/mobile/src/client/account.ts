@@ -1,7 +1,10 @@
 import { endpoints, type Topic } from '@pgc/shared';
+import { createStore } from 'zustand/vanilla';
 import { createApi } from '../api/create-api';
+import { isUntrusted } from '../api/request-error';
 import { createFileCache } from '../attachments/file-cache';
 import { createLocalFiles } from '../attachments/local-files';
+import { createSystemUploader } from '../attachments/system-uploader';
 import { createUploader } from '../attachments/uploader';
 import type { Device, Unsubscribe } from '../native/ports';
 import { createOutbox } from '../outbox/outbox';
@@ -17,6 +20,7 @@ import { createWatchedStories } from '../sync/watched-stories';
 import { repeatOnReconnect } from '../ws/repeat-on-reconnect';
 import { createSocket } from '../ws/socket';
 import type { Timings } from '../ws/timings';
+import { startBackgroundWork } from './background-work';
 import {
   conversationLost,
   frameArrived,
@@ -26,12 +30,13 @@ import {
 import { keepFilesInStep } from './file-events';
 import type { Session } from './keyring';
 import { keepListsInStep, tracesIn } from './list-events';
+import type { PreferenceStore } from './preferences';
 
 interface AccountOptions {
   device: Device;
   session: Session;
   timings: Timings;
-  wantsLinkPreviews: () => boolean;
+  preferences: PreferenceStore;
   onUnauthorized: () => void;
 }
 
@@ -43,8 +48,15 @@ async function assemble(options: AccountOptions) {
   const work = await openUnsentWork(device, prefix);
 
   const api = createApi(serverUrl, { token, timeoutMs: timings.requestTimeoutMs, onUnauthorized });
-  const onHandshakeFailed = () => void api.call(endpoints.getMe).catch(() => undefined);
+  const certificate = createStore(() => ({ untrusted: false }));
+  function onHandshakeFailed() {
+    void api
+      .call(endpoints.getMe)
+      .then(() => false, isUntrusted)
+      .then((untrusted) => certificate.setState({ untrusted }));
+  }
   const socket = createSocket({ device, serverUrl, token, timings, onHandshakeFailed });
+  socket.state.subscribe(() => socket.isOnline() && certificate.setState({ untrusted: false }));
   const sync = { api: repeatOnReconnect(api, socket), socket, cache, timings };
   const files = { device, serverUrl, userId: user.id, token };
   const fileCache = createFileCache(files, { timings });
@@ -67,7 +79,7 @@ async function assemble(options: AccountOptions) {
     chats: createChats(sync, people.me),
     lists,
     userId: user.id,
-    wantsLinkPreviews: options.wantsLinkPreviews,
+    wantsLinkPreviews: () => options.preferences.getState().linkPreviews,
   };
   const parts: AccountParts = {
     ...sending,
@@ -76,7 +88,8 @@ async function assemble(options: AccountOptions) {
     push,
     choices: createChoices(sync, { lists, onMessage: sending.chats.receiveMessage }),
   };
-  return { api, parts };
+  const background = startBackgroundWork(parts, createSystemUploader(files), options.preferences);
+  return { api, certificate, background, parts };
 }
 
 function keepInSync(parts: AccountParts): Unsubscribe {
@@ -122,7 +135,7 @@ export type Account = Awaited<ReturnType<typeof openAccount>>;
 
 /** Everything that runs while someone is signed in. Rejects if storage cannot be read. */
 export async function openAccount(options: AccountOptions) {
-  const { api, parts } = await assemble(options);
+  const { api, certificate, background, parts } = await assemble(options);
   const { socket, cache, work, chats, outbox, people, lists, push } = parts;
   const { localFiles, uploader, fileCache } = parts;
   const stopSyncing = keepInSync(parts);
@@ -135,6 +148,8 @@ export async function openAccount(options: AccountOptions) {
     queryClient: lists.queries.client,
     api,
     socket,
+    certificate,
+    background,
     chats,
     outbox,
     drafts: outbox.drafts,
@@ -151,7 +166,7 @@ export async function openAccount(options: AccountOptions) {
     refreshTopics: (topics: Topic[]) => lists.refreshTopics(topics),
     async close(erase: 'nothing' | 'cache' | 'everything') {
       stopSyncing();
-      for (const part of [outbox, parts.choices, lists, push, fileCache]) part.stop();
+      for (const part of [background, outbox, parts.choices, lists, push, fileCache]) part.stop();
       await Promise.all([cache.close(), work.close()]);
       if (erase === 'nothing') return;
       // One part that cannot be erased must not keep the others, or keep anyone signed in.

@@ -1,7 +1,7 @@
 import { endpoints, PRODUCT_NAME } from '@pgc/shared';
 import { createStore } from 'zustand/vanilla';
 import { createApi, type Api } from '../api/create-api';
-import { RequestError, toRequestError } from '../api/request-error';
+import { isUntrusted, RequestError, toRequestError } from '../api/request-error';
 import type { Device } from '../native/ports';
 import { tabChannel } from '../storage/tab-channel';
 import { defaultTimings } from '../ws/timings';
@@ -73,7 +73,7 @@ export function createClient(
       device,
       session: stored,
       timings,
-      wantsLinkPreviews: () => preferences.state.getState().linkPreviews,
+      preferences: preferences.state,
       onUnauthorized: () => void expire(stored.token),
     });
   }
@@ -131,6 +131,12 @@ export function createClient(
     device.foreground.subscribe(revokeIf),
   ];
 
+  device.background.onRefresh(async () => {
+    // The system may have started the app just for this, so the account may not be open yet.
+    if (session.getState().status !== 'signed-out') await inTurn(() => followKeyring('nothing'));
+    await session.getState().account?.background.refresh();
+  });
+
   return {
     session,
     preferences,
@@ -146,6 +152,7 @@ export function createClient(
       await publicApi(serverUrl)
         .call(endpoints.getServerInfo)
         .catch((error: unknown) => {
+          if (isUntrusted(error)) throw error;
           const message = `No ${PRODUCT_NAME} server answered at that address`;
           throw new RequestError(toRequestError(error).status, { code: 'no_server', message });
         });

@@ -9,9 +9,12 @@ const KEY = 'preferences';
 const Preferences = z.object({
   version: z.literal(1).catch(1),
   linkPreviews: z.boolean().catch(true),
+  stayConnected: z.boolean().catch(false),
   theme: z.enum(['system', 'light', 'dark']).catch('system'),
 });
 type PreferenceChanges = Partial<Omit<z.infer<typeof Preferences>, 'version'>>;
+
+export type PreferenceStore = ReturnType<typeof createPreferences>['state'];
 
 /** Choices that belong to this device, whoever is signed in. */
 export function createPreferences({ storage, tabs }: Device) {

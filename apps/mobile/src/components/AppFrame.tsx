@@ -8,12 +8,15 @@ import { makeStyles } from '../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { ToastHost } from './toast';
+import { useAnnouncement } from './use-announcement';
 
 /** What surrounds every screen: the offline banner, room for the keyboard, toasts. */
 export function AppFrame({ children }: { children: ReactNode }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { offline } = useConnection();
+  const { offline, untrustedCertificate } = useConnection();
+  const cause = untrustedCertificate ? "The server's certificate isn't trusted" : 'No connection';
+  useAnnouncement(offline ? cause : null);
   const keyboardShown = useKeyboardShown();
   // The banner already clears the status bar, and the keyboard covers the home bar.
   const insetsLeft = useMemo(
@@ -32,7 +35,7 @@ export function AppFrame({ children }: { children: ReactNode }) {
           >
             <Icon name="offline" color="accentText" size="small" />
             <Text variant="caption" style={styles.bannerText}>
-              No connection · showing what's saved
+              {`${cause} · showing what's saved`}
             </Text>
           </View>
         )}

@@ -1,6 +1,7 @@
 import { useContext, useEffect, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { makeStyles } from '../theme';
+import { ErrorText } from './ErrorText';
 import { Text } from './Text';
 import { InvalidControls } from './use-scroll-to-error';
 
@@ -32,11 +33,7 @@ export function Labelled({ label, hint, error, noteId, children }: LabelledProps
         </Text>
       ) : null}
       {children}
-      {error ? (
-        <Text id={noteId} role="alert" aria-live="polite" variant="caption" color="danger">
-          {error}
-        </Text>
-      ) : null}
+      {error ? <ErrorText id={noteId}>{error}</ErrorText> : null}
       {hint ? (
         <Text id={error ? undefined : noteId} aria-live="polite" variant="caption" color="muted">
           {hint}

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { makeStyles } from '../theme';
 import { Text } from './Text';
+import { useAnnouncement } from './use-announcement';
 
 interface NoticeProps {
   children: string;
@@ -11,6 +12,7 @@ interface NoticeProps {
 export function Notice({ children, tone = 'info' }: NoticeProps) {
   const styles = useStyles();
   const failed = tone === 'error';
+  useAnnouncement(children);
   return (
     <View
       role={failed ? 'alert' : 'status'}

@@ -4,6 +4,7 @@ import { makeStyles } from '../theme';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import { Spinner } from './Spinner';
+import { useAnnouncement } from './use-announcement';
 
 interface PendingProps {
   error?: unknown;
@@ -13,6 +14,7 @@ interface PendingProps {
 /** Stands in for content that has not arrived: a spinner, or the reason and a way to try again. */
 export function Pending({ error, onRetry }: PendingProps) {
   const styles = useStyles();
+  useAnnouncement(error ? describeError(error) : null);
   if (!error) {
     return (
       <View style={styles.waiting}>

@@ -1,3 +1,4 @@
+import { background } from './background';
 import { files } from './file-storage';
 import { newId } from './new-id';
 import { notifier } from './notifications';
@@ -16,6 +17,7 @@ export const device: Device = {
   files,
   photos,
   notifier,
+  background,
   online,
   foreground,
   tabs,

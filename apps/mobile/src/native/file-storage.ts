@@ -7,8 +7,9 @@ import {
   pathOfUri,
   removePath,
   uriOfPath,
-  withScratchFile,
 } from './phone/paths';
+import { withPieceAsFile } from './phone/piece-file';
+import { clearTemporary, discardPicked } from './phone/temporary-copies';
 import type { FileStorage } from './ports';
 import { postFile } from './post-file';
 
@@ -20,6 +21,8 @@ export const files: FileStorage = {
     await fs.copyFile(pathOfUri(sourceUri), path);
     return sizeAt(path);
   },
+  discardPicked,
+  clearTemporary,
   async move(fromKey, toKey) {
     await fs.moveFile(pathOfKey(fromKey), await makeRoomFor(toKey));
   },
@@ -43,21 +46,10 @@ export const files: FileStorage = {
     return found;
   },
   remove: (key) => removePath(pathOfKey(key)),
-  async upload(key, { start, end, fields }, transfer) {
-    const post = (path: string) =>
-      postFile(
-        { uri: uriOfPath(path), name: 'file', type: 'application/octet-stream' },
-        fields,
-        transfer,
-      );
-    const whole = pathOfKey(key);
-    if (end - start === (await sizeAt(whole))) return post(whole);
-    // A form part is always a whole file, so a piece has to become one.
-    return withScratchFile(async (piece) => {
-      await fs.writeFile(piece, await fs.read(whole, end - start, start, 'base64'), 'base64');
-      return post(piece);
-    });
-  },
+  upload: (key, piece, transfer) =>
+    withPieceAsFile(key, piece, (uri) =>
+      postFile({ uri, name: 'file', type: 'application/octet-stream' }, piece.fields, transfer),
+    ),
   async append(key, offset, bytes) {
     if (((await files.sizeOf(key)) ?? 0) !== offset)
       throw new Error(`${key} does not end at ${offset}`);

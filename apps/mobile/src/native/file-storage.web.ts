@@ -52,6 +52,9 @@ export const files: typeof Phone.files = {
     forgetUri(key);
     return source.size;
   },
+  // A browser's picker hands over the original, and makes no copy.
+  discardPicked: () => Promise.resolve(),
+  clearTemporary: () => Promise.resolve(),
   async move(fromKey, toKey) {
     await moveBlob(fromKey, toKey);
     [fromKey, toKey].forEach(forgetUri);

@@ -1,12 +1,20 @@
 import { errorCodes, isErrorWithCode, pick } from '@react-native-documents/picker';
+import { lightFormat } from 'date-fns';
 import {
   launchCamera,
   launchImageLibrary,
   type ImagePickerResponse,
 } from 'react-native-image-picker';
 import { failed, type PickOutcome } from './outcomes';
+import { MADE_UP_NAME } from './phone/temporary-copies';
 
 const NO_LIMIT = 0;
+
+/** The picker names every photo on iOS, and the camera's on Android, by a random id. */
+function readableName(name: string, index: number): string {
+  const time = lightFormat(new Date(), 'yyyy-MM-dd HH.mm.ss');
+  return name.replace(MADE_UP_NAME, `Photo ${time}${index > 0 ? ` (${index + 1})` : ''}.`);
+}
 
 function toOutcome(response: ImagePickerResponse, source: 'camera' | 'photo library'): PickOutcome {
   if (response.errorCode === 'permission') {
@@ -16,8 +24,10 @@ function toOutcome(response: ImagePickerResponse, source: 'camera' | 'photo libr
     };
   }
   if (response.errorCode) return failed(`The ${source} isn't available`);
-  const files = (response.assets ?? []).flatMap(({ uri, fileName, fileSize }) =>
-    uri ? [{ uri, name: fileName ?? null, size: fileSize ?? null }] : [],
+  const files = (response.assets ?? []).flatMap(({ uri, fileName, fileSize }, index) =>
+    uri
+      ? [{ uri, name: fileName ? readableName(fileName, index) : null, size: fileSize ?? null }]
+      : [],
   );
   return files.length > 0 ? { status: 'picked', files } : { status: 'cancelled' };
 }

@@ -41,10 +41,21 @@ export interface HttpAnswer {
   body: unknown;
 }
 
+/** Bytes `start` to `end` (exclusive) of a file, and the form fields that go with them. */
+export interface FilePiece {
+  start: number;
+  end: number;
+  fields: UploadFields;
+}
+
 /** The app's own files. A key is a relative path, since iOS moves the app's folder on update. */
 export interface FileStorage {
   /** Copies a picked file in and returns its size. */
   keep(sourceUri: string, key: string): Promise<number>;
+  /** Deletes a picked file if it is a copy that the picker made, and never an original. */
+  discardPicked(uri: string): Promise<void>;
+  /** Deletes the copies that pickers, uploads and other apps were left with before that time. */
+  clearTemporary(before: number): Promise<void>;
   /** Renames a file, replacing what was under `toKey`. */
   move(fromKey: string, toKey: string): Promise<void>;
   /** Null when there is no such file. */
@@ -57,12 +68,8 @@ export interface FileStorage {
   list(folder: string): Promise<{ key: string; size: number }[]>;
   /** Removes a file, or a folder with all that is in it. */
   remove(key: string): Promise<void>;
-  /** Posts bytes `start` to `end` (exclusive) as multipart. Rejects only when no answer came. */
-  upload(
-    key: string,
-    piece: { start: number; end: number; fields: UploadFields },
-    transfer: Transfer,
-  ): Promise<HttpAnswer>;
+  /** Posts the piece as multipart. Rejects only when no answer came. */
+  upload(key: string, piece: FilePiece, transfer: Transfer): Promise<HttpAnswer>;
   /** Adds the bytes from `offset` on. Rejects if the file does not reach that far. */
   append(key: string, offset: number, bytes: Uint8Array): Promise<void>;
   /** Fetches what this device needs to show a PDF offline. A phone has it built in. */
@@ -131,6 +138,35 @@ export interface Notifier {
   onTap(listener: (target: Target) => void): Unsubscribe;
 }
 
+/** Why the app should go on running when it is not on screen. */
+export interface BackgroundNeeds {
+  /** How many Outbox jobs are on their way. */
+  pending: number;
+  /** The share of their bytes that has gone, or null if they have no files. */
+  progress: number | null;
+  /** Whether to spend battery on them. */
+  sending: boolean;
+  stayConnected: boolean;
+}
+
+/** What the system does for an app that is not on screen. Calls apply in order, and never reject. */
+export interface Background {
+  canStayConnected: boolean;
+  /** A browser can only ask before its tab is closed. */
+  keepRunning(needs: BackgroundNeeds): Promise<void>;
+  /**
+   * Has the system say that something is unsent after that long, even if it has stopped the app by
+   * then. Each call replaces the last, and null withdraws it.
+   */
+  remindOfUnsent(afterMs: number | null): Promise<void>;
+  /** Names the work to do whenever the system wakes or starts the app for a refresh. */
+  onRefresh(work: () => Promise<void>): void;
+  /** An upload that goes on while the app is suspended. Null where there is no such thing. */
+  upload:
+    | ((key: string, piece: FilePiece, transfer: Omit<Transfer, 'onProgress'>) => Promise<void>)
+    | null;
+}
+
 /** What the app's logic needs from the device that it runs on. */
 export interface Device {
   storage: KeyValueStorage;
@@ -138,6 +174,7 @@ export interface Device {
   files: FileStorage;
   photos: PhotoResizer;
   notifier: Notifier;
+  background: Background;
   /** Only a hint: it can be wrong after a resume. */
   online: DeviceSignal;
   foreground: DeviceSignal;

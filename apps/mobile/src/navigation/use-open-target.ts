@@ -1,5 +1,5 @@
 import type { Target } from '@pgc/shared';
-import { StackActions } from '@react-navigation/native';
+import { CommonActions, StackActions } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useAppNavigation } from './params';
 
@@ -29,7 +29,7 @@ export function useOpenTarget() {
   const openChat = useOpenChat();
   return useCallback(
     (target: Target) =>
-      target.kind === 'message' ? openChat(target) : navigation.dispatch(pushFor(target)),
+      target.kind === 'message' ? openChat(target) : navigation.dispatch(actionFor(target)),
     [navigation, openChat],
   );
 }
@@ -47,7 +47,7 @@ export function useOpenNotification() {
   );
 }
 
-function pushFor(target: Exclude<Target, { kind: 'message' }>) {
+function actionFor(target: Exclude<Target, { kind: 'message' }>) {
   switch (target.kind) {
     case 'post':
       return StackActions.push('Moment', { postId: target.id });
@@ -56,7 +56,12 @@ function pushFor(target: Exclude<Target, { kind: 'message' }>) {
     case 'poll':
       return StackActions.push('Poll', { pollId: target.id });
     case 'group':
-      return StackActions.push('Group', { groupId: target.group_id, screen: 'Chat' });
+      // Pushing a group that is open further down would move its screen to the top.
+      return CommonActions.navigate(
+        'Group',
+        { groupId: target.group_id, screen: 'Chat' },
+        { pop: true },
+      );
     case 'join_requests':
       return StackActions.push('JoinRequests', { groupId: target.group_id });
   }

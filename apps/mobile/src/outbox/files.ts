@@ -48,6 +48,10 @@ export async function releaseFiles(context: OutboxContext, files: LocalFile[]) {
   const unused = files.filter((file) => !inUse.has(file.key));
   context.uploads.forget(unused.flatMap(({ id, unprepared }) => (unprepared ? [] : id)));
   await context.localFiles.remove(unused).catch(() => undefined);
+  const uncopied = new Set(filesInUse(context).map((file) => file.unprepared?.uri));
+  await context.localFiles.discardPicked(
+    files.filter((file) => !uncopied.has(file.unprepared?.uri)),
+  );
 }
 
 /** Removes what a crash left behind, unless a job that cannot be read might own it. */

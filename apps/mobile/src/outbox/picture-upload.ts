@@ -42,5 +42,6 @@ export async function uploadPicture(
   } finally {
     // A copy that can't be removed now is swept at a later start.
     await localFiles.remove([original, ...parts]).catch(() => undefined);
+    await localFiles.discardPicked([original]);
   }
 }

@@ -9,15 +9,23 @@ export function useSession() {
 }
 
 /** Signed in, the socket knows. Signed out, there is only the device's word. */
-export function useConnection(): { offline: boolean } {
+export function useConnection(): { offline: boolean; untrustedCertificate: boolean } {
   const { online } = useClient();
-  const socket = useSession().account?.socket;
+  const { socket, certificate } = useSession().account ?? {};
   const subscribe = useCallback(
     (notify: () => void) => (socket ? socket.state.subscribe(notify) : online.subscribe(notify)),
     [socket, online],
   );
+  const watchCertificate = useCallback(
+    (notify: () => void) => certificate?.subscribe(notify) ?? (() => {}),
+    [certificate],
+  );
   return {
     offline: useSyncExternalStore(subscribe, () => socket?.isOffline() ?? !online.current()),
+    untrustedCertificate: useSyncExternalStore(
+      watchCertificate,
+      () => certificate?.getState().untrusted ?? false,
+    ),
   };
 }
 

@@ -12,6 +12,12 @@ export const defaultTimings = {
   attemptsSpanMs: 2 * MINUTE,
   /** How long the files of a cancelled job are kept for Undo. */
   undoMs: 10 * SECOND,
+  /** How long sending may go on after the app has left the screen. */
+  backgroundLimitMs: 10 * MINUTE,
+  /** How often the app then shows that it still runs. iOS allows about three of these. */
+  backgroundCheckMs: 10 * SECOND,
+  /** How long after the last of them the sender is told that something is unsent. */
+  unsentReminderMs: MINUTE,
   /** How long a missing event may take to turn up before the server is asked. */
   gapGraceMs: 300,
   compareMs: MINUTE,

@@ -6,7 +6,12 @@ const { phoneFolder } = globalThis.outside;
 
 function factsOf(path) {
   const stat = fs.statSync(path);
-  return { path, size: stat.size, type: stat.isDirectory() ? 'folder' : 'file' };
+  return {
+    path,
+    size: stat.size,
+    mtime: stat.mtimeMs / 1000,
+    type: stat.isDirectory() ? 'folder' : 'file',
+  };
 }
 
 module.exports = (platform) => {
@@ -18,6 +23,7 @@ module.exports = (platform) => {
     getConstants: () => ({
       DocumentDirectoryPath: join(phoneFolder, 'App Data', 'Documents'),
       CachesDirectoryPath: join(phoneFolder, 'App Data', 'Caches'),
+      TemporaryDirectoryPath: join(phoneFolder, 'App Data', platform === 'ios' ? 'tmp/' : 'Caches'),
       FileTypeRegular: 'file',
       FileTypeDirectory: 'folder',
     }),

@@ -12,8 +12,13 @@ function store(bytes, ...parts) {
   return pathToFileURL(path).href;
 }
 
-exports.willPickPhoto = (bytes, fileName) => {
-  const assets = [{ uri: store(bytes, randomUUID(), fileName), fileName, fileSize: bytes.length }];
+const temporary = ['App Data', Platform.OS === 'ios' ? 'tmp' : 'Caches'];
+
+/** The picker makes a copy, and gives that copy's name when it knows no other. */
+exports.willPickPhoto = (bytes, name) => {
+  const copy = `${Platform.OS === 'ios' ? '' : 'rn_image_picker_lib_temp_'}${randomUUID()}.jpg`;
+  const uri = store(bytes, ...temporary, copy);
+  const assets = [{ uri, fileName: name ?? copy, fileSize: bytes.length }];
   NativeModules.ImagePicker.launchImageLibrary.mockImplementationOnce((_options, answer) =>
     answer({ assets }),
   );
@@ -25,7 +30,11 @@ exports.willPickDocument = (bytes, name) => {
   store(bytes, 'provider', id);
   const document =
     Platform.OS === 'ios'
-      ? { uri: store(bytes, id, name), name, size: bytes.length }
+      ? {
+          uri: store(bytes, ...temporary, 'org.privategroupchat.app-Inbox', name),
+          name,
+          size: bytes.length,
+        }
       : { uri: `content://documents/${id}`, name, size: null };
   NativeModules.RNDocumentPicker.pick.mockResolvedValueOnce([document]);
 };

@@ -42,6 +42,21 @@ jest.mock(
 jest.mock('expo-image-manipulator/src/NativeImageManipulatorModule', () =>
   require('./image-manipulator'),
 );
+globalThis.expo.modules.BackgroundTime = require('./background-modules').BackgroundTime;
+jest.doMock(
+  require.resolve('expo-file-system').replace(/index\.ts$/, 'ExpoFileSystem.ts'),
+  () => require('./background-modules').FileSystem,
+);
+jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
+jest.mock('expo-background-task', () => ({
+  BackgroundTaskResult: { Success: 1 },
+  registerTaskAsync: jest.fn(async () => {}),
+}));
+jest.mock('expo-sharing', () => ({
+  getSharedPayloads: jest.fn(() => []),
+  getResolvedSharedPayloadsAsync: jest.fn(async () => []),
+  clearSharedPayloads: jest.fn(),
+}));
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
 jest.mock('@notifee/react-native', () => require('@notifee/react-native/jest-mock'));

@@ -33,7 +33,7 @@ export async function makeRoomFor(key: string): Promise<string> {
   return path;
 }
 
-const scratchRoot = `${fs.CachesDirectoryPath}/scratch`;
+export const scratchRoot = `${fs.CachesDirectoryPath}/scratch`;
 const leftoversRemoved = removePath(scratchRoot).catch(console.warn);
 
 /** An empty folder that lasts until it is removed or the app next starts. */

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { Button, IconButton, Text, toastError } from '../../components';
+import { ErrorText } from '../../components/ErrorText';
 import { ProgressBar } from '../../components/media/ProgressBar';
 import { canSendTheRest, isUploaded } from '../../outbox/job';
 import { useAccount, useConnection, useUploadProgress } from '../../store';
@@ -45,9 +46,9 @@ export function JobFailure({ jobs }: { jobs: JobGroup }) {
   const sendTheRest = () => void outbox.sendTheRest(jobs[0]).catch(toastError);
   return (
     <View>
-      <Text role="alert" variant="caption" color="danger" align="right" style={styles.reason}>
+      <ErrorText align="right" style={styles.reason}>
         {reasonsOf(jobs)}
-      </Text>
+      </ErrorText>
       <View style={styles.buttons}>
         <Button
           label="Discard"

@@ -93,7 +93,7 @@ function UnsentRow({ jobs, onMenu }: { jobs: JobGroup; onMenu: () => void }) {
 
   function open() {
     if (job.kind === 'post')
-      navigation.navigate('Group', { groupId: job.group_id, screen: 'Moments' });
+      navigation.navigate('Group', { groupId: job.group_id, screen: 'Moments' }, { pop: true });
     else if (job.kind === 'reply') navigation.navigate('Moment', { postId: job.post_id });
     else if (job.kind === 'album-photos') navigation.navigate('Album', { albumId: job.album_id });
     else if (groupId !== undefined) openChat({ conversation_id: chatId, group_id: groupId });

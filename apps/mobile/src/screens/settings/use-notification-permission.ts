@@ -3,10 +3,12 @@ import { useCallback, useState } from 'react';
 import { toastError } from '../../components';
 import { device } from '../../native/device';
 import { useAccount } from '../../store';
+import { useStayConnected } from './use-stay-connected';
 
 /** What the system allows. It is read again on returning, since it is changed outside the app. */
 export function useNotificationPermission() {
   const { push } = useAccount();
+  const { offerToStayConnected } = useStayConnected();
   const [permission, setPermission] = useState<Awaited<ReturnType<typeof push.permission>>>();
 
   useFocusEffect(
@@ -17,5 +19,11 @@ export function useNotificationPermission() {
     }, [push]),
   );
 
-  return { permission, ask: () => void push.requestPermission().then(setPermission, toastError) };
+  async function ask() {
+    const answer = await push.requestPermission();
+    setPermission(answer);
+    if (answer === 'granted') await offerToStayConnected();
+  }
+
+  return { permission, ask: () => void ask().catch(toastError) };
 }

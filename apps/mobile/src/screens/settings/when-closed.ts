@@ -18,7 +18,7 @@ function onThisDevice({ appKind, permission, staysConnected }: Situation): strin
   if (appKind === 'android')
     return staysConnected
       ? 'With the app closed, this phone stays connected and still gets notifications'
-      : 'With the app closed, this phone gets no notifications unless Stay connected is on';
+      : 'With the app closed, notifications can be hours late unless Stay connected is on';
   return 'With this app closed or asleep, this device gets no notifications';
 }
 

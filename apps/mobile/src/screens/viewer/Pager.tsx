@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
-import { Spinner, Text } from '../../components';
+import { Spinner } from '../../components';
+import { ErrorText } from '../../components/ErrorText';
 import { Picture } from '../../components/media/Picture';
 import { Thumbnail } from '../../components/media/Thumbnail';
 import { aspectRatioOf, fitInside, type Size } from '../../components/media/grid-layout';
@@ -82,9 +83,9 @@ function Page({
       {current && !uri && (
         <View style={styles.status}>
           {problem ? (
-            <Text variant="caption" color="onPhoto" align="center" role="alert">
+            <ErrorText color="onPhoto" align="center">
               {problem}
-            </Text>
+            </ErrorText>
           ) : (
             <Spinner color="onPhoto" />
           )}

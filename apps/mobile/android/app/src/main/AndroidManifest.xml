@@ -70,6 +70,17 @@
         <category android:name="android.intent.category.BROWSABLE"/>
         <data android:scheme="privategroupchat"/>
       </intent-filter>
+      <intent-filter>
+        <action android:name="android.intent.action.SEND"/>
+        <action android:name="android.intent.action.SEND_MULTIPLE"/>
+        <category android:name="android.intent.category.DEFAULT"/>
+        <data android:mimeType="text/plain"/>
+        <data android:mimeType="image/*"/>
+        <data android:mimeType="application/pdf"/>
+        <data android:mimeType="application/vnd.openxmlformats-officedocument.wordprocessingml.document"/>
+        <data android:mimeType="application/vnd.openxmlformats-officedocument.spreadsheetml.sheet"/>
+        <data android:mimeType="application/vnd.openxmlformats-officedocument.presentationml.presentation"/>
+      </intent-filter>
     </activity>
     <!-- Notifee's service, which finishes sends (dataSync) and stays connected (remoteMessaging). -->
     <service

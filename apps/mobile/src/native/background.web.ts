@@ -1,0 +1,15 @@
+import type * as Phone from './background';
+
+const askBeforeClosing = (event: Event) => event.preventDefault();
+
+export const background: typeof Phone.background = {
+  canStayConnected: false,
+  keepRunning({ pending }) {
+    if (pending > 0) addEventListener('beforeunload', askBeforeClosing);
+    else removeEventListener('beforeunload', askBeforeClosing);
+    return Promise.resolve();
+  },
+  remindOfUnsent: () => Promise.resolve(),
+  onRefresh: () => {},
+  upload: null,
+};
