@@ -12,7 +12,7 @@ import { referrerOf, urlsOf } from './referrers';
 const CACHE_BYTES = 500 * MB;
 const STALL_MS = 15 * SECOND;
 
-export type HeldFile = SharedFile & { conversation_id: string };
+export type HeldFile = Omit<SharedFile, 'caption'> & { conversation_id: string };
 
 export type FileCache = ReturnType<typeof createFileCache>;
 

@@ -20,6 +20,7 @@ function dateFormatter(options: Intl.DateTimeFormatOptions) {
 }
 
 export const clockTime = formatter({ hour: 'numeric', minute: '2-digit' });
+export const monthAndYear = formatter({ month: 'long', year: 'numeric' });
 const weekday = formatter({ weekday: 'short' });
 const date = dateFormatter({ day: 'numeric', month: 'short' });
 const weekdayAndDate = dateFormatter({ weekday: 'short', day: 'numeric', month: 'short' });

@@ -10,8 +10,8 @@ import { referrerOf } from '../attachments/referrers';
 import { createUploader } from '../attachments/uploader';
 import { device } from './device';
 import { openFile } from './open-file';
+import { savePhoto } from './phone/save-photo';
 import { pickDocuments, pickPhotos, takePhoto } from './pickers';
-import { savePhoto } from './save-photo';
 import { shareFile } from './share';
 
 const { spawnServer, startSite, makePdf, makePhoto } = globalThis.outside;

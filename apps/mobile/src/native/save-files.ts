@@ -4,7 +4,7 @@ import type { BatchFile, BatchOutcome, Destination } from './file-batch';
 import { failed, type DeviceFile } from './outcomes';
 import { namedCopies } from './phone/named-copy';
 import { uriOfPath } from './phone/paths';
-import { savePhoto } from './save-photo';
+import { savePhoto } from './phone/save-photo';
 import { shareFiles } from './share';
 
 const couldNotSave = failed("This couldn't be saved");

@@ -1,4 +1,4 @@
-import { linkPaths } from '@pgc/shared';
+import { limits, linkPaths } from '@pgc/shared';
 import {
   getPathFromState,
   type LinkingOptions,
@@ -62,7 +62,11 @@ const signedIn: Paths = {
   Stories: `${group}/stories/:postId`,
   NewPlan: `${group}/plans/new`,
   NewPoll: `${group}/polls/new`,
-  NewAlbum: `${group}/albums/new`,
+  NewAlbum: {
+    path: `${group}/albums/new`,
+    // On a reload, the server would refuse an address that lists hundreds of photos.
+    stringify: { photoIds: (ids = '') => (ids.length > limits.url ? '' : ids) },
+  },
   Moment: 'app/moments/:postId',
   Plan: 'app/plans/:planId',
   EditPlan: 'app/plans/:planId/edit',

@@ -1,9 +1,10 @@
-import type { Album, Message } from '@pgc/shared';
+import { limits, type Album, type Message } from '@pgc/shared';
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 import { noAnswerError } from '../api/request-error';
 import type { LocalFile } from '../attachments/local-file';
 import type { PickedFile } from '../native/ports';
+import { inChunks } from '../sync/pages';
 import { cancelJobs, moveToDraft } from './cancel';
 import { followChats } from './chat-events';
 import type { OutboxContext, OutboxParts } from './context';
@@ -81,7 +82,8 @@ export function createOutbox(parts: OutboxParts) {
     /** For photos that are on the server already. */
     async addToAlbum(album: Album, photoIds: string[]) {
       if (socket.isOffline()) throw noAnswerError();
-      await enqueue(albumPhotosOf(context, album, photoIds));
+      for (const some of inChunks(photoIds, limits.photosPerAlbumRequest))
+        await enqueue(albumPhotosOf(context, album, some));
     },
     uploadPicture: (picked: PickedFile, watcher: PictureWatcher) =>
       uploadPicture(context, picked, watcher),

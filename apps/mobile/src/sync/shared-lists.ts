@@ -8,18 +8,20 @@ import { identityOf, isFor, subjectOf } from './query-options';
 const { listActivity, listSharedFiles, listSharedLinks } = endpoints;
 
 function withFilesOf(message: Message, list: Pages<SharedFile>, query: Query): Pages<SharedFile> {
-  const { id, seq, sender_id, created_at, attachments } = message;
+  const { id, seq, sender_id, created_at, attachments, body: caption } = message;
   const { kind, q: search } = identityOf(query).query ?? {};
   const [first, ...rest] = list.pages;
   const isOnFirstPage = !first?.next_cursor || seq > (first.items.at(-1)?.seq ?? Infinity);
   if (!first || search || !isOnFirstPage || itemsOf(list).some((one) => one.message_id === id)) {
     const isAttached = (one: SharedFile) =>
       attachments.some((file) => file.id === one.attachment.id);
-    return withoutItems(list, (one) => one.message_id === id && !isAttached(one));
+    const { pages } = withoutItems(list, (one) => one.message_id === id && !isAttached(one));
+    const edited = (one: SharedFile) => (one.message_id === id ? { ...one, caption } : one);
+    return asList(pages.map((page) => ({ ...page, items: page.items.map(edited) })));
   }
   const added = attachments
     .filter((attachment) => attachment.kind === kind)
-    .map((attachment) => ({ message_id: id, seq, sender_id, created_at, attachment }));
+    .map((attachment) => ({ message_id: id, seq, sender_id, created_at, attachment, caption }));
   const items = [...added.reverse(), ...first.items].sort((a, b) => b.seq - a.seq);
   return asList([{ ...first, items }, ...rest]);
 }

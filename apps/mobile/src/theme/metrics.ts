@@ -35,6 +35,10 @@ export const size = {
   settingsRow: 52,
   /** The app's width in a wide window. */
   column: 560,
+  /** A text file's width in a wide window. */
+  textPage: 840,
+  /** A longer caption scrolls, and leaves its photo in view. */
+  photoCaption: 116,
   /** A comfortable width for a centred sentence. */
   prose: 320,
   multilineField: 72,

@@ -6,7 +6,11 @@ import { Attachment, AttachmentKind } from './media';
 
 const origin = z.object({ message_id: id, seq: z.int(), sender_id: id, created_at: instant });
 
-export const SharedFile = origin.extend({ attachment: Attachment });
+export const SharedFile = origin.extend({
+  attachment: Attachment,
+  /** The text of its message. */
+  caption: z.string(),
+});
 export type SharedFile = z.infer<typeof SharedFile>;
 
 export const SharedLink = origin.extend({ link: LinkPreview });

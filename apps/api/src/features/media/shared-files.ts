@@ -31,7 +31,7 @@ export async function listSharedFiles(
   const { conversationId, messageId, fileId, seq, position } = messageAttachments;
   const paging = keyset([seq, position], 'desc', cursor);
   const rows = await ctx.db
-    .select({ origin: originColumns, position, file: files })
+    .select({ origin: originColumns, caption: messages.body, position, file: files })
     .from(messageAttachments)
     .innerJoin(messages, eq(messages.id, messageId))
     .innerJoin(files, eq(files.id, fileId))
@@ -41,9 +41,10 @@ export async function listSharedFiles(
   const page = paging.page(rows, (row) => [row.origin.seq, row.position]);
   return {
     ...page,
-    items: page.items.map(({ origin, file }) => ({
+    items: page.items.map(({ origin, caption, file }) => ({
       ...toOrigin(origin),
       attachment: toAttachment(file),
+      caption,
     })),
   };
 }

@@ -90,7 +90,7 @@ export const searchSharedFiles = (
       files
         .filter(({ attachment }) => attachment.kind === kind)
         .filter((file) => matchTerms(terms, { body: message.body, files: [file] }))
-        .map(({ attachment }) => ({ ...originOf(message), attachment }))
+        .map(({ attachment }) => ({ ...originOf(message), attachment, caption: message.body }))
         .reverse(),
   );
 

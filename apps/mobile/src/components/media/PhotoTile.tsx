@@ -1,34 +1,36 @@
-import type { Attachment } from '@pgc/shared';
 import { StyleSheet, View } from 'react-native';
-import type { Referrer } from '../../attachments/referrers';
+import type { SentFile } from '../../attachments/sent-file';
 import { makeStyles } from '../../theme';
 import { FoldedIfBlocked } from '../FoldedIfBlocked';
+import { Selectable, type Checkbox } from '../Selectable';
 import { Touchable } from '../Touchable';
 import { Thumbnail } from './Thumbnail';
 
 export const TILES_ACROSS = 3;
 
 interface PhotoTileProps {
-  photo: Attachment;
-  referrer: Referrer;
-  authorId: string;
+  photo: SentFile;
+  checkbox?: Checkbox;
   onPress: () => void;
+  onLongPress?: () => void;
 }
 
 /** One square of a wall of photos. */
-export function PhotoTile({ photo, referrer, authorId, onPress }: PhotoTileProps) {
+export function PhotoTile({ photo, checkbox, ...presses }: PhotoTileProps) {
   const styles = useStyles();
   return (
     <View style={styles.tile}>
-      <FoldedIfBlocked authorId={authorId}>
-        <Touchable
-          label={`Photo ${photo.name}`}
-          feedback="fade"
-          onPress={onPress}
-          style={StyleSheet.absoluteFill}
-        >
-          <Thumbnail photo={photo} referrer={referrer} small />
-        </Touchable>
+      <FoldedIfBlocked authorId={photo.senderId}>
+        <Selectable checkbox={checkbox} onPhoto style={StyleSheet.absoluteFill}>
+          <Touchable
+            {...presses}
+            label={`Photo ${photo.name}`}
+            feedback="fade"
+            style={StyleSheet.absoluteFill}
+          >
+            <Thumbnail photo={photo} referrer={photo.referrer} small />
+          </Touchable>
+        </Selectable>
       </FoldedIfBlocked>
     </View>
   );

@@ -74,8 +74,9 @@ function createViewer(
   }
   listenForZoom(container, zoomBy, signal);
 
-  const fitWidth = () => void (viewer.currentScaleValue = 'page-width');
-  const resizes = new ResizeObserver(() => viewer.currentScaleValue === 'page-width' && fitWidth());
+  // The window's width, up to a comfortable size for reading.
+  const fitWidth = () => void (viewer.currentScaleValue = 'auto');
+  const resizes = new ResizeObserver(() => viewer.currentScaleValue === 'auto' && fitWidth());
   resizes.observe(container);
   signal.addEventListener('abort', () => resizes.disconnect());
   eventBus.on('pagesinit', fitWidth);

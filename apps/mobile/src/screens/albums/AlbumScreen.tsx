@@ -20,6 +20,8 @@ import {
   useEndpointMutation,
   usePagedEndpoint,
 } from '../../store';
+import { SelectButton, SelectionBar } from '../selection/SelectionBar';
+import { useSelection } from '../selection/use-selection';
 import type { ViewerAction } from '../viewer/use-viewer';
 import { useWallViewer } from '../viewer/use-wall-viewer';
 import { AlbumUploads, UnsentTile, useAlbumUploads } from './AlbumUploads';
@@ -33,12 +35,26 @@ export function AlbumScreen({ navigation, route }: ScreenProps<'Album'>) {
   );
 }
 
+function useAlbumPhotos(album: Album) {
+  const list = usePagedEndpoint(endpoints.listAlbumPhotos, {
+    params: { id: album.id },
+    query: { order: 'oldest' },
+  });
+  const items = list.items.map((item) => {
+    const referrer = referrerOf.albumPhoto(item, album);
+    const file = { ...item.photo, referrer, senderId: item.sender_id, sentAt: item.created_at };
+    return { ...item, file };
+  });
+  return { ...list, items };
+}
+
 function AlbumPhotos({ album, onDeleted }: { album: Album; onDeleted: () => void }) {
   const { userId } = useAccount();
   const { group_id: groupId } = album;
   const params = { id: album.id };
   const canModerate = useCanModerate(groupId);
-  const list = usePagedEndpoint(endpoints.listAlbumPhotos, { params, query: { order: 'oldest' } });
+  const list = useAlbumPhotos(album);
+  const selection = useSelection();
   const deletePhoto = useEndpointMutation(endpoints.deleteAlbumPhoto);
   const deleteAlbum = useEndpointMutation(endpoints.deleteAlbum);
   const isAllMine =
@@ -56,11 +72,7 @@ function AlbumPhotos({ album, onDeleted }: { album: Album; onDeleted: () => void
     return [{ icon: 'trash', label: 'Delete', onPress }];
   }
 
-  const openViewer = useWallViewer(list, {
-    photoOf: (item) => ({ ...item.photo, referrer: referrerOf.albumPhoto(item, album) }),
-    authorOf: (item) => item.sender_id,
-    actionsFor,
-  });
+  const openViewer = useWallViewer(list, { actionsFor });
 
   function askToDelete() {
     const message =
@@ -73,9 +85,10 @@ function AlbumPhotos({ album, onDeleted }: { album: Album; onDeleted: () => void
   return (
     <Screen>
       <AppBar title={album.title} subtitle={countOf(album.photo_count, 'photo')}>
-        {(canModerate || isAllMine) && (
+        {(canModerate || isAllMine) && !selection.active && (
           <IconButton icon="trash" label="Delete album" onPress={askToDelete} />
         )}
+        {(list.items.length > 0 || selection.active) && <SelectButton selection={selection} />}
       </AppBar>
       <AlbumUploads jobs={upload.jobs} />
       <PagedList
@@ -86,9 +99,8 @@ function AlbumPhotos({ album, onDeleted }: { album: Album; onDeleted: () => void
             <UnsentTile photo={item} />
           ) : (
             <PhotoTile
-              photo={item.photo}
-              referrer={referrerOf.albumPhoto(item, album)}
-              authorId={item.sender_id}
+              photo={item.file}
+              {...selection.propsFor(item)}
               onPress={() => openViewer(item)}
             />
           )
@@ -102,7 +114,8 @@ function AlbumPhotos({ album, onDeleted }: { album: Album; onDeleted: () => void
         }
         underFloatingButton
       />
-      <FloatingButton label="Add photos" onPress={upload.choose} />
+      <SelectionBar selection={selection} list={list} title={album.title} />
+      {!selection.active && <FloatingButton label="Add photos" onPress={upload.choose} />}
       {upload.sheet}
     </Screen>
   );

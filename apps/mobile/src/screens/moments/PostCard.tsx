@@ -15,7 +15,8 @@ interface PostCardProps {
 
 export function PostCard({ post, onOpen, onDeleted }: PostCardProps) {
   const referrer = referrerOf.post(post);
-  const openViewer = useViewer({ photos: post.photos.map((photo) => ({ ...photo, referrer })) });
+  const sent = { referrer, senderId: post.author.id, sentAt: post.created_at, caption: post.text };
+  const openViewer = useViewer({ photos: post.photos.map((photo) => ({ ...photo, ...sent })) });
   return (
     <Pressable accessible={false} tabIndex={-1} onPress={onOpen}>
       <Card authorId={post.author.id}>

@@ -51,7 +51,7 @@ export function TextDocument({
   );
 }
 
-const useStyles = makeStyles(({ colors, line, space }) => ({
+const useStyles = makeStyles(({ colors, line, size, space }) => ({
   sheet: { borderBottomWidth: line.hair, borderColor: colors.rule },
-  margins: { padding: space.lg },
+  margins: { width: '100%', maxWidth: size.textPage, alignSelf: 'center', padding: space.lg },
 }));

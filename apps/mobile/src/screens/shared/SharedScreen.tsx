@@ -5,6 +5,8 @@ import type { ScreenProps } from '../../navigation/params';
 import { useOpenChat } from '../../navigation/use-open-target';
 import { useConversation } from '../../store';
 import { makeStyles } from '../../theme';
+import { SelectButton } from '../selection/SelectionBar';
+import { useSelection } from '../selection/use-selection';
 import { SharedFiles, SharedLinks, SharedPhotos } from './shared-lists';
 
 const sections = {
@@ -25,10 +27,14 @@ export function SharedScreen({ route }: ScreenProps<'Shared'>) {
   const [section, setSection] = useState<Section>('Photos');
   const { List, searchLabel } = sections[section];
   const { field, q } = useSearch(searchLabel);
+  const selection = useSelection(`${section} ${q ?? ''}`);
+  const chatName = group?.name ?? peer?.display_name;
 
   return (
     <Screen>
-      <AppBar title="Shared" subtitle={group?.name ?? peer?.display_name} />
+      <AppBar title="Shared" subtitle={chatName}>
+        {section !== 'Links' && <SelectButton selection={selection} />}
+      </AppBar>
       <View style={styles.sections}>
         <Segments label="Kind" options={options} value={section} onChange={setSection} />
       </View>
@@ -36,7 +42,9 @@ export function SharedScreen({ route }: ScreenProps<'Shared'>) {
       <List
         conversationId={conversationId}
         groupId={group?.id}
+        chatName={chatName}
         q={q}
+        selection={selection}
         showInChat={(seq) =>
           openChat({ conversation_id: conversationId, group_id: group?.id ?? null, seq })
         }

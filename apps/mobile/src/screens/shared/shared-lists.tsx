@@ -13,64 +13,98 @@ import {
   useNow,
   type IconName,
 } from '../../components';
+import { Selectable, type Checkbox } from '../../components/Selectable';
 import { DocumentCard } from '../../components/media/DocumentCard';
 import { LinkCard } from '../../components/media/LinkCard';
 import { PhotoTile, TILES_ACROSS } from '../../components/media/PhotoTile';
+import { monthAndYear } from '../../components/times';
 import { usePagedEndpoint, usePerson } from '../../store';
+import { inChunks } from '../../sync/pages';
 import { makeStyles } from '../../theme';
+import { SelectionBar } from '../selection/SelectionBar';
 import { useWallViewer } from '../viewer/use-wall-viewer';
-import { referrerIn, useSharedFiles } from './use-shared-files';
+import { useMonths } from './use-months';
+import { referrerIn, useSharedFiles, type SharedQuery } from './use-shared-files';
 
-interface SharedListProps {
-  conversationId: string;
+interface SharedListProps extends SharedQuery {
   groupId: string | undefined;
-  q: string | undefined;
+  chatName: string | undefined;
   showInChat: (seq: number) => void;
 }
 
 export function SharedPhotos(props: SharedListProps) {
-  const { showInChat } = props;
-  const list = useSharedFiles(props, 'photo');
-  const openViewer = useWallViewer(list, {
-    photoOf: ({ attachment, referrer }) => ({ ...attachment, referrer }),
-    authorOf: (item) => item.sender_id,
-    actionsFor: ({ seq }) => [
-      { icon: 'chat', label: 'Show in chat', onPress: () => showInChat(seq) },
-    ],
-    albumGroupId: props.groupId,
-  });
+  const styles = useStyles();
+  const { selection, groupId } = props;
+  const { heldOnly, ...newestFirst } = useSharedFiles(props, 'photo');
+  const list = useMonths(newestFirst);
+  const openViewer = useWallViewer(list, { chatGroupId: groupId });
+  const rows = list.months.flatMap(({ instant, items }) =>
+    inChunks(items, TILES_ACROSS).map((tiles, index) => ({
+      id: tiles[0]?.id ?? '',
+      heading: index === 0 ? monthAndYear(instant) : null,
+      tiles,
+    })),
+  );
   return (
-    <PagedList
-      list={list}
-      header={
-        list.heldOnly && list.items.length > 0 ? <SectionLabel>On this device</SectionLabel> : null
-      }
-      numColumns={TILES_ACROSS}
-      renderItem={(item) => (
-        <PhotoTile
-          photo={item.attachment}
-          referrer={item.referrer}
-          authorId={item.sender_id}
-          onPress={() => openViewer(item)}
-        />
-      )}
-      empty={<Nothing icon="photo" things="photos" q={props.q} heldOnly={list.heldOnly} />}
-    />
+    <>
+      <PagedList
+        list={{ ...list, items: rows }}
+        renderItem={({ heading, tiles }) => (
+          <>
+            {heading && (
+              <SectionLabel>{heading + (heldOnly ? ' · On this device' : '')}</SectionLabel>
+            )}
+            <View style={styles.tiles}>
+              {tiles.map((item) => (
+                <PhotoTile
+                  key={item.id}
+                  photo={item.file}
+                  {...selection.propsFor(item)}
+                  onPress={() => openViewer(item)}
+                />
+              ))}
+            </View>
+          </>
+        )}
+        empty={<Nothing icon="photo" things="photos" q={props.q} heldOnly={heldOnly} />}
+      />
+      <SelectionBar
+        selection={selection}
+        list={list}
+        title={props.chatName}
+        albumGroupId={groupId}
+      />
+    </>
   );
 }
 
 export function SharedFiles(props: SharedListProps) {
+  const { selection } = props;
   const list = useSharedFiles(props, 'document');
   return (
-    <PagedList
-      list={list}
-      renderItem={(item) => (
-        <SharedRow origin={item} showInChat={props.showInChat}>
-          <DocumentCard file={item.attachment} referrer={item.referrer} />
-        </SharedRow>
-      )}
-      empty={<Nothing icon="file" things="files" q={props.q} heldOnly={list.heldOnly} />}
-    />
+    <>
+      <PagedList
+        list={list}
+        renderItem={(item) => {
+          const { checkbox, onLongPress } = selection.propsFor(item);
+          return (
+            <SharedRow origin={item} checkbox={checkbox} showInChat={props.showInChat}>
+              <DocumentCard
+                file={item.attachment}
+                referrer={item.file.referrer}
+                onLongPress={onLongPress}
+              />
+            </SharedRow>
+          );
+        }}
+        empty={<Nothing icon="file" things="files" q={props.q} heldOnly={list.heldOnly} />}
+      />
+      <SelectionBar
+        selection={selection}
+        list={{ ...list, items: [...list.items].reverse() }}
+        title={props.chatName}
+      />
+    </>
   );
 }
 
@@ -96,29 +130,33 @@ export function SharedLinks({ conversationId: id, q, showInChat }: SharedListPro
 
 interface SharedRowProps extends Pick<SharedListProps, 'showInChat'> {
   origin: Omit<SharedLink, 'link'>;
+  checkbox?: Checkbox;
   children: ReactNode;
 }
 
-function SharedRow({ origin, showInChat, children }: SharedRowProps) {
+function SharedRow({ origin, checkbox, showInChat, children }: SharedRowProps) {
   const styles = useStyles();
   const now = useNow();
   const sender = usePerson(origin.sender_id);
   return (
     <FoldedIfBlocked authorId={origin.sender_id}>
-      <View role="article" style={styles.row}>
-        <View style={styles.content}>
-          {children}
-          <Text variant="caption" color="muted" align="left" numberOfLines={1}>
-            {`${shortTime(origin.created_at, now)} · ${isolate(sender?.display_name ?? '')}`}
-          </Text>
+      <Selectable checkbox={checkbox}>
+        <View role="article" style={styles.row}>
+          <View style={styles.content}>
+            {children}
+            <Text variant="caption" color="muted" align="left" numberOfLines={1}>
+              {`${shortTime(origin.created_at, now)} · ${isolate(sender?.display_name ?? '')}`}
+            </Text>
+          </View>
+          <IconButton
+            icon="chat"
+            label="Show in chat"
+            color="muted"
+            onPress={() => showInChat(origin.seq)}
+            style={checkbox && styles.underCheckbox}
+          />
         </View>
-        <IconButton
-          icon="chat"
-          label="Show in chat"
-          color="muted"
-          onPress={() => showInChat(origin.seq)}
-        />
-      </View>
+      </Selectable>
     </FoldedIfBlocked>
   );
 }
@@ -154,4 +192,6 @@ const useStyles = makeStyles(({ space }) => ({
     paddingLeft: space.lg,
   },
   content: { flex: 1, gap: space.xs },
+  underCheckbox: { opacity: 0 },
+  tiles: { flexDirection: 'row' },
 }));

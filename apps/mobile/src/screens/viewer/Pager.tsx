@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
+import { placeOf, type SentFile } from '../../attachments/sent-file';
 import { Spinner } from '../../components';
 import { ErrorText } from '../../components/ErrorText';
 import { Picture } from '../../components/media/Picture';
@@ -9,10 +10,10 @@ import { aspectRatioOf, fitInside, type Size } from '../../components/media/grid
 import { useCachedImage } from '../../components/media/use-cached-image';
 import { makeStyles } from '../../theme';
 import { usePagerGestures, usePageStyle, type PagerMotion } from './use-pager-gestures';
-import type { ViewedPhoto, ViewerSource } from './use-viewer';
+import type { ViewerSource } from './use-viewer';
 
 interface PlacedPhoto {
-  photo: ViewedPhoto;
+  photo: SentFile;
   index: number;
   frame: Size;
 }
@@ -40,7 +41,7 @@ export function Pager({ source, photo, index, frame, onTurn, onClose }: PagerPro
       <View collapsable={false} style={StyleSheet.absoluteFill}>
         {source.photos.slice(first, index + 2).map((shown, offset) => (
           <Page
-            key={shown.id}
+            key={placeOf(shown)}
             photo={shown}
             index={first + offset}
             frame={frame}
@@ -99,7 +100,7 @@ const useStyles = makeStyles(({ colors, size, space }) => ({
   page: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
   status: {
     position: 'absolute',
-    bottom: space.lg,
+    top: space.lg,
     maxWidth: size.prose,
     padding: space.sm,
     backgroundColor: colors.photoScrim,

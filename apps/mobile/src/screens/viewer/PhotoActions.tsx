@@ -1,65 +1,41 @@
-import { useState } from 'react';
-import { toast, toastError } from '../../components';
+import type { SentFile } from '../../attachments/sent-file';
 import { Action, ActionBar } from '../../components/ActionBar';
-import { PermissionSheet } from '../../components/media/PermissionSheet';
-import { offerFile } from '../../components/media/offer-file';
-import type { DeviceFile } from '../../native/outcomes';
-import { savePhoto } from '../../native/save-photo';
-import { useAccount } from '../../store';
-import { AddToAlbumSheet } from '../albums/AddToAlbumSheet';
-import type { ViewedPhoto, ViewerAction, ViewerSource } from './use-viewer';
+import { useSaveFiles } from '../../components/media/use-save-files';
+import { useOpenChat } from '../../navigation/use-open-target';
+import { PassOnActions } from '../selection/PassOnActions';
+import type { ViewerSource } from './use-viewer';
 
 interface PhotoActionsProps {
   source: ViewerSource;
-  photo: ViewedPhoto;
+  photo: SentFile;
   index: number;
 }
 
 export function PhotoActions({ source, photo, index }: PhotoActionsProps) {
-  const { fileCache } = useAccount();
-  const [denial, setDenial] = useState<string | null>(null);
-  const [forAlbum, setForAlbum] = useState<string | null>(null);
-  const { albumGroupId } = source;
-
-  async function withFullSize(act: (file: DeviceFile) => Promise<void>) {
-    const { url, name, mime, referrer } = photo;
-    const loaded = await fileCache.load({ url, referrer, attachment: photo });
-    if (loaded.status === 'ready') await act({ uri: loaded.uri, name, mime });
-    if (loaded.status === 'failed') toast(loaded.message);
-  }
-
-  async function save(file: DeviceFile) {
-    const outcome = await savePhoto(file);
-    if (outcome.status === 'denied') setDenial(outcome.message);
-    else toast(outcome.status === 'saved' ? 'Photo saved' : outcome.message);
-  }
-
+  const { save, share } = useSaveFiles();
+  const openChat = useOpenChat();
+  const {
+    origin,
+    holders: [chatId],
+  } = photo.referrer;
+  const { chatGroupId = null } = source;
   return (
     <ActionBar>
-      <Action
-        icon="download"
-        label="Save"
-        onPress={() => void withFullSize(save).catch(toastError)}
-      />
-      <Action
-        icon="share"
-        label="Share"
-        onPress={() => void withFullSize(offerFile).catch(toastError)}
-      />
-      {albumGroupId && (
-        <Action icon="album" label="Add to album" onPress={() => setForAlbum(photo.id)} />
+      <Action icon="download" label="Save" onPress={() => save([photo])} />
+      <Action icon="share" label="Share" onPress={() => share([photo])} />
+      <PassOnActions files={[photo]} albumGroupId={source.chatGroupId} />
+      {origin && chatId && (
+        <Action
+          icon="chat"
+          label="Show in chat"
+          onPress={() =>
+            openChat({ conversation_id: chatId, group_id: chatGroupId, seq: origin.seq })
+          }
+        />
       )}
       {source.actionsFor?.(index).map((action) => (
         <Action key={action.label} {...action} />
       ))}
-      {denial && <PermissionSheet message={denial} onClose={() => setDenial(null)} />}
-      {albumGroupId && forAlbum && (
-        <AddToAlbumSheet
-          groupId={albumGroupId}
-          photoIds={[forAlbum]}
-          onClose={() => setForAlbum(null)}
-        />
-      )}
     </ActionBar>
   );
 }

@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { View } from 'react-native';
+import { placeOf } from '../../attachments/sent-file';
 import { IconButton, Text } from '../../components';
 import type { Size } from '../../components/media/grid-layout';
 import { hasMouse, onArrowKey } from '../../native/desktop-input';
@@ -7,6 +8,7 @@ import { holdFocus, onDismissKey } from '../../native/overlay';
 import { makeStyles } from '../../theme';
 import { Pager } from './Pager';
 import { PhotoActions } from './PhotoActions';
+import { PhotoByline, PhotoCaption } from './photo-facts';
 import type { ViewerSource } from './use-viewer';
 
 /** The next page of a list is asked for this many photos before its end. */
@@ -22,15 +24,16 @@ export function Viewer({ source, firstIndex, onClose }: ViewerProps) {
   const styles = useStyles();
   const { photos } = source;
   const [frame, setFrame] = useState<Size | null>(null);
-  const [chosen, setChosen] = useState({ id: photos[firstIndex]?.id, index: firstIndex });
+  const places = photos.map(placeOf);
+  const [chosen, setChosen] = useState({ place: places[firstIndex], index: firstIndex });
   // The photo stays while others come and go. If it goes itself, its neighbour takes its place.
-  const found = photos.findIndex(({ id }) => id === chosen.id);
+  const found = places.findIndex((place) => place === chosen.place);
   const index = found >= 0 ? found : Math.min(chosen.index, photos.length - 1);
   const photo = photos[index];
 
   function turn(step: number) {
-    const next = photos[index + step];
-    if (next) setChosen({ id: next.id, index: index + step });
+    const place = places[index + step];
+    if (place) setChosen({ place, index: index + step });
   }
 
   const onArrow = useEffectEvent(turn);
@@ -54,13 +57,8 @@ export function Viewer({ source, firstIndex, onClose }: ViewerProps) {
     >
       <View style={styles.bar}>
         <IconButton icon="close" label="Close" onPress={onClose} />
-        <Text
-          variant="label"
-          color="muted"
-          align="center"
-          aria-live="polite"
-          style={styles.counter}
-        >
+        <PhotoByline photo={photo} />
+        <Text variant="label" color="muted" aria-live="polite" style={styles.counter}>
           {`${index + 1} of ${photos.length}${source.hasMore ? '+' : ''}`}
         </Text>
       </View>
@@ -80,6 +78,7 @@ export function Viewer({ source, firstIndex, onClose }: ViewerProps) {
             onClose={onClose}
           />
         )}
+        {photo.caption ? <PhotoCaption key={photo.referrer.id} text={photo.caption} /> : null}
         {hasMouse && index > 0 && (
           <IconButton
             icon="back"
@@ -110,7 +109,7 @@ const useStyles = makeStyles(({ colors, size, space }) => ({
     alignItems: 'center',
     paddingHorizontal: space.xs,
   },
-  counter: { flex: 1, marginRight: size.target },
+  counter: { paddingHorizontal: space.md },
   stage: { flex: 1, justifyContent: 'center', overflow: 'hidden' },
   arrow: { position: 'absolute', backgroundColor: colors.photoScrim },
   previous: { left: space.xs },

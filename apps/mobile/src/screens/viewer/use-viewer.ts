@@ -1,7 +1,6 @@
-import type { Attachment } from '@pgc/shared';
 import { useCallback, useEffect, useId, useLayoutEffect, useState } from 'react';
 import { create } from 'zustand';
-import type { Referrer } from '../../attachments/referrers';
+import type { SentFile } from '../../attachments/sent-file';
 import type { IconName } from '../../components';
 import { useAppNavigation } from '../../navigation/params';
 
@@ -11,12 +10,10 @@ export interface ViewerAction {
   onPress: () => void;
 }
 
-export type ViewedPhoto = Attachment & { referrer: Referrer };
-
 export interface ViewerSource {
-  photos: readonly ViewedPhoto[];
-  /** Offers "Add to album", among this group's albums. */
-  albumGroupId?: string;
+  photos: readonly SentFile[];
+  /** The group whose chat these photos were sent to, and whose albums can take them. */
+  chatGroupId?: string;
   actionsFor?: (index: number) => ViewerAction[];
   /** For a paged list: more photos follow these. */
   hasMore?: boolean;

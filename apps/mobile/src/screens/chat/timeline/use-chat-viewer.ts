@@ -1,11 +1,11 @@
 import type { Attachment, Message } from '@pgc/shared';
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
-import { referrerOf } from '../../../attachments/referrers';
+import { filesOf } from '../../../attachments/sent-file';
 import { useMe } from '../../../store';
 import { useViewer } from '../../viewer/use-viewer';
 
 /** Opens a photo in the viewer, which then swipes through those of the loaded messages. */
-export function useChatViewer(messages: Message[], albumGroupId?: string) {
+export function useChatViewer(messages: Message[], chatGroupId?: string) {
   const blockedIds = useMe().blocked_user_ids;
   const [tapped, setTapped] = useState<Pick<Attachment, 'id'>>();
 
@@ -14,13 +14,10 @@ export function useChatViewer(messages: Message[], albumGroupId?: string) {
       !blockedIds.includes(sender_id) || attachments.some(({ id }) => id === tapped?.id);
     const photos = messages
       .filter(isShown)
-      .flatMap((message) =>
-        message.attachments
-          .filter(({ kind }) => kind === 'photo')
-          .map((photo) => ({ ...photo, referrer: referrerOf.message(message) })),
-      );
-    return { photos, albumGroupId };
-  }, [messages, blockedIds, tapped, albumGroupId]);
+      .flatMap(filesOf)
+      .filter(({ kind }) => kind === 'photo');
+    return { photos, chatGroupId };
+  }, [messages, blockedIds, tapped, chatGroupId]);
 
   const openViewer = useViewer(source);
   const open = useEffectEvent((id: string) =>

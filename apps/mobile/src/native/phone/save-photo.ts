@@ -3,8 +3,8 @@ import { safeFileName } from '@pgc/shared';
 import { CameraRoll } from '@react-native-camera-roll/camera-roll';
 import { PermissionsAndroid, Platform } from 'react-native';
 import { z } from 'zod';
-import { failed, type Denied, type DeviceFile, type SaveOutcome } from './outcomes';
-import { pathOfUri, uriOfPath, withScratchFile } from './phone/paths';
+import { failed, type Denied, type DeviceFile, type SaveOutcome } from '../outcomes';
+import { pathOfUri, uriOfPath, withScratchFile } from './paths';
 
 const denied: Denied = {
   status: 'denied',
