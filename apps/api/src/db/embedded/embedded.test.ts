@@ -120,9 +120,10 @@ test('the log and a much rewritten table stay bounded', async () => {
   expect(await ask(`pg_relation_size('churn')`)).toBeLessThan(70 * MB);
 });
 
-test('a slow query does not hold up a request that needs no database', async () => {
+test("a slow query leaves the server's own thread free", async () => {
   const server = await temporary(startServer(embedded));
   const slow = server.ctx.db.execute('select pg_sleep(4)').then(() => 'query');
+  // There is one connection, so only a request that needs no database can show that.
   const request = server.call('getServerInfo').then(() => 'request');
   expect(await Promise.race([slow, request])).toBe('request');
   await slow;
