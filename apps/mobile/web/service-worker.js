@@ -5,6 +5,8 @@
 const NETWORK_PATIENCE_MS = 3000;
 /** The app fills this cache with pdf.js once it holds a PDF. It outlasts a release. */
 const READER = 'reader';
+/** What other apps have shared waits in this cache until the app has put it in a draft. */
+const SHARES = 'shares';
 
 async function storeShell() {
   const cache = await caches.open(SHELL.version);
@@ -16,7 +18,7 @@ async function storeShell() {
 }
 
 async function dropOlderShells() {
-  const older = (await caches.keys()).filter((name) => ![SHELL.version, READER].includes(name));
+  const older = (await caches.keys()).filter((name) => ![SHELL.version, READER, SHARES].includes(name));
   await Promise.all(older.map((version) => caches.delete(version)));
   await self.clients.claim();
 }
@@ -31,6 +33,17 @@ async function page(request) {
   const answer = await Promise.race([fresh.catch(() => undefined), tooSlow]);
   if (answer && answer.status < 500) return answer;
   return (await stored('/')) ?? fresh;
+}
+
+async function keepShare(request) {
+  try {
+    const form = new Response(await request.formData());
+    const cache = await caches.open(SHARES);
+    await cache.put(`/${SHARES}/${crypto.randomUUID()}`, form);
+    return Response.redirect('/', 303);
+  } catch {
+    return Response.redirect('/?share=missed', 303);
+  }
 }
 
 async function openTarget(target) {
@@ -94,6 +107,7 @@ self.addEventListener('activate', (event) => event.waitUntil(dropOlderShells()))
 self.addEventListener('fetch', (event) => {
   const { request } = event;
   const { pathname } = new URL(request.url);
+  if (request.method === 'POST' && pathname === '/app/share') event.respondWith(keepShare(request));
   if (request.method !== 'GET') return;
   if (pathname.startsWith('/saving/')) {
     event.respondWith(relayDownload(pathname));

@@ -1,6 +1,6 @@
 import fastifyStatic from '@fastify/static';
 import { linkPaths } from '@pgc/shared';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyReply } from 'fastify';
 
 const appPages = ['', 'app', 'app/*', ...Object.values(linkPaths)];
 const page = { config: { public: true, rate: 'page' }, schema: { hide: true } } as const;
@@ -13,6 +13,10 @@ const cachingByFolder = {
   // These names hold a hash of the content.
   'assets/': FOR_GOOD,
 };
+
+/** The service worker takes what other apps share. Without it, the app opens and says so. */
+const reportMissedShare = (_request: unknown, reply: FastifyReply) =>
+  void reply.redirect('/?share=missed', 303);
 
 export async function serveBrowserBuild(app: FastifyInstance, root: string): Promise<void> {
   await app.register(fastifyStatic, {
@@ -27,6 +31,8 @@ export async function serveBrowserBuild(app: FastifyInstance, root: string): Pro
       reply.header('cache-control', 'no-cache').sendFile('index.html'),
     );
   }
+  // The hook answers before the form is read.
+  app.post('/app/share', { ...page, onRequest: reportMissedShare }, reportMissedShare);
   for (const [folder, caching] of Object.entries(cachingByFolder)) {
     app.get<{ Params: { file: string } }>(`/${folder}${FILE}`, page, ({ params }, reply) =>
       reply.header('cache-control', caching).sendFile(folder + params.file),

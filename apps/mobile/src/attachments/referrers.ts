@@ -31,6 +31,12 @@ export const referrerOf = {
     holders: [conversation_id],
     origin: { seq, sender_id, created_at },
   }),
+  /** A quoted photo stays only as long as the message that it came in. */
+  quoted: ({ id }: { id: string }, conversationId: string): Referrer => ({
+    kind: 'message',
+    id,
+    holders: [conversationId],
+  }),
   post: ({ id, group_id, expires_at }: Pick<Post, 'id' | 'group_id' | 'expires_at'>): Referrer => ({
     kind: 'post',
     id,
@@ -58,6 +64,7 @@ export const isSame = (a: Referrer, b: Referrer) => a.id === b.id && a.kind === 
 /** No event tells of an abandoned draft, so it expires, and it gives way to real content. */
 export function withReferrer(referrers: Referrer[], added: Referrer): Referrer[] {
   const others = referrers.filter((one) => one.kind !== 'draft' && !isSame(one, added));
-  if (added.kind !== 'draft') return [...others, added];
+  const known = referrers.find((one) => isSame(one, added));
+  if (added.kind !== 'draft') return [...others, { ...known, ...added }];
   return others.length > 0 ? others : [{ ...added, expiresAt: Date.now() + DAY }];
 }

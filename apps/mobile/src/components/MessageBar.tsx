@@ -3,10 +3,12 @@ import { TextInput, View, type TextInputProps } from 'react-native';
 import { fitToText, isSendKey, keepsFocus } from '../native/desktop-input';
 import { makeStyles, useTheme } from '../theme';
 import { IconButton } from './IconButton';
+import type { IconName } from './icon-paths';
 
 interface MessageBarProps extends TextInputProps {
   label: string;
   fieldRef: RefObject<TextInput | null>;
+  sendButton?: { icon: IconName; label: string };
   canSend: boolean;
   onSend: () => void;
   /** Buttons before the field. */
@@ -17,6 +19,7 @@ interface MessageBarProps extends TextInputProps {
 export function MessageBar({
   label,
   fieldRef,
+  sendButton = { icon: 'send', label: 'Send' },
   canSend,
   onSend,
   children,
@@ -45,8 +48,7 @@ export function MessageBar({
       />
       <IconButton
         {...keepsFocus}
-        icon="send"
-        label="Send"
+        {...sendButton}
         color={canSend ? 'onAccent' : 'muted'}
         disabled={!canSend}
         onPress={onSend}

@@ -67,6 +67,9 @@ export function followChats(context: OutboxContext, drafts: Drafts) {
       const job = work.jobs().find(({ client_id }) => client_id === change.client_id);
       if (job && isUnsent(job)) await markSent(context, job, change.seq);
     }
+    if (change.deleted && work.draftOf(change.conversation_id).editing?.message.id === change.id) {
+      await drafts.update(change.conversation_id, { editing: null });
+    }
     await updateQuotes(change.conversation_id, (quote) => changedQuote(quote, change));
   }
 

@@ -1,9 +1,12 @@
-import { findLinks, Quote } from '@pgc/shared';
+import { findLinks, Message, Quote } from '@pgc/shared';
 import { z } from 'zod';
 import { LocalFile } from '../attachments/local-file';
 import { storedVersion } from './job';
 
 export const Mentions = z.array(z.object({ id: z.string(), name: z.string() }));
+
+const Editing = z.object({ message: Message, text: z.string() });
+export type Editing = z.infer<typeof Editing>;
 
 /** The stored format. Every later release must go on reading it. */
 export const Draft = z.object({
@@ -17,6 +20,8 @@ export const Draft = z.object({
   reply: Quote.nullable(),
   mentions: Mentions,
   dismissedPreviewUrl: z.string().nullable(),
+  /** A sent message whose text is being changed. The rest of the draft waits meanwhile. */
+  editing: Editing.nullish(),
 });
 export type Draft = z.infer<typeof Draft>;
 
@@ -53,6 +58,7 @@ export function withoutSent(draft: Draft, sent: Draft): Draft {
     text,
     files: draft.files.filter((file) => !sentFiles.has(file.id)),
     refusals: draft.refusals.slice(sent.refusals.length),
+    editing: draft.editing,
     reply: draft.reply?.id === sent.reply?.id ? null : draft.reply,
   };
 }

@@ -1,6 +1,7 @@
 import { noAnswerError } from '../api/request-error';
 import type { LocalFile } from '../attachments/local-file';
 import type { PickedFile } from '../native/ports';
+import type { SharedContent } from '../native/shared-content';
 import type { OutboxContext } from './context';
 import { EMPTY_DRAFT, parseDraftId, withoutSent, type Draft } from './draft';
 import { erasureOf, newJobs } from './enqueue';
@@ -83,17 +84,24 @@ export function createDrafts(context: OutboxContext, preparation: Preparation) {
   const removeFiles = (id: string, matches: (file: LocalFile) => unknown) =>
     editAndErase(id, (draft) => ({ ...draft, files: draft.files.filter((one) => !matches(one)) }));
 
+  /** The files show, and can be sent, at once. They are prepared and uploaded meanwhile. */
+  const add = (id: string, { text, files: picked }: SharedContent) =>
+    preparation.add(picked, parseDraftId(id).kind !== 'message', (files) =>
+      work.editDraft(id, (draft) => ({
+        ...draft,
+        text: [draft.text, text].filter(Boolean).join('\n'),
+        files: [...draft.files, ...files],
+      })),
+    );
+
   return {
     state: work.drafts,
     get: work.draftOf,
     send,
     update: (id: string, changes: DraftChanges) =>
       work.editDraft(id, (draft) => ({ ...draft, ...changes })),
-    /** The files show, and can be sent, at once. They are prepared and uploaded meanwhile. */
-    addFiles: (id: string, picked: PickedFile[]) =>
-      preparation.add(picked, parseDraftId(id).kind !== 'message', (files) =>
-        work.editDraft(id, (draft) => ({ ...draft, files: [...draft.files, ...files] })),
-      ),
+    add,
+    addFiles: (id: string, files: PickedFile[]) => add(id, { text: '', files }),
     removeFile: (id: string, fileId: string) => removeFiles(id, (file) => file.id === fileId),
     cancelPreparing: (id: string) => removeFiles(id, (file) => file.unprepared),
     moveFile: (id: string, fileId: string, index: number) =>

@@ -12,6 +12,7 @@ import { useFollowLinks } from '../navigation/incoming-links';
 import { useAppNavigation } from '../navigation/params';
 import { useOpenNotification } from '../navigation/use-open-target';
 import { waitingInvite } from '../navigation/waiting-invite';
+import { useOfferShares } from '../navigation/waiting-shares';
 import { useAccount, useSession } from '../store';
 import { makeStyles, useTheme } from '../theme';
 import type { Screens } from './auth/registry';
@@ -108,6 +109,7 @@ function SignedInArrivals() {
   const navigation = useAppNavigation();
   const open = useOpenNotification();
   useFollowLinks();
+  useOfferShares({ signedIn: true });
   useEffect(() => push.onTap(open), [push, open]);
   useEffect(() => {
     waitingInvite
@@ -124,6 +126,7 @@ function SignedOutArrivals() {
     if (expired) navigation.reset({ index: 1, routes: [{ name: 'Welcome' }, { name: 'SignIn' }] });
   }, [expired, navigation]);
   useFollowLinks();
+  useOfferShares({ signedIn: false });
   return null;
 }
 

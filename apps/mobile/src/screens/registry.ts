@@ -3,6 +3,7 @@ import { NewAlbumScreen } from './albums/NewAlbumScreen';
 import { mailLinkScreens, type Screens } from './auth/registry';
 import { DirectScreen } from './chat/DirectScreen';
 import { ForwardScreen } from './forward/ForwardScreen';
+import { ShareInScreen } from './forward/ShareInScreen';
 import { DeleteGroupScreen } from './group/DeleteGroupScreen';
 import { EditGroupScreen } from './group/EditGroupScreen';
 import { GroupInvitesScreen } from './group/GroupInvitesScreen';
@@ -51,6 +52,7 @@ export const signedInScreens: Screens = {
   Reader: ReaderScreen,
   Review: ReviewScreen,
   Forward: ForwardScreen,
+  ShareIn: ShareInScreen,
   Group: GroupScreen,
   GroupSettings: GroupSettingsScreen,
   EditGroup: EditGroupScreen,

@@ -15,6 +15,7 @@ export { useEndpoint, useEndpointMutation, usePagedEndpoint, type Paged } from '
 export {
   useCanSendNow,
   useDraft,
+  useEditing,
   useJobs,
   useOutbox,
   useOverallProgress,

@@ -71,6 +71,9 @@ export function useDraft(id: string) {
   return { ...draft, ...actions };
 }
 
+export const useEditing = (conversationId: string) =>
+  useStore(useAccount().drafts.state, (all) => all[conversationId]?.editing);
+
 type PictureStage = { fraction: number } | { problem: string; retry: () => void };
 
 /** Uploads the photo of a profile or a group, for as long as its form is open. */

@@ -31,7 +31,7 @@ export function changeOf(frame: Extract<ServerFrame, { stamp: number }>): Change
 }
 
 export function erasedQuote(quote: Quote): Quote {
-  return { ...quote, excerpt: '', attachment_kind: null, deleted: true };
+  return { ...quote, excerpt: '', attachment_kind: null, photo: null, deleted: true };
 }
 
 /** Follows an edit or a deletion of the quoted message. Otherwise returns the same object. */

@@ -24,6 +24,8 @@ export const Quote = z.object({
   sender_id: id,
   excerpt: z.string(),
   attachment_kind: AttachmentKind.nullable(),
+  /** Its first photo. The quotes in the drafts of release 0.1.0 lack this. */
+  photo: Attachment.nullish(),
   deleted: z.boolean(),
 });
 export type Quote = z.infer<typeof Quote>;

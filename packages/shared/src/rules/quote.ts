@@ -1,11 +1,8 @@
-import type { Attachment } from '../contract/media';
 import type { Message, Quote } from '../contract/messages';
 
 const EXCERPT_LENGTH = 140;
 
-export type Quotable = Pick<Message, 'id' | 'seq' | 'sender_id' | 'body' | 'deleted'> & {
-  attachments: Pick<Attachment, 'kind'>[];
-};
+export type Quotable = Pick<Message, 'id' | 'seq' | 'sender_id' | 'body' | 'deleted' | 'attachments'>;
 
 export function toQuote({ id, seq, sender_id, body, attachments, deleted }: Quotable): Quote {
   return {
@@ -16,6 +13,7 @@ export function toQuote({ id, seq, sender_id, body, attachments, deleted }: Quot
       .slice(0, EXCERPT_LENGTH)
       .join(''),
     attachment_kind: attachments[0]?.kind ?? null,
+    photo: attachments.find(({ kind }) => kind === 'photo') ?? null,
     deleted,
   };
 }

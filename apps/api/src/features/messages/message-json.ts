@@ -1,4 +1,4 @@
-import { toQuote, type Message, type Quotable, type Reaction } from '@pgc/shared';
+import { toQuote, type Message, type Quotable, type Quote, type Reaction } from '@pgc/shared';
 import { eq, getTableColumns, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { files, messageAttachments, messageLinks, messages, reactions } from '../../db/schema';
@@ -9,10 +9,13 @@ type FileRow = typeof files.$inferSelect;
 type MessageRow = typeof messages.$inferSelect;
 type AsJson<Row> = Omit<Row, 'createdAt'> & { createdAt: string };
 
+type FilesJson = AsJson<FileRow>[] | null;
+type QuotedJson = Omit<Quotable, 'attachments'> & { files: FilesJson };
+
 export interface MessageJson extends Omit<AsJson<MessageRow>, 'editedAt'> {
   editedAt: string | null;
-  quoted: Quotable | null;
-  files: AsJson<FileRow>[] | null;
+  quoted: QuotedJson | null;
+  files: FilesJson;
   link: (typeof messageLinks.$inferSelect & { image: AsJson<FileRow> | null }) | null;
   reactions: Reaction[];
 }
@@ -24,20 +27,20 @@ function jsonObject<Shape>(fields: Record<string, SQLWrapper>): SQL<Shape> {
 
 const fileJson = jsonObject(getTableColumns(files));
 
-const attachedTo = (messageId: SQLWrapper, item: SQL) => sql`(
-  select json_agg(${item} order by ${messageAttachments.position})
+const attachedTo = (messageId: SQLWrapper) => sql`(
+  select json_agg(${fileJson} order by ${messageAttachments.position})
   from ${messageAttachments} join ${files} on ${eq(files.id, messageAttachments.fileId)}
   where ${eq(messageAttachments.messageId, messageId)})`;
 
 export const quoted = alias(messages, 'quoted');
 
-export const quotedJson = jsonObject<Quotable>({
+export const quotedJson = jsonObject<QuotedJson>({
   id: quoted.id,
   seq: quoted.seq,
   sender_id: quoted.senderId,
   body: quoted.body,
   deleted: quoted.deleted,
-  attachments: sql`coalesce(${attachedTo(quoted.id, jsonObject({ kind: files.kind }))}, '[]')`,
+  files: attachedTo(quoted.id),
 });
 
 const linkJson = jsonObject({
@@ -55,7 +58,7 @@ export const messageJson = jsonObject<MessageJson>({
   ...getTableColumns(messages),
   quoted: sql`(
     select ${quotedJson} from ${messages} ${quoted} where ${eq(quoted.id, messages.replyTo)})`,
-  files: attachedTo(messages.id, fileJson),
+  files: attachedTo(messages.id),
   link: sql`(
     select ${linkJson} from ${messageLinks}
     where ${eq(messageLinks.messageId, messages.id)} and ${messageLinks.position} = 0
@@ -70,6 +73,11 @@ const toFileRow = (file: AsJson<FileRow>): FileRow => ({
   createdAt: new Date(file.createdAt),
 });
 
+const toAttachments = (json: FilesJson) => json?.map((file) => toAttachment(toFileRow(file))) ?? [];
+
+export const quoteOf = (json: QuotedJson): Quote =>
+  toQuote({ ...json, attachments: toAttachments(json.files) });
+
 export function toMessage({ link, ...json }: MessageJson): Message {
   return {
     id: json.id,
@@ -81,12 +89,12 @@ export function toMessage({ link, ...json }: MessageJson): Message {
     body: json.body,
     mention_ids: json.mentionIds ?? [],
     reply_to: json.replyTo,
-    quote: json.quoted && toQuote(json.quoted),
+    quote: json.quoted && quoteOf(json.quoted),
     created_at: new Date(json.createdAt).toISOString(),
     edited_at: json.editedAt && new Date(json.editedAt).toISOString(),
     forwarded: json.forwarded,
     deleted: json.deleted,
-    attachments: json.files?.map((file) => toAttachment(toFileRow(file))) ?? [],
+    attachments: toAttachments(json.files),
     link_preview: link && toLinkPreview(link, link.image && toFileRow(link.image)),
     reactions: json.reactions,
   };

@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useEditing } from '../../store';
 import { makeStyles } from '../../theme';
 import { Composer } from './composer/Composer';
+import { MessageEditor } from './composer/MessageEditor';
 import { MessageList } from './timeline/MessageList';
 import type { JumpRequest } from './timeline/use-position';
 
@@ -15,12 +17,14 @@ interface ChatViewProps extends JumpRequest {
 /** The one chat, for groups and direct threads alike. */
 export function ChatView({ conversationId, groupId, closedNote, ...request }: ChatViewProps) {
   const styles = useStyles();
+  const editing = useEditing(conversationId);
+  const composer = editing ? <MessageEditor key={editing.message.id} {...editing} /> : <Composer conversationId={conversationId} groupId={groupId} />;
   return (
     <>
       <View style={styles.messages}>
         <MessageList conversationId={conversationId} groupId={groupId} {...request} />
       </View>
-      {closedNote || <Composer conversationId={conversationId} groupId={groupId} />}
+      {closedNote || composer}
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { retryableSendCodes, toQuote, type Attachment, type Message } from '@pgc/shared';
+import { retryableSendCodes, type Attachment, type Message } from '@pgc/shared';
 import { inArray } from 'drizzle-orm';
 import { refusalToWrite, type Roster } from '../../../access/conversations';
 import { findReadableFiles } from '../../../access/files';
@@ -9,7 +9,7 @@ import { groupBy } from '../../../platform/group-by';
 import { activityOfMessage } from '../../activity/message-activity';
 import { linksOf } from '../../links/message-links';
 import { toAttachment } from '../../media/attachment';
-import { quoted, quotedJson } from '../message-json';
+import { quoted, quotedJson, quoteOf } from '../message-json';
 import { loadNames, mentionedIn } from './mentions';
 import type { Accepted, Send } from './send';
 
@@ -85,7 +85,7 @@ export function validate(
     body: frame.body,
     mention_ids: mentionedIn({ senderId, frame }, roster, references.names),
     reply_to: original?.id ?? null,
-    quote: original ? toQuote(original.json) : null,
+    quote: original ? quoteOf(original.json) : null,
     created_at: createdAt,
     edited_at: null,
     forwarded: frame.forwarded ?? false,

@@ -5,7 +5,7 @@ import { IconButton, MessageBar, Notice } from '../../../components';
 import { useSheetIsOpen } from '../../../components/Sheet';
 import { useAccount, useDraft, useOverallProgress } from '../../../store';
 import { makeStyles } from '../../../theme';
-import { QuoteText } from '../QuoteText';
+import { MessageExcerpt } from '../MessageExcerpt';
 import { DraftFiles } from './DraftFiles';
 import { DraftPreview } from './DraftPreview';
 import { MentionList } from './MentionList';
@@ -52,7 +52,7 @@ export function Composer({
         )}
         {reply && (
           <Strip dismiss={{ label: 'Cancel reply', onPress: () => update({ reply: null }) }}>
-            <QuoteText quote={reply} />
+            <MessageExcerpt conversationId={conversationId} quote={reply} />
           </Strip>
         )}
         <DraftPreview conversationId={conversationId} />
