@@ -18,7 +18,9 @@ async function storeShell() {
 }
 
 async function dropOlderShells() {
-  const older = (await caches.keys()).filter((name) => ![SHELL.version, READER, SHARES].includes(name));
+  const older = (await caches.keys()).filter(
+    (name) => ![SHELL.version, READER, SHARES].includes(name),
+  );
   await Promise.all(older.map((version) => caches.delete(version)));
   await self.clients.claim();
 }

@@ -11,10 +11,15 @@ let missedOne = new URLSearchParams(location.search).get('share') === 'missed';
 /** Apps spread a link and its title over these fields as they please, and often repeat them. */
 function textOf(form: FormData): string {
   const parts = new Set(
-    ['title', 'text', 'url'].map((name) => form.get(name)).filter((part) => typeof part === 'string'),
+    ['title', 'text', 'url']
+      .map((name) => form.get(name))
+      .filter((part) => typeof part === 'string'),
   );
   const isRepeated = (part: string) => [...parts].some((one) => one !== part && one.includes(part));
-  return [...parts].filter((part) => !isRepeated(part)).join('\n').replace(/\r\n/g, '\n');
+  return [...parts]
+    .filter((part) => !isRepeated(part))
+    .join('\n')
+    .replace(/\r\n/g, '\n');
 }
 
 async function readShare(cache: Cache, key: Request): Promise<IncomingShare> {

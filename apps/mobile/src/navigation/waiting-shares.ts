@@ -36,7 +36,9 @@ export function useOfferShares({ signedIn }: { signedIn: boolean }) {
 
   useEffect(() => {
     const look = () =>
-      void inTurn(async () => useWaitingShares.setState({ shares: await readShares() })).catch(toastError);
+      void inTurn(async () => useWaitingShares.setState({ shares: await readShares() })).catch(
+        toastError,
+      );
     look();
     return onPossibleShare(look);
   }, []);

@@ -71,7 +71,10 @@ export function createOutbox(parts: OutboxParts) {
 
     forward: (message: Forwardable, toChatIds: string[]) =>
       work.commit([], () => ({
-        save: forwardsOf(context, message, toChatIds).flatMap((one) => newJobs(context, one)),
+        save: forwardsOf(context, message, toChatIds)
+          .flatMap((one) => newJobs(context, one))
+          // Each was placed at the end of the same queue.
+          .map((job, index) => ({ ...job, position: job.position + index })),
       })),
     async editMessage(message: Message, text: string) {
       await enqueue(editOf(context, message, text));

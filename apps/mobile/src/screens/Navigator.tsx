@@ -33,6 +33,9 @@ const identifyingParam: Record<string, string> = {
 /** In a wide window, every other screen keeps to a column. */
 const FILL_THE_WINDOW = ['Viewer', 'Reader'];
 
+/** A sideways swipe turns their pages, and iOS 26 would take it for Back. */
+const PAGED = ['Viewer', 'Review', 'Stories'];
+
 const documentTitle = { enabled: false };
 
 export function Navigator({ signedIn, screens }: { signedIn: boolean; screens: Screens }) {
@@ -67,6 +70,7 @@ export function Navigator({ signedIn, screens }: { signedIn: boolean; screens: S
                 <Stack.Screen
                   key={name}
                   name={name}
+                  options={PAGED.includes(name) ? { fullScreenGestureEnabled: false } : undefined}
                   getId={({ params }) => params?.[identifyingParam[name] ?? '']}
                 >
                   {({ route }) => <Routed screen={screen as ComponentType<object>} route={route} />}

@@ -7,6 +7,7 @@ import { latestFirst } from '../sync/chats';
 import { statusOf, type Paged } from './endpoints';
 import { useJobs } from './outbox';
 import { useAccount } from './providers';
+import { useMe } from './session';
 
 const NO_MESSAGES: Message[] = [];
 
@@ -34,6 +35,21 @@ export function useConversations(kind?: Conversation['kind']): Paged<Conversatio
 /** One fact about a chat. The whole of it changes with every message. */
 export function useConversation<Fact>(id: string, pick: (chat: Conversation) => Fact) {
   return useStore(useAccount().chats.list, ({ byId }) => byId[id] && pick(byId[id]));
+}
+
+const isWritable = ({ peer, peer_erased: erased }: Conversation, blockedIds: string[]) =>
+  !erased && !(peer && blockedIds.includes(peer.id));
+
+export function useCanWriteIn(id: string): boolean {
+  const blockedIds = useMe().blocked_user_ids;
+  return useConversation(id, (chat) => isWritable(chat, blockedIds)) ?? false;
+}
+
+/** The groups and threads that can be written in, the most recent first. */
+export function useWritableChats(): Paged<Conversation> {
+  const chats = useConversations();
+  const blockedIds = useMe().blocked_user_ids;
+  return { ...chats, items: chats.items.filter((chat) => isWritable(chat, blockedIds)) };
 }
 
 export function useGroupConversation(groupId: string) {

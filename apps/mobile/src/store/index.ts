@@ -4,10 +4,12 @@ export type { UserJob } from '../outbox/jobs';
 export type { MessageJob } from '../outbox/jobs/message';
 export {
   useCanModerate,
+  useCanWriteIn,
   useConversation,
   useConversations,
   useGroupConversation,
   useTimeline,
+  useWritableChats,
   type Timeline,
 } from './chats';
 export { useWithChoices } from './choices';

@@ -2,7 +2,10 @@ import type { Message, Quote } from '../contract/messages';
 
 const EXCERPT_LENGTH = 140;
 
-export type Quotable = Pick<Message, 'id' | 'seq' | 'sender_id' | 'body' | 'deleted' | 'attachments'>;
+export type Quotable = Pick<
+  Message,
+  'id' | 'seq' | 'sender_id' | 'body' | 'deleted' | 'attachments'
+>;
 
 export function toQuote({ id, seq, sender_id, body, attachments, deleted }: Quotable): Quote {
   return {

@@ -22,7 +22,10 @@ interface StoredShare {
 /** Never a `file:` address, by which another app could name one of our own private files. */
 const isFile = ({ value }: SharePayload) => value.startsWith('content://');
 
-async function keepFile({ contentUri, originalName, contentSize }: ResolvedSharePayload, key: string) {
+async function keepFile(
+  { contentUri, originalName, contentSize }: ResolvedSharePayload,
+  key: string,
+) {
   // The library's copy is in the cache, under an address with a single slash.
   const copy = decodeURIComponent(contentUri?.replace(/^file:/, '') ?? '');
   // If the library could not read the file, the draft will say so by name.

@@ -115,6 +115,23 @@ describe('album photos', () => {
   });
 });
 
+test('a forward of more than ten files becomes several messages, in order', async () => {
+  const { app, ann, chatId, stored } = await newScene();
+  const other = (await newGroup(ann)).conversation_id;
+  const files = [];
+  for (let n = 0; n < 21; n++) files.push(await ann.upload(Buffer.from(`Note ${n}`), `${n}.txt`));
+  const attachments = [...files, files[0]];
+  await app.account.outbox.forward({ body: 'Notes', attachments }, [chatId, other]);
+  await app.drained();
+
+  for (const id of [chatId, other]) {
+    const sent = await stored(id);
+    expect(sent.map(({ body }) => body)).toEqual(['Notes', '', '']);
+    const names = sent.flatMap((message) => message.attachments).map(({ name }) => name);
+    expect(names).toEqual(files.map(({ name }) => name));
+  }
+});
+
 test('edits and forwards wait offline, through a restart, and upload nothing', async () => {
   const { app, proxy, ann, ben, chatId, stored } = await newScene();
   const other = (await newGroup(ann)).conversation_id;

@@ -18,7 +18,11 @@ interface ChatViewProps extends JumpRequest {
 export function ChatView({ conversationId, groupId, closedNote, ...request }: ChatViewProps) {
   const styles = useStyles();
   const editing = useEditing(conversationId);
-  const composer = editing ? <MessageEditor key={editing.message.id} {...editing} /> : <Composer conversationId={conversationId} groupId={groupId} />;
+  const composer = editing ? (
+    <MessageEditor key={editing.message.id} {...editing} />
+  ) : (
+    <Composer conversationId={conversationId} groupId={groupId} />
+  );
   return (
     <>
       <View style={styles.messages}>

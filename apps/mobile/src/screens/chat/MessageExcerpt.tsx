@@ -28,7 +28,13 @@ export function MessageExcerpt({ conversationId, quote, detail }: MessageExcerpt
   return (
     <View style={styles.excerpt}>
       <View style={styles.words}>
-        <Text variant="caption" color="accentText" align="left" numberOfLines={1} style={styles.name}>
+        <Text
+          variant="caption"
+          color="accentText"
+          align="left"
+          numberOfLines={1}
+          style={styles.name}
+        >
           {detail ? `${isolate(name)} · ${detail}` : name}
         </Text>
         <Text variant="caption" color="muted" numberOfLines={2}>

@@ -2,19 +2,10 @@ import { matchesName, type Conversation } from '@pgc/shared';
 import { Avatar, EmptyState, ListRow, OptionRow, PagedList, useSearch } from '../../components';
 import { ChoiceMark } from '../../components/ChoiceRow';
 import { useAppNavigation } from '../../navigation/params';
-import { useConversations, useMe } from '../../store';
+import { useWritableChats } from '../../store';
 
 export const nameOfChat = ({ group, peer }: Conversation) =>
   group?.name ?? peer?.display_name ?? '';
-
-/** The chats that can be written in, the most recent first. */
-export function useWritableChats() {
-  const chats = useConversations();
-  const blockedIds = useMe().blocked_user_ids;
-  const isWritable = ({ peer, peer_erased: erased }: Conversation) =>
-    !erased && !(peer && blockedIds.includes(peer.id));
-  return { ...chats, items: chats.items.filter(isWritable) };
-}
 
 interface ChatPickerProps {
   /** Makes each row a checkbox. */

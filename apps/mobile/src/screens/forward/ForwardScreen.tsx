@@ -12,9 +12,9 @@ import {
   toastError,
 } from '../../components';
 import type { ScreenProps } from '../../navigation/params';
-import { useAccount } from '../../store';
+import { useAccount, useWritableChats } from '../../store';
 import { makeStyles } from '../../theme';
-import { ChatPicker, nameOfChat, useWritableChats } from './ChatPicker';
+import { ChatPicker, nameOfChat } from './ChatPicker';
 import { ContentSummary } from './ContentSummary';
 
 export function ForwardScreen({ navigation, route: { params: content } }: ScreenProps<'Forward'>) {

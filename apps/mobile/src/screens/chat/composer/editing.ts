@@ -18,8 +18,8 @@ export function leaveEditing(drafts: Drafts, conversationId: string, next: Draft
   );
 }
 
-export const startEditing = (drafts: Drafts, message: Message, text = message.body) =>
-  leaveEditing(drafts, message.conversation_id, { editing: { message, text } });
+export const startEditing = (drafts: Drafts, message: Message) =>
+  leaveEditing(drafts, message.conversation_id, { editing: { message, text: message.body } });
 
 export const startReply = (drafts: Drafts, message: Message) =>
   leaveEditing(drafts, message.conversation_id, { reply: toQuote(message) });

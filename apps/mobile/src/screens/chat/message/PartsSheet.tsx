@@ -42,7 +42,9 @@ export function PartsSheet({ message, action, onClose }: PartsSheetProps) {
         title={whole.body ? 'The whole message' : `All ${describeFiles(whole.attachments)}`}
         onPress={() => choose(whole)}
       />
-      <Text variant="label" color="muted" style={styles.label}>Or only</Text>
+      <Text variant="label" color="muted" style={styles.label}>
+        Or only
+      </Text>
       {photos.length > 0 && (
         <View style={styles.photos}>
           {photos.map((photo) => (
