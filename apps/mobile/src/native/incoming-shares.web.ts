@@ -23,7 +23,8 @@ function textOf(form: FormData): string {
 }
 
 async function readShare(cache: Cache, key: Request): Promise<IncomingShare> {
-  const form = (await (await cache.match(key))?.formData()) ?? new FormData();
+  // React Native's types give `formData` a narrower result than a browser's.
+  const form = ((await (await cache.match(key))?.formData()) ?? new FormData()) as FormData;
   const files = toPickedFiles(
     form.getAll('files').filter((part): part is File => part instanceof File && part.name !== ''),
   );

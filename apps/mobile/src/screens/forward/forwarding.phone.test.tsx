@@ -3,7 +3,7 @@ import * as Sharing from 'expo-sharing';
 import { randomUUID } from 'node:crypto';
 import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { AppState, NativeModules, Platform } from 'react-native';
+import { NativeModules, Platform } from 'react-native';
 import {
   fillIn,
   find,
@@ -13,6 +13,7 @@ import {
   pressInTurn,
   see,
 } from '../../../test/phone/screen-steps';
+import { system } from '../../../test/phone/system';
 import { App } from '../../App';
 import { readShares } from '../../native/incoming-shares';
 import { client } from '../../services';
@@ -100,11 +101,9 @@ test('a document shared in before sign-in is sent, edited, forwarded and shared 
 
   if (Platform.OS === 'ios') return;
   const link = `${server.url}/walks`;
+  await act(system.lock);
   holdIntent({ value: link, shareType: 'url', mimeType: 'text/plain' });
-  await act(async () => {
-    for (const [event, listener] of AppState.addEventListener.mock.calls)
-      if (event === 'change') listener('active');
-  });
+  await act(system.unlock);
   await see('Share to');
   await press(/Choir/);
   await screen.findByDisplayValue(link, {}, PATIENCE);
