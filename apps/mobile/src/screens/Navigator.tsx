@@ -29,13 +29,13 @@ const identifyingParam: Record<string, string> = {
   ResetLink: 'token',
 };
 
-/** The title carries the unread count instead. */
 /** In a wide window, every other screen keeps to a column. */
 const FILL_THE_WINDOW = ['Viewer', 'Reader'];
 
 /** A sideways swipe turns their pages, and iOS 26 would take it for Back. */
 const PAGED = ['Viewer', 'Review', 'Stories'];
 
+/** The title carries the unread count instead. */
 const documentTitle = { enabled: false };
 
 export function Navigator({ signedIn, screens }: { signedIn: boolean; screens: Screens }) {
@@ -44,7 +44,7 @@ export function Navigator({ signedIn, screens }: { signedIn: boolean; screens: S
   const Frame = signedIn ? SavingFrame : Fragment;
   const [ready, setReady] = useState(false);
   const theme = useMemo(
-    () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.raised } }),
+    () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page } }),
     [colors],
   );
   useEffect(() => dismissQuestion, []);
@@ -61,10 +61,14 @@ export function Navigator({ signedIn, screens }: { signedIn: boolean; screens: S
         <BehindSheets>
           <Frame>
             <Stack.Navigator
-              screenOptions={({ route }) => ({
-                headerShown: false,
-                contentStyle: !FILL_THE_WINDOW.includes(route.name) && styles.column,
-              })}
+              screenOptions={{ headerShown: false, contentStyle: styles.window }}
+              screenLayout={({ route, children }) =>
+                FILL_THE_WINDOW.includes(route.name) ? (
+                  children
+                ) : (
+                  <View style={styles.column}>{children}</View>
+                )
+              }
             >
               {Object.entries(screens).map(([name, screen]) => (
                 <Stack.Screen
@@ -135,8 +139,10 @@ function SignedOutArrivals() {
 }
 
 const useStyles = makeStyles(({ colors, size }) => ({
-  fill: { flex: 1, backgroundColor: colors.raised },
+  fill: { flex: 1 },
+  window: { backgroundColor: colors.raised },
   column: {
+    flex: 1,
     width: '100%',
     maxWidth: size.column,
     alignSelf: 'center',

@@ -6,6 +6,7 @@ import type { Saving } from '../../attachments/file-saver';
 import { useAccount } from '../../store';
 import { makeStyles } from '../../theme';
 import { Button } from '../Button';
+import { ErrorText } from '../ErrorText';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { useSettled } from '../use-settled';
@@ -40,9 +41,9 @@ export function SavingFrame({ children }: { children: ReactNode }) {
           {missed !== '' && (
             <View style={styles.row}>
               <Icon name="alert" color="accentText" size="medium" />
-              <Text role="alert" variant="caption" align="left" style={styles.words}>
+              <ErrorText color="text" align="left" style={styles.words}>
                 {missed}
-              </Text>
+              </ErrorText>
               <Button
                 label="OK"
                 variant="bare"
