@@ -21,6 +21,7 @@ export * from './contract/shared-items';
 export * from './limits';
 export * from './rules/age';
 export * from './rules/byte-ranges';
+export * from './rules/contacts';
 export * from './rules/password';
 export * from './rules/describe-files';
 export * from './rules/domains';

@@ -1,11 +1,11 @@
-import { Text } from './Text';
+import { Text, type TextProps } from './Text';
 import { followLink } from './media/follow-link';
 import { asWebLink } from '../native/desktop-input';
 import { usePeople } from '../store';
 import { makeStyles, type TextVariant } from '../theme';
-import { toSegments } from './text-segments';
+import { linkLabel, toSegments } from './text-segments';
 
-interface LinkedTextProps {
+interface LinkedTextProps extends Pick<TextProps, 'align' | 'selectable' | 'style'> {
   body: string;
   mentionIds?: readonly string[];
   variant?: TextVariant;
@@ -13,11 +13,11 @@ interface LinkedTextProps {
 }
 
 /** People's words, with their links ready to tap and their mentions in bold. */
-export function LinkedText({ body, mentionIds = [], variant, onLongPress }: LinkedTextProps) {
+export function LinkedText({ body, mentionIds = [], variant, onLongPress, ...layout }: LinkedTextProps) {
   const styles = useStyles();
   const mentions = usePeople(mentionIds).map(({ id, display_name: name }) => ({ id, name }));
   return (
-    <Text variant={variant}>
+    <Text variant={variant} {...layout}>
       {toSegments(body, mentions).map((segment, index) => {
         if (segment.kind === 'plain') return segment.text;
         if (segment.kind === 'mention') {
@@ -40,7 +40,7 @@ export function LinkedText({ body, mentionIds = [], variant, onLongPress }: Link
             onLongPress={onLongPress}
             style={styles.link}
           >
-            {segment.text}
+            {linkLabel(segment)}
           </Text>
         );
       })}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { makeStyles } from '../theme';
+import { LinkedText } from './LinkedText';
 import { Text } from './Text';
 
 interface PortraitProps {
@@ -25,11 +26,7 @@ export function Portrait({ picture, name, facts, about, children }: PortraitProp
           {facts}
         </Text>
       ) : null}
-      {about ? (
-        <Text align="center" selectable style={styles.about}>
-          {about}
-        </Text>
-      ) : null}
+      {about ? <LinkedText body={about} align="center" selectable style={styles.about} /> : null}
       {children ? <View style={styles.actions}>{children}</View> : null}
     </View>
   );

@@ -5,7 +5,7 @@ import {
 } from 'react-native';
 import { makeStyles, type ColorName, type TextVariant } from '../theme';
 
-interface TextProps extends NativeTextProps {
+export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
   /** By default text starts at the side that its own script starts from. */

@@ -1,4 +1,4 @@
-import { findLinks, findMentions } from '@pgc/shared';
+import { displayDomain, findContacts, findLinks, findMentions, isLookAlike } from '@pgc/shared';
 
 export interface Mention {
   id: string;
@@ -10,10 +10,28 @@ type Span = Mark & { start: number; end: number };
 
 export type Segment = (Mark | { kind: 'plain' }) & { text: string };
 
+const LONGEST_WHOLE_PATH = 40;
+const SHORTENED_PATH = 28;
+
+/** What is drawn for a link: its whole domain, unmasked if a look-alike, and the start of its path. */
+export function linkLabel({ text, url }: { text: string; url: string }): string {
+  if (!url.startsWith('http')) return text;
+  const [, scheme = '', host = '', port = '', path = ''] =
+    /^(https?:\/\/)?(\[.*?\]|[^/?#:]+)(:\d+)?(.*)/i.exec(text) ?? [];
+  const domain = displayDomain(url);
+  const letters = Array.from(path);
+  return [
+    scheme,
+    isLookAlike(domain) ? domain : host,
+    port,
+    letters.length > LONGEST_WHOLE_PATH ? `${letters.slice(0, SHORTENED_PATH).join('')}…` : path,
+  ].join('');
+}
+
 /** Cuts a message into plain text, links and mentions. Joined again, the parts are the message. */
 export function toSegments(text: string, mentions: readonly Mention[]): Segment[] {
   const spans = [
-    ...findLinks(text).map((link): Span => ({ kind: 'link', ...link })),
+    ...[...findLinks(text), ...findContacts(text)].map((link): Span => ({ kind: 'link', ...link })),
     ...findMentions(text, mentions).map(({ ids: [userId = ''], ...place }): Span => ({
       kind: 'mention',
       userId,

@@ -1,23 +1,44 @@
 import punycode from 'punycode.js';
 
-/** Hebrew, Arabic, Devanagari, Thai, Chinese with Japanese, and Korean: none passes for Latin. */
-const DISTINCT_SCRIPTS = [
-  '\\u05d0-\\u05ea',
-  '\\u0620-\\u064a',
-  '\\u0904-\\u0963',
-  '\\u0e01-\\u0e4e',
-  '\\u3041-\\u3096\\u30a1-\\u30fc\\u4e00-\\u9fff',
-  '\\uac00-\\ud7a3',
-].map((letters) => new RegExp(`^[${letters}0-9-]+$`));
 const PLAIN = /^[ -~]*$/;
-const ACCENTED_LATIN = /^[a-z0-9ß-öø-ÿ-]+$/;
-const CYRILLIC = /^[а-яёіїєґ0-9-]+$/;
+const LETTERS_AND_DIGITS = /^[\p{L}\p{M}\p{N}_-]+$/u;
+
+/** What one label may be written in. Only East Asian writing mixes scripts. */
+const WRITING_SYSTEMS = `Latin Cyrillic Greek Armenian Georgian Hebrew Arabic Thaana Ethiopic Devanagari
+  Bengali Gurmukhi Gujarati Oriya Tamil Telugu Kannada Malayalam Sinhala Thai Lao Tibetan Myanmar
+  Khmer Latin+Han+Hiragana+Katakana Latin+Han+Hangul Latin+Han+Bopomofo`
+  .split(/\s+/)
+  .map((name) => {
+    const letters = name.split('+').map((script) => `\\p{Script_Extensions=${script}}`);
+    return { name, pattern: new RegExp(`^[${letters.join('')}0-9_-]+$`, 'u') };
+  });
+
+/** Letters that are easily read as plain ones, or as a hyphen or a slash. */
+const CONFUSABLE = [
+  'ıȷĸƅƿǀ-ǃ\\u0250-\\u02af\\u1d00-\\u1dbf\\ua720-\\ua7ffạḅḍẹḥịḳḷṃṇọṛṣṭụṿẉỵẓ',
+  'аеорсухьѕіјѡѵүһӏԁԍԛԝ',
+  'αγηικνορτυχωϲϳ',
+  'ագզհոսցւօ',
+  'ノー一丨丿〇',
+];
+const READS_AS_PLAIN = new RegExp(`^(?:[a-z0-9_${CONFUSABLE.join('')}-]|[\\u0300-\\u036f])+$`);
+
+/** Under these endings such letters are the ordinary ones. */
+const HOME_ENDINGS: Record<string, string[] | undefined> = {
+  Latin: ['az', 'tr', 'vn'],
+  Cyrillic: ['bg', 'by', 'kg', 'kz', 'mk', 'mn', 'rs', 'ru', 'su', 'tj', 'ua', 'uz'],
+  Greek: ['cy', 'gr'],
+  Armenian: ['am'],
+};
 
 function isUnmistakable(label: string, ending: string): boolean {
-  if (PLAIN.test(label) || DISTINCT_SCRIPTS.some((script) => script.test(label))) return true;
-  // Accents are ordinary under a country's ending; elsewhere they tend to imitate a brand.
-  if (ACCENTED_LATIN.test(label)) return ending.length === 2;
-  return CYRILLIC.test(label) && CYRILLIC.test(ending);
+  if (PLAIN.test(label)) return true;
+  const system = WRITING_SYSTEMS.find(({ pattern }) => pattern.test(label));
+  if (!system || !LETTERS_AND_DIGITS.test(label)) return false;
+  const isAtHome = PLAIN.test(ending)
+    ? HOME_ENDINGS[system.name]?.includes(ending)
+    : system.pattern.test(ending);
+  return isAtHome || !READS_AS_PLAIN.test(label);
 }
 
 function hostOf(url: string): string {
@@ -44,3 +65,6 @@ export function displayDomain(url: string): string {
     return host;
   }
 }
+
+/** Takes what `displayDomain` gave. */
+export const isLookAlike = (domain: string) => /(?:^|\.)xn--/.test(domain);

@@ -1,73 +1,87 @@
-import { LinkifyIt } from 'linkify-it';
+import { isBareDomain } from './bare-domains';
+import { HOST, trimHost } from './hosts';
+import { findLinkEnd } from './link-end';
 
 export interface FoundLink {
   start: number;
   /** Exclusive. Both ends count UTF-16 units, as `slice` does. */
   end: number;
-  /** Always starts with `http://` or `https://`. */
+  /** Always has a scheme, in lower case. */
   url: string;
 }
 
-const NEWER_ENDINGS = 'app blog cloud dev gle link news online page site store travel wiki xyz';
+/** The start of an address. One with no `scheme` is not to be opened, nor is any part of it. */
+interface Head {
+  start: number;
+  hostStart: number;
+  hostEnd: number;
+  scheme?: string;
+}
 
-const linkify = new LinkifyIt({ fuzzyLink: true, urlAuth: true })
-  .tlds(NEWER_ENDINGS.split(' '), true)
-  .add('www.', {
-    // `www.` makes a link of any domain ending, known or not.
-    validate(text, position, self) {
-      const rest = text.slice(position);
-      if (!/^[^\s./]{1,63}\.[^\s./]/.test(rest)) return 0;
-      return Math.max(0, self.testSchemaAt(`//${rest}`, 'http:', 0) - 2);
-    },
-  });
-
-/** Invisible marks, curly quotes, the long dash, symbols, emoji and East Asian punctuation. */
-const NEVER_IN_A_LINK =
-  /[«»\u200b\u200d-\u200f\u2014\u2018\u201c-\u201e\u2026\u202a-\u202e\u2060-\u2069\u2190-\u2bff\u3001-\u3003\u3008-\u301f\uff01\uff08\uff09\uff0c\uff1a\uff1b\uff1f]|\ufe0f|[\ud83c-\ud83e][\udc00-\udfff]/g;
-const WORD_BEFORE_A_SCHEME = /((?:^|\s)[^\s/?#]*?)([^\s/?#])(?=https?:\/\/)/giu;
-const UP_TO_THE_PATH = /(?:^|\s)(?:https?:\/\/)?[^\s/?#]+/gi;
-/** Thai, Japanese, Chinese and Korean put no space between a word and a domain. */
-const UNSPACED = '[\\u0e01-\\u0e5b\\u3041-\\u30ff\\u3400-\\u9fff\\uac00-\\ud7a3]';
-const TOUCHING_A_DOMAIN = new RegExp(`${UNSPACED}(?=[a-z0-9])|(?<=[a-z0-9])${UNSPACED}`, 'gi');
-
-/** Country endings that, standing alone, are more often a file name or a time of day. */
-const FILE_OR_TIME = /^[^/]+\.(?:md|py|sh|rs|ps|so|am|pm)$/i;
-const MISSING_SPACE = /^[^/]+\.[A-Z][a-z]+$/;
+const NAME = new RegExp(`(?![_-])${HOST}`, 'gu');
+/** After a scheme the first label may mix scripts, since it cannot be a word of the sentence. */
+const HOST_AFTER_SCHEME = new RegExp(
+  `\\[[\\da-fA-F:.]{2,45}\\]|(?:www\\.)?[\\p{L}\\p{M}\\p{Nd}_-]+(?:\\.${HOST})?`,
+  'uy',
+);
 /** `https://bank.example@other.example` reads as one site and opens another. */
-const WITH_USER_NAME = /^https?:\/\/[^/?#]*@/;
+const USER_NAME = /[^\s/?#\u3000-\u303f\uff00-\uff20]*@/y;
+const PORT = /\.?:\d{1,5}(?!\w)|\.(?=\/)/y;
+const FINAL_EXCLAMATION = /!+(?=\s*$)/y;
+const CONTEXT_LENGTH = 65;
 
-const blank = (text: string) => ' '.repeat(text.length);
-
-/** Turns whatever ends a link into spaces, keeping every position. */
-function markBoundaries(text: string): string {
-  return text
-    .replace(NEVER_IN_A_LINK, blank)
-    .replace(WORD_BEFORE_A_SCHEME, (_, start: string, last: string) => start + blank(last))
-    .replace(UP_TO_THE_PATH, (head) => head.replace(TOUCHING_A_DOMAIN, blank));
+function matchAt(pattern: RegExp, text: string, position: number): string {
+  pattern.lastIndex = position;
+  return pattern.exec(text)?.[0] ?? '';
 }
 
-function withoutSentenceEnd(link: string): string {
-  let end = link.length;
-  while (end > 0 && '.,:;!?'.includes(link.charAt(end - 1))) end--;
-  return link.slice(0, end);
+function endOfHost(text: string, start: number, name: string): number {
+  const end = start + name.length;
+  const port = matchAt(PORT, text, end);
+  return port || text.charAt(end) === '/' ? end + port.length : start + trimHost(name).length;
 }
 
-function toWebUrl(scheme: string, written: string): string | null {
-  if (scheme === 'http:' || scheme === 'https:') return scheme + written.slice(scheme.length);
-  const isBareDomain = scheme === '' && !FILE_OR_TIME.test(written) && !MISSING_SPACE.test(written);
-  return scheme === 'www.' || isBareDomain ? `https://${written}` : null;
+function headWithScheme(text: string, word: string, wordEnd: number): Head {
+  const scheme = /https?$/i.exec(word.slice(-5))?.[0] ?? '';
+  const userName = matchAt(USER_NAME, text, wordEnd + 3);
+  const hostStart = wordEnd + 3 + userName.length;
+  const host = matchAt(HOST_AFTER_SCHEME, text, hostStart);
+  return {
+    start: wordEnd - scheme.length,
+    hostStart,
+    hostEnd: endOfHost(text, hostStart, host),
+    scheme: scheme && host && !userName ? scheme.toLowerCase() : undefined,
+  };
 }
 
-/** The web links of a text, in order. */
+function headAt(text: string, name: string, start: number): Head | undefined {
+  const end = start + name.length;
+  if (text.startsWith('://', end)) return headWithScheme(text, name, end);
+  if (!name.includes('.')) return undefined;
+  const host = trimHost(name);
+  const after = text.slice(start + host.length, end + CONTEXT_LENGTH);
+  if (!isBareDomain(host, text.charAt(start - 1), after)) return undefined;
+  return { start, hostStart: start, hostEnd: endOfHost(text, start, host), scheme: 'https' };
+}
+
+/** The web links of a text, in order. It reads the text once, whatever that holds. */
 export function findLinks(text: string): FoundLink[] {
   // Every send passes through here, and most hold nothing like a link.
   if (!/:\/\/|\.[^\s.]/.test(text)) return [];
-  const matches = linkify.match(markBoundaries(text)) ?? [];
-  return matches.flatMap(({ schema, raw, index }) => {
-    const written = withoutSentenceEnd(raw);
-    const url = toWebUrl(schema, written);
-    return url && !WITH_USER_NAME.test(url)
-      ? [{ start: index, end: index + written.length, url }]
-      : [];
-  });
+  const links: FoundLink[] = [];
+  let done = 0;
+  NAME.lastIndex = 0;
+  for (let name; (name = NAME.exec(text)); ) {
+    const head = headAt(text, name[0], name.index);
+    if (!head) continue;
+    const { start, hostStart, hostEnd, scheme } = head;
+    const before = text.slice(done, start);
+    let end = findLinkEnd(text, hostEnd, before);
+    // With no sentence around it, an exclamation mark can only be the path's.
+    if (end > hostEnd && done === 0 && !before.trim())
+      end += matchAt(FINAL_EXCLAMATION, text, end).length;
+    if (scheme) links.push({ start, end, url: `${scheme}://${text.slice(hostStart, end)}` });
+    NAME.lastIndex = done = end;
+  }
+  return links;
 }

@@ -1,7 +1,7 @@
 // How text is cut into words and folded. It runs on Hermes too, which has no `Intl.Segmenter`.
 
 /** Thai, Lao, Burmese, Khmer, Chinese and Japanese; and Korean, which joins particles to its words. */
-const UNSPACED =
+export const UNSPACED =
   '[\\u0e00-\\u0eff\\u1000-\\u109f\\u1100-\\u11ff\\u1780-\\u17ff\\u2e80-\\u2fdf\\u3005-\\u3007' +
   '\\u3041-\\u309f\\u30a1-\\u30fa\\u30fc-\\u30ff\\u3131-\\u318e\\u31f0-\\u31ff\\u3400-\\u4dbf' +
   '\\u4e00-\\u9fff\\uac00-\\ud7a3\\uf900-\\ufaff\\uff66-\\uff9f\\u{20000}-\\u{3ffff}]';

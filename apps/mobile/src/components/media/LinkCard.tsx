@@ -1,4 +1,4 @@
-import type { LinkPreview } from '@pgc/shared';
+import { isLookAlike, type LinkPreview } from '@pgc/shared';
 import { View } from 'react-native';
 import type { Referrer } from '../../attachments/referrers';
 import { makeStyles } from '../../theme';
@@ -29,7 +29,6 @@ export function LinkCard({ link, referrer, compact, onLongPress }: LinkCardProps
     !compact &&
     (shape.width ?? 0) >= BANNER.pixels &&
     (!title || aspectRatioOf(shape) >= BANNER.aspectRatio);
-  const isLookAlike = /(^|\.)xn--/.test(domain);
 
   return (
     <Touchable
@@ -61,7 +60,7 @@ export function LinkCard({ link, referrer, compact, onLongPress }: LinkCardProps
         <Text variant="micro" color="accentText" align="left">
           {domain}
         </Text>
-        {isLookAlike && (
+        {isLookAlike(domain) && (
           <Text variant="micro" color="danger">
             This address has letters that can pass for others
           </Text>
