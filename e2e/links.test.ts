@@ -16,7 +16,7 @@ import {
   pressInTurn,
   say,
   see,
-  storedText,
+  screenshot,
 } from './support';
 
 const app = appForTests({ LINK_PREVIEW_ALLOW: '127.0.0.1' });
@@ -72,7 +72,7 @@ test('a link that is sent at once gets its card later, for both', async () => {
 });
 
 test('a dismissed card stays away through the Outbox, and with the setting off nothing is fetched', async () => {
-  const { annPhone: page, ben, group } = await app.openChatOnTwoPhones();
+  const { annPhone: page, ann, ben, group } = await app.openChatOnTwoPhones();
   await field(page, 'Message').fill(site.page('/dismissed'));
   await press(page, 'Remove preview');
   await goOffline(page);
@@ -82,9 +82,10 @@ test('a dismissed card stays away through the Outbox, and with the setting off n
 
   const switchPreviews = async () => {
     await page.goto('/app/settings');
-    const before = await storedText(page);
+    const setting = async () => (await ann.call('getMe')).link_previews;
+    const before = await setting();
     await choose(page, 'Link previews');
-    await expect.poll(() => storedText(page)).not.toBe(before);
+    await expect.poll(setting).toBe(!before);
     await page.goto(chatPath(group));
   };
   await switchPreviews();
@@ -100,14 +101,20 @@ test('a dismissed card stays away through the Outbox, and with the setting off n
   expect(site.hits('/private')).toBe(0);
 });
 
-test('every link of a message opens and copies, and nothing else is a link', async () => {
+test('every link of a message or a bio opens and copies whole, and nothing else is a link', async () => {
   const { benPhone: page, ann } = await app.openChatOnTwoPhones({
     permissions: ['clipboard-read', 'clipboard-write'],
   });
-  const [first, second] = [`${site.url}/wiki/Lyon_(city)`, `${site.url}/missing`];
-  await ann.say(`see ${first}, notes.md, javascript:x or 看${second}。好`);
-  await page.getByRole('link').first().waitFor();
-  expect(await page.getByRole('link').allInnerTexts()).toEqual([first, second]);
+  const first = `${site.url}/wiki/Paris–Roubaix_(race)`;
+  const second = `${site.url}/hotel/lakeside.html?${'guest=adult&'.repeat(25)}end`;
+  const [email, phone] = ['ann@example.org', '+33 6 39 98 12 34'];
+  const targets = () =>
+    page.getByRole('link').evaluateAll((links) => links.map((link) => link.getAttribute('href')));
+  await ann.say(`${email}, ${phone}, see ${first}, notes.md, javascript:x or 看${second}。好`);
+  await expect.poll(targets).toEqual([`mailto:${email}`, 'tel:+33639981234', first, second]);
+  const shortened = `${site.url}/hotel/lakeside.html?guest=a…`;
+  expect(await page.getByRole('link').allInnerTexts()).toEqual([email, phone, first, shortened]);
+  await screenshot(page, 'links');
 
   const [opened] = await Promise.all([
     page.context().waitForEvent('page'),
@@ -116,8 +123,12 @@ test('every link of a message opens and copies, and nothing else is a link', asy
   await opened.waitForURL(second);
   expect(page.context().pages()).toHaveLength(2);
   await opened.close();
-  await pressInTurn(page, 'Message options', first);
-  await expect.poll(() => clipboardText(page)).toBe(first);
+  await pressInTurn(page, 'Message options', second);
+  await expect.poll(() => clipboardText(page)).toBe(second);
+
+  await ann.call('updateMe', { body: { bio: `I ride ${first}.` } });
+  await page.goto(`/app/people/${ann.id}`);
+  await expect.poll(targets).toEqual([first]);
 });
 
 test('a look-alike domain is shown as what it is', async () => {

@@ -101,6 +101,7 @@ CREATE TABLE "search_segments" (
 ALTER TABLE "message_links" ALTER COLUMN "pending" SET DEFAULT false;--> statement-breakpoint
 ALTER TABLE "accounts" ADD COLUMN "disabled_at" timestamp (3) with time zone;--> statement-breakpoint
 ALTER TABLE "accounts" ADD COLUMN "last_active_at" timestamp (3) with time zone;--> statement-breakpoint
+ALTER TABLE "accounts" ADD COLUMN "link_previews" boolean DEFAULT true NOT NULL;--> statement-breakpoint
 ALTER TABLE "devices" ADD COLUMN "sends_receipts" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "notification_prefs" ADD COLUMN "unread_mail" boolean DEFAULT true NOT NULL;--> statement-breakpoint
 ALTER TABLE "pending_sign_ups" ADD COLUMN "invite_code" text;--> statement-breakpoint

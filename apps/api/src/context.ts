@@ -21,4 +21,6 @@ export interface Context extends Storage {
 export interface Caller {
   userId: string;
   sessionId: string;
+  /** The header of the request, or of the socket's handshake. */
+  acceptLanguage?: string;
 }

@@ -26,6 +26,8 @@ export const limits = {
   messageBody: 4000,
   attachmentsPerMessage: 10,
   mentionsPerMessage: 50,
+  /** The first gets a card, and the others a title. */
+  fetchedLinksPerMessage: 5,
   reactionsPerPerson: 3,
   /** Unread counts stop here, so that counting never walks a long history. */
   unreadCount: 100,

@@ -40,7 +40,7 @@ export function guardRoutes(app: FastifyInstance, ctx: Context): void {
     const caller =
       token && (await request.inTurn('authentication', () => authenticate(ctx, token)));
     if (!caller) throw new ApiError(401, 'unauthorized', 'Sign in to continue');
-    request.caller = caller;
+    request.caller = { ...caller, acceptLanguage: request.headers['accept-language'] };
     await ctx.limiter.take(bucket, caller.userId);
   });
 }

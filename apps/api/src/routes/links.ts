@@ -5,9 +5,7 @@ import { searchSharedLinks } from '../features/search/search';
 import type { Routes } from '../http/router';
 
 export const linkRoutes: Routes = (router, ctx) => {
-  router.serve(endpoints.previewLink, ({ body, caller }) =>
-    previewLink(ctx, caller.userId, body.url),
-  );
+  router.serve(endpoints.previewLink, ({ body, caller }) => previewLink(ctx, caller, body.url));
   router.serve(endpoints.listSharedLinks, ({ params, query, caller }) =>
     query.q
       ? searchSharedLinks(ctx, caller.userId, { ...params, ...query, q: query.q })

@@ -16,7 +16,7 @@ export const messageRoutes: Routes = (router, ctx) => {
     cancelSend(ctx, caller.userId, params.id, params.client_id),
   );
   router.serve(endpoints.editMessage, ({ caller, params, body }) =>
-    editMessage(ctx, caller.userId, params.id, body),
+    editMessage(ctx, caller, params.id, body),
   );
   router.serve(endpoints.deleteMessage, ({ caller, params }) =>
     deleteMessage(ctx, caller.userId, params.id),

@@ -9,7 +9,8 @@ export const sendingRoutes: Routes = (router, ctx) => {
   const sends = new SendQueue(ctx);
   router.serve(endpoints.sendMessage, async ({ caller, params, body }) => {
     const frame = { ...body, conversation_id: params.id };
-    const result = await sends.submit({ senderId: caller.userId, frame });
+    const { userId: senderId, acceptLanguage } = caller;
+    const result = await sends.submit({ senderId, acceptLanguage, frame });
     if (result instanceof ApiError) throw result;
     return { client_id: body.client_id, message_id: result.id, seq: result.seq };
   });

@@ -47,7 +47,7 @@ export class Responder {
   }
 
   private async answer(caller: Caller, { frame, clientId }: ReadFrame): Promise<ServerFrame> {
-    const { userId: senderId, sessionId } = caller;
+    const { userId: senderId, sessionId, acceptLanguage } = caller;
     try {
       this.countFrame(senderId);
       if (frame instanceof ApiError) throw frame;
@@ -59,7 +59,7 @@ export class Responder {
       if (frame.type === 'checksum.get') {
         return { type: 'checksum', checksum: await checksumOfChatList(this.ctx, senderId) };
       }
-      const result = await this.sends.submit({ senderId, frame });
+      const result = await this.sends.submit({ senderId, acceptLanguage, frame });
       if (result instanceof ApiError) throw result;
       const { id, seq } = result;
       return { type: 'message.ack', client_id: clientId ?? frame.client_id, message_id: id, seq };

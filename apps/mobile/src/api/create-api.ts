@@ -25,6 +25,7 @@ export interface RequestParts {
 interface ApiOptions {
   token?: string;
   timeoutMs?: number;
+  acceptLanguage?: string;
   onUnauthorized?: () => void;
 }
 
@@ -45,11 +46,12 @@ function explainSilence(cause: unknown) {
 
 /** Callers name an endpoint and never a URL, so the token can reach no other server. */
 export function createApi(serverUrl: string, options: ApiOptions = {}): Api {
-  const { token, timeoutMs = 20 * SECOND, onUnauthorized } = options;
+  const { token, timeoutMs = 20 * SECOND, acceptLanguage, onUnauthorized } = options;
   const http = axios.create({
     baseURL: serverUrl,
     allowAbsoluteUrls: false,
     timeout: timeoutMs,
+    headers: { 'Accept-Language': acceptLanguage },
     transitional: { clarifyTimeoutError: true },
     validateStatus: null,
   });

@@ -29,25 +29,32 @@ import {
 } from './event-handlers';
 import { keepFilesInStep } from './file-events';
 import type { Session } from './keyring';
+import { carryOverPreviewsOff, wantsLinkPreviews } from './link-previews';
 import { keepListsInStep, tracesIn } from './list-events';
-import type { PreferenceStore } from './preferences';
+import type { DevicePreferences } from './preferences';
 
 interface AccountOptions {
   device: Device;
   session: Session;
   timings: Timings;
-  preferences: PreferenceStore;
+  preferences: DevicePreferences;
   onUnauthorized: () => void;
 }
 
 async function assemble(options: AccountOptions) {
   const { device, timings, onUnauthorized } = options;
   const { serverUrl, token, user } = options.session;
+  const preferences = options.preferences.state;
   const prefix = accountPrefix(serverUrl, user.id);
   const cache = await openCache(device.storage, prefix, timings.cacheSaveMs);
   const work = await openUnsentWork(device, prefix);
 
-  const api = createApi(serverUrl, { token, timeoutMs: timings.requestTimeoutMs, onUnauthorized });
+  const api = createApi(serverUrl, {
+    token,
+    timeoutMs: timings.requestTimeoutMs,
+    acceptLanguage: device.acceptLanguage,
+    onUnauthorized,
+  });
   const certificate = createStore(() => ({ untrusted: false }));
   function onHandshakeFailed() {
     void api
@@ -79,7 +86,7 @@ async function assemble(options: AccountOptions) {
     chats: createChats(sync, people.me),
     lists,
     userId: user.id,
-    wantsLinkPreviews: () => options.preferences.getState().linkPreviews,
+    wantsLinkPreviews: () => wantsLinkPreviews(people.me(), preferences.getState()),
   };
   const parts: AccountParts = {
     ...sending,
@@ -88,7 +95,7 @@ async function assemble(options: AccountOptions) {
     push,
     choices: createChoices(sync, { lists, onMessage: sending.chats.receiveMessage }),
   };
-  const background = startBackgroundWork(parts, createSystemUploader(files), options.preferences);
+  const background = startBackgroundWork(parts, createSystemUploader(files), preferences);
   return { api, certificate, background, parts };
 }
 
@@ -138,6 +145,7 @@ export async function openAccount(options: AccountOptions) {
   const { api, certificate, background, parts } = await assemble(options);
   const { socket, cache, work, chats, outbox, people, lists, push } = parts;
   const { localFiles, uploader, fileCache } = parts;
+  const stopCarryingOver = carryOverPreviewsOff(parts, options.preferences);
   const stopSyncing = keepInSync(parts);
 
   return {
@@ -165,6 +173,7 @@ export async function openAccount(options: AccountOptions) {
     refresh: () => Promise.all([lists.catchUp(), chats.refresh()]),
     refreshTopics: (topics: Topic[]) => lists.refreshTopics(topics),
     async close(erase: 'nothing' | 'cache' | 'everything') {
+      stopCarryingOver();
       stopSyncing();
       for (const part of [background, outbox, parts.choices, lists, push, fileCache]) part.stop();
       await Promise.all([cache.close(), work.close()]);

@@ -73,7 +73,7 @@ export function createClient(
       device,
       session: stored,
       timings,
-      preferences: preferences.state,
+      preferences,
       onUnauthorized: () => void expire(stored.token),
     });
   }

@@ -8,13 +8,15 @@ const KEY = 'preferences';
 
 const Preferences = z.object({
   version: z.literal(1).catch(1),
+  /** False only from release 0.1.0, until an account has taken it over. */
   linkPreviews: z.boolean().catch(true),
   stayConnected: z.boolean().catch(false),
   theme: z.enum(['system', 'light', 'dark']).catch('system'),
 });
 type PreferenceChanges = Partial<Omit<z.infer<typeof Preferences>, 'version'>>;
 
-export type PreferenceStore = ReturnType<typeof createPreferences>['state'];
+export type DevicePreferences = ReturnType<typeof createPreferences>;
+export type PreferenceStore = DevicePreferences['state'];
 
 /** Choices that belong to this device, whoever is signed in. */
 export function createPreferences({ storage, tabs }: Device) {

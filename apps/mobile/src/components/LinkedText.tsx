@@ -1,8 +1,8 @@
-import { Text, type TextProps } from './Text';
-import { followLink } from './media/follow-link';
 import { asWebLink } from '../native/desktop-input';
 import { usePeople } from '../store';
 import { makeStyles, type TextVariant } from '../theme';
+import { Text, type TextProps } from './Text';
+import { followLink } from './media/follow-link';
 import { linkLabel, toSegments } from './text-segments';
 
 interface LinkedTextProps extends Pick<TextProps, 'align' | 'selectable' | 'style'> {
@@ -13,7 +13,13 @@ interface LinkedTextProps extends Pick<TextProps, 'align' | 'selectable' | 'styl
 }
 
 /** People's words, with their links ready to tap and their mentions in bold. */
-export function LinkedText({ body, mentionIds = [], variant, onLongPress, ...layout }: LinkedTextProps) {
+export function LinkedText({
+  body,
+  mentionIds = [],
+  variant,
+  onLongPress,
+  ...layout
+}: LinkedTextProps) {
   const styles = useStyles();
   const mentions = usePeople(mentionIds).map(({ id, display_name: name }) => ({ id, name }));
   return (

@@ -1,5 +1,6 @@
 import { background } from './background';
 import { files } from './file-storage';
+import { acceptLanguage } from './languages';
 import { newId } from './new-id';
 import { notifier } from './notifications';
 import { openSocket } from './open-socket';
@@ -22,6 +23,7 @@ export const device: Device = {
   foreground,
   tabs,
   allowsPlainHttp,
+  acceptLanguage,
   newId,
   openSocket,
 };

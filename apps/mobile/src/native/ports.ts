@@ -181,6 +181,8 @@ export interface Device {
   tabs: Tabs;
   /** False in a release build for a phone. */
   allowsPlainHttp: boolean;
+  /** The languages that the person reads, where requests would not name them unasked. */
+  acceptLanguage?: string;
   newId(): string;
   openSocket(url: string, token: string): WebSocket;
 }

@@ -34,4 +34,5 @@ export {
   usePerson,
   usePreferences,
   useSession,
+  useWantsLinkPreviews,
 } from './session';

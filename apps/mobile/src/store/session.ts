@@ -2,6 +2,7 @@ import type { Person } from '@pgc/shared';
 import { useCallback, useEffect, useMemo, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
+import { wantsLinkPreviews } from '../client/link-previews';
 import { useAccount, useClient } from './providers';
 
 export function useSession() {
@@ -44,6 +45,8 @@ export function usePreferences() {
 export function useMe() {
   return useStore(useAccount().people.state, ({ me }) => me);
 }
+
+export const useWantsLinkPreviews = () => wantsLinkPreviews(useMe(), usePreferences());
 
 /** Those of the people whose names have arrived. */
 export function usePeople(ids: readonly string[]): Person[] {

@@ -29,6 +29,7 @@ function keychain() {
 
 module.exports = (platform) => ({
   ReactNativeFs: require('./file-system')(platform),
+  SettingsManager: { getConstants: () => ({ settings: { AppleLanguages: ['de-CH', 'en-GB'] } }) },
   ImageResizer: { createResizedImage },
   RNKeychainManager: keychain(),
   ImagePicker: { launchCamera: jest.fn(), launchImageLibrary: jest.fn() },

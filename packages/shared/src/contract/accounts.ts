@@ -45,6 +45,8 @@ export const Me = Person.extend({
   email: z.string(),
   birth_date: z.string(),
   blocked_user_ids: z.array(id),
+  /** The server always gives it. A session that 0.1.0 stored does not. */
+  link_previews: z.boolean().optional(),
 });
 export type Me = z.infer<typeof Me>;
 
@@ -122,12 +124,13 @@ export const accountEndpoints = {
   updateMe: {
     method: 'PATCH',
     path: '/me',
-    summary: "Edit the caller's profile",
+    summary: "Edit the caller's profile, or turn their link previews off or on",
     body: z
       .object({
         display_name: requiredLine('Your name', limits.displayName),
         bio: trimmedText('Your bio', limits.bio),
         avatar_id: id.nullable(),
+        link_previews: z.boolean(),
       })
       .partial(),
     response: Me,

@@ -4,14 +4,15 @@ const PLAIN = /^[ -~]*$/;
 const LETTERS_AND_DIGITS = /^[\p{L}\p{M}\p{N}_-]+$/u;
 
 /** What one label may be written in. Only East Asian writing mixes scripts. */
-const WRITING_SYSTEMS = `Latin Cyrillic Greek Armenian Georgian Hebrew Arabic Thaana Ethiopic Devanagari
+const WRITING_SYSTEMS =
+  `Latin Cyrillic Greek Armenian Georgian Hebrew Arabic Thaana Ethiopic Devanagari
   Bengali Gurmukhi Gujarati Oriya Tamil Telugu Kannada Malayalam Sinhala Thai Lao Tibetan Myanmar
   Khmer Latin+Han+Hiragana+Katakana Latin+Han+Hangul Latin+Han+Bopomofo`
-  .split(/\s+/)
-  .map((name) => {
-    const letters = name.split('+').map((script) => `\\p{Script_Extensions=${script}}`);
-    return { name, pattern: new RegExp(`^[${letters.join('')}0-9_-]+$`, 'u') };
-  });
+    .split(/\s+/)
+    .map((name) => {
+      const letters = name.split('+').map((script) => `\\p{Script_Extensions=${script}}`);
+      return { name, pattern: new RegExp(`^[${letters.join('')}0-9_-]+$`, 'u') };
+    });
 
 /** Letters that are easily read as plain ones, or as a hyphen or a slash. */
 const CONFUSABLE = [

@@ -25,7 +25,7 @@ function scanPath(text: string, start: number, before: string) {
   const depths = awaited.map(() => 0);
   const strays = new Set<number>();
   BRACKET_OR_END.lastIndex = start;
-  for (let match; (match = BRACKET_OR_END.exec(text)); ) {
+  for (let match; (match = BRACKET_OR_END.exec(text));) {
     const opens = OPENING.includes(match[0]);
     const kind = (opens ? OPENING : CLOSING).indexOf(match[0]);
     const depth = depths[kind] ?? 0;

@@ -260,7 +260,11 @@ describe('displayDomain', () => {
 
 describe('findContacts', () => {
   it.each([
-    ['Write to ann.lee+trip@example.org.', 'ann.lee+trip@example.org', 'mailto:ann.lee+trip@example.org'],
+    [
+      'Write to ann.lee+trip@example.org.',
+      'ann.lee+trip@example.org',
+      'mailto:ann.lee+trip@example.org',
+    ],
     ["<o'neil@example.family>", "o'neil@example.family", "mailto:o'neil@example.family"],
     ['写信me@example.org吧', 'me@example.org', 'mailto:me@example.org'],
     ['Call +33 6 39 98 12 34. 5 of us', '+33 6 39 98 12 34', 'tel:+33639981234'],

@@ -71,7 +71,7 @@ export function findLinks(text: string): FoundLink[] {
   const links: FoundLink[] = [];
   let done = 0;
   NAME.lastIndex = 0;
-  for (let name; (name = NAME.exec(text)); ) {
+  for (let name; (name = NAME.exec(text));) {
     const head = headAt(text, name[0], name.index);
     if (!head) continue;
     const { start, hostStart, hostEnd, scheme } = head;

@@ -31,6 +31,7 @@ export const accounts = pgTable('accounts', {
   disabledAt: instant(),
   /** When a session was last used, to within an hour. */
   lastActiveAt: instant(),
+  linkPreviews: boolean().notNull().default(true),
 });
 
 export const accountReference = () =>

@@ -9,6 +9,7 @@ export const messageLinks = pgTable(
   {
     ...messagePartColumns(),
     url: text().notNull(),
+    /** Still to be fetched. */
     pending: boolean().notNull().default(false),
     title: text(),
     description: text(),

@@ -3,7 +3,7 @@ import { LRUCache } from 'lru-cache';
 import type { Context } from '../../context';
 import { boundedQueue } from '../media/bounded-queue';
 import { findUploaded, storeFile } from '../media/store-file';
-import { fetchCard, NO_CARD, type Card } from './fetch-card';
+import { fetchCard, NO_CARD, type Card, type CardRequest } from './fetch-card';
 
 const FETCHES_AT_ONCE = 16;
 const CARD_KEPT_MS = 30 * MINUTE;
@@ -14,7 +14,7 @@ export const isBlank = (card: Card) => !card.title && !card.image;
 
 function createCache(ctx: Context) {
   const inTurn = boundedQueue(FETCHES_AT_ONCE);
-  return new LRUCache<string, Card>({
+  return new LRUCache<string, Card, CardRequest>({
     maxSize: 16 * MB,
     sizeCalculation: (card) => TEXT_BYTES + (card.image?.rendition.content?.length ?? 0),
     ttl: CARD_KEPT_MS,
@@ -22,8 +22,8 @@ function createCache(ctx: Context) {
     perf: { now: () => ctx.clock.now().getTime() },
     // Being evicted while under way must not fail those who wait for the fetch.
     ignoreFetchAbort: true,
-    async fetchMethod(address, _stale, { options }) {
-      const card = await inTurn(() => fetchCard(new URL(address), ctx.settings));
+    async fetchMethod(_key, _stale, { options, context }) {
+      const card = await inTurn(() => fetchCard(ctx, context));
       if (isBlank(card)) options.ttl = FAILURE_KEPT_MS;
       return card;
     },
@@ -33,13 +33,18 @@ function createCache(ctx: Context) {
 const caches = new WeakMap<Context, ReturnType<typeof createCache>>();
 
 /** The card of a link, from the cache or from a fetch that simultaneous callers share. */
-export async function cardFor(ctx: Context, link: string): Promise<Card> {
+export async function cardFor(
+  ctx: Context,
+  link: string,
+  wanted: Omit<CardRequest, 'url'>,
+): Promise<Card> {
   if (link.length > limits.url || !URL.canParse(link)) return NO_CARD;
   const url = new URL(link);
   url.hash = '';
   const cache = caches.get(ctx) ?? createCache(ctx);
   caches.set(ctx, cache);
-  return cache.forceFetch(url.href);
+  const key = [url.href, wanted.languages, wanted.withImage].join(' ');
+  return cache.forceFetch(key, { context: { ...wanted, url } });
 }
 
 /**

@@ -1,45 +1,71 @@
-import { randomUUID } from 'node:crypto';
 import { sniffFormat } from '@pgc/shared';
-import type { Rendition } from '../media/tasks';
-import { runTask } from '../media/workers';
-import { fetchResource, type Resource } from './fetch-resource';
-import { landedOnGate } from './gate-pages';
-import { parsePage } from './parse-page';
-import type { GuardSettings } from './ssrf-guard';
+import { CookieJar } from 'tough-cookie';
+import type { Context } from '../../context';
+import { fetchFirstImage, isWebPicture, toCardImage, type CardImage } from './card-image';
+import { toTitle } from './card-text';
+import { fetchResource, newAllowance, wasCutOff, type Resource } from './fetch-resource';
+import { isGate } from './gate-pages';
+import { judgeTitle } from './gate-wording';
+import type { Visit } from './guarded-request';
+import { pdfName, renderFirstPage } from './linked-pdf';
+import { parsePage, type ParsedPage } from './parse-page';
 
 export interface Card {
   title: string | null;
   description: string | null;
-  /** `fetchId` tells one fetch of the image from the next. */
-  image: { fetchId: string; rendition: Rendition } | null;
+  image: CardImage | null;
+}
+
+export interface CardRequest {
+  url: URL;
+  languages: string;
+  withImage: boolean;
 }
 
 export const NO_CARD: Card = { title: null, description: null, image: null };
 
-/** The decoder reads much more, SVG among it, which is not safe to render for a stranger. */
-function isWebPicture(bytes: Buffer): boolean {
-  const isGifOrAvif = /^(?:GIF8[79]a|.{4}ftypavif)/s.test(bytes.toString('latin1', 0, 12));
-  return isGifOrAvif || ['jpeg', 'png', 'webp'].includes(sniffFormat(bytes, '') ?? '');
+const isPdf = ({ body, contentType }: Resource) =>
+  sniffFormat(body, /pdf/i.test(contentType) ? 'pdf' : '') === 'pdf';
+
+const isPage = (resource: Resource) =>
+  resource.kind === 'page' && !isPdf(resource) && !isWebPicture(resource.body);
+
+/** A real page sends those without scripts to an apology. A link shortener sends them onward. */
+function onwardUrl({ refreshUrl, noscriptUrl, title }: ParsedPage): URL | null {
+  if (refreshUrl || !noscriptUrl) return refreshUrl;
+  return !title || /^https?:/.test(title) || judgeTitle(title) ? noscriptUrl : null;
 }
 
-async function toImage(resource: Resource | null): Promise<Card['image']> {
-  if (!resource || !isWebPicture(resource.body)) return null;
-  const result = await runTask({ type: 'link-image', bytes: resource.body });
-  return 'mime' in result ? { fetchId: randomUUID(), rendition: result } : null;
+/** The page or file that a browser would end up showing. */
+async function follow(
+  url: URL,
+  visit: Visit,
+  allowance = newAllowance(),
+): Promise<ParsedPage | Resource | null> {
+  const resource = await fetchResource(url, visit, allowance);
+  if (!resource || !isPage(resource)) return resource;
+  const page = await parsePage(resource);
+  const onward = onwardUrl(page);
+  return onward ? follow(onward, visit, allowance) : page;
+}
+
+async function cardOfFile(ctx: Context, { url, withImage }: CardRequest, file: Resource) {
+  if (!isPdf(file))
+    return withImage ? { ...NO_CARD, image: await toCardImage(file.body) } : NO_CARD;
+  const image = withImage && !wasCutOff(file) ? await renderFirstPage(ctx, file.body) : null;
+  return { ...NO_CARD, title: toTitle(pdfName(url, file)), image };
 }
 
 /** Whatever the site does, the worst outcome is `NO_CARD`. */
-export async function fetchCard(url: URL, settings: GuardSettings): Promise<Card> {
-  // The reason is not logged: it would name the link, which is part of a private message.
-  const tryFetch = (address: URL) => fetchResource(address, settings).catch(() => null);
+export async function fetchCard(ctx: Context, request: CardRequest): Promise<Card> {
+  const { url, languages, withImage } = request;
+  const visit = { settings: ctx.settings, languages, cookies: new CookieJar() };
+  const found = await follow(url, visit);
+  if (!found) return NO_CARD;
+  if ('body' in found) return cardOfFile(ctx, request, found);
+  if (await isGate(url, found)) return NO_CARD;
 
-  const resource = await tryFetch(url);
-  if (!resource) return NO_CARD;
-  if (resource.kind === 'image' || isWebPicture(resource.body))
-    return { ...NO_CARD, image: await toImage(resource) };
-
-  const { title, description, imageUrl } = await parsePage(resource);
-  if (landedOnGate(url, resource.url, title)) return NO_CARD;
-  const image = imageUrl && (await toImage(await tryFetch(imageUrl)));
+  const { title, description, imageUrls } = found;
+  const image = withImage ? await fetchFirstImage(imageUrls, visit) : null;
   return title || image ? { title, description, image } : NO_CARD;
 }

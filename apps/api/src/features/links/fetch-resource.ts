@@ -1,29 +1,42 @@
-import { addAbortSignal, type Readable } from 'node:stream';
+import { isUtf8 } from 'node:buffer';
+import type { Readable } from 'node:stream';
 import { MB, SECOND } from '@pgc/shared';
-import axios from 'axios';
-import { guardedAgent, isFetchable, type GuardSettings } from './ssrf-guard';
+import type { AxiosResponse } from 'axios';
+import { guardedRequest, type Visit } from './guarded-request';
 
 const MAX_REDIRECTS = 5;
 const TIME_LIMIT_MS = 5 * SECOND;
-const MAX_BYTES = { page: 2 * MB, image: 10 * MB };
-const HEADERS = {
-  // Many sites put their Open Graph tags in the page only for a client that says it is a bot.
-  'user-agent': 'Mozilla/5.0 (compatible; PrivateGroupChatBot/1.0; link preview)',
-  accept: 'text/html, application/xhtml+xml, image/jpeg, image/png, image/webp, */*;q=0.1',
-};
+const MAX_BYTES = { page: 2 * MB, file: 10 * MB };
 
 export interface Resource {
   kind: keyof typeof MAX_BYTES;
   /** Where the redirects ended. */
   url: URL;
   contentType: string;
+  disposition?: string;
+  refresh?: string;
   body: Buffer;
 }
 
+/** What one page or image may use up, over all its redirects. */
+export const newAllowance = (timeLeftMs = TIME_LIMIT_MS) => ({
+  requests: 1 + MAX_REDIRECTS,
+  signal: AbortSignal.timeout(Math.min(timeLeftMs, TIME_LIMIT_MS)),
+});
+
+export const wasCutOff = ({ kind, body }: Resource) => body.length >= MAX_BYTES[kind];
+
 function kindOf(contentType: string): Resource['kind'] | null {
   if (/^(?:text\/html|application\/xhtml\+xml|$)/i.test(contentType)) return 'page';
-  // File stores often serve pictures without saying what they are.
-  return /^image\/|\/octet-stream/i.test(contentType) ? 'image' : null;
+  // File stores often serve files without saying what they are.
+  return /^image\/|[/-](?:pdf|octet-stream|download)/i.test(contentType) ? 'file' : null;
+}
+
+/** Node reads headers as Latin-1, and most sites write them in UTF-8. */
+function headerText(value: unknown): string | undefined {
+  if (typeof value !== 'string') return undefined;
+  const bytes = Buffer.from(value, 'latin1');
+  return isUtf8(bytes) ? bytes.toString() : value;
 }
 
 async function readUpTo(stream: Readable, maxBytes: number): Promise<Buffer> {
@@ -41,41 +54,33 @@ async function readUpTo(stream: Readable, maxBytes: number): Promise<Buffer> {
   return Buffer.concat(chunks, Math.min(size, maxBytes));
 }
 
-/** As much of a page or picture as the caps allow. Rejects when there is neither to be had. */
-export async function fetchResource(start: URL, settings: GuardSettings): Promise<Resource> {
-  const signal = AbortSignal.timeout(TIME_LIMIT_MS);
-  let url = start;
-  for (let redirects = 0; redirects <= MAX_REDIRECTS; redirects++) {
-    if (!isFetchable(url, settings)) throw new Error('This address is never fetched');
-    const agent = guardedAgent(url, settings);
-    try {
-      const { status, headers, data } = await axios.get<Readable>(url.href, {
-        adapter: 'http',
-        httpAgent: agent,
-        httpsAgent: agent,
-        // A proxy from the environment would connect for us, past the guard.
-        proxy: false,
-        maxRedirects: 0,
-        responseType: 'stream',
-        validateStatus: null,
-        headers: HEADERS,
-        signal,
-      });
-      const contentType = String(headers['content-type'] ?? '');
-      const kind = kindOf(contentType);
-      if (status === 200 && kind) {
-        const body = await readUpTo(addAbortSignal(signal, data), MAX_BYTES[kind]);
-        return { kind, url, contentType, body };
-      }
-      data.destroy();
-      const location: unknown = headers.location;
-      if (status < 300 || status > 399 || typeof location !== 'string')
-        throw new Error(`Nothing to preview in an answer with status ${status}`);
-      // Node reads headers as Latin-1, and sites write this one in UTF-8.
-      url = new URL(Buffer.from(location, 'latin1').toString(), url);
-    } finally {
-      agent.destroy();
-    }
-  }
-  throw new Error('Too many redirects');
+/** The resource, or the address that the answer redirects to. */
+async function readAnswer(url: URL, { status, headers, data }: AxiosResponse<Readable>) {
+  const location = headerText(headers.location);
+  if (status >= 300 && status < 400 && location) return new URL(location, url);
+  const contentType = headerText(headers['content-type']) ?? '';
+  const kind = kindOf(contentType);
+  if (status !== 200 || !kind)
+    throw new Error(`Nothing to preview in an answer with status ${status}`);
+  return {
+    kind,
+    url,
+    contentType,
+    disposition: headerText(headers['content-disposition']),
+    refresh: headerText(headers.refresh),
+    body: await readUpTo(data, MAX_BYTES[kind]),
+  };
+}
+
+/** As much of a page or file as the caps allow. Null when there is neither to be had. */
+export async function fetchResource(
+  url: URL,
+  visit: Visit,
+  allowance: ReturnType<typeof newAllowance>,
+): Promise<Resource | null> {
+  if (--allowance.requests < 0) return null;
+  const read = (answer: AxiosResponse<Readable>) => readAnswer(url, answer);
+  // The reason is not logged: it would name the link, which is part of a private message.
+  const found = await guardedRequest(url, visit, allowance.signal, read).catch(() => null);
+  return found instanceof URL ? fetchResource(found, visit, allowance) : found;
 }

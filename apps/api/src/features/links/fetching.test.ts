@@ -2,10 +2,11 @@ import { gzipSync } from 'node:zlib';
 import { HOUR, MB } from '@pgc/shared';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { countTo } from '../../../test/chatting';
-import { makePhoto, startSite } from '../../../test/fixtures';
-import { startServer } from '../../../test/harness';
+import { makePdf, makePhoto, startSite } from '../../../test/fixtures';
+import { issueCertificate } from '../../../test/fixtures/certificate';
+import { spawnServer, startServer } from '../../../test/harness';
 import { statusOf } from '../../../test/stored';
-import { temporary } from '../../../test/temporary';
+import { temporary, temporaryFolder } from '../../../test/temporary';
 
 const BLANK = { title: null, image_url: null };
 const HTML = { 'content-type': 'text/html' };
@@ -21,6 +22,10 @@ beforeAll(async () => {
 afterAll(() => Promise.all([site.stop(), server.stop()]));
 
 const preview = (url, user = ann) => user.call('previewLink', { body: { url } });
+const refreshTo = (url) =>
+  `<title>Redirecting</title><meta http-equiv="refresh" content="0; url=${url}">`;
+const withImages = (...urls) =>
+  `<title>Lake</title>${urls.map((url) => `<meta property="og:image" content="${url}">`).join('')}`;
 
 test('a card has its words and domain, and an image that only those who asked may read', async () => {
   const card = await preview(site.redirect('/short', site.page('/lake')));
@@ -57,21 +62,96 @@ test('simultaneous requests share a fetch, which is cached for a while', async (
   expect(site.hits('/popular')).toBe(2);
 });
 
-test('a site gets no cookie, credential or referrer', async () => {
-  const location = site.page('/after-cookie');
-  await preview(
-    site.route('/cookie', (_, response) =>
-      response.writeHead(302, { location, 'set-cookie': 'seen=1' }).end(),
-    ),
+test('a site gets its own cookie back within one fetch, and nothing else of anyone', async () => {
+  const seen = [];
+  const elsewhere = site.page('/after-cookie').replace('127.0.0.1', '[::ffff:127.0.0.1]');
+  const url = site.route('/cookie', ({ url, headers: { cookie } }, response) => {
+    seen.push(cookie);
+    response.writeHead(302, { location: cookie ? elsewhere : url, 'set-cookie': 'seen=1' }).end();
+  });
+  for (const visit of [1, 2])
+    expect((await preview(`${url}?${visit}`)).title).toBe('A day at the lake');
+  expect(seen).toEqual([undefined, 'seen=1', undefined, 'seen=1']);
+  const { headers } = site.requests.find(({ path }) => path === '/after-cookie');
+  expect(Object.keys(headers).sort().join()).toBe(
+    'accept,accept-encoding,connection,host,user-agent',
   );
-  const sent = new Set(site.requests.flatMap(({ headers }) => Object.keys(headers)));
-  expect([...sent].sort()).toEqual([
-    'accept',
-    'accept-encoding',
-    'connection',
-    'host',
-    'user-agent',
+});
+
+test("a card is in its asker's language, cached or not", async () => {
+  const url = site.route('/hello', ({ headers }, response) =>
+    response.writeHead(200, HTML).end(`<title>${headers['accept-language'].slice(0, 2)}</title>`),
+  );
+  const titles = [];
+  for (const language of ['de-DE', 'fr', 'de-DE,de;q=0.9', 'fr']) {
+    const headers = { 'accept-language': language };
+    titles.push((await ann.request('POST', '/link-previews', { url }, headers)).body.title);
+  }
+  expect([titles, site.hits('/hello')]).toEqual([['de', 'fr', 'de', 'fr'], 2]);
+});
+
+test('a refresh is followed, and counts as a redirect', async () => {
+  let url = site.page('/recipe', { title: 'Soup', image: null });
+  const titles = [];
+  for (const hop of countTo(6)) {
+    url = hop % 2 ? site.serve(`/hop-${hop}`, refreshTo(url)) : site.redirect(`/hop-${hop}`, url);
+    titles.push((await preview(url)).title);
+  }
+  expect(titles).toEqual([...Array(5).fill('Soup'), null]);
+
+  const noscript = '<noscript><meta http-equiv="refresh" content="0;URL=/recipe"></noscript>';
+  const cards = [
+    site.serve('/by-header', '<title>Old</title>', 'text/html', { refresh: '0; url=/recipe' }),
+    site.serve('/shortened', `${noscript}<title>${site.url}/recipe</title>`),
+    site.serve('/scripted', `${noscript}<title>Timetable</title>`),
+  ].map(async (address) => (await preview(address)).title);
+  expect(await Promise.all(cards)).toEqual(['Soup', 'Soup', 'Timetable']);
+});
+
+test('a robot check makes no card, with or without a redirect', async () => {
+  const check = site.page('/check', { title: 'Are you a robot?', description: null });
+  for (const url of [check, site.redirect('/article', check)])
+    expect(await preview(url)).toMatchObject(BLANK);
+});
+
+test('a page with 20 KB of headers has its card', async () => {
+  const headers = { 'content-security-policy': 'a'.repeat(20_480) };
+  const url = site.serve('/wordy', '<title>Wordy</title>', 'text/html', headers);
+  expect((await preview(url)).title).toBe('Wordy');
+});
+
+test('an image that is an SVG or is gone gives way to the next', async () => {
+  const svg = site.serve('/logo', '<svg xmlns="http://www.w3.org/2000/svg"/>', 'image/svg+xml');
+  const url = site.serve('/several', withImages(svg, '/gone.jpg', '/cover.jpg', '/spare.jpg'));
+  expect([(await preview(url)).image_width, site.hits('/spare.jpg')]).toEqual([720, 0]);
+});
+
+test('a link to a PDF has its name and first page', async () => {
+  const [pdf, type] = [makePdf(), 'application/pdf'];
+  const named = { 'content-disposition': "attachment; filename*=UTF-8''%E6%97%85.pdf" };
+  for (const [url, title] of [
+    [site.serve('/files/Men%C3%BC%20100%.pdf', pdf, type), 'Menü 100%.pdf'],
+    [site.serve('/get', pdf, 'application/octet-stream', named), '旅.pdf'],
+    [site.redirect('/ticket.pdf', site.serve('/3f9a', pdf, type)), 'ticket.pdf'],
+  ]) {
+    expect(await preview(url)).toMatchObject({ title, image_height: 720 });
+  }
+  const large = site.serve('/atlas.pdf', makePdf({ size: 11 * MB }), type);
+  expect(await preview(large)).toMatchObject({ title: 'atlas.pdf', image_url: null });
+});
+
+test('a card comes over HTTPS, but only from a site whose certificate is trusted', async () => {
+  const { cert, key, certPath } = await issueCertificate(await temporaryFolder());
+  const [secure, trusting] = await Promise.all([
+    temporary(startSite('127.0.0.1', { cert, key })),
+    temporary(spawnServer({ LINK_PREVIEW_ALLOW: '127.0.0.1', NODE_EXTRA_CA_CERTS: certPath })),
   ]);
+  const url = site.redirect('/secure', secure.page('/lake'));
+  expect(await preview(url)).toMatchObject(BLANK);
+  expect(await preview(url, await trusting.newUser())).toMatchObject({
+    title: 'A day at the lake',
+    image_width: 720,
+  });
 });
 
 test.each(
@@ -97,11 +177,15 @@ describe('the guard', () => {
     expect(hidden.requests).toEqual([]);
   });
 
-  test('holds on a redirect and for the image', async () => {
+  test('holds on a redirect, on a refresh and for every image', async () => {
     const hidden = await temporary(startSite(process.platform === 'linux' ? '127.0.0.2' : '::1'));
     expect(await preview(site.redirect('/inwards', hidden.page('/')))).toMatchObject(BLANK);
     const url = site.page('/inner-image', { image: `${hidden.url}/cover.jpg` });
     expect(await preview(url)).toMatchObject({ title: 'A day at the lake', image_url: null });
+    const pdf = hidden.serve('/a.pdf', makePdf(), 'application/pdf');
+    expect(await preview(site.serve('/refresh-inwards', refreshTo(pdf)))).toMatchObject(BLANK);
+    const second = site.serve('/inner-second', withImages('/gone.jpg', `${hidden.url}/cover.jpg`));
+    expect(await preview(second)).toMatchObject({ title: 'Lake', image_url: null });
     expect(hidden.requests).toEqual([]);
   });
 

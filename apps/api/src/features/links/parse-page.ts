@@ -1,13 +1,13 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { decodeBuffer } from 'encoding-sniffer';
-import { Parser } from 'htmlparser2';
+import { decodeHTMLStrict } from 'entities';
+import { toDescription, toTitle } from './card-text';
 import type { Resource } from './fetch-resource';
+import { scanHtml, SLICE } from './scan-html';
 
-const TITLE_LENGTH = 200;
-const DESCRIPTION_LENGTH = 300;
-/** A page is parsed in slices, so that messages flow between them. */
-const SLICE = 65_536;
-const MAX_DEPTH = 100;
+const CHARSET_WITHIN_BYTES = 256 * 1024;
+const MAX_IMAGES = 4;
+/** A page that waits longer is there to be read. Its refresh ends a session, or brings the news. */
+const LONGEST_REFRESH_SECONDS = 10;
 
 const SOURCES = {
   title: ['og:title', 'twitter:title', '<title>'],
@@ -17,7 +17,8 @@ const SOURCES = {
 
 /** Any tag that neither describes the page nor hides what it holds, with the text after it. */
 const PLAIN_MARKUP =
-  /<\/?(?!meta|title|base|svg|script|style|textarea)[a-z][^<>]*>(?:[^<>]*(?=<))?/gi;
+  /<\/?(?!meta|title|base|svg|script|noscript|style|textarea)[a-z][^<>]*>(?:[^<>]*(?=<))?/gi;
+const REFRESH = /^([\d.]+)[\s;,]+(?:url\s*=\s*)?(?:'([^']*)|"([^"]*)|(.*))/i;
 
 /** Some pages describe themselves in their body, and parsing all of one takes ten times as long. */
 function withThinnedBody(html: string): string {
@@ -26,75 +27,78 @@ function withThinnedBody(html: string): string {
   return html.slice(0, start) + html.slice(start).replace(PLAIN_MARKUP, '');
 }
 
-/** Nests only what matters here, since the cost of each tag grows with the depth. */
-class FlatParser extends Parser {
-  protected override isVoidElement(name: string): boolean {
-    return name !== 'title' && name !== 'svg';
-  }
-}
-
-/** The first value of each meta tag, with the page's `<title>` and `<base>`. */
-async function collectTags(html: string): Promise<Map<string, string>> {
-  const tags = new Map<string, string>();
+/** The first few values of each meta tag, with the page's `<title>`, `<base>` and refresh. */
+async function collectTags(html: string): Promise<Map<string, string[]>> {
+  const tags = new Map<string, string[]>();
   const keep = (name: string | undefined, value: string | undefined) => {
     const key = name?.trim().toLowerCase();
-    if (key && value?.trim() && !tags.has(key)) tags.set(key, value);
+    if (key && value?.trim()) tags.set(key, [...(tags.get(key) ?? []), value].slice(0, MAX_IMAGES));
   };
-  const open: string[] = [];
   let title = '';
-  const parser = new FlatParser({
-    onopentag(name, attributes) {
-      if (open.push(name) > MAX_DEPTH) parser.pause();
+  await scanHtml(html, {
+    onTag(name, attributes, within) {
       if (name === 'base') keep('<base>', attributes.href);
       if (name !== 'meta') return;
       keep(attributes.property, attributes.content);
       keep(attributes.name, attributes.content);
+      if (attributes['http-equiv']?.toLowerCase() === 'refresh')
+        keep(within.includes('noscript') ? '<noscript>' : '<refresh>', attributes.content);
     },
-    ontext(text) {
+    onText(text, within) {
       // A deeper title belongs to an SVG icon.
-      if (open[0] === 'title') title += text;
+      if (within[0] === 'title') title += text;
     },
-    onclosetag() {
-      if (open.pop() === 'title') {
-        keep('<title>', title);
-        title = '';
-      }
+    onClose(name) {
+      if (name !== 'title') return;
+      keep('<title>', title);
+      title = '';
     },
+    hasEnough: () => Object.values(SOURCES).every(([best]) => tags.has(best)),
   });
-  const hasBestSources = () => Object.values(SOURCES).every(([best]) => tags.has(best));
-  for (let at = 0; at < html.length && !hasBestSources(); at += SLICE) {
-    parser.write(html.slice(at, at + SLICE));
-    await nextTurn();
-  }
   return tags;
 }
 
-/** One line of storable text, without the marks that could reverse what stands beside it. */
-function tidy(text: string | undefined, maxLength: number): string | null {
-  const line = (text ?? '')
-    .replace(/[\p{Cs}\u202a-\u202e\u2066-\u2069]/gu, '')
-    .replace(/[\s\p{Cc}]+/gu, ' ')
-    .trim();
-  const characters = Array.from(line.slice(0, 2 * maxLength + 2));
-  if (characters.length <= maxLength) return line || null;
-  return `${characters.slice(0, maxLength - 1).join('')}…`;
-}
+/** Publishing tools often escape text that was escaped already. */
+const unescaped = (text: string) => decodeHTMLStrict(text.replace(/&(?:amp;){1,5}/g, '&'));
 
 function resolve(reference: string | undefined, base: URL): URL | null {
   return reference && URL.canParse(reference, base.href) ? new URL(reference, base) : null;
 }
 
-export async function parsePage({ url, contentType, body }: Omit<Resource, 'kind'>) {
+/** The other web page that a refresh soon leads to. */
+function refreshTarget(content: string | undefined, base: URL, url: URL): URL | null {
+  const [, seconds, ...references] = REFRESH.exec(content?.trim() ?? '') ?? [];
+  const target = resolve(references.find(Boolean), base);
+  if (!target || !/^https?:$/.test(target.protocol)) return null;
+  const isReload = target.href.split('#')[0] === url.href.split('#')[0];
+  return Number(seconds) <= LONGEST_REFRESH_SECONDS && !isReload ? target : null;
+}
+
+export type ParsedPage = Awaited<ReturnType<typeof parsePage>>;
+
+export async function parsePage({ url, contentType, refresh, body }: Omit<Resource, 'kind'>) {
   const html = decodeBuffer(body, {
     transportLayerEncodingLabel: /charset\s*=\s*["']?([\w-]+)/i.exec(contentType)?.[1],
     defaultEncoding: 'utf-8',
-    maxBytes: 4096,
+    maxBytes: CHARSET_WITHIN_BYTES,
   });
   const tags = await collectTags(withThinnedBody(html));
-  const firstOf = (names: readonly string[]) => names.map((name) => tags.get(name)).find(Boolean);
+  const allOf = (...names: string[]) =>
+    names.flatMap((name) => tags.get(name) ?? []).map(unescaped);
+  const firstOf = (...names: string[]) => allOf(...names)[0];
+  const base = resolve(firstOf('<base>'), url) ?? url;
+  const images = allOf(...SOURCES.image).flatMap((image) => resolve(image, base)?.href ?? []);
   return {
-    title: tidy(firstOf(SOURCES.title), TITLE_LENGTH),
-    description: tidy(firstOf(SOURCES.description), DESCRIPTION_LENGTH),
-    imageUrl: resolve(firstOf(SOURCES.image), resolve(tags.get('<base>'), url) ?? url),
+    url,
+    html,
+    title: toTitle(firstOf(...SOURCES.title)),
+    description: toDescription(firstOf(...SOURCES.description)),
+    imageUrls: [...new Set(images)].slice(0, MAX_IMAGES),
+    hasSharingTags: tags.has('og:title') || tags.has('twitter:title'),
+    /** An article, a film or a product, by its own word. */
+    isWork: /^\s*(?:article|book|music|product|video)/i.test(firstOf('og:type') ?? ''),
+    refreshUrl: refreshTarget(refresh ?? firstOf('<refresh>'), base, url),
+    /** Where it sends only those who run no scripts. */
+    noscriptUrl: refreshTarget(firstOf('<noscript>'), base, url),
   };
 }

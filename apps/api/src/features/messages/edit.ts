@@ -1,7 +1,7 @@
-import { EMPTY_MESSAGE, type Message } from '@pgc/shared';
+import { EMPTY_MESSAGE, limits, type Message } from '@pgc/shared';
 import { eq } from 'drizzle-orm';
 import { requireMayEditMessage } from '../../access/conversations';
-import type { Context } from '../../context';
+import type { Caller, Context } from '../../context';
 import { lockConversation } from '../../db/conversation-locks';
 import type { Db } from '../../db/database';
 import { activity, messageLinks, messages } from '../../db/schema';
@@ -9,34 +9,42 @@ import { invalid, notFound } from '../../platform/errors';
 import { announceActivity } from '../activity/record';
 import type { BodyOf } from '../inputs';
 import { enqueue } from '../job';
+import { languagesOf } from '../links/languages';
 import { linksOf } from '../links/message-links';
+import { allowsPreviews } from '../links/preview-setting';
 import { releaseFiles } from '../media/sweep';
 import { fetchLinkCards } from './link-cards';
 import { restamp } from './restamp';
 
-/** A link that stays keeps its card. Resolves to the rows as they were. */
-async function replaceLinks(tx: Db, message: Message, urls: string[]) {
+/**
+ * A link that stays keeps its card, or its lack of one: what the sender turned down must not come
+ * back with the mending of a typo.
+ */
+function needsFetch(position: number, old?: typeof messageLinks.$inferSelect): boolean {
+  if (position >= limits.fetchedLinksPerMessage) return false;
+  if (!old || old.position >= limits.fetchedLinksPerMessage) return true;
+  return position === 0 && old.position > 0 && !old.imageId;
+}
+
+async function replaceLinks(tx: Db, message: Message, urls: string[], mayFetch: boolean) {
   const { id: messageId, conversation_id: conversationId, seq } = message;
-  const old = await tx
+  const oldLinks = await tx
     .delete(messageLinks)
     .where(eq(messageLinks.messageId, messageId))
     .returning();
-  const oldByUrl = new Map(old.map((link) => [link.url, link]));
-  const rows = urls.map((url, position) => ({
-    ...oldByUrl.get(url),
-    messageId,
-    conversationId,
-    seq,
-    position,
-    url,
-  }));
-  if (rows.length > 0) await tx.insert(messageLinks).values(rows);
-  return old;
+  const oldByUrl = new Map(oldLinks.map((link) => [link.url, link]));
+  const links = urls.map((url, position) => {
+    const old = oldByUrl.get(url);
+    const pending = old?.pending || (mayFetch && needsFetch(position, old));
+    return { ...old, messageId, conversationId, seq, position, url, pending };
+  });
+  if (links.length > 0) await tx.insert(messageLinks).values(links);
+  return { oldLinks, links };
 }
 
 export async function editMessage(
   ctx: Context,
-  userId: string,
+  { userId, acceptLanguage }: Caller,
   messageId: string,
   { body, link_preview: wantsPreview = true }: BodyOf<'editMessage'>,
 ): Promise<Message> {
@@ -54,13 +62,13 @@ export async function editMessage(
         .update(messages)
         .set({ body, editedAt: ctx.clock.now() })
         .where(eq(messages.id, messageId));
-      const urls = linksOf(body);
-      const oldLinks = await replaceLinks(tx, message, urls);
+      const mayFetch = wantsPreview && (await allowsPreviews(tx, userId));
+      const { oldLinks, links } = await replaceLinks(tx, message, linksOf(body), mayFetch);
       oldImageIds = oldLinks.map(({ imageId }) => imageId);
-      // A card that the sender turned down must not come back with the mending of a typo.
-      const leadsAnew = urls[0] && urls[0] !== oldLinks.find(({ position }) => position === 0)?.url;
-      if (wantsPreview && leadsAnew)
-        await enqueue(ctx, fetchLinkCards, { messageId }, { key: messageId, tx });
+      if (links.some(({ pending }) => pending)) {
+        const languages = languagesOf(acceptLanguage);
+        await enqueue(ctx, fetchLinkCards, { messageId, languages }, { key: messageId, tx });
+      }
       return true;
     },
     describe: (message) => ({ type: 'message.updated', stamp: message.stamp, message }),

@@ -1,8 +1,9 @@
 import { MINUTE } from '@pgc/shared';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { newChat } from '../../../test/chatting';
+import { answerTo, countTo, newChat, sendFrame } from '../../../test/chatting';
 import { startSite } from '../../../test/fixtures';
 import { spawnServer, startServer } from '../../../test/harness';
+import { connectSocket } from '../../../test/socket';
 import { blobKeys, statusOf } from '../../../test/stored';
 import { temporary } from '../../../test/temporary';
 
@@ -27,7 +28,7 @@ function heldPage(path) {
 test('a send does not wait for its card, which follows by event and by catch-up', async () => {
   const { ann, ben, removeBen } = await newChat(server);
   const page = heldPage('/late');
-  const { seq } = await ann.say(`${page.url} or ${site.page('/second')}`);
+  const { seq } = await ann.say(page.url);
   expect((await ben.socket.next('message.new')).message.link_preview).toBeNull();
 
   await page.asked();
@@ -35,7 +36,6 @@ test('a send does not wait for its card, which follows by event and by catch-up'
   const { message } = await ben.socket.next('message.updated');
   expect(message.link_preview).toMatchObject({ url: page.url, title: 'A day at the lake' });
   expect((await ben.changes(seq)).messages).toEqual([message]);
-  expect(site.hits('/second')).toBe(0);
 
   expect(await statusOf(ben, message.link_preview.image_url)).toBe(200);
   await removeBen();
@@ -66,6 +66,78 @@ test('opting out fetches nothing, and a failed fetch leaves the plain link and i
   }
   expect([site.hits('/unwanted'), site.hits('/gone')]).toEqual([0, 1]);
   expect(await ann.history()).toMatchObject([{ link_preview: null }, { link_preview: null }]);
+});
+
+async function sharedLinks(user, id) {
+  await server.ctx.jobs.drain();
+  const { items } = await user.call('listSharedLinks', { params: { id } });
+  return items.map(({ link }) => link).reverse();
+}
+const titlesOf = (links) => links.map(({ title }) => title);
+const edit = (user, { message_id: id }, body, headers?) =>
+  user.request('PATCH', `/messages/${id}`, { body }, headers);
+
+test('four further links get titles that search finds, also after an edit', async () => {
+  const { ann, chatId } = await newChat(server);
+  const urls = countTo(6).map((n) => site.page(`/stop-${n}`, { title: `Stop ${n}` }));
+  const sent = await ann.say(urls.join(' '));
+  const links = await sharedLinks(ann, chatId);
+  expect(titlesOf(links)).toEqual(['Stop 1', 'Stop 2', 'Stop 3', 'Stop 4', 'Stop 5', null]);
+  expect(links.filter((link) => link.image_url)).toEqual([links[0]]);
+
+  await edit(ann, sent, `${urls[1]} ${site.page('/added', { title: 'Lighthouse' })}`);
+  expect(await sharedLinks(ann, chatId)).toMatchObject([
+    { title: 'Stop 2', image_width: 720 },
+    { title: 'Lighthouse', image_url: null },
+  ]);
+  await expect
+    .poll(async () => (await ann.request('GET', '/search?q=lighthouse')).body.items)
+    .toMatchObject([{ message: { id: sent.message_id } }]);
+});
+
+test('adding a link does not bring back a card that was turned down', async () => {
+  const { ann, chatId } = await newChat(server);
+  const [declined, extra] = ['Declined', 'Extra'].map((title) => site.page(`/${title}`, { title }));
+  await edit(ann, await ann.say(declined, { link_preview: false }), `${declined} ${extra}`);
+  expect(titlesOf(await sharedLinks(ann, chatId))).toEqual([null, 'Extra']);
+});
+
+test("a card is in the sender's language, by socket, by HTTP and after an edit", async () => {
+  const { ann, chatId } = await newChat(server);
+  const url = site.route('/hello', ({ headers }, response) =>
+    response.end(`<title>${headers['accept-language']}</title>`),
+  );
+  const reading = (language) => ({
+    authorization: `Bearer ${ann.token}`,
+    'accept-language': language,
+  });
+  const socket = await connectSocket(server.url, ann.token, { headers: reading('de') });
+  await answerTo(socket, sendFrame(chatId, url));
+  await ann.request(
+    'POST',
+    `/conversations/${chatId}/messages`,
+    sendFrame(chatId, url),
+    reading('fr'),
+  );
+  await edit(ann, await ann.say('Soon'), url, reading('pl'));
+  expect(titlesOf(await sharedLinks(ann, chatId))).toEqual(['de', 'fr', 'pl']);
+});
+
+test("with the account's previews off nothing is fetched, whatever a client asks", async () => {
+  const { ann, ben, chatId } = await newChat(server);
+  const url = site.page('/secret', { title: 'Secret' });
+  const turn = (link_previews) => ann.call('updateMe', { body: { link_previews } });
+  expect(await turn(false)).toMatchObject({ link_previews: false });
+  expect((await ann.call('previewLink', { body: { url } })).title).toBeNull();
+  await ann.say(url, { link_preview: true });
+  await ann.say(url, { forwarded: true });
+  await edit(ann, await ann.say('Soon'), url);
+  await turn(true);
+  await server.ctx.jobs.drain();
+  expect(site.hits('/secret')).toBe(0);
+
+  await ann.say(url);
+  expect(titlesOf(await sharedLinks(ben, chatId))).toEqual([null, null, null, 'Secret']);
 });
 
 test('a message deleted during the fetch gets no card and leaves no image', async () => {

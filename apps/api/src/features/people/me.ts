@@ -10,9 +10,9 @@ import { toPerson } from './person';
 import { logPersonChanged } from './person-changed';
 
 export async function getMe({ db }: Context, userId: string): Promise<Me> {
-  const { user, email, birthDate } = single(
+  const { user, account } = single(
     await db
-      .select({ user: users, email: accounts.email, birthDate: accounts.birthDate })
+      .select({ user: users, account: accounts })
       .from(users)
       .innerJoin(accounts, eq(accounts.userId, users.id))
       .where(eq(users.id, userId)),
@@ -21,8 +21,9 @@ export async function getMe({ db }: Context, userId: string): Promise<Me> {
   return {
     ...toPerson(user),
     bio: user.bio,
-    email,
-    birth_date: birthDate,
+    email: account.email,
+    birth_date: account.birthDate,
+    link_previews: account.linkPreviews,
     blocked_user_ids: blocked.map((block) => block.blockedId),
   };
 }
@@ -35,6 +36,9 @@ export async function updateMe(ctx: Context, userId: string, form: BodyOf<'updat
     const replacesAvatar = avatarId !== old.avatarId;
     if (replacesAvatar && avatarId) await requireOwnPhotos(tx, userId, [avatarId]);
     await tx.update(users).set({ displayName, bio, avatarId }).where(isCaller);
+    const { link_previews: linkPreviews } = form;
+    if (linkPreviews !== undefined)
+      await tx.update(accounts).set({ linkPreviews }).where(eq(accounts.userId, userId));
     return {
       replacedAvatarId: replacesAvatar ? old.avatarId : null,
       announceChange: await logPersonChanged(ctx, tx, userId),

@@ -9,7 +9,6 @@ import {
   Screen,
   SectionLabel,
   Segments,
-  SwitchRow,
   toastError,
 } from '../../components';
 import { hostOf } from '../../navigation/app-links';
@@ -17,6 +16,7 @@ import type { ScreenProps } from '../../navigation/params';
 import { useAccount, useClient, usePreferences } from '../../store';
 import { makeStyles } from '../../theme';
 import { DeviceNotifications } from './DeviceNotifications';
+import { LinkPreviewsRow } from './LinkPreviewsRow';
 import { useUnsentWarning } from './use-unsent-warning';
 
 const themes = [
@@ -53,17 +53,11 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
         </View>
 
         <SectionLabel>On this device</SectionLabel>
-        <SwitchRow
-          icon="link"
-          title="Link previews"
-          subtitle="Your server fetches a card for links you send"
-          value={preferences.linkPreviews}
-          onChange={(linkPreviews) => preferences.update({ linkPreviews })}
-        />
         <FileCacheRow />
         <ListRow icon="server" title="Server" subtitle={hostOf(serverUrl)} />
 
         <SectionLabel>Account</SectionLabel>
+        <LinkPreviewsRow />
         <ListRow
           icon="lock"
           title="Change password"

@@ -22,6 +22,7 @@ export function createAfterSend(ctx: Context): (stored: Accepted[]) => void {
     if (stored.length > 0) notifySoon(ctx);
     const addressed = stored.flatMap(({ activity }) => activity.map(({ userId }) => userId));
     announceActivity(ctx, [...new Set(addressed)]);
-    if (stored.some(({ wantsCard }) => wantsCard)) ctx.jobs.wake(fetchLinkCards.name);
+    if (stored.some(({ cardLanguages }) => cardLanguages !== undefined))
+      ctx.jobs.wake(fetchLinkCards.name);
   };
 }

@@ -1,7 +1,9 @@
+import { limits } from '@pgc/shared';
 import { sql, type SQL } from 'drizzle-orm';
 import { PgDialect } from 'drizzle-orm/pg-core';
 import type { Db } from '../../../db/database';
 import {
+  accounts,
   cancelledSends,
   conversations,
   jobs,
@@ -31,7 +33,7 @@ const storeTexts = sql`
     select * from json_to_recordset(${sql.placeholder('sends')}::text::json) as send(
       id uuid, conversation_id uuid, place int, sender_id uuid, client_id uuid, body text,
       mention_ids uuid[], reply_to uuid, forwarded boolean, created_at timestamptz,
-      file_ids uuid[], links text[], wants_card boolean)
+      file_ids uuid[], links text[], card_languages text)
   ), advanced as (
     update ${conversations} set stamp = stamp + ${runLength}
     where id = any(${chatIds}) and ${rostersAreCurrent}
@@ -52,14 +54,19 @@ const storeParts = sql`
     insert into ${messageAttachments} (message_id, conversation_id, seq, position, file_id)
     select id, conversation_id, seq, ordinality - 1, file_id
     from placed, unnest(file_ids) with ordinality as file_id where file_ids is not null
+  ), previewed as (
+    select * from placed where card_languages is not null
+      and exists (select from ${accounts} where user_id = sender_id and link_previews)
   ), new_links as (
-    insert into ${messageLinks} (message_id, conversation_id, seq, position, url)
-    select id, conversation_id, seq, ordinality - 1, url
+    insert into ${messageLinks} (message_id, conversation_id, seq, position, url, pending)
+    select id, conversation_id, seq, ordinality - 1, url,
+      ordinality <= ${limits.fetchedLinksPerMessage} and id in (select id from previewed)
     from placed, unnest(links) with ordinality as url where links is not null
   ), new_jobs as (
     insert into ${jobs} (name, key, payload, run_at, created_at)
-    select ${fetchLinkCards.name}, id, jsonb_build_object('messageId', id), created_at, created_at
-    from placed where wants_card
+    select ${fetchLinkCards.name}, id,
+      jsonb_build_object('messageId', id, 'languages', card_languages), created_at, created_at
+    from previewed
   ), new_activity as (${insertActivity(sql.placeholder('activity'), sql`exists (table advanced)`)})`;
 
 const hasParts = ({ message, links, activity }: Accepted) =>
@@ -67,7 +74,7 @@ const hasParts = ({ message, links, activity }: Accepted) =>
 
 const unlessEmpty = <Item>(items: Item[]) => (items.length > 0 ? items : undefined);
 
-const toRow = ({ message, links, wantsCard }: Accepted) => ({
+const toRow = ({ message, links, cardLanguages }: Accepted) => ({
   id: message.id,
   conversation_id: message.conversation_id,
   place: message.seq,
@@ -80,7 +87,7 @@ const toRow = ({ message, links, wantsCard }: Accepted) => ({
   created_at: message.created_at,
   file_ids: unlessEmpty(message.attachments.map(({ id }) => id)),
   links: unlessEmpty(links),
-  wants_card: wantsCard || undefined,
+  card_languages: cardLanguages,
 });
 
 /**

@@ -32,9 +32,9 @@ export class SendQueue {
   }
 
   /** Resolves once the message is on disk, or refused. */
-  submit({ senderId, frame }: Send): Promise<SendResult> {
+  submit({ senderId, acceptLanguage, frame }: Send): Promise<SendResult> {
     return new Promise((settle) => {
-      this.waiting.push({ senderId, frame, settle });
+      this.waiting.push({ senderId, acceptLanguage, frame, settle });
       if (!this.draining) this.ctx.inBackground(this.drain());
     });
   }

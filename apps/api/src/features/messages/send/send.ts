@@ -5,6 +5,7 @@ import type { ActivityEntry } from '../../activity/record';
 
 export interface Send {
   senderId: string;
+  acceptLanguage?: string;
   frame: Omit<SendFrame, 'type'>;
 }
 
@@ -12,7 +13,8 @@ export interface Send {
 export interface Accepted {
   message: Message;
   links: string[];
-  wantsCard: boolean;
+  /** Set when the sender asked for cards, though it may be empty. */
+  cardLanguages?: string;
   activity: ActivityEntry[];
   roster: Roster;
 }

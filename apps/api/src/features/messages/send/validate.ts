@@ -7,6 +7,7 @@ import type { Db } from '../../../db/database';
 import { ApiError, invalid, notFound } from '../../../platform/errors';
 import { groupBy } from '../../../platform/group-by';
 import { activityOfMessage } from '../../activity/message-activity';
+import { languagesOf } from '../../links/languages';
 import { linksOf } from '../../links/message-links';
 import { toAttachment } from '../../media/attachment';
 import { quoted, quotedJson, quoteOf } from '../message-json';
@@ -50,7 +51,7 @@ export async function loadReferences(
 }
 
 export function validate(
-  { senderId, frame }: Send,
+  { senderId, acceptLanguage, frame }: Send,
   roster: Roster | undefined,
   references: Awaited<ReturnType<typeof loadReferences>>,
   createdAt: string,
@@ -95,11 +96,12 @@ export function validate(
     reactions: [],
   };
   const links = linksOf(frame.body);
+  const wantsCards = links.length > 0 && frame.link_preview !== false;
   return {
     roster,
     message,
     links,
-    wantsCard: links.length > 0 && frame.link_preview !== false,
+    cardLanguages: wantsCards ? languagesOf(acceptLanguage) : undefined,
     activity: activityOfMessage(message, roster),
   };
 }

@@ -3,13 +3,13 @@ import { referrerOf } from '../../../attachments/referrers';
 import { useSettled } from '../../../components';
 import { hasCard, LinkCard } from '../../../components/media/LinkCard';
 import { firstLink } from '../../../outbox/draft';
-import { useConnection, useDraft, useEndpoint, usePreferences } from '../../../store';
+import { useConnection, useDraft, useEndpoint, useWantsLinkPreviews } from '../../../store';
 import { Strip } from './Strip';
 
 /** The card that the draft's first link will get, while it can still be turned down. */
 export function DraftPreview({ conversationId }: { conversationId: string }) {
   const { text, dismissedPreviewUrl, update } = useDraft(conversationId);
-  const { linkPreviews } = usePreferences();
+  const linkPreviews = useWantsLinkPreviews();
   const { offline } = useConnection();
   const url = firstLink(text);
   const isSettled = useSettled(url) === url;
