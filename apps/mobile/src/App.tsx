@@ -5,6 +5,7 @@ import { AppFrame } from './components/AppFrame';
 import { CrashBoundary } from './components/CrashBoundary';
 import { sheetLibrary } from './components/Sheet';
 import { lazyModule, notDownloaded, useLazyModule } from './components/lazy-module';
+import { useSystemTextScale } from './native/use-system-text-scale';
 import { useIncomingLinks } from './navigation/incoming-links';
 import { Navigator } from './screens/Navigator';
 import { signedOutScreens } from './screens/auth/registry';
@@ -29,11 +30,12 @@ export function App() {
 }
 
 function ThemedApp() {
-  const { theme } = usePreferences();
+  const { theme, textScale } = usePreferences();
+  const systemTextScale = useSystemTextScale();
   const system = useColorScheme();
   const dark = (theme === 'system' ? system : theme) === 'dark';
   return (
-    <ThemeProvider scheme={dark ? 'dark' : 'light'}>
+    <ThemeProvider scheme={dark ? 'dark' : 'light'} textScale={textScale ?? systemTextScale}>
       <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
       <AppFrame>
         <CrashBoundary>

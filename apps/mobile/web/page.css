@@ -30,3 +30,16 @@ body {
   font-size: 15px;
   font-weight: 400;
 }
+
+#text-size {
+  position: fixed;
+  width: calc(100em / 16);
+}
+
+/* Dynamic Type, on iOS alone. A Mac knows this font too, but at a fixed size. */
+@supports (-webkit-touch-callout: none) {
+  #text-size {
+    width: calc(100em / 17);
+    font: -apple-system-body;
+  }
+}

@@ -24,7 +24,7 @@ export function Action({ icon, label, filled, disabled, onPress }: ActionProps) 
   return (
     <Touchable label={label} disabled={disabled} onPress={onPress} style={styles.action}>
       <Icon name={icon} filled={filled} />
-      <Text variant="micro" color="muted" align="center">
+      <Text variant="barLabel" color="muted" align="center">
         {label}
       </Text>
     </Touchable>

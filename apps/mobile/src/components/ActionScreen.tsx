@@ -1,6 +1,6 @@
 import type { ReactNode, Ref } from 'react';
 import { ScrollView, View } from 'react-native';
-import { makeStyles } from '../theme';
+import { makeStyles, useTheme } from '../theme';
 import { AppBar } from './AppBar';
 import { Screen } from './Screen';
 
@@ -13,9 +13,14 @@ interface ActionScreenProps {
   children: ReactNode;
 }
 
-/** A scrolling body over buttons that stay in reach, above the keyboard too. */
+/**
+ * A scrolling body over buttons that stay in reach, above the keyboard too. In large text they
+ * would leave the body no room, so there they scroll with it.
+ */
 export function ActionScreen({ title, actions, scrollRef, bodyRef, children }: ActionScreenProps) {
   const styles = useStyles();
+  const { largeText } = useTheme();
+  const foot = <View style={styles.actions}>{actions}</View>;
   return (
     <Screen>
       {title !== undefined && <AppBar title={title} />}
@@ -27,8 +32,9 @@ export function ActionScreen({ title, actions, scrollRef, bodyRef, children }: A
         <View ref={bodyRef} collapsable={false} style={styles.body}>
           {children}
         </View>
+{largeText && foot}
       </ScrollView>
-      <View style={styles.actions}>{actions}</View>
+      {!largeText && foot}
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { makeStyles } from '../theme';
+import { makeStyles, useTheme } from '../theme';
 import { Heading } from './Heading';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -22,15 +22,16 @@ interface AppBarProps {
 export function AppBar({ title, subtitle, home, avatar, titleAction, children }: AppBarProps) {
   const styles = useStyles();
   const navigation = useNavigation();
+  const { largeText } = useTheme();
   const identity = (
     <>
-      {avatar}
+      {!largeText && avatar}
       <View style={styles.words}>
-        <Text role={title ? 'heading' : undefined} variant="title" align="left" numberOfLines={1}>
+        <Text role={title ? 'heading' : undefined} variant="barTitle" align="left" numberOfLines={largeText ? 2 : 1} fixedLines>
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="label" color="muted" align="left" numberOfLines={1}>
+          <Text variant={largeText ? 'barLabel' : 'label'} color="muted" align="left" numberOfLines={1}>
             {subtitle}
           </Text>
         ) : null}
@@ -64,7 +65,7 @@ export function AppBar({ title, subtitle, home, avatar, titleAction, children }:
   );
 }
 
-const useStyles = makeStyles(({ colors, line, size, space }) => ({
+const useStyles = makeStyles(({ colors, largeText, line, size, space }) => ({
   bar: {
     minHeight: size.bar,
     flexDirection: 'row',
@@ -78,7 +79,7 @@ const useStyles = makeStyles(({ colors, line, size, space }) => ({
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.md,
+    gap: largeText ? space.xs : space.md,
     paddingHorizontal: space.xs,
   },
   words: { flexShrink: 1 },

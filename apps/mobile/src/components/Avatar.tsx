@@ -1,7 +1,7 @@
 import type { GroupLabel, Person } from '@pgc/shared';
 import { StyleSheet, View } from 'react-native';
 import { referrerOf } from '../attachments/referrers';
-import { makeStyles, useTheme, type TextVariant, type Theme } from '../theme';
+import { makeStyles, personColor, useTheme, type TextVariant, type Theme } from '../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { initialOf } from './initial';
@@ -10,7 +10,6 @@ import { RemoteImage } from './media/RemoteImage';
 type AvatarSize = keyof Theme['size']['avatar'];
 
 const lettering: Record<AvatarSize, TextVariant> = {
-  tiny: 'micro',
   small: 'strong',
   medium: 'strong',
   row: 'heading',
@@ -41,11 +40,12 @@ export function Avatar({ name, of, size = 'medium' }: AvatarProps) {
   const styles = useStyles();
   const picture = of && pictureOf(of);
   const initial = initialOf(name);
+  const ink = of && 'avatar_url' in of ? personColor(of.id) : 'accentText';
   const side = useTheme().size.avatar[size];
   return (
     <View aria-hidden style={[styles.tile, { width: side, height: side }]}>
       {initial ? (
-        <Text variant={lettering[size]} color="accentText" allowFontScaling={false}>
+        <Text variant={lettering[size]} color={ink} allowFontScaling={false}>
           {initial}
         </Text>
       ) : (

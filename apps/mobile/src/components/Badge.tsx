@@ -3,8 +3,15 @@ import { View } from 'react-native';
 import { makeStyles } from '../theme';
 import { Text } from './Text';
 
+interface BadgeProps {
+  count: number;
+  meaning?: string;
+  /** Stays small enough to leave the icon in sight. */
+  onIcon?: boolean;
+}
+
 /** An amber count. Zero draws nothing. */
-export function Badge({ count, meaning }: { count: number; meaning?: string }) {
+export function Badge({ count, meaning, onIcon }: BadgeProps) {
   const styles = useStyles();
   if (count === 0) return null;
   return (
@@ -13,7 +20,7 @@ export function Badge({ count, meaning }: { count: number; meaning?: string }) {
       aria-label={meaning && `${count} ${meaning}`}
       style={styles.badge}
     >
-      <Text variant="micro" color="onAccent">
+      <Text variant={onIcon ? 'barLabel' : 'micro'} color="onAccent">
         {count < limits.unreadCount ? count : `${limits.unreadCount - 1}+`}
       </Text>
     </View>

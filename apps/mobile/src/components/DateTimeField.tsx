@@ -76,5 +76,5 @@ const useStyles = makeStyles(({ colors, line, size, type }) => ({
   line: { flexDirection: 'row', borderBottomWidth: line.hair, borderColor: colors.outline },
   invalid: { borderColor: colors.danger },
   input: { flex: 1, minHeight: size.target, justifyContent: 'center' },
-  text: { ...type.input, color: colors.text },
+  text: { ...type.dateInput, color: colors.text },
 }));

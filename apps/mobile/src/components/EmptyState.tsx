@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { makeStyles } from '../theme';
+import { makeStyles, useTheme } from '../theme';
 import { Heading } from './Heading';
 import { Icon } from './Icon';
 import type { IconName } from './icon-paths';
@@ -16,11 +16,12 @@ interface EmptyStateProps {
 
 export function EmptyState({ icon, title, message, children }: EmptyStateProps) {
   const styles = useStyles();
+  const { largeText } = useTheme();
   return (
     <View style={styles.state}>
-      <View style={styles.tile}>
+{!largeText && <View style={styles.tile}>
         <Icon name={icon} color="accentText" size="large" />
-      </View>
+      </View>}
       <View style={styles.block}>
         <Heading align="center">{title}</Heading>
         <Text color="muted" align="center">

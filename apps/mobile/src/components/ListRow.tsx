@@ -63,10 +63,13 @@ export function ListRow({
   );
 }
 
-const useStyles = makeStyles(({ colors, fonts, line, size, space }) => ({
-  row: { flexDirection: 'row', borderBottomWidth: line.hair, borderColor: colors.rule },
+const useStyles = makeStyles(({ colors, fonts, line, size, space, textScale }) => ({
+  // Buttons that would squeeze the words go below them.
+  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', borderBottomWidth: line.hair, borderColor: colors.rule },
   main: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: size.rowBesideButtons * textScale,
     minHeight: size.settingsRow,
     flexDirection: 'row',
     alignItems: 'center',
@@ -76,5 +79,5 @@ const useStyles = makeStyles(({ colors, fonts, line, size, space }) => ({
   },
   words: { flex: 1, gap: space.xxs },
   title: { fontFamily: fonts.medium },
-  actions: { flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingRight: space.sm },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingVertical: space.xs, paddingRight: space.sm },
 }));

@@ -36,13 +36,19 @@ export function Segments<Value>({ label, options, value, onChange }: SegmentsPro
   );
 }
 
-const useStyles = makeStyles(({ colors, line, space }) => ({
+const useStyles = makeStyles(({ colors, line, space, textScale }) => ({
   group: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     backgroundColor: colors.raised,
     borderWidth: line.hair,
     borderColor: colors.rule,
   },
-  segment: { flex: 1, justifyContent: 'center', padding: space.xs },
+  segment: {
+    justifyContent: 'center',
+    padding: space.xs,
+    // Enlarged words may not fit in equal shares.
+    ...(textScale > 1 ? { flexGrow: 1, paddingHorizontal: space.sm } : { flex: 1 }),
+  },
   selected: { backgroundColor: colors.text },
 }));

@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { View } from 'react-native';
-import { makeStyles, useTheme } from '../theme';
+import { makeStyles } from '../theme';
 import { Badge } from './Badge';
 import { Icon } from './Icon';
 import type { IconName } from './icon-paths';
@@ -15,7 +15,6 @@ interface TabBarProps extends BottomTabBarProps {
 
 export function TabBar({ state, descriptors, navigation, icons, unread }: TabBarProps) {
   const styles = useStyles();
-  const { maxTabFontScale } = useTheme();
   const keyboardShown = useKeyboardShown();
   if (keyboardShown) return null;
 
@@ -38,15 +37,14 @@ export function TabBar({ state, descriptors, navigation, icons, unread }: TabBar
             {selected && <View style={styles.marker} />}
             {icon && <Icon name={icon} color={selected ? 'accentText' : 'muted'} />}
             <Text
-              variant="micro"
+              variant="barLabel"
               color={selected ? 'text' : 'muted'}
               numberOfLines={1}
-              maxFontSizeMultiplier={maxTabFontScale}
             >
               {title}
             </Text>
             <View style={styles.count}>
-              <Badge count={count} />
+              <Badge count={count} onIcon />
             </View>
           </Touchable>
         );

@@ -34,6 +34,7 @@ export function TextField({
       <View style={[styles.line, focused && styles.focused, error !== undefined && styles.invalid]}>
         {leading}
         <TextInput
+          allowFontScaling={false}
           aria-label={label}
           aria-invalid={error !== undefined}
           aria-describedby={(error ?? hint) ? noteId : undefined}
@@ -66,7 +67,7 @@ export function TextField({
   );
 }
 
-const useStyles = makeStyles(({ colors, line, size, space, type }) => ({
+const useStyles = makeStyles(({ colors, line, size, space, textScale, type }) => ({
   line: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -89,5 +90,5 @@ const useStyles = makeStyles(({ colors, line, size, space, type }) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multiline: { minHeight: size.multilineField, textAlignVertical: 'top' },
+  multiline: { minHeight: size.multilineField * textScale, textAlignVertical: 'top' },
 }));

@@ -1,13 +1,14 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { Fragment, useCallback, useRef, useState, type ReactElement } from 'react';
 import type { LayoutChangeEvent, NativeScrollEvent } from 'react-native';
+import type { Theme } from '../theme';
 
 export interface ChatScrollerProps<Row extends { key: string }> {
   label: string;
   /** Oldest first. */
   rows: readonly Row[];
   renderRow: (row: Row) => ReactElement;
-  leastHeightOf: (row: Row, listWidth: number) => number;
+  leastHeightOf: (row: Row, listWidth: number, theme: Theme) => number;
   /** The row that it opens at, read once. Without one it opens at its end. */
   startIndex: number | undefined;
   /** While the end is in view, it stays in view as rows arrive or grow. */

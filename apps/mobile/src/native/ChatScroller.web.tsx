@@ -35,8 +35,9 @@ export function ChatScroller<Row extends { key: string }>({
   const followedEnd = useRef(props.followsEnd);
   const [startKey] = useState(() => rows[props.startIndex ?? -1]?.key);
   const { width, height } = useWindowDimensions();
-  const listWidth = Math.min(width, useTheme().size.column);
-  const plan = planRuns(rows, (row) => props.leastHeightOf(row, listWidth) / (height * LIST_SHARE));
+  const theme = useTheme();
+  const listWidth = Math.min(width, theme.size.column);
+  const plan = planRuns(rows, (row) => props.leastHeightOf(row, listWidth, theme) / (height * LIST_SHARE));
   const [run, setRun] = useState(() => plan.opening(props.startIndex));
   const [from, to] = plan.boundsOf(run);
 

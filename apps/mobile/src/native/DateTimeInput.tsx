@@ -70,7 +70,7 @@ export function DateTimeInput(props: DateTimeInputProps) {
         onPress={press}
         style={styles.target}
       >
-        <Text style={[props.textStyle, !value && { color: props.placeholderColor }]}>
+        <Text allowFontScaling={false} style={[props.textStyle, !value && { color: props.placeholderColor }]}>
           {shownValue}
         </Text>
       </Pressable>

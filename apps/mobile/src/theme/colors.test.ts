@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { palettes } from './colors';
+import { palettes, personColor, personColors } from './colors';
 
 function luminance(hex) {
   const [red, green, blue] = [1, 3, 5].map((start) => {
@@ -15,7 +15,7 @@ function contrast(one, other) {
 }
 
 const textOnGround = [
-  ...['text', 'muted', 'accentText', 'danger'].flatMap((ink) =>
+  ...['text', 'muted', 'accentText', 'danger', ...personColors].flatMap((ink) =>
     ['page', 'raised', 'pressed'].map((ground) => [ink, ground]),
   ),
   ...['pdf', 'docx', 'xlsx', 'pptx', 'txt'].map((type) => ['paper', type]),
@@ -23,6 +23,11 @@ const textOnGround = [
   ['onAccent', 'accent'],
   ['onAccent', 'accentPressed'],
 ];
+
+test('people are spread over all of their colours', () => {
+  const ids = [...'0123456789abcdef'].map((last) => `6f1c2a9e-3b7d-4c58-9a10-52e8d4b7c3f${last}`);
+  expect(new Set(ids.map(personColor))).toEqual(new Set(personColors));
+});
 
 describe.each(Object.entries(palettes))('the %s palette', (_scheme, colors) => {
   test.each(textOnGround)('%s on %s reaches 4.5:1', (ink, ground) => {

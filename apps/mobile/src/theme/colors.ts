@@ -19,8 +19,40 @@ const everywhere = {
   clear: 'transparent',
 };
 
+/** For people's names and initials. */
+const peopleOnLight = {
+  clay: '#8A3B24',
+  olive: '#56560F',
+  moss: '#2C5E2E',
+  teal: '#125C5A',
+  slate: '#28557F',
+  iris: '#4F4A94',
+  mauve: '#74407F',
+  rose: '#8A3558',
+};
+type PeopleColors = typeof peopleOnLight;
+
+const peopleOnDark: PeopleColors = {
+  clay: '#E0A088',
+  olive: '#C2BE78',
+  moss: '#94C495',
+  teal: '#7CC2BC',
+  slate: '#8FB8E0',
+  iris: '#B0ABE8',
+  mauve: '#CFA3D9',
+  rose: '#E39DB6',
+};
+
+export const personColors = Object.keys(peopleOnLight) as (keyof PeopleColors)[];
+
+/** It depends on the id alone, so it is the same in every chat and on every device. */
+export function personColor(userId: string): ColorName {
+  return personColors[parseInt(userId.slice(-4), 16) % personColors.length] ?? 'muted';
+}
+
 const light = {
   ...everywhere,
+  ...peopleOnLight,
   page: '#F7EFDD',
   raised: '#EDE2CB',
   pressed: '#E2D6B9',
@@ -39,6 +71,7 @@ export type ColorName = keyof Colors;
 
 const dark: Colors = {
   ...everywhere,
+  ...peopleOnDark,
   page: '#0F0E12',
   raised: '#1B1A20',
   pressed: '#28252E',
@@ -56,6 +89,8 @@ const plum: Colors = { ...dark, page: '#14091A', raised: '#24142C', pressed: '#3
 /** The inside of one's own bubbles. */
 const amber: Colors = {
   ...light,
+  // Colours that are dark enough for amber could not be told apart.
+  ...Object.fromEntries(personColors.map((name) => [name, everywhere.onAccent])),
   page: everywhere.accent,
   raised: everywhere.accent,
   pressed: '#D89A3C',

@@ -1,3 +1,3 @@
-export type { ColorName } from './colors';
+export { personColor, type ColorName } from './colors';
 export { makeStyles, ThemeProvider, useTheme, type Theme } from './theme';
 export type { TextVariant } from './typography';

@@ -28,11 +28,14 @@ export const duration = {
 
 export const size = {
   target: 44,
+  mouseTarget: 32,
   button: 48,
   floatingButton: 52,
   bar: 56,
   row: 64,
   settingsRow: 52,
+  /** The least width that a row's buttons leave to the rest of it. */
+  rowBesideButtons: 148,
   /** The app's width in a wide window. */
   column: 560,
   /** A text file's width in a wide window. */
@@ -49,7 +52,7 @@ export const size = {
   logo: 72,
   qrCode: 176,
   icon: { tiny: 12, small: 16, medium: 20, regular: 24, large: 32 },
-  avatar: { tiny: 18, small: 28, medium: 36, row: 44, tile: 64, large: 88 },
+  avatar: { small: 28, medium: 36, row: 44, tile: 64, large: 88 },
   toggle: { width: 44, height: 24, thumb: 16 },
   sheetHandle: { width: 36, height: 3 },
   progressBar: 3,
@@ -57,7 +60,7 @@ export const size = {
 
 export const chat = {
   /** The most of the list's width that a bubble takes. */
-  bubbleShare: 0.78,
+  bubbleShare: 0.82,
   mediaWidth: 252,
   photoGap: 2,
   pagePreviewHeight: 120,
@@ -66,6 +69,7 @@ export const chat = {
   reactionChip: 28,
   panelMaxHeight: 156,
   composerMaxHeight: 120,
-  /** No row of a chat is lower than this. */
-  rowMinHeight: 56,
+  /** The least that a row's height adds to that of its lines of text. */
+  rowPadding: 14,
+  fileMinHeight: 56,
 };

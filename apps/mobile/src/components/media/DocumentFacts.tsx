@@ -42,8 +42,8 @@ export function DocumentFacts({ file, thumbnail, status }: DocumentFactsProps) {
   );
 }
 
-const useStyles = makeStyles(({ colors, size, space }) => ({
-  facts: { flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.sm },
+const useStyles = makeStyles(({ colors, largeText, size, space }) => ({
+  facts: { padding: space.sm, ...(largeText ? { gap: space.xs } : { flexDirection: 'row', alignItems: 'center', gap: space.md }) },
   type: {
     width: size.target,
     minHeight: size.target,
@@ -51,6 +51,6 @@ const useStyles = makeStyles(({ colors, size, space }) => ({
     justifyContent: 'center',
   },
   thumbnail: { width: size.target, height: size.target, backgroundColor: colors.paper },
-  words: { flex: 1 },
+  words: largeText ? {} : { flex: 1 },
   besideButton: { paddingRight: size.target - space.sm },
 }));

@@ -63,7 +63,7 @@ export function Tray({ files, onOpen, onRemove }: TrayProps) {
   );
 }
 
-const useStyles = makeStyles(({ chat, colors, radius, space }) => ({
+const useStyles = makeStyles(({ chat, colors, radius, space, textScale }) => ({
   // The remove target hangs over the corner, which keeps it clear of the tile's middle.
   item: { paddingTop: space.lg, paddingRight: space.lg },
   tile: {
@@ -75,7 +75,7 @@ const useStyles = makeStyles(({ chat, colors, radius, space }) => ({
     borderRadius: radius.card,
     overflow: 'hidden',
   },
-  document: { width: chat.trayDocumentWidth, paddingRight: space.sm },
+  document: { width: chat.trayDocumentWidth * textScale, paddingRight: space.sm },
   remove: {
     position: 'absolute',
     top: 0,

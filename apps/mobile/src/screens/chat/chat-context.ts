@@ -1,12 +1,14 @@
 import type { Attachment } from '@pgc/shared';
 import { createContext, useContext } from 'react';
 
+export type SheetKind = 'menu' | 'reactions' | 'wholeMessage';
+
 /** What a bubble may ask of the chat around it. */
 export interface ChatActions {
   conversationId: string;
   groupId: string | undefined;
   jumpTo: (seq: number) => void;
-  openMenu: (rowKey: string) => void;
+  openSheet: (kind: SheetKind, rowKey: string) => void;
   openPhoto: (photo: Attachment) => void;
 }
 

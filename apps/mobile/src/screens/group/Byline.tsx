@@ -7,7 +7,7 @@ import { Touchable } from '../../components/Touchable';
 import { confirmThen } from '../../components/confirm';
 import { useAppNavigation } from '../../navigation/params';
 import { useAccount, useCanModerate } from '../../store';
-import { makeStyles } from '../../theme';
+import { makeStyles, personColor } from '../../theme';
 
 interface BylineProps {
   author: Person;
@@ -38,7 +38,7 @@ export function Byline({ author, groupId, caption, noun, onDelete, onEdit }: Byl
       >
         <Avatar name={author.display_name} of={author} />
         <View style={styles.words}>
-          <Text variant="strong" align="left" numberOfLines={1}>
+          <Text variant="strong" color={personColor(author.id)} align="left" numberOfLines={1}>
             {author.display_name}
           </Text>
           <Text variant="caption" color="muted" align="left">

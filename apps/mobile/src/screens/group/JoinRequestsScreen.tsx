@@ -122,7 +122,7 @@ function Answer({ groupId, request }: RequestRowProps) {
   ));
 }
 
-const useStyles = makeStyles(({ colors, line, size, space }) => ({
+const useStyles = makeStyles(({ colors, largeText, line, size, space, type }) => ({
   row: { paddingBottom: space.md, borderBottomWidth: line.hair, borderColor: colors.rule },
   person: {
     flexDirection: 'row',
@@ -132,11 +132,12 @@ const useStyles = makeStyles(({ colors, line, size, space }) => ({
   },
   fill: { flex: 1 },
   answer: {
-    minHeight: size.target,
+    // As high as its buttons, so that no row moves when they give way to the answer.
+    minHeight: Math.max(size.target, type.strong.lineHeight + 2 * (space.sm + line.hair)),
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
-    paddingLeft: space.lg + size.avatar.row + space.md,
+    paddingLeft: space.lg + (largeText ? 0 : size.avatar.row + space.md),
     paddingRight: space.lg,
   },
 }));

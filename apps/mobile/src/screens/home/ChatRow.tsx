@@ -32,8 +32,8 @@ export const ChatRow = memo(function ChatRow({
     >
       <Avatar name={name} of={group ?? peer} size="row" />
       <View style={styles.lines}>
-        <View style={styles.line}>
-          <Text variant="strong" align="left" numberOfLines={1} style={styles.fill}>
+        <View style={[styles.line, styles.heading]}>
+          <Text variant="strong" align="left" numberOfLines={1} style={styles.name}>
             {name}
           </Text>
           {marked ? (
@@ -103,7 +103,7 @@ function Preview({ who, text, unread }: { who?: string | false; text: string; un
   );
 }
 
-const useStyles = makeStyles(({ colors, fonts, line, size, space }) => ({
+const useStyles = makeStyles(({ colors, fonts, largeText, line, size, space }) => ({
   row: {
     minHeight: size.row,
     flexDirection: 'row',
@@ -116,6 +116,8 @@ const useStyles = makeStyles(({ colors, fonts, line, size, space }) => ({
   },
   lines: { flex: 1, gap: space.xxs },
   line: { minHeight: size.badge, flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  heading: { flexWrap: 'wrap', rowGap: 0 },
+  name: largeText ? { flexGrow: 1, flexShrink: 1 } : { flex: 1 },
   fill: { flex: 1 },
   sender: { maxWidth: '40%', fontFamily: fonts.medium },
 }));

@@ -96,10 +96,10 @@ function Ring({ caption, label, look, onPress, children }: RingProps) {
   );
 }
 
-const useStyles = makeStyles(({ colors, line, opacity, size: { avatar }, space }) => ({
+const useStyles = makeStyles(({ colors, line, opacity, size: { avatar }, space, textScale }) => ({
   row: { flexGrow: 0, borderBottomWidth: line.hair, borderColor: colors.rule },
   rings: { paddingHorizontal: space.sm, paddingVertical: space.xs },
-  story: { gap: space.xs, padding: space.sm },
+  story: { alignItems: 'center', gap: space.xs, padding: space.sm },
   ring: {
     width: avatar.tile,
     height: avatar.tile,
@@ -118,5 +118,5 @@ const useStyles = makeStyles(({ colors, line, opacity, size: { avatar }, space }
     borderRadius: avatar.tile,
     overflow: 'hidden',
   },
-  caption: { width: avatar.tile },
+  caption: { width: avatar.tile * textScale },
 }));

@@ -1,8 +1,6 @@
 import { RsvpAnswer, type Plan } from '@pgc/shared';
-import { View } from 'react-native';
-import { Avatar, Sheet, Text } from '../../components';
-import { usePeople } from '../../store';
-import { makeStyles } from '../../theme';
+import { Sheet } from '../../components';
+import { PeopleList } from '../../components/PeopleList';
 
 const answerNames: Record<RsvpAnswer, string> = { going: 'Going', maybe: 'Maybe', no: 'No' };
 
@@ -18,7 +16,7 @@ export function AnswersSheet({ plan, onClose }: { plan: Plan; onClose: () => voi
           .map((one) => one.user_id);
         return (
           userIds.length > 0 && (
-            <People key={answer} label={answerLabel(answer, userIds.length)} userIds={userIds} />
+            <PeopleList key={answer} label={answerLabel(answer, userIds.length)} userIds={userIds} />
           )
         );
       })}
@@ -26,30 +24,3 @@ export function AnswersSheet({ plan, onClose }: { plan: Plan; onClose: () => voi
   );
 }
 
-function People({ label, userIds }: { label: string; userIds: string[] }) {
-  const styles = useStyles();
-  const people = [...usePeople(userIds)].sort((a, b) =>
-    a.display_name.localeCompare(b.display_name),
-  );
-  return (
-    <View role="group" aria-label={label} style={styles.people}>
-      <Text variant="label" color="muted">
-        {label}
-      </Text>
-      {people.map((person) => (
-        <View key={person.id} style={styles.person}>
-          <Avatar name={person.display_name} of={person} />
-          <Text align="left" style={styles.name}>
-            {person.display_name}
-          </Text>
-        </View>
-      ))}
-    </View>
-  );
-}
-
-const useStyles = makeStyles(({ space }) => ({
-  people: { gap: space.sm, marginBottom: space.md },
-  person: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  name: { flex: 1 },
-}));

@@ -33,7 +33,7 @@ export function HitRow({ hit, showsChat }: { hit: Hit; showsChat: boolean }) {
     >
       <Avatar name={showsChat ? chatName : senderName} of={showsChat ? (group ?? peer) : sender} />
       <View style={styles.lines}>
-        <View style={styles.line}>
+        <View style={[styles.line, styles.heading]}>
           <Text variant="strong" align="left" numberOfLines={1} style={styles.shrinks}>
             {showsChat ? chatName : who}
           </Text>
@@ -97,7 +97,7 @@ function Line({ icon, children }: { icon: IconName | undefined; children: ReactN
   );
 }
 
-const useStyles = makeStyles(({ colors, fonts, line, space }) => ({
+const useStyles = makeStyles(({ colors, fonts, largeText, line, space }) => ({
   row: {
     flexDirection: 'row',
     gap: space.md,
@@ -108,6 +108,7 @@ const useStyles = makeStyles(({ colors, fonts, line, space }) => ({
   },
   lines: { flex: 1, gap: space.xs },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  heading: { flexWrap: largeText ? 'wrap' : 'nowrap', rowGap: 0 },
   shrinks: { flexShrink: 1 },
   sender: { flexShrink: 0, maxWidth: '35%', fontFamily: fonts.medium },
   time: { marginLeft: 'auto', flexShrink: 0 },

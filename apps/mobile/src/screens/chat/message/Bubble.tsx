@@ -1,6 +1,7 @@
-import { Pressable, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { Pressable } from 'react-native';
 import { referrerOf } from '../../../attachments/referrers';
-import { clockTime, LinkedText, Text, toastError, Touchable } from '../../../components';
+import { clockTime, toastError, Touchable } from '../../../components';
 import { hasCard, LinkCard } from '../../../components/media/LinkCard';
 import { onSecondaryClick } from '../../../native/desktop-input';
 import { shownFilesOf } from '../../../outbox/job';
@@ -10,6 +11,7 @@ import { QuoteText } from '../QuoteText';
 import { useChat } from '../chat-context';
 import { isStored, type ChatItem } from '../timeline/rows';
 import { BubbleFiles } from './BubbleFiles';
+import { BubbleText } from './BubbleText';
 import { ForwardedMark } from './ForwardedMark';
 import { useUnsentEdit, withEdit } from './use-unsent-edit';
 
@@ -28,10 +30,12 @@ function contentOf(item: ChatItem) {
 interface BubbleProps {
   item: ChatItem;
   own: boolean;
+  heading: ReactNode;
   onMenu: () => void;
+  onReadMore: () => void;
 }
 
-export function Bubble({ item: unedited, own, onMenu }: BubbleProps) {
+export function Bubble({ item: unedited, own, heading, onMenu, onReadMore }: BubbleProps) {
   const styles = useStyles();
   const { outbox } = useAccount();
   const { conversationId, jumpTo } = useChat();
@@ -41,6 +45,13 @@ export function Bubble({ item: unedited, own, onMenu }: BubbleProps) {
   const { body, quote } = item;
   const referrer = isStored(item) ? referrerOf.message(item) : referrerOf.draft(conversationId);
   const card = link && hasCard(link) && link;
+  const endsInPhoto =
+    body === '' && !card && files.length > 0 && files.every(({ kind }) => kind === 'photo');
+  const time = [
+    clockTime(item.created_at),
+    isStored(item) && item.edited_at && 'edited',
+    own && !deleted && stateNames[(job ?? edit)?.state ?? 'sent'],
+  ].filter(Boolean).join(' · ');
   const retry = () => void (job && outbox.retry(job).catch(toastError));
 
   return (
@@ -56,6 +67,7 @@ export function Bubble({ item: unedited, own, onMenu }: BubbleProps) {
         (card || files.length > 0) && styles.wide,
       ]}
     >
+      {heading}
       {item.forwarded && <ForwardedMark />}
       {quote && (
         <Touchable onPress={() => jumpTo(quote.seq)} onLongPress={onMenu}>
@@ -63,26 +75,18 @@ export function Bubble({ item: unedited, own, onMenu }: BubbleProps) {
         </Touchable>
       )}
       {files.length > 0 && (
-        <BubbleFiles files={files} referrer={referrer} job={job} onMenu={onMenu} />
+        <BubbleFiles files={files} referrer={referrer} job={job} time={endsInPhoto ? time : undefined} onMenu={onMenu} />
       )}
       {card && <LinkCard link={card} referrer={referrer} onLongPress={onMenu} />}
-      <View style={styles.words}>
-        {deleted && <Text color="muted">Message deleted</Text>}
-        {body !== '' && <LinkedText body={body} mentionIds={mentionIds} onLongPress={onMenu} />}
-        <Text variant="micro" color="muted" align="right">
-          {clockTime(item.created_at)}
-          {isStored(item) && item.edited_at && ' · edited'}
-          {own && !deleted && ` · ${stateNames[(job ?? edit)?.state ?? 'sent']}`}
-        </Text>
-      </View>
+      {!endsInPhoto && <BubbleText body={body} mentionIds={mentionIds} deleted={deleted} time={time} onMenu={onMenu} onReadMore={onReadMore} />}
     </Pressable>
   );
 }
 
-const useStyles = makeStyles(({ chat, colors, radius, space }) => ({
+const useStyles = makeStyles(({ chat, colors, largeText, radius, space, textScale }) => ({
   bubble: {
     flexShrink: 1,
-    maxWidth: `${100 * chat.bubbleShare}%`,
+    maxWidth: largeText ? '100%' : `${100 * chat.bubbleShare}%`,
     gap: space.xxs,
     padding: space.xs,
     borderRadius: radius.card,
@@ -91,6 +95,5 @@ const useStyles = makeStyles(({ chat, colors, radius, space }) => ({
   },
   own: { borderBottomRightRadius: radius.none },
   other: { borderBottomLeftRadius: radius.none },
-  wide: { width: chat.mediaWidth },
-  words: { gap: space.xxs, paddingHorizontal: space.sm, paddingVertical: space.xs },
+  wide: { width: chat.mediaWidth * textScale },
 }));

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import type { Referrer } from '../../../attachments/referrers';
+import { Text } from '../../../components';
 import { DocumentCard } from '../../../components/media/DocumentCard';
 import { PhotoGrid } from '../../../components/media/PhotoGrid';
 import { isUploaded, type ShownFile } from '../../../components/media/Thumbnail';
@@ -13,10 +14,12 @@ interface BubbleFilesProps {
   referrer: Referrer;
   /** Null once the server has the message. */
   job: MessageJob | null;
+  /** Drawn on the last photo. */
+  time?: string;
   onMenu: () => void;
 }
 
-export function BubbleFiles({ files, referrer, job, onMenu }: BubbleFilesProps) {
+export function BubbleFiles({ files, referrer, job, time, onMenu }: BubbleFilesProps) {
   const styles = useStyles();
   const { openPhoto } = useChat();
   const photos = files.filter(({ kind }) => kind === 'photo');
@@ -27,12 +30,15 @@ export function BubbleFiles({ files, referrer, job, onMenu }: BubbleFilesProps) 
   }
   return (
     <>
+{photos.length > 0 && <View>
       <PhotoGrid
         photos={photos}
         referrer={referrer}
         onPress={(index) => open(photos[index])}
         onLongPress={onMenu}
       />
+{time && <View style={styles.time}><Text variant="micro" color="onPhoto">{time}</Text></View>}
+</View>}
       {documents.map((file) => (
         <DocumentCard
           key={file.id}
@@ -51,4 +57,17 @@ export function BubbleFiles({ files, referrer, job, onMenu }: BubbleFilesProps) 
   );
 }
 
-const useStyles = makeStyles(({ space }) => ({ progress: { paddingLeft: space.sm } }));
+const useStyles = makeStyles(({ colors, radius, space }) => ({
+  time: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    margin: space.xs,
+    paddingHorizontal: space.xs,
+    paddingVertical: space.xxs,
+    borderRadius: radius.card,
+    backgroundColor: colors.photoScrim,
+    pointerEvents: 'none',
+  },
+  progress: { paddingLeft: space.sm },
+}));

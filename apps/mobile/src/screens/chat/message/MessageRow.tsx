@@ -1,13 +1,15 @@
-import { memo, useState } from 'react';
+import { memo } from 'react';
 import { View } from 'react-native';
-import { Avatar, FoldedIfBlocked, Icon, Text, Touchable } from '../../../components';
-import { useAccount, usePerson } from '../../../store';
+import { FoldedIfBlocked } from '../../../components';
+import { useAccount } from '../../../store';
 import { makeStyles, ThemeProvider, useTheme } from '../../../theme';
 import { useChat } from '../chat-context';
 import { DayDivider, Divider } from '../timeline/Divider';
 import { isStored, type ChatRow } from '../timeline/rows';
 import { Bubble } from './Bubble';
+import { MenuButton } from './MenuButton';
 import { Reactions } from './Reactions';
+import { SenderName, SenderPicture } from './Sender';
 import { EditFailure, UnsentActions } from './UnsentActions';
 
 interface MessageRowProps {
@@ -18,10 +20,12 @@ interface MessageRowProps {
 export const MessageRow = memo(function MessageRow({ row, highlighted }: MessageRowProps) {
   const styles = useStyles();
   const { scheme } = useTheme();
-  const { groupId, openMenu } = useChat();
+  const { groupId, openSheet } = useChat();
   const { item, senderId, startsRun } = row;
   const own = senderId === useAccount().userId;
-  const onMenu = () => openMenu(row.key);
+  const hasGutter = groupId !== undefined && !own;
+  const showsSender = hasGutter && startsRun;
+  const onMenu = () => openSheet('menu', row.key);
 
   return (
     <>
@@ -30,65 +34,28 @@ export const MessageRow = memo(function MessageRow({ row, highlighted }: Message
       <FoldedIfBlocked authorId={senderId}>
         <View
           role="article"
-          style={[styles.row, startsRun && styles.runStart, highlighted && styles.highlighted]}
+          style={[styles.row, hasGutter && styles.withGutter, startsRun && styles.runStart, highlighted && styles.highlighted]}
         >
-          {startsRun && groupId && !own && <Sender id={senderId} />}
+          {showsSender && <SenderPicture id={senderId} />}
           <View style={own ? styles.ownLine : styles.line}>
             <ThemeProvider scheme={own ? 'amber' : scheme}>
-              <Bubble item={item} own={own} onMenu={onMenu} />
+              <Bubble item={item} own={own} heading={showsSender && <SenderName id={senderId} onLongPress={onMenu} />} onMenu={onMenu} onReadMore={() => openSheet('wholeMessage', row.key)} />
             </ThemeProvider>
             <MenuButton onPress={onMenu} />
           </View>
           {own && isStored(item) && <EditFailure message={item} />}
-          {isStored(item) ? <Reactions message={item} own={own} /> : <UnsentActions job={item} />}
+          {isStored(item) ? <Reactions message={item} own={own} onHold={() => openSheet('reactions', row.key)} /> : <UnsentActions job={item} />}
         </View>
       </FoldedIfBlocked>
     </>
   );
 });
 
-function Sender({ id }: { id: string }) {
-  const styles = useStyles();
-  const person = usePerson(id);
-  const name = person?.display_name ?? '';
-  return (
-    <View style={styles.sender}>
-      <Avatar name={name} of={person} size="tiny" />
-      <Text variant="caption" color="muted" numberOfLines={1} style={styles.name}>
-        {name}
-      </Text>
-    </View>
-  );
-}
-
-/** What a long press does, for a mouse, a keyboard and a screen reader. */
-function MenuButton({ onPress }: { onPress: () => void }) {
-  const styles = useStyles();
-  const [shown, setShown] = useState(false);
-  const show = () => setShown(true);
-  const hide = () => setShown(false);
-  return (
-    <Touchable
-      label="Message options"
-      onPress={onPress}
-      onHoverIn={show}
-      onFocus={show}
-      onHoverOut={hide}
-      onBlur={hide}
-      style={styles.menuButton}
-    >
-      {shown && <Icon name="more" color="muted" />}
-    </Touchable>
-  );
-}
-
-const useStyles = makeStyles(({ colors, fonts, space }) => ({
-  row: { paddingHorizontal: space.md, paddingBottom: space.xs },
-  runStart: { paddingTop: space.sm },
+const useStyles = makeStyles(({ colors, size, space }) => ({
+  row: { paddingLeft: space.md, paddingRight: space.md, paddingBottom: space.xxs },
+  withGutter: { paddingLeft: size.target, paddingRight: 0 },
+  runStart: { paddingTop: space.xs },
   highlighted: { backgroundColor: colors.pressed },
   line: { flexDirection: 'row' },
   ownLine: { flexDirection: 'row-reverse' },
-  sender: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingBottom: space.xs },
-  name: { flexShrink: 1, fontFamily: fonts.medium },
-  menuButton: { alignItems: 'center', justifyContent: 'center' },
 }));

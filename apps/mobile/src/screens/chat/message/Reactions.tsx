@@ -1,11 +1,18 @@
 import type { Message } from '@pgc/shared';
 import { View } from 'react-native';
 import { Text, toastError, Touchable } from '../../../components';
+import { onSecondaryClick } from '../../../native/desktop-input';
 import { useAccount, useWithChoices } from '../../../store';
 import { toggledReaction } from '../../../sync/choice';
 import { makeStyles } from '../../../theme';
 
-export function Reactions({ message: stored, own }: { message: Message; own: boolean }) {
+interface ReactionsProps {
+  message: Message;
+  own: boolean;
+  onHold: () => void;
+}
+
+export function Reactions({ message: stored, own, onHold }: ReactionsProps) {
   const styles = useStyles();
   const { choices, userId } = useAccount();
   const message = useWithChoices(stored);
@@ -22,10 +29,12 @@ export function Reactions({ message: stored, own }: { message: Message; own: boo
             onPress={() =>
               void choices.choose(toggledReaction(message, emoji, userId)).catch(toastError)
             }
+            onLongPress={onHold}
+            {...onSecondaryClick(onHold)}
             style={styles.target}
           >
             <View style={[styles.chip, mine && styles.mine]}>
-              <Text variant="caption">{`${emoji} ${userIds.length}`}</Text>
+              <Text variant="caption" selectable={false}>{`${emoji} ${userIds.length}`}</Text>
             </View>
           </Touchable>
         );
@@ -38,7 +47,7 @@ const useStyles = makeStyles(({ chat, colors, line, radius, space }) => ({
   // The targets are taller than the chips, so the line gives their spare height back.
   line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xs, marginVertical: -space.xs },
   ownLine: { justifyContent: 'flex-end' },
-  target: { justifyContent: 'center' },
+  target: { justifyContent: 'center', paddingVertical: space.sm },
   chip: {
     minHeight: chat.reactionChip,
     alignItems: 'center',

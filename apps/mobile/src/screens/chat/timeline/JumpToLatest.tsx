@@ -16,7 +16,7 @@ export function JumpToLatest({ onPress }: { onPress: () => void }) {
       <Icon name="down" />
       {unread > 0 && (
         <View style={styles.count}>
-          <Badge count={unread} />
+          <Badge count={unread} onIcon />
         </View>
       )}
     </Touchable>

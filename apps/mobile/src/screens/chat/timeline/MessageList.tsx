@@ -7,9 +7,11 @@ import { useAccount, useInForeground, useMe, useTimeline, type Timeline } from '
 import { isUnread } from '../../../sync/chat';
 import { continuesFrom } from '../../../sync/message-window';
 import { makeStyles } from '../../../theme';
-import { ChatContext, type ChatActions } from '../chat-context';
+import { ChatContext, type ChatActions, type SheetKind } from '../chat-context';
 import { MessageRow } from '../message/MessageRow';
 import { MessageSheet } from '../message/MessageSheet';
+import { ReactionsSheet } from '../message/ReactionsSheet';
+import { WholeMessageSheet } from '../message/WholeMessageSheet';
 import { JumpToLatest } from './JumpToLatest';
 import { PagingStatus } from './PagingStatus';
 import { leastHeightOf } from './least-height';
@@ -17,6 +19,8 @@ import { isStored, toRows, type ChatRow } from './rows';
 import { useChatViewer } from './use-chat-viewer';
 import { usePosition, type JumpRequest } from './use-position';
 import { useReading } from './use-reading';
+
+const sheets = { menu: MessageSheet, reactions: ReactionsSheet, wholeMessage: WholeMessageSheet };
 
 type MessageListProps = JumpRequest & Pick<ChatActions, 'conversationId' | 'groupId'>;
 
@@ -43,7 +47,7 @@ function Messages({
   const listKey = `${position.turn} ${lacksUnread} ${timeline.status === 'ready'}`;
   const sawUpTo = useReading(conversationId, looking, listKey);
   const openPhoto = useChatViewer(messages, groupId);
-  const [menuKey, setMenuKey] = useState<string>();
+  const [sheet, setSheet] = useState<{ kind: SheetKind; rowKey: string }>();
   const isAway = hasNewer || lacksUnread || position.isAway;
   const [failedKey, setFailedKey] = useState<string>();
   const hasFailed = failedKey === listKey;
@@ -62,14 +66,15 @@ function Messages({
     () => toRows([...messages, ...unsent], me.id, firstUnread).slice(holdsBackOldest ? 1 : 0),
     [messages, unsent, me.id, firstUnread, holdsBackOldest],
   );
-  const menuRow = menuKey && rows.find(({ key }) => key === menuKey);
+  const sheetRow = sheet && rows.find(({ key }) => key === sheet.rowKey);
+  const OpenSheet = sheet && sheets[sheet.kind];
 
   const actions = useMemo(() => {
-    function openMenu(key: string) {
+    function openSheet(kind: SheetKind, rowKey: string) {
       Keyboard.dismiss();
-      setMenuKey(key);
+      setSheet({ kind, rowKey });
     }
-    return { conversationId, groupId, jumpTo, openPhoto, openMenu };
+    return { conversationId, groupId, jumpTo, openPhoto, openSheet };
   }, [conversationId, groupId, jumpTo, openPhoto]);
   const renderRow = useCallback(
     (row: ChatRow) => <MessageRow row={row} highlighted={row.item.seq === highlighted} />,
@@ -112,8 +117,8 @@ function Messages({
         <PagingStatus timeline={timeline} />
         {isAway && <JumpToLatest onPress={jumpToLatest} />}
       </View>
-      {menuRow && (
-        <MessageSheet item={menuRow.item} groupId={groupId} onClose={() => setMenuKey(undefined)} />
+      {OpenSheet && sheetRow && (
+        <OpenSheet item={sheetRow.item} groupId={groupId} onClose={() => setSheet(undefined)} />
       )}
     </ChatContext>
   );
