@@ -1,10 +1,10 @@
 import notifee from '@notifee/react-native';
 import Clipboard from '@react-native-clipboard/clipboard';
 import DateTimePicker from '@react-native-community/datetimepicker';
-import { act, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
-import { Linking, NativeModules, Platform } from 'react-native';
+import { Dimensions, Linking, NativeModules, Platform } from 'react-native';
 import { willPickDocument, willPickPhoto } from '../test/phone/person';
 import {
   fillIn,
@@ -111,12 +111,19 @@ test('a link, a photo and a PDF are sent, opened, answered and found again', asy
   await longPress(/· sent/);
   await press('React with 👍');
   await find('👍 1, with yours');
-  await pressInTurn('Message options', /Copy link/);
+  await fireEvent(await find('Message options'), 'accessibilityTap');
+  await press(/Copy link/);
   expect(Clipboard.setString).toHaveBeenLastCalledWith(link);
   await press('Shared');
   await press('Files', 'radio');
   await press('Show in chat');
   await find('Attach');
+
+  const setFontScale = (fontScale) => Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } });
+  setFontScale(1.5);
+  await until(() => expect(screen.getByLabelText('Message')).toHaveStyle({ fontSize: 24 }));
+  expect(screen.getByLabelText('Message').props.allowFontScaling).toBe(false);
+  setFontScale(1);
 });
 
 test('after 300 messages arrive behind another tab, the chat shows the first of them', async () => {

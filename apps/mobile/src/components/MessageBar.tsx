@@ -26,8 +26,8 @@ export function MessageBar({
   ...input
 }: MessageBarProps) {
   const styles = useStyles();
-  const { colors, scheme } = useTheme();
-  useLayoutEffect(() => fitToText(fieldRef.current), [fieldRef, input.value]);
+  const { colors, scheme, textScale } = useTheme();
+  useLayoutEffect(() => fitToText(fieldRef.current), [fieldRef, input.value, textScale]);
   return (
     <View style={styles.bar}>
       {children}
@@ -35,6 +35,7 @@ export function MessageBar({
         {...input}
         ref={fieldRef}
         multiline
+        allowFontScaling={false}
         aria-label={label}
         placeholderTextColor={colors.muted}
         selectionColor={colors.accent}
@@ -68,11 +69,11 @@ const useStyles = makeStyles(({ chat, colors, line, size, space, type }) => ({
     borderColor: colors.rule,
   },
   field: {
-    ...type.body,
+    ...type.messageInput,
     flex: 1,
     minWidth: 0,
     minHeight: size.target,
-    maxHeight: chat.composerMaxHeight,
+    maxHeight: Math.max(chat.composerMaxHeight, 3 * type.messageInput.lineHeight + 2 * space.md),
     paddingHorizontal: space.sm,
     paddingTop: space.md,
     paddingBottom: space.md,

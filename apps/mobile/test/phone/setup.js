@@ -1,8 +1,10 @@
-const { AppState, Linking, NativeModules, Platform, View } = require('react-native');
+const { AppState, Dimensions, Linking, NativeModules, Platform, View } = require('react-native');
 
 Object.assign(NativeModules, require('./native-modules')(Platform.OS));
 Object.assign(globalThis, require('./network'));
 AppState.currentState = 'active';
+// The preset's phone has its text size doubled.
+Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } });
 Object.defineProperty(Platform, 'Version', {
   value: Platform.select({ ios: '18.0', android: 35 }),
 });

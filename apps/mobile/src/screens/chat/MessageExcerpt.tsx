@@ -4,7 +4,7 @@ import { referrerOf } from '../../attachments/referrers';
 import { isolate, Text } from '../../components';
 import { RemoteThumbnail } from '../../components/media/RemoteThumbnail';
 import { useMe, usePerson } from '../../store';
-import { makeStyles } from '../../theme';
+import { makeStyles, personColor } from '../../theme';
 
 function wordsOf({ deleted, excerpt, photo, attachment_kind: kind }: Quote): string {
   if (deleted) return 'Message deleted';
@@ -30,7 +30,7 @@ export function MessageExcerpt({ conversationId, quote, detail }: MessageExcerpt
       <View style={styles.words}>
         <Text
           variant="caption"
-          color="accentText"
+          color={personColor(quote.sender_id)}
           align="left"
           numberOfLines={1}
           style={styles.name}

@@ -4,7 +4,7 @@ import { ScrollView, type TextInput } from 'react-native';
 import { IconButton, MessageBar, Notice } from '../../../components';
 import { useSheetIsOpen } from '../../../components/Sheet';
 import { useAccount, useDraft, useOverallProgress } from '../../../store';
-import { makeStyles } from '../../../theme';
+import { makeStyles, useTheme } from '../../../theme';
 import { MessageExcerpt } from '../MessageExcerpt';
 import { DraftFiles } from './DraftFiles';
 import { DraftPreview } from './DraftPreview';
@@ -22,6 +22,7 @@ export function Composer({
   groupId?: string;
 }) {
   const styles = useStyles();
+  const { largeText } = useTheme();
   const { drafts } = useAccount();
   const draft = useDraft(conversationId);
   const { text, files, reply, update } = draft;
@@ -76,12 +77,12 @@ export function Composer({
         onSend={send}
       >
         <IconButton icon="paperclip" label="Attach" color="muted" onPress={attaching.choose} />
-        <IconButton
+{!largeText && <IconButton
           icon="camera"
           label="Take a photo"
           color="muted"
           onPress={attaching.openCamera}
-        />
+        />}
       </MessageBar>
       {attaching.sheet}
     </>
