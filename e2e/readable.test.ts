@@ -2,7 +2,20 @@ import { expect, test } from 'vitest';
 import { countTo, newChat } from '../apps/api/test/chatting';
 import { palettes, personColor } from '../apps/mobile/src/theme/colors';
 import {
-  appForTests, button, chatPath, choose, field, isInView, message, messages, press, screenshot, see, settled, sheet, text,
+  appForTests,
+  button,
+  chatPath,
+  choose,
+  field,
+  isInView,
+  message,
+  messages,
+  press,
+  screenshot,
+  see,
+  settled,
+  sheet,
+  text,
 } from './support';
 import { drawLandscape } from './support/lived-in';
 import { browserFont, textFaults } from './support/text';

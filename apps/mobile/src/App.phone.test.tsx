@@ -119,7 +119,8 @@ test('a link, a photo and a PDF are sent, opened, answered and found again', asy
   await press('Show in chat');
   await find('Attach');
 
-  const setFontScale = (fontScale) => Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } });
+  const setFontScale = (fontScale) =>
+    Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } });
   setFontScale(1.5);
   await until(() => expect(screen.getByLabelText('Message')).toHaveStyle({ fontSize: 24 }));
   expect(screen.getByLabelText('Message').props.allowFontScaling).toBe(false);

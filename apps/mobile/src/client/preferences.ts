@@ -12,6 +12,8 @@ const Preferences = z.object({
   linkPreviews: z.boolean().catch(true),
   stayConnected: z.boolean().catch(false),
   theme: z.enum(['system', 'light', 'dark']).catch('system'),
+  /** Null follows the system. */
+  textScale: z.number().nullable().catch(null),
 });
 type PreferenceChanges = Partial<Omit<z.infer<typeof Preferences>, 'version'>>;
 

@@ -32,7 +32,7 @@ export function ActionScreen({ title, actions, scrollRef, bodyRef, children }: A
         <View ref={bodyRef} collapsable={false} style={styles.body}>
           {children}
         </View>
-{largeText && foot}
+        {largeText && foot}
       </ScrollView>
       {!largeText && foot}
     </Screen>

@@ -27,11 +27,22 @@ export function AppBar({ title, subtitle, home, avatar, titleAction, children }:
     <>
       {!largeText && avatar}
       <View style={styles.words}>
-        <Text role={title ? 'heading' : undefined} variant="barTitle" align="left" numberOfLines={largeText ? 2 : 1} fixedLines>
+        <Text
+          role={title ? 'heading' : undefined}
+          variant="barTitle"
+          align="left"
+          numberOfLines={largeText ? 2 : 1}
+          fixedLines
+        >
           {title}
         </Text>
         {subtitle ? (
-          <Text variant={largeText ? 'barLabel' : 'label'} color="muted" align="left" numberOfLines={1}>
+          <Text
+            variant={largeText ? 'barLabel' : 'label'}
+            color="muted"
+            align="left"
+            numberOfLines={1}
+          >
             {subtitle}
           </Text>
         ) : null}

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import { makeStyles, useTheme } from '../theme';
 import { Heading } from './Heading';
 import { Icon } from './Icon';
-import type { IconName } from './icon-paths';
 import { Text } from './Text';
+import type { IconName } from './icon-paths';
 
 interface EmptyStateProps {
   icon: IconName;
@@ -19,9 +19,11 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps) 
   const { largeText } = useTheme();
   return (
     <View style={styles.state}>
-{!largeText && <View style={styles.tile}>
-        <Icon name={icon} color="accentText" size="large" />
-      </View>}
+      {!largeText && (
+        <View style={styles.tile}>
+          <Icon name={icon} color="accentText" size="large" />
+        </View>
+      )}
       <View style={styles.block}>
         <Heading align="center">{title}</Heading>
         <Text color="muted" align="center">

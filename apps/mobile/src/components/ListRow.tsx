@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { makeStyles } from '../theme';
 import { Icon } from './Icon';
-import type { IconName } from './icon-paths';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
+import type { IconName } from './icon-paths';
 
 interface ListRowProps extends Omit<TouchableProps, 'children' | 'style'> {
   title: string;
@@ -65,7 +65,13 @@ export function ListRow({
 
 const useStyles = makeStyles(({ colors, fonts, line, size, space, textScale }) => ({
   // Buttons that would squeeze the words go below them.
-  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', borderBottomWidth: line.hair, borderColor: colors.rule },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    borderBottomWidth: line.hair,
+    borderColor: colors.rule,
+  },
   main: {
     flexGrow: 1,
     flexShrink: 1,
@@ -79,5 +85,11 @@ const useStyles = makeStyles(({ colors, fonts, line, size, space, textScale }) =
   },
   words: { flex: 1, gap: space.xxs },
   title: { fontFamily: fonts.medium },
-  actions: { flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingVertical: space.xs, paddingRight: space.sm },
+  actions: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingVertical: space.xs,
+    paddingRight: space.sm,
+  },
 }));

@@ -12,9 +12,7 @@ export function PeopleList({ label, userIds }: { label: string; userIds: string[
   );
   return (
     <View role="group" aria-label={label} style={styles.people}>
-      <Text variant="title">
-        {label}
-      </Text>
+      <Text variant="title">{label}</Text>
       {people.map((person) => (
         <View key={person.id} style={styles.person}>
           <Avatar name={person.display_name} of={person} />

@@ -1,12 +1,12 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { View } from 'react-native';
+import { useKeyboardShown } from '../native/use-keyboard-shown';
 import { makeStyles } from '../theme';
 import { Badge } from './Badge';
 import { Icon } from './Icon';
-import type { IconName } from './icon-paths';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import { useKeyboardShown } from '../native/use-keyboard-shown';
+import type { IconName } from './icon-paths';
 
 interface TabBarProps extends BottomTabBarProps {
   icons: Record<string, IconName>;
@@ -36,11 +36,7 @@ export function TabBar({ state, descriptors, navigation, icons, unread }: TabBar
           >
             {selected && <View style={styles.marker} />}
             {icon && <Icon name={icon} color={selected ? 'accentText' : 'muted'} />}
-            <Text
-              variant="barLabel"
-              color={selected ? 'text' : 'muted'}
-              numberOfLines={1}
-            >
+            <Text variant="barLabel" color={selected ? 'text' : 'muted'} numberOfLines={1}>
               {title}
             </Text>
             <View style={styles.count}>

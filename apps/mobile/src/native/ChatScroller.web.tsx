@@ -37,7 +37,10 @@ export function ChatScroller<Row extends { key: string }>({
   const { width, height } = useWindowDimensions();
   const theme = useTheme();
   const listWidth = Math.min(width, theme.size.column);
-  const plan = planRuns(rows, (row) => props.leastHeightOf(row, listWidth, theme) / (height * LIST_SHARE));
+  const plan = planRuns(
+    rows,
+    (row) => props.leastHeightOf(row, listWidth, theme) / (height * LIST_SHARE),
+  );
   const [run, setRun] = useState(() => plan.opening(props.startIndex));
   const [from, to] = plan.boundsOf(run);
 

@@ -70,7 +70,10 @@ export function DateTimeInput(props: DateTimeInputProps) {
         onPress={press}
         style={styles.target}
       >
-        <Text allowFontScaling={false} style={[props.textStyle, !value && { color: props.placeholderColor }]}>
+        <Text
+          allowFontScaling={false}
+          style={[props.textStyle, !value && { color: props.placeholderColor }]}
+        >
           {shownValue}
         </Text>
       </Pressable>

@@ -43,7 +43,12 @@ export function DocumentFacts({ file, thumbnail, status }: DocumentFactsProps) {
 }
 
 const useStyles = makeStyles(({ colors, largeText, size, space }) => ({
-  facts: { padding: space.sm, ...(largeText ? { gap: space.xs } : { flexDirection: 'row', alignItems: 'center', gap: space.md }) },
+  facts: {
+    padding: space.sm,
+    ...(largeText
+      ? { gap: space.xs }
+      : { flexDirection: 'row', alignItems: 'center', gap: space.md }),
+  },
   type: {
     width: size.target,
     minHeight: size.target,

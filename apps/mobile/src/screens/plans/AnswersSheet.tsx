@@ -16,11 +16,14 @@ export function AnswersSheet({ plan, onClose }: { plan: Plan; onClose: () => voi
           .map((one) => one.user_id);
         return (
           userIds.length > 0 && (
-            <PeopleList key={answer} label={answerLabel(answer, userIds.length)} userIds={userIds} />
+            <PeopleList
+              key={answer}
+              label={answerLabel(answer, userIds.length)}
+              userIds={userIds}
+            />
           )
         );
       })}
     </Sheet>
   );
 }
-

@@ -25,6 +25,11 @@ const themes = [
   { value: 'dark', label: 'Dark' },
 ] as const;
 
+const textScales = [
+  { value: null, label: 'System' },
+  ...[1, 1.25, 1.5, 2].map((value) => ({ value, label: `${value * 100}%` })),
+];
+
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
   const styles = useStyles();
   const preferences = usePreferences();
@@ -49,6 +54,16 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
             options={themes}
             value={preferences.theme}
             onChange={(theme) => preferences.update({ theme })}
+          />
+        </View>
+
+        <SectionLabel>Text size</SectionLabel>
+        <View style={styles.inset}>
+          <Segments
+            label="Text size"
+            options={textScales}
+            value={preferences.textScale}
+            onChange={(textScale) => preferences.update({ textScale })}
           />
         </View>
 

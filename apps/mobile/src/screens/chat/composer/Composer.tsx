@@ -77,12 +77,14 @@ export function Composer({
         onSend={send}
       >
         <IconButton icon="paperclip" label="Attach" color="muted" onPress={attaching.choose} />
-{!largeText && <IconButton
-          icon="camera"
-          label="Take a photo"
-          color="muted"
-          onPress={attaching.openCamera}
-        />}
+        {!largeText && (
+          <IconButton
+            icon="camera"
+            label="Take a photo"
+            color="muted"
+            onPress={attaching.openCamera}
+          />
+        )}
       </MessageBar>
       {attaching.sheet}
     </>

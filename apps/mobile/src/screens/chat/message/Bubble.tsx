@@ -51,7 +51,9 @@ export function Bubble({ item: unedited, own, heading, onMenu, onReadMore }: Bub
     clockTime(item.created_at),
     isStored(item) && item.edited_at && 'edited',
     own && !deleted && stateNames[(job ?? edit)?.state ?? 'sent'],
-  ].filter(Boolean).join(' · ');
+  ]
+    .filter(Boolean)
+    .join(' · ');
   const retry = () => void (job && outbox.retry(job).catch(toastError));
 
   return (
@@ -75,10 +77,25 @@ export function Bubble({ item: unedited, own, heading, onMenu, onReadMore }: Bub
         </Touchable>
       )}
       {files.length > 0 && (
-        <BubbleFiles files={files} referrer={referrer} job={job} time={endsInPhoto ? time : undefined} onMenu={onMenu} />
+        <BubbleFiles
+          files={files}
+          referrer={referrer}
+          job={job}
+          time={endsInPhoto ? time : undefined}
+          onMenu={onMenu}
+        />
       )}
       {card && <LinkCard link={card} referrer={referrer} onLongPress={onMenu} />}
-      {!endsInPhoto && <BubbleText body={body} mentionIds={mentionIds} deleted={deleted} time={time} onMenu={onMenu} onReadMore={onReadMore} />}
+      {!endsInPhoto && (
+        <BubbleText
+          body={body}
+          mentionIds={mentionIds}
+          deleted={deleted}
+          time={time}
+          onMenu={onMenu}
+          onReadMore={onReadMore}
+        />
+      )}
     </Pressable>
   );
 }

@@ -30,15 +30,23 @@ export function BubbleFiles({ files, referrer, job, time, onMenu }: BubbleFilesP
   }
   return (
     <>
-{photos.length > 0 && <View>
-      <PhotoGrid
-        photos={photos}
-        referrer={referrer}
-        onPress={(index) => open(photos[index])}
-        onLongPress={onMenu}
-      />
-{time && <View style={styles.time}><Text variant="micro" color="onPhoto">{time}</Text></View>}
-</View>}
+      {photos.length > 0 && (
+        <View>
+          <PhotoGrid
+            photos={photos}
+            referrer={referrer}
+            onPress={(index) => open(photos[index])}
+            onLongPress={onMenu}
+          />
+          {time && (
+            <View style={styles.time}>
+              <Text variant="micro" color="onPhoto">
+                {time}
+              </Text>
+            </View>
+          )}
+        </View>
+      )}
       {documents.map((file) => (
         <DocumentCard
           key={file.id}

@@ -49,7 +49,12 @@ export function BubbleText({ body, mentionIds, deleted, time, ...props }: Bubble
       <View style={styles.words}>{words}</View>
       <BesideTime time={time}>
         {shown !== body && (
-          <Touchable feedback="fade" onPress={props.onReadMore} onLongPress={props.onMenu} style={styles.readMore}>
+          <Touchable
+            feedback="fade"
+            onPress={props.onReadMore}
+            onLongPress={props.onMenu}
+            style={styles.readMore}
+          >
             <Text variant="strong" color="accentText">
               Read more
             </Text>

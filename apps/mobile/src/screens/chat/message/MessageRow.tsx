@@ -34,17 +34,32 @@ export const MessageRow = memo(function MessageRow({ row, highlighted }: Message
       <FoldedIfBlocked authorId={senderId}>
         <View
           role="article"
-          style={[styles.row, hasGutter && styles.withGutter, startsRun && styles.runStart, highlighted && styles.highlighted]}
+          style={[
+            styles.row,
+            hasGutter && styles.withGutter,
+            startsRun && styles.runStart,
+            highlighted && styles.highlighted,
+          ]}
         >
           {showsSender && <SenderPicture id={senderId} />}
           <View style={own ? styles.ownLine : styles.line}>
             <ThemeProvider scheme={own ? 'amber' : scheme}>
-              <Bubble item={item} own={own} heading={showsSender && <SenderName id={senderId} onLongPress={onMenu} />} onMenu={onMenu} onReadMore={() => openSheet('wholeMessage', row.key)} />
+              <Bubble
+                item={item}
+                own={own}
+                heading={showsSender && <SenderName id={senderId} onLongPress={onMenu} />}
+                onMenu={onMenu}
+                onReadMore={() => openSheet('wholeMessage', row.key)}
+              />
             </ThemeProvider>
             <MenuButton onPress={onMenu} />
           </View>
           {own && isStored(item) && <EditFailure message={item} />}
-          {isStored(item) ? <Reactions message={item} own={own} onHold={() => openSheet('reactions', row.key)} /> : <UnsentActions job={item} />}
+          {isStored(item) ? (
+            <Reactions message={item} own={own} onHold={() => openSheet('reactions', row.key)} />
+          ) : (
+            <UnsentActions job={item} />
+          )}
         </View>
       </FoldedIfBlocked>
     </>

@@ -15,7 +15,12 @@ export function SenderPicture({ id }: { id: string }) {
   const styles = useStyles();
   const { person, name, openProfile } = useSender(id);
   return (
-    <Touchable label={`Profile of ${name}`} feedback="fade" onPress={openProfile} style={styles.picture}>
+    <Touchable
+      label={`Profile of ${name}`}
+      feedback="fade"
+      onPress={openProfile}
+      style={styles.picture}
+    >
       <Avatar name={name} of={person} size="small" />
     </Touchable>
   );
@@ -25,14 +30,27 @@ export function SenderName({ id, onLongPress }: { id: string; onLongPress: () =>
   const styles = useStyles();
   const { name, openProfile } = useSender(id);
   return (
-    <Text variant="caption" color={personColor(id)} numberOfLines={1} onPress={openProfile} onLongPress={onLongPress} style={styles.name}>
+    <Text
+      variant="caption"
+      color={personColor(id)}
+      numberOfLines={1}
+      onPress={openProfile}
+      onLongPress={onLongPress}
+      style={styles.name}
+    >
       {name}
     </Text>
   );
 }
 
 const useStyles = makeStyles(({ fonts, size, space, type }) => ({
-  picture: { position: 'absolute', top: space.xs, left: 0, width: size.target, alignItems: 'center' },
+  picture: {
+    position: 'absolute',
+    top: space.xs,
+    left: 0,
+    width: size.target,
+    alignItems: 'center',
+  },
   name: {
     alignSelf: 'flex-start',
     // The row keeps its height while the name is on its way.
