@@ -115,7 +115,7 @@ test('all of a chat’s photos go into an album, to another chat and into one ZI
 
   const expected = photos.map(async ({ name, url }, index) => [
     index === 0 ? name : name.replace('.', ` (${index + 1}).`),
-    Buffer.from(await (await ann.request('GET', url)).arrayBuffer()),
+    (await ann.request('GET', url)).body,
   ]);
   expect(entriesOf(await readFile(await zip.path()))).toEqual(await Promise.all(expected));
   expect(zip.suggestedFilename()).toBe(`${group.name}.zip`);

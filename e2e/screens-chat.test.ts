@@ -71,6 +71,7 @@ function screens(): Screen[] {
     ],
     ['viewer', inGroup('chat'), 'For Sunday', (page) => press(page, 'Photo lake-20.jpg')],
     ['shared-photos', shared, 'Photos'],
+    ['shared-selecting', null, 'Photos', (page) => press(page, 'Select')],
     ['shared-files', null, 'Photos', (page) => choose(page, 'Files')],
     ['shared-links', null, 'Photos', (page) => choose(page, 'Links')],
     ['search', '/app/search', 'Find it again'],

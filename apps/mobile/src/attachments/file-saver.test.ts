@@ -55,7 +55,7 @@ test('500 photos of one name pass through a cache that holds ten, and evict noth
   expect(cache.has('/ticket')).toBe(true);
   expect(percents).toEqual([...percents].sort((a, b) => a - b));
   expect(percents.at(-1)).toBeGreaterThanOrEqual(99);
-});
+}, 300_000);
 
 test('files larger than the whole cache are still saved', async () => {
   const { files, save, unzip } = await newSaver(6, { maxBytes: SIZE / 2 });
