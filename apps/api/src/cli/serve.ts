@@ -1,4 +1,5 @@
 import { PRODUCT_NAME } from '@pgc/shared';
+import { warmUpCards } from '../features/links/warm-up';
 import { warmUpDecoders } from '../features/media/workers';
 import { jobs } from '../jobs';
 import type { Settings } from '../platform/settings/settings';
@@ -12,9 +13,11 @@ export async function serve(settings: Settings): Promise<void> {
   const stopRequested = new Promise((resolve) =>
     process.on('SIGTERM', resolve).on('SIGINT', resolve),
   );
-  const decodersWarm = warmUpDecoders().catch((error: unknown) => console.error(reasonOf(error)));
+  const warmUps = [warmUpDecoders(), warmUpCards(settings)].map((warmUp) =>
+    warmUp.catch((error: unknown) => console.error(reasonOf(error))),
+  );
   const server = await buildServer({ settings, jobs });
-  await decodersWarm;
+  await Promise.all(warmUps);
   await server.listen();
   const { ctx } = server;
   // Some file systems cannot hold a socket.

@@ -77,8 +77,14 @@ test('a lock runs its holders one at a time, also after one fails', async () => 
   expect(steps).toEqual(['first', 'second']);
 });
 
-test('only web links open', async () => {
+test("the person's languages are known, for link cards", () => {
+  expect(device.acceptLanguage).toMatch(Platform.OS === 'ios' ? /^de-CH,en-GB$/ : /^[a-z]{2}/);
+});
+
+test('only web, mail and phone links open', async () => {
   expect(await openLink('intent://scan')).toBe(false);
   expect(await openLink('Https://example.org/A')).toBe(true);
-  expect(Linking.openURL.mock.calls).toEqual([['https://example.org/A']]);
+  const contacts = ['mailto:ann@example.org', 'tel:+33639981234'];
+  for (const url of contacts) await openLink(url);
+  expect(Linking.openURL.mock.calls.flat()).toEqual(['https://example.org/A', ...contacts]);
 });
