@@ -3,11 +3,12 @@ import { defineConfig, type TestProjectInlineConfiguration } from 'vitest/config
 const buildServer = './apps/api/test/global-setup.ts';
 const neverRun = ['**/node_modules/**', '**/*.phone.test.*'];
 const clusterTests = '**/*.cluster.test.ts';
+const engineTests = 'e2e/engines/*.test.ts';
 
 function project(test: TestProjectInlineConfiguration['test']): TestProjectInlineConfiguration {
   return {
     test: {
-      exclude: [...neverRun, clusterTests],
+      exclude: [...neverRun, clusterTests, engineTests],
       // Optimising the embedded database's WebAssembly costs a test more than it saves.
       execArgv: ['--liftoff-only'],
       testTimeout: 120_000,
@@ -27,6 +28,13 @@ export default defineConfig({
       project({ name: 'app', include: ['apps/mobile/{src,test}/**/*.test.ts'] }),
       project({ name: 'browser', include: ['e2e/**/*.test.ts'] }),
       project({ name: 'cluster', include: [`apps/${clusterTests}`], exclude: neverRun }),
+      project({
+        name: 'engines',
+        include: [engineTests],
+        exclude: neverRun,
+        testTimeout: 400_000,
+        expect: { poll: { timeout: 60_000, interval: 150 } },
+      }),
     ],
   },
 });

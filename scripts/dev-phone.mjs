@@ -37,6 +37,7 @@ const children = [
   spawn(process.execPath, [join(root, 'apps/api/dist/main.js')], {
     env: {
       SIGN_UP: 'open',
+      PHONE_APP: '1',
       ...process.env,
       HOST: host,
       PUBLIC_URL: serverUrl,

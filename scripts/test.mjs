@@ -12,4 +12,4 @@ if (!process.env.SAMPLES_DIR) {
 }
 
 run('npm', ['run', 'test:phone', '--workspace', 'apps/mobile']);
-run('vitest', ['run', '--project=!cluster']);
+run('vitest', ['run', ...['shared', 'api', 'app', 'browser'].map((name) => `--project=${name}`)]);

@@ -8,6 +8,10 @@
     />
     <meta name="color-scheme" content="light dark" />
     <meta name="theme-color" content="#14091A" />
+    <meta name="mobile-web-app-capable" content="yes" />
+    <meta name="apple-mobile-web-app-capable" content="yes" />
+    <meta name="apple-mobile-web-app-title" content="Group Chat" />
+    <meta name="format-detection" content="telephone=no" />
     <title>Private Group Chat</title>
     <link rel="icon" href="./assets/icon.svg" type="image/svg+xml" />
     <link rel="apple-touch-icon" href="/icon-192.png" />

@@ -8,6 +8,7 @@ import { lazyModule, notDownloaded, useLazyModule } from './components/lazy-modu
 import { useSystemTextScale } from './native/use-system-text-scale';
 import { useIncomingLinks } from './navigation/incoming-links';
 import { Navigator } from './screens/Navigator';
+import { Starting } from './screens/Starting';
 import { signedOutScreens } from './screens/auth/registry';
 import { client } from './services';
 import { AccountProvider, ClientProvider, usePreferences, useSession } from './store';
@@ -48,7 +49,7 @@ function ThemedApp() {
 
 function Session() {
   const { status, account } = useSession();
-  if (status === 'starting') return null;
+  if (status === 'starting') return <Starting />;
   if (status === 'unreadable') {
     const error = new Error("What is saved on this device couldn't be read. Nothing was erased.");
     return <Pending error={error} onRetry={() => client.start()} />;

@@ -11,7 +11,7 @@ function randomUUID(): string {
 const lastInLine = new Map<string, Promise<unknown>>();
 
 /** Takes turns within this tab only. Two tabs may both send a message, which is still stored once. */
-function request(name: string, work: () => unknown): Promise<unknown> {
+function request(name: string, _options: LockOptions, work: () => unknown): Promise<unknown> {
   const turn = (lastInLine.get(name) ?? Promise.resolve()).then(work, work);
   lastInLine.set(name, turn);
   return turn;

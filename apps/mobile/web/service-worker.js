@@ -7,6 +7,8 @@ const NETWORK_PATIENCE_MS = 3000;
 const READER = 'reader';
 /** What other apps have shared waits in this cache until the app has put it in a draft. */
 const SHARES = 'shares';
+/** Picked files wait in this one while a page that lost its storage reloads. */
+const UNCOPIED = 'uncopied';
 
 async function storeShell() {
   const cache = await caches.open(SHELL.version);
@@ -19,7 +21,7 @@ async function storeShell() {
 
 async function dropOlderShells() {
   const older = (await caches.keys()).filter(
-    (name) => ![SHELL.version, READER, SHARES].includes(name),
+    (name) => ![SHELL.version, READER, SHARES, UNCOPIED].includes(name),
   );
   await Promise.all(older.map((version) => caches.delete(version)));
   await self.clients.claim();

@@ -10,6 +10,7 @@ export const serverRoutes: Routes = (router, ctx) => {
     product: 'private-group-chat' as const,
     version,
     sign_up: ctx.settings.signUp,
+    phone_app: ctx.settings.hasPhoneApp,
     mail: ctx.settings.smtpUrl ? ('smtp' as const) : ('terminal' as const),
   }));
 

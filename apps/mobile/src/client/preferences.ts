@@ -11,6 +11,7 @@ const Preferences = z.object({
   /** False only from release 0.1.0, until an account has taken it over. */
   linkPreviews: z.boolean().catch(true),
   stayConnected: z.boolean().catch(false),
+  homeScreenHintSeen: z.boolean().catch(false),
   theme: z.enum(['system', 'light', 'dark']).catch('system'),
   /** Null follows the system. */
   textScale: z.number().nullable().catch(null),

@@ -1,6 +1,9 @@
 import type * as Phone from './background';
+import { isReloading } from './browser/page-life';
 
-const askBeforeClosing = (event: Event) => event.preventDefault();
+function askBeforeClosing(event: Event) {
+  if (!isReloading()) event.preventDefault();
+}
 
 export const background: typeof Phone.background = {
   canStayConnected: false,

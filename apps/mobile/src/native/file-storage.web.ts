@@ -8,8 +8,9 @@ import {
   sizeOfBlob,
   writeBlob,
 } from './browser/blob-store';
-import { blobAt, releaseUri, uriFor } from './browser/blob-uris';
+import { blobAt, findBlob, releaseUri, uriFor } from './browser/blob-uris';
 import { storePdfReader } from './browser/pdf-reader-files';
+import { clearSetAside, findSetAside, uncopied } from './browser/uncopied-files';
 import type * as Phone from './file-storage';
 import { postFile } from './post-file';
 
@@ -47,14 +48,15 @@ function addUri(key: string, blob: Blob): string {
 
 export const files: typeof Phone.files = {
   async keep(sourceUri, key) {
-    const source = blobAt(sourceUri);
+    const source = findBlob(sourceUri) ?? (await findSetAside(sourceUri));
     await writeBlob(key, source);
+    uncopied.delete(sourceUri);
     forgetUri(key);
     return source.size;
   },
   // A browser's picker hands over the original, and makes no copy.
-  discardPicked: () => Promise.resolve(),
-  clearTemporary: () => Promise.resolve(),
+  discardPicked: (uri) => Promise.resolve(void uncopied.delete(uri)),
+  clearTemporary: clearSetAside,
   async move(fromKey, toKey) {
     await moveBlob(fromKey, toKey);
     [fromKey, toKey].forEach(forgetUri);

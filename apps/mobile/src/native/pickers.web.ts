@@ -1,5 +1,6 @@
 import { toPickedFiles } from './browser/blob-uris';
 import { listen } from './browser/listen';
+import { postponeReload } from './browser/page-life';
 import type { PickOutcome } from './outcomes';
 import type * as Phone from './pickers';
 
@@ -14,9 +15,11 @@ function chooseFiles(
     options,
   );
   return new Promise((resolve) => {
+    const allowReload = postponeReload();
     function finish() {
       const files = toPickedFiles(input.files ?? []);
       input.remove();
+      allowReload();
       resolve(files.length > 0 ? { status: 'picked', files } : { status: 'cancelled' });
     }
     listen(input, { change: finish, cancel: finish });

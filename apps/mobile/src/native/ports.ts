@@ -29,6 +29,13 @@ export interface Tabs {
   subscribe(listener: (message: string) => void): Unsubscribe;
 }
 
+/** What a page passes to the next one in its tab. It is written at once, with nothing to await. */
+export interface Handover {
+  onLeaving(name: string, collect: () => string | null): Unsubscribe;
+  read(name: string): string | null;
+  clear(name: string): void;
+}
+
 export interface Transfer {
   url: string;
   headers: Record<string, string>;
@@ -179,6 +186,7 @@ export interface Device {
   online: DeviceSignal;
   foreground: DeviceSignal;
   tabs: Tabs;
+  handover?: Handover;
   /** False in a release build for a phone. */
   allowsPlainHttp: boolean;
   /** The languages that the person reads, where requests would not name them unasked. */

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { countTo } from '../../../api/test/chatting';
 import { makePdf } from '../../../api/test/fixtures';
-import firstRelease from '../../test/fixtures/unsent-0.1.0.json';
+import { storedByFirstRelease } from '../../test/first-release';
 import { forever } from '../../test/node-device';
 import { bodiesOf, newGate, scenesOnOneServer, until } from '../../test/test-app';
 import { accountFolder } from '../attachments/file-context';
@@ -88,17 +88,10 @@ describe('the stored format', () => {
     return key;
   }
 
-  // The fixture is what that release left in storage. Add later ones beside it; never edit it.
   test('of 0.1.0 opens whole, with its files', async () => {
     const { app, proxy, ann, ben, chatId, stored } = await newScene();
-    const { message_id: quoted } = await ann.say('What do we need?');
-    const names = { port: new URL(proxy.url).port, ann: ann.id, ben: ben.id, chat: chatId, quoted };
-    const { values, files } = JSON.parse(
-      Object.entries(firstRelease.names).reduce(
-        (text, [name, then]) => text.replaceAll(then, names[name]),
-        JSON.stringify(firstRelease),
-      ),
-    );
+    const { values, files, names } = await storedByFirstRelease({ ann, ben, chatId }, proxy.url);
+    const { quoted } = names;
     app.kill();
     for (const key in values) app.hardware.values.set(key, values[key]);
     for (const key in files) {

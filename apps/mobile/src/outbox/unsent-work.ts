@@ -7,6 +7,7 @@ import { tabChannel } from '../storage/tab-channel';
 import { Draft, EMPTY_DRAFT } from './draft';
 import { inSendingOrder, localFilesOf } from './job';
 import { isUnsent, Job } from './jobs';
+import { finishWrites, type UnfinishedWrite } from './unfinished-writes';
 
 export type JobRef = Pick<Job, 'kind' | 'client_id'>;
 export type DraftEdit = (draft: Draft) => Draft;
@@ -17,6 +18,8 @@ export interface Commit {
   draft?: { id: string; edit?: DraftEdit };
 }
 
+type Plan = () => Commit | undefined;
+
 export type UnsentWork = Awaited<ReturnType<typeof openUnsentWork>>;
 
 /**
@@ -24,7 +27,7 @@ export type UnsentWork = Awaited<ReturnType<typeof openUnsentWork>>;
  * tabs share it: a job is changed under a lock, from its stored value, and shown once written.
  */
 export async function openUnsentWork(device: Device, prefix: string) {
-  const { storage, tabs } = device;
+  const { storage, tabs, handover } = device;
   const root = `${prefix}unsent/`;
   const jobKey = ({ kind, client_id }: JobRef) => `${root}${kind}/${client_id}`;
   const draftKey = (id: string) => `${root}draft/${id}`;
@@ -35,6 +38,8 @@ export async function openUnsentWork(device: Device, prefix: string) {
   const lastSeen = new Map<string, string>();
   /** Shown but not yet written. They are replayed on whatever another tab writes meanwhile. */
   const unsavedEdits = new Map<string, DraftEdit[]>();
+  const waitingPlans = new Set<Plan>();
+  let underWay: ReturnType<typeof writeOf> | undefined;
   let holdsUnreadable = false;
   let closed = false;
 
@@ -42,6 +47,8 @@ export async function openUnsentWork(device: Device, prefix: string) {
   const jobs = () => queue.getState().jobs;
   const draftOf = (id: string) => drafts.getState()[id] ?? EMPTY_DRAFT;
   const editsOf = (id: string) => unsavedEdits.get(id) ?? [];
+  const savingEdits = (id: string) => () =>
+    editsOf(id).length > 0 ? { draft: { id } } : undefined;
 
   function show(saved: Job[], removedIds: string[]) {
     const replaced = new Set([...saved.map((job) => job.client_id), ...removedIds]);
@@ -95,38 +102,68 @@ export async function openUnsentWork(device: Device, prefix: string) {
     };
   }
 
-  async function write({ save = [], remove = [], draft }: Commit) {
+  /** The same for a whole commit. */
+  function writeOf({ save = [], remove = [], draft }: Commit) {
     const texts = new Map(save.map((job) => [jobKey(job), JSON.stringify(job)]));
     const ofDraft = draft && draftWrite(draft);
     if (ofDraft) texts.set(ofDraft.key, ofDraft.text);
     const removedKeys = remove.map(jobKey);
+    function done() {
+      for (const [key, text] of texts) lastSeen.set(key, text);
+      for (const key of removedKeys) lastSeen.delete(key);
+      ofDraft?.done();
+      show(
+        save,
+        remove.map((job) => job.client_id),
+      );
+    }
+    return { texts, removedKeys, done };
+  }
 
-    // One transaction, so that a crash finds a message in the draft or the Outbox, never both.
-    if (texts.size > 0) await storage.setMany(Object.fromEntries(texts));
-    await removeKeys(storage, removedKeys);
-    for (const [key, text] of texts) lastSeen.set(key, text);
-    for (const key of removedKeys) lastSeen.delete(key);
-
-    ofDraft?.done();
-    show(
-      save,
-      remove.map((job) => job.client_id),
-    );
+  async function write(planned: Commit) {
+    const { texts, removedKeys, done } = (underWay = writeOf(planned));
+    try {
+      // One transaction, so that a crash finds a message in the draft or the Outbox, never both.
+      if (texts.size > 0) await storage.setMany(Object.fromEntries(texts));
+      await removeKeys(storage, removedKeys);
+    } finally {
+      underWay = undefined;
+    }
+    done();
     otherTabs.tell([...texts.keys(), ...removedKeys]);
   }
 
   /** Reads `keys` afresh, and writes what `plan` makes of them, with no other write between. */
-  function transact(keys: () => string[], plan: () => Commit | undefined) {
+  function transact(keys: () => string[], plan: Plan) {
+    waitingPlans.add(plan);
     return locked(async () => {
       if (closed) throw new Error('You were signed out');
       try {
-        await read(keys());
+        await read(keys()).finally(() => waitingPlans.delete(plan));
         const planned = plan();
         if (planned) await write(planned);
       } catch (cause) {
         throw new Error("This device couldn't save that. Free some space and try again", { cause });
       }
     });
+  }
+
+  /** Carries out in memory all that storage has not taken yet, for a page that has no time left. */
+  function handOver(): string | null {
+    const writes = new Map<string, UnfinishedWrite>();
+    function note({ texts, removedKeys, done }: ReturnType<typeof writeOf>) {
+      for (const key of [...texts.keys(), ...removedKeys]) {
+        const replaces = [...(writes.get(key)?.replaces ?? []), lastSeen.get(key) ?? null];
+        writes.set(key, { key, text: texts.get(key) ?? null, replaces });
+      }
+      done();
+    }
+    if (underWay) note(underWay);
+    for (const plan of [...waitingPlans, ...[...unsavedEdits.keys()].map(savingEdits)]) {
+      const planned = plan();
+      if (planned) note(writeOf(planned));
+    }
+    return writes.size > 0 ? JSON.stringify([...writes.values()]) : null;
   }
 
   /** `plan` gets the stored values of those jobs that still exist. */
@@ -151,7 +188,11 @@ export async function openUnsentWork(device: Device, prefix: string) {
   ];
   const readAll = () => locked(async () => read(await allKeys()));
 
+  // If storage is full, the account still opens and these wait for the next start.
+  if (handover?.read(root))
+    await locked(() => finishWrites(device, root)).then(otherTabs.tell, () => undefined);
   await readAll();
+  const stopHandingOver = handover?.onLeaving(root, handOver);
   const stopListening = otherTabs.listen((keys) => {
     locked(() => read(keys)).catch(() => undefined);
   });
@@ -193,14 +234,17 @@ export async function openUnsentWork(device: Device, prefix: string) {
       const edit: DraftEdit = (draft) => ({ ...change(draft), revision });
       unsavedEdits.set(id, [...editsOf(id), edit]);
       drafts.setState({ [id]: edit(draftOf(id)) });
-      const plan = () => (editsOf(id).length > 0 ? { draft: { id } } : undefined);
-      await commit([], plan, id).catch(() => undefined);
+      await commit([], savingEdits(id), id).catch(() => undefined);
     },
     /** Lets the writes that were asked for finish, and refuses later ones. */
     async close() {
       stopListening();
       await locked(() => Promise.resolve((closed = true)));
+      stopHandingOver?.();
     },
-    erase: () => locked(async () => removeKeys(storage, await keysUnder(storage, root))),
+    erase() {
+      handover?.clear(root);
+      return locked(async () => removeKeys(storage, await keysUnder(storage, root)));
+    },
   };
 }

@@ -24,6 +24,8 @@ export const serverEndpoints = {
       /** `terminal` when no SMTP server is set, so links are printed instead of mailed. */
       mail: z.enum(['smtp', 'terminal']),
       sign_up: z.enum(['open', 'invite']),
+      /** Whether the host has given people a build of the phone app. */
+      phone_app: z.boolean(),
     }),
   },
 } as const satisfies Endpoints;

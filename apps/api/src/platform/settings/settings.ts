@@ -64,6 +64,7 @@ const Environment = z.object({
   TLS_PROXY: listOf((item) => isAddress(item) || isRange(item), 'IP addresses or ranges'),
   INSECURE_DEV_NETWORK: z.stringbool('must be 1 or 0').default(false),
   SIGN_UP: z.enum(['invite', 'open'], 'must be invite or open').optional(),
+  PHONE_APP: z.stringbool('must be 1 or 0').default(false),
   METRICS_TOKEN: z.string().min(16, 'must have at least 16 characters').optional(),
   LOG_LEVEL: z
     .enum(
@@ -117,6 +118,7 @@ export function readSettings(environment: Record<string, string | undefined>) {
     tlsProxy: env.TLS_PROXY,
     insecureDevNetwork: env.INSECURE_DEV_NETWORK,
     signUp: env.SIGN_UP ?? (isPublic ? 'invite' : 'open'),
+    hasPhoneApp: env.PHONE_APP,
     metricsToken: env.METRICS_TOKEN,
     logLevel: env.LOG_LEVEL,
     rateLimitFactor: env.RATE_LIMIT_FACTOR,

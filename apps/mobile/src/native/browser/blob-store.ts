@@ -1,6 +1,8 @@
 import { MB } from '@pgc/shared';
 import { newId } from '../new-id';
-import { transact, type Store } from './file-database';
+import { defineDatabase, type Store } from './database';
+
+const transact = defineDatabase('private-group-chat-files', 'files');
 
 /**
  * Safari's private windows refuse Blobs, so a file is a header under its key and ArrayBuffers

@@ -1,5 +1,6 @@
 import type { DeviceFile } from '../outcomes';
 import type { PickedFile } from '../ports';
+import { uncopied } from './uncopied-files';
 
 const blobs = new Map<string, Blob>();
 
@@ -10,6 +11,8 @@ export function uriFor(blob: Blob): string {
   blobs.set(uri, blob);
   return uri;
 }
+
+export const findBlob = (uri: string) => blobs.get(uri);
 
 export function blobAt(uri: string): Blob {
   const blob = blobs.get(uri);
@@ -23,7 +26,11 @@ export function releaseUri(uri: string): void {
 }
 
 export const toPickedFiles = (files: Iterable<File>): PickedFile[] =>
-  Array.from(files, (file) => ({ uri: uriFor(file), name: file.name, size: file.size }));
+  Array.from(files, (file) => {
+    const uri = uriFor(file);
+    uncopied.set(uri, file);
+    return { uri, name: file.name, size: file.size };
+  });
 
 export function saveToDownloads({ uri, name }: DeviceFile): void {
   Object.assign(document.createElement('a'), { href: uri, download: name }).click();

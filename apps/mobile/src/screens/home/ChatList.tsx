@@ -8,6 +8,7 @@ import { makeStyles } from '../../theme';
 import { countUnsent } from '../outbox/job-wording';
 import { useNotificationPermission } from '../settings/use-notification-permission';
 import { ChatRow } from './ChatRow';
+import { HomeScreenHint } from './HomeScreenHint';
 
 interface ChatListProps {
   kind: Conversation['kind'];
@@ -50,6 +51,7 @@ function Reminders({ hasChats }: { hasChats: boolean }) {
           onPress={() => navigation.navigate('Outbox')}
         />
       )}
+      <HomeScreenHint hasUnsent={unsent.length > 0} />
       {hasChats && permission === 'undecided' && (
         <ListRow icon="bell" title="Turn on notifications" chevron onPress={ask} />
       )}

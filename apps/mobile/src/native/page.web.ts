@@ -1,0 +1,17 @@
+import { listen } from './browser/listen';
+import { pageLeft } from './browser/page-life';
+import type * as Phone from './page';
+
+export { postponeReload, reloadPage } from './browser/page-life';
+
+export const handover: typeof Phone.handover = {
+  onLeaving: (name, collect) =>
+    listen(pageLeft, {
+      abort() {
+        const text = collect();
+        if (text) sessionStorage.setItem(name, text);
+      },
+    }),
+  read: (name) => sessionStorage.getItem(name),
+  clear: (name) => sessionStorage.removeItem(name),
+};
