@@ -79,7 +79,7 @@ test('a form refuses offline, and keeps what was typed', async () => {
   expect(await field(page, 'Group name').inputValue()).toBe('Choir');
 });
 
-test('the Outbox shows on Home, and empties without the chat being opened', async () => {
+test('the Outbox shows on Home, asks before its tab closes, and empties without the chat being opened', async () => {
   const { annPhone: page, ben } = await app.openChatOnTwoPhones();
   await goOffline(page);
   for (const words of ['one', 'two']) {
@@ -89,9 +89,16 @@ test('the Outbox shows on Home, and empties without the chat being opened', asyn
   await press(page, 'Back');
   await see(button(page, 'Family'), 'Sending');
   await press(page, 'Outbox · 2 unsent messages');
+  const questions = [];
+  page.on('dialog', (dialog) => dialog.dismiss().then(() => questions.push(dialog.type())));
+  await page.close({ runBeforeUnload: true });
+  await expect.poll(() => questions).toEqual(['beforeunload']);
+
   await goOnline(page);
   await see(page, 'Everything is sent');
   expect(await bodies(ben)).toEqual(['one', 'two']);
+  await Promise.all([page.waitForEvent('close'), page.close({ runBeforeUnload: true })]);
+  expect(questions).toHaveLength(1);
 });
 
 test('a failed message gives its reason, and can be discarded or retried', async () => {
