@@ -2,6 +2,7 @@ function project(platform) {
   const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
   return {
     ...preset,
+    displayName: platform,
     testMatch: ['<rootDir>/src/**/*.phone.test.{ts,tsx}'],
     testEnvironment: '<rootDir>/test/phone/environment.mjs',
     globalSetup: '<rootDir>/test/phone/build-server.js',
