@@ -1,6 +1,7 @@
 import { describeFiles } from '@pgc/shared';
 import { View } from 'react-native';
 import { Icon, Text } from '../../components';
+import { useKeyboardShown } from '../../native/use-keyboard-shown';
 import { makeStyles } from '../../theme';
 
 interface ContentSummaryProps {
@@ -12,6 +13,8 @@ interface ContentSummaryProps {
 export function ContentSummary({ text, files }: ContentSummaryProps) {
   const styles = useStyles();
   const fileIcon = files.every(({ kind }) => kind === 'photo') ? 'photo' : 'file';
+  // On a small phone, the chats that a search finds need the room.
+  if (useKeyboardShown()) return null;
   return (
     <View style={styles.summary}>
       <Icon name={files.length > 0 ? fileIcon : 'chat'} color="accentText" />

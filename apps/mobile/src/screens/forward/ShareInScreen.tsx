@@ -1,6 +1,6 @@
 import { typeOfName, type Conversation } from '@pgc/shared';
 import { useEffect } from 'react';
-import { AppBar, Screen, toastError } from '../../components';
+import { AppBar, Screen, toast, toastError } from '../../components';
 import type { PickedFile } from '../../native/ports';
 import type { ScreenProps } from '../../navigation/params';
 import { contentOf, takeShares, useWaitingShares } from '../../navigation/waiting-shares';
@@ -31,6 +31,7 @@ export function ShareInScreen({ navigation }: ScreenProps<'ShareIn'>) {
 
   function choose({ id, group }: Conversation) {
     takeShares((content) => drafts.add(id, content)).catch(toastError);
+    if (drafts.get(id).editing) toast('Finish your edit to see what you shared');
     if (group) navigation.popTo('Group', { groupId: group.id, screen: 'Chat' });
     else navigation.popTo('Direct', { conversationId: id });
   }
