@@ -10,7 +10,9 @@ const WRITING_SYSTEMS =
   Khmer Latin+Han+Hiragana+Katakana Latin+Han+Hangul Latin+Han+Bopomofo`
     .split(/\s+/)
     .map((name) => {
-      const letters = name.split('+').map((script) => `\\p{Script_Extensions=${script}}`);
+      // Hermes lacks `Script_Extensions` for several, so the Japanese long vowel is added by hand.
+      const letters = name.split('+').map((script) => `\\p{Script=${script}}`);
+      if (name.includes('Katakana')) letters.push('ー');
       return { name, pattern: new RegExp(`^[${letters.join('')}0-9_-]+$`, 'u') };
     });
 

@@ -239,6 +239,7 @@ describe('displayDomain', () => {
     'உதாரணம்.com',
     'مثال.com',
     'abcショップ.jp',
+    'コーヒー.com',
   ])('shows %s as written', (domain) => {
     expect(displayDomain(`https://${domain}/`)).toBe(domain);
   });
