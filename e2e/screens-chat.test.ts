@@ -78,7 +78,7 @@ function screens(): Screen[] {
     ['search-results', null, 'Find it again', search],
     ['empty-chat', chatPath(quiet), 'No messages yet'],
     ['composing', null, 'No messages yet', compose],
-    ['review', null, '1 of 2', (page) => press(page, 'Review hill.jpg')],
+    ['review', null, '1 photo', (page) => press(page, 'Review hill.jpg')],
     ['offline-chat', null, '1 of 2', sendOffline],
     ['outbox', null, 'sending', openOutbox],
   ];

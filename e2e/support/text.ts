@@ -55,7 +55,9 @@ export const textFaults = (page: Page): Promise<string[]> =>
       if (!isShown(element) || element.closest('[role=document]')) continue;
       for (const { 0: word, index } of node.data.matchAll(/\S+/g)) {
         const lines = linesOf(node, index, index + word.length);
-        if (/^[a-z]{2,13}\W?$/i.test(word) && lines.length > 1) faults.add(`"${word}" is split`);
+        // A line that ends in an ellipsis is reported twice.
+        const isSplit = lines.some(({ top }) => top > lines[0].bottom);
+        if (isSplit && /^[a-z]{2,13}\W?$/i.test(word)) faults.add(`"${word}" is split`);
         for (const box of lines) {
           const { scroller, hiddenBy } = placeOf(box, element);
           if (hiddenBy === 'clip') faults.add(`"${word}" is cut off`);

@@ -60,7 +60,7 @@ export function MessageBar({
   );
 }
 
-const useStyles = makeStyles(({ chat, colors, line, size, space, type }) => ({
+const useStyles = makeStyles(({ chat, colors, largeText, line, size, space, type }) => ({
   bar: {
     flexDirection: 'row',
     alignItems: 'flex-end',
@@ -75,8 +75,8 @@ const useStyles = makeStyles(({ chat, colors, line, size, space, type }) => ({
     minHeight: size.target,
     maxHeight: Math.max(chat.composerMaxHeight, 3 * type.messageInput.lineHeight + 2 * space.md),
     paddingHorizontal: space.sm,
-    paddingTop: space.md,
-    paddingBottom: space.md,
+    paddingTop: largeText ? space.sm : space.md,
+    paddingBottom: largeText ? space.sm : space.md,
     color: colors.text,
     outlineStyle: 'solid',
     outlineWidth: 0,

@@ -28,5 +28,5 @@ export function PeopleList({ label, userIds }: { label: string; userIds: string[
 const useStyles = makeStyles(({ space }) => ({
   people: { gap: space.sm, marginBottom: space.md },
   person: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0 },
 }));

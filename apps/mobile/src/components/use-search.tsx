@@ -1,7 +1,7 @@
 import { limits } from '@pgc/shared';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { makeStyles } from '../theme';
+import { makeStyles, useTheme } from '../theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { TextField } from './TextField';
@@ -10,13 +10,14 @@ import { useSettled } from './use-settled';
 /** A search `field` to render, and as `q` what it held at the last pause in typing. */
 export function useSearch(label: string, { initial = '', autoFocus = false } = {}) {
   const styles = useStyles();
+  const { largeText } = useTheme();
   const [typed, setTyped] = useState(initial);
   const field = (
     <View style={styles.bar}>
       <TextField
         label={label}
         hideLabel
-        placeholder={label.toLowerCase()}
+        placeholder={largeText ? 'search' : label.toLowerCase()}
         value={typed}
         onChangeText={setTyped}
         maxLength={limits.search}

@@ -2,6 +2,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { Fragment, useCallback, useRef, useState, type ReactElement } from 'react';
 import type { LayoutChangeEvent, NativeScrollEvent } from 'react-native';
 import type { Theme } from '../theme';
+import { space } from '../theme/metrics';
 
 export interface ChatScrollerProps<Row extends { key: string }> {
   label: string;
@@ -23,6 +24,7 @@ export interface ChatScrollerProps<Row extends { key: string }> {
 /** This close to the end, in screens, counts as being there. */
 const END_ZONE = 0.2;
 
+const contentStyle = { paddingBottom: space.xs };
 const keyOf = (row: { key: string }) => row.key;
 
 /** A list that grows at both ends without moving what is being read. */
@@ -85,6 +87,7 @@ export function ChatScroller<Row extends { key: string }>({
       }}
       onScroll={(event) => scrolled(event.nativeEvent)}
       onLayout={resized}
+      contentContainerStyle={contentStyle}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
     />

@@ -9,6 +9,7 @@ import {
 } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useTheme } from '../theme';
+import { space } from '../theme/metrics';
 import type { ChatScrollerProps } from './ChatScroller';
 import { planRuns } from './browser/drawn-rows';
 import { listen } from './browser/listen';
@@ -125,6 +126,6 @@ const scrollerStyle: CSSProperties = {
   overscrollBehavior: 'contain',
   contain: 'strict',
 };
-const contentStyle: CSSProperties = { marginTop: 'auto' };
+const contentStyle: CSSProperties = { marginTop: 'auto', paddingBottom: space.xs };
 // A row that only moves is then not painted again.
 const slotStyle: CSSProperties = { contain: 'content' };

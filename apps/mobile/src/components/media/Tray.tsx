@@ -39,7 +39,7 @@ export function Tray({ files, onOpen, onRemove }: TrayProps) {
         renderItem={({ item: file }) => (
           <View style={styles.item}>
             <Touchable
-              label={`Review ${file.name}`}
+              label={file.kind === 'photo' ? `Review ${file.name}` : undefined}
               feedback="fade"
               onPress={() => onOpen(file.id)}
               style={[styles.tile, file.kind === 'document' && styles.document]}

@@ -14,16 +14,18 @@ import {
 import { Thumbnail } from '../../components/media/Thumbnail';
 import { useAppNavigation } from '../../navigation/params';
 import { usePagedEndpoint } from '../../store';
-import { makeStyles } from '../../theme';
+import { makeStyles, useTheme } from '../../theme';
 
 export function AlbumsTab({ groupId }: { groupId: string }) {
   const styles = useStyles();
   const navigation = useAppNavigation();
+  const columns = useTheme().largeText ? 1 : 2;
   return (
     <>
       <PagedList
+        key={columns}
         list={usePagedEndpoint(endpoints.listAlbums, { params: { id: groupId } })}
-        numColumns={2}
+        numColumns={columns}
         contentStyle={styles.grid}
         renderItem={(album) => <AlbumTile album={album} />}
         empty={
@@ -75,12 +77,12 @@ function AlbumTile({ album }: { album: Album }) {
   );
 }
 
-const useStyles = makeStyles(({ colors, radius, space }) => ({
+const useStyles = makeStyles(({ colors, largeText, radius, space }) => ({
   grid: { padding: space.sm },
-  cell: { width: '50%' },
+  cell: { width: largeText ? '100%' : '50%' },
   tile: { padding: space.sm },
   cover: {
-    aspectRatio: 1,
+    aspectRatio: largeText ? 2 : 1,
     alignItems: 'center',
     justifyContent: 'center',
     marginBottom: space.sm,

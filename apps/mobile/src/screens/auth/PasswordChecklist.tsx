@@ -30,7 +30,7 @@ export function PasswordChecklist({ password, email }: { password: string; email
                 <View style={styles.bullet} />
               )}
             </View>
-            <Text variant="caption" color={met ? 'text' : 'muted'}>
+            <Text variant="caption" color={met ? 'text' : 'muted'} style={styles.label}>
               {label}
             </Text>
           </View>
@@ -46,7 +46,8 @@ const useStyles = makeStyles(({ colors, size, space }) => ({
   step: { flex: 1, height: size.progressBar, backgroundColor: colors.rule },
   stepMet: { backgroundColor: colors.accent },
   list: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md, rowGap: space.xs },
-  check: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  label: { flexShrink: 1 },
+  check: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: space.xs },
   mark: { width: size.icon.small, alignItems: 'center' },
   bullet: { width: size.bullet, height: size.bullet, backgroundColor: colors.outline },
 }));

@@ -115,7 +115,7 @@ const useStyles = makeStyles(({ space, type: { micro } }) => ({
   beside: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'flex-end',
+    alignItems: 'baseline',
     columnGap: space.sm,
     marginHorizontal: space.sm,
   },

@@ -55,8 +55,6 @@ const useStyles = makeStyles(({ fonts, size, space, type }) => ({
     alignSelf: 'flex-start',
     // The row keeps its height while the name is on its way.
     minHeight: type.caption.lineHeight,
-    marginTop: space.xxs,
-    marginBottom: -space.xxs,
     paddingHorizontal: space.sm,
     fontFamily: fonts.semibold,
   },

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useEffectEvent, useMemo, useState } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, ScrollView, View } from 'react-native';
 import { EmptyState, Pending } from '../../../components';
 import { ChatScroller } from '../../../native/ChatScroller';
 import { useAccount, useInForeground, useMe, useTimeline, type Timeline } from '../../../store';
@@ -91,7 +91,11 @@ function Messages({
   }
   if (rows.length === 0) {
     const message = 'Say hello, or send a photo, a link or a document.';
-    return <EmptyState icon="chat" title="No messages yet" message={message} />;
+    return (
+      <ScrollView tabIndex={0} contentContainerStyle={styles.empty}>
+        <EmptyState icon="chat" title="No messages yet" message={message} />
+      </ScrollView>
+    );
   }
 
   const start = rows.findIndex(({ item }) => isStored(item) && item.seq === startSeq);
@@ -124,4 +128,4 @@ function Messages({
   );
 }
 
-const useStyles = makeStyles(() => ({ list: { flex: 1 } }));
+const useStyles = makeStyles(() => ({ list: { flex: 1 }, empty: { flexGrow: 1 } }));
