@@ -147,4 +147,7 @@ FROM "message_links" WHERE "pending";--> statement-breakpoint
 INSERT INTO "jobs" ("name", "key", "payload", "run_at", "created_at")
 SELECT 'add-preview', "id", jsonb_build_object('fileId', "id"), "created_at", now()
 FROM "files" WHERE "kind" = 'document' AND "mime" <> 'application/pdf';--> statement-breakpoint
-INSERT INTO "notification_cursors" ("conversation_id", "stamp", "start_seq") SELECT "id", "stamp", "stamp" FROM "conversations";
+INSERT INTO "notification_cursors" ("conversation_id", "stamp", "start_seq") SELECT "id", "stamp", "stamp" FROM "conversations";--> statement-breakpoint
+ALTER TABLE "job_turns" DISABLE ROW LEVEL SECURITY;--> statement-breakpoint
+DROP TABLE "job_turns" CASCADE;--> statement-breakpoint
+DROP INDEX "message_links_pending";

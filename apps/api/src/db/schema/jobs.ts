@@ -17,8 +17,3 @@ export const jobs = pgTable(
   },
   (table) => [unique('jobs_key').on(table.name, table.key), index().on(table.name, table.runAt)],
 );
-
-export const jobTurns = pgTable('job_turns', {
-  name: text().primaryKey(),
-  dueAt: instant().notNull(),
-});

@@ -1,4 +1,3 @@
-import { sql } from 'drizzle-orm';
 import { boolean, index, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 import { fileReference } from './files';
 import { messagePartColumns } from './messages';
@@ -9,7 +8,7 @@ export const messageLinks = pgTable(
   {
     ...messagePartColumns(),
     url: text().notNull(),
-    /** Still to be fetched. */
+    /** The message's job has yet to fetch it. */
     pending: boolean().notNull().default(false),
     title: text(),
     description: text(),
@@ -19,8 +18,5 @@ export const messageLinks = pgTable(
     primaryKey({ columns: [table.messageId, table.position] }),
     index().on(table.imageId),
     index().on(table.conversationId, table.seq, table.position),
-    index('message_links_pending')
-      .on(table.messageId)
-      .where(sql`pending`),
   ],
 );
