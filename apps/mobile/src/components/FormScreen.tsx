@@ -1,5 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { postponeReload } from '../native/page';
 import { ActionScreen } from './ActionScreen';
 import { Button } from './Button';
 import { Notice } from './Notice';
@@ -28,7 +29,9 @@ export function FormScreen<Input extends FieldValues, Output extends FieldValues
   const submit = useSubmit(form, props.onSubmit, props);
   const { scrollRef, bodyRef, invalid, scrollToError } = useScrollToError();
   useEffect(() => void scrollToError(), [scrollToError, submitCount]);
-  useDiscardGuard(!props.disposable && isDirty && !isSubmitting);
+  const unsaved = !props.disposable && isDirty;
+  useDiscardGuard(unsaved && !isSubmitting);
+  useEffect(() => (unsaved ? postponeReload() : undefined), [unsaved]);
   return (
     <ActionScreen
       title={props.title}

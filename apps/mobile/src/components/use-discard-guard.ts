@@ -1,12 +1,9 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect } from 'react';
-import { postponeReload } from '../native/page';
 import { confirm } from './confirm';
 
 /** Asks before the screen is left while it holds something unsaved. */
 export function useDiscardGuard(unsaved: boolean) {
   const navigation = useNavigation();
-  useEffect(() => (unsaved ? postponeReload() : undefined), [unsaved]);
   usePreventRemove(unsaved, ({ data }) => {
     void confirm({
       title: 'Discard your changes?',

@@ -3,10 +3,21 @@ import { fitWithin } from './fit-within';
 import type * as Phone from './photo-resizer';
 import type { Band, ResizeRequest } from './ports';
 
-/** Scaling on a canvas would alias in Firefox, which ignores `imageSmoothingQuality`. */
-async function scaleTo(bitmap: ImageBitmap, resizeWidth: number, resizeHeight: number) {
-  if (resizeWidth === bitmap.width && resizeHeight === bitmap.height) return bitmap;
-  return createImageBitmap(bitmap, { resizeWidth, resizeHeight, resizeQuality: 'high' });
+/**
+ * Scaling on a canvas would alias in Firefox, which ignores `imageSmoothingQuality`. Scaling by more
+ * than half in one step would alias in WebKit.
+ */
+async function scaleTo(source: ImageBitmap, width: number, height: number) {
+  let bitmap = source;
+  while (bitmap.width !== width || bitmap.height !== height) {
+    const larger = bitmap;
+    bitmap = await createImageBitmap(larger, {
+      resizeWidth: Math.max(width, Math.floor(larger.width / 2)),
+      resizeHeight: Math.max(height, Math.floor(larger.height / 2)),
+      resizeQuality: 'high',
+    }).finally(() => larger !== source && larger.close());
+  }
+  return bitmap;
 }
 
 async function saveBand(upright: ImageBitmap, band: Band, key: string, request: ResizeRequest) {

@@ -5,7 +5,7 @@ import { usePreferences } from '../../store';
 import { makeStyles } from '../../theme';
 
 const steps = [
-  { icon: 'share', words: '1. Tap Share in Safari. It may be under the ··· button.' },
+  { icon: 'share', words: '1. Tap Share in Safari. It may be behind the button with three dots.' },
   { icon: 'plus', words: '2. Tap Add to Home Screen.' },
   { icon: 'key', words: '3. Open the new icon, and sign in again there.' },
 ] as const;
