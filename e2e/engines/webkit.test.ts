@@ -1,0 +1,4 @@
+import { testEngine } from './suite';
+import { startWebKit } from './webkit';
+
+testEngine('webkit', startWebKit);
