@@ -108,7 +108,7 @@ describe('a link from a cold start', () => {
     openWith('join', code);
     await see('Use this server?');
     await press('Continue');
-    await see("You're invited");
+    await see(/You're invited/);
     await press('Sign in');
     await fillIn({ Email: ann.email, Password: ann.password });
     await pressInTurn('Sign in', 'Join group');
@@ -119,9 +119,9 @@ describe('a link from a cold start', () => {
     const { ann, code } = await newFamily();
     await endSessionUnheard(ann);
     openWith('join', code);
-    await see('Join a group');
+    await see(/Join a group/);
     system.setLink();
-    await see("You're invited");
+    await see(/You're invited/);
     await act(() => signIn(ann));
     await find('Join group');
   });
@@ -132,7 +132,7 @@ describe('a link from a cold start', () => {
       const ann = await server.newUser('Ann');
       await (state === 'signed out' ? client.chooseServer(server.url) : endSessionUnheard(ann));
       openWith('reset', await resetToken(ann));
-      await see('Reset password');
+      await see(/Reset password/);
       system.setLink();
       await until(() => expect(client.session.getState().account).toBeNull());
 
