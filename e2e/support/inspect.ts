@@ -30,7 +30,7 @@ export function layoutFaults(page: Page): Promise<string[]> {
     return [...document.querySelectorAll(`${selector}, [dir]`)].flatMap((element) => {
       const { width, height, left, right } = element.getBoundingClientRect();
       const name = element.ariaLabel ?? element.textContent;
-      if (!element.checkVisibility()) return [];
+      if (!element.checkVisibility() || element.closest('[inert]')) return [];
       // No finger can press this one, and a mouse needs less.
       const least = name === 'Message options' ? 24 : 43.5;
       if (element.matches(selector) && Math.min(width, height) < least)

@@ -51,8 +51,8 @@ export const textFaults = (page: Page): Promise<string[]> =>
     while (walker.nextNode()) {
       const node = walker.currentNode as Text;
       const element = node.parentElement;
-      // A document's pages have a layout of their own.
-      if (!isShown(element) || element.closest('[role=document]')) continue;
+      // A document has a layout of its own, and a pager's other pages wait out of sight.
+      if (!isShown(element) || element.closest('[role=document], [inert]')) continue;
       for (const { 0: word, index } of node.data.matchAll(/\S+/g)) {
         const lines = linesOf(node, index, index + word.length);
         // A line that ends in an ellipsis is reported twice.

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { makeStyles } from '../theme';
+import { makeStyles, useTheme } from '../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -13,6 +13,8 @@ interface ListRowProps extends Omit<TouchableProps, 'children' | 'style'> {
   leading?: ReactNode;
   /** Shown at the far end, as part of the row's own target. */
   trailing?: ReactNode;
+  /** A few words at the far end, or in large text under the subtitle. */
+  status?: ReactNode;
   /** Buttons at the far end, beside the row's own target. */
   actions?: ReactNode;
   chevron?: boolean;
@@ -25,12 +27,15 @@ export function ListRow({
   icon,
   leading,
   trailing,
+  status,
   actions,
   chevron,
   destructive,
   ...touch
 }: ListRowProps) {
   const styles = useStyles();
+  const { largeText } = useTheme();
+  const statusBox = status && <View style={styles.status}>{status}</View>;
   const ink = destructive ? 'accentText' : 'text';
   const content = (
     <>
@@ -44,7 +49,9 @@ export function ListRow({
             {subtitle}
           </Text>
         ) : null}
+        {largeText && statusBox}
       </View>
+      {!largeText && statusBox}
       {trailing}
       {chevron && <Icon name="forward" color="muted" size="small" />}
     </>
@@ -63,7 +70,7 @@ export function ListRow({
   );
 }
 
-const useStyles = makeStyles(({ colors, fonts, line, size, space, textScale }) => ({
+const useStyles = makeStyles(({ colors, fonts, largeText, line, size, space, textScale }) => ({
   // Buttons that would squeeze the words go below them.
   row: {
     flexDirection: 'row',
@@ -84,6 +91,12 @@ const useStyles = makeStyles(({ colors, fonts, line, size, space, textScale }) =
     paddingVertical: space.md,
   },
   words: { flex: 1, gap: space.xxs },
+  status: {
+    flexDirection: largeText ? 'row' : 'column',
+    alignItems: largeText ? 'center' : 'flex-end',
+    rowGap: space.xs,
+    columnGap: space.sm,
+  },
   title: { fontFamily: fonts.medium },
   actions: {
     flexDirection: 'row',

@@ -1,5 +1,4 @@
 import { endpoints, requestAnswers, type Activity, type ActivityKind } from '@pgc/shared';
-import { View } from 'react-native';
 import {
   AppBar,
   Avatar,
@@ -62,8 +61,8 @@ function ActivityRow({ activity, isNew }: { activity: Activity; isNew: boolean }
       leading={<Avatar name={answeredBy?.name ?? actor.display_name} of={answeredBy ?? actor} />}
       title={answeredBy ? actions[kind] : `${isolate(actor.display_name)} ${actions[kind]}`}
       subtitle={[group?.name ?? '', excerpt].filter(Boolean).map(isolate).join(' · ')}
-      trailing={
-        <View style={styles.trailing}>
+      status={
+        <>
           <Text variant="micro" color="muted">
             {shortTime(activity.created_at, now)}
           </Text>
@@ -72,7 +71,7 @@ function ActivityRow({ activity, isNew }: { activity: Activity; isNew: boolean }
               New
             </Text>
           )}
-        </View>
+        </>
       }
       onPress={() => openTarget(activity.target)}
     />
@@ -80,6 +79,5 @@ function ActivityRow({ activity, isNew }: { activity: Activity; isNew: boolean }
 }
 
 const useStyles = makeStyles(({ colors, space }) => ({
-  trailing: { alignItems: 'flex-end', gap: space.xs },
   mark: { paddingHorizontal: space.xs, paddingVertical: space.xxs, backgroundColor: colors.accent },
 }));

@@ -104,7 +104,7 @@ function UnsentRow({ jobs, onMenu }: { jobs: JobGroup; onMenu: () => void }) {
     <ListRow
       title={summarise(jobs)}
       subtitle={failed ? `${where}\n${reasonsOf(jobs)}` : where}
-      trailing={
+      status={
         <Text variant="micro" color={failed ? 'danger' : 'muted'}>
           {failed ? 'failed' : sending}
         </Text>
