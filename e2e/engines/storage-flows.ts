@@ -68,12 +68,15 @@ export async function lostStorageFlow({ page, ann, received }: Scene) {
   await page.open('/app/new-group');
   await page.write('Group name', 'choir');
   await page.run(loseStorage, 'visibilitychange', true);
-  await page.run(() => document.dispatchEvent(new Event('visibilitychange')));
+  const resume = () => page.run(() => document.dispatchEvent(new Event('visibilitychange')));
+  await resume();
   await expect.poll(() => page.run(() => window.triedToReopen)).toBe(true);
   await page.press('Create group');
   await expect
     .poll(async () => JSON.stringify(await ann.call('listConversations')))
     .toContain('choir');
+  await expect.poll(() => resume().then(isSamePage)).toBe(false);
+  await page.see('choir');
 }
 
 export async function leftPageFlow({ page, ann, group, received }: Scene) {
