@@ -11,6 +11,8 @@ function project(test: TestProjectInlineConfiguration['test']): TestProjectInlin
       exclude: [...neverRun, clusterTests, engineTests],
       // Optimising the embedded database's WebAssembly costs a test more than it saves.
       execArgv: ['--liftoff-only'],
+      // Loading the server's libraries again would take longer than many a file's tests.
+      isolate: false,
       testTimeout: 120_000,
       hookTimeout: 180_000,
       expect: { poll: { timeout: 30_000, interval: 25 } },

@@ -223,7 +223,7 @@ test(
   { timeout: 10 * MINUTE + MESSAGES * 300 },
   async () => {
     const world = await setUp();
-    const { server, users, apps, chatIds, written, dice } = world;
+    const { server, apps, chatIds, written, dice } = world;
     const others = await otherJobs(world);
     const common = [...Object.keys(networkFaults), 'app killed'];
     const kinds = ['server killed', ...common, ...common, ...common];

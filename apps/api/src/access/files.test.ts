@@ -80,9 +80,9 @@ describe('who may read a file', () => {
     expect(await sees(ben)).toBe(true);
   });
 
-  it("is not widened by attaching someone else's file", async () => {
+  it("is not widened by attaching a file that one may not read, or showing someone else's as one's own", async () => {
     await uses.message();
-    const elsewhere = await inChat(ben, (await newGroup(ben, stranger)).conversation_id);
+    const elsewhere = await inChat(stranger, (await newGroup(ben, stranger)).conversation_id);
     expect((await elsewhere.say('', { attachment_ids: [photo.id] })).type).toBe('message.rejected');
     expect((await ben.attempt('updateMe', { body: { avatar_id: photo.id } })).status).toBe(404);
     expect(await sees(stranger)).toBe(false);

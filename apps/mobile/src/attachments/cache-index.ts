@@ -156,7 +156,7 @@ export function createCacheIndex(context: FileContext) {
     get: (url: string) => entries.get(url),
     all: () => [...entries.values()],
     urlsReferredBy: (id: string) => [...(urlsByReferrer.get(id) ?? [])],
-    subscribe(listener: (url: string) => void) {
+    subscribe: (listener: (url: string) => void) => {
       listeners.add(listener);
       return () => void listeners.delete(listener);
     },

@@ -142,7 +142,7 @@ export function createFileLoader(
     retryNow,
     isBusy: (url: string) => [...underWay].some((fetching) => fetching.url === url),
 
-    async load(file: RemoteFile, options: LoadOptions = {}): Promise<LoadOutcome> {
+    load: async (file: RemoteFile, options: LoadOptions = {}): Promise<LoadOutcome> => {
       if (stopped) return { status: 'cancelled' };
       // A full disk must not keep a stored file from opening.
       await index.record(file).catch(console.warn);

@@ -49,7 +49,7 @@ export function Selectable({ checkbox, onPhoto, style, children }: SelectablePro
   );
 }
 
-const useStyles = makeStyles(({ colors, line, size, space }) => ({
+const useStyles = makeStyles(({ colors, space }) => ({
   content: { flexGrow: 1 },
   overPhoto: { alignItems: 'flex-end', padding: space.sm },
   overRow: { alignItems: 'flex-end', padding: space.xl },

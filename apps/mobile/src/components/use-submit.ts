@@ -97,6 +97,13 @@ export function useSubmit<Input extends FieldValues, Output extends FieldValues>
       .finally(() => (running.current = false));
   }
 
+  function startAfresh() {
+    if (work.current.left) return;
+    work.current = { clientId: newId(), unanswered: [] };
+    form.reset();
+    toast(`${title}: saved`);
+  }
+
   const open = useEffectEvent(() => {
     const { current } = work;
     const { lastTry } = current;
@@ -112,13 +119,6 @@ export function useSubmit<Input extends FieldValues, Output extends FieldValues>
     };
   });
   useEffect(() => open(), []);
-
-  function startAfresh() {
-    if (work.current.left) return;
-    work.current = { clientId: newId(), unanswered: [] };
-    form.reset();
-    toast(`${title}: saved`);
-  }
 
   return () =>
     run(async (values) => {

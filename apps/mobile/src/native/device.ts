@@ -4,7 +4,7 @@ import { acceptLanguage } from './languages';
 import { newId } from './new-id';
 import { notifier } from './notifications';
 import { openSocket } from './open-socket';
-import { handover } from './page';
+import { tabStorage } from './page';
 import { photos } from './photo-resizer';
 import type { Device } from './ports';
 import { secrets } from './secrets';
@@ -23,7 +23,7 @@ export const device: Device = {
   online,
   foreground,
   tabs,
-  handover,
+  tabStorage,
   allowsPlainHttp,
   acceptLanguage,
   newId,

@@ -4,7 +4,7 @@ import type * as Phone from './page';
 
 export { postponeReload, reloadPage } from './browser/page-life';
 
-export const handover: typeof Phone.handover = {
+export const tabStorage: typeof Phone.tabStorage = {
   onLeaving: (name, collect) =>
     listen(pageLeft, {
       abort() {

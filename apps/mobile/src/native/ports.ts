@@ -30,7 +30,7 @@ export interface Tabs {
 }
 
 /** What a page passes to the next one in its tab. It is written at once, with nothing to await. */
-export interface Handover {
+export interface TabStorage {
   onLeaving(name: string, collect: () => string | null): Unsubscribe;
   read(name: string): string | null;
   clear(name: string): void;
@@ -186,7 +186,7 @@ export interface Device {
   online: DeviceSignal;
   foreground: DeviceSignal;
   tabs: Tabs;
-  handover?: Handover;
+  tabStorage?: TabStorage;
   /** False in a release build for a phone. */
   allowsPlainHttp: boolean;
   /** The languages that the person reads, where requests would not name them unasked. */

@@ -65,7 +65,7 @@ const signedIn: Paths = {
   NewAlbum: {
     path: `${group}/albums/new`,
     // On a reload, the server would refuse an address that lists hundreds of photos.
-    stringify: { photoIds: (ids = '') => (ids.length > limits.url ? '' : ids) },
+    stringify: { photoIds: (ids: string = '') => (ids.length > limits.url ? '' : ids) },
   },
   Moment: 'app/moments/:postId',
   Plan: 'app/plans/:planId',

@@ -11,7 +11,7 @@ async function newScene() {
   const { boot } = scene.app.hardware;
   scene.app.hardware.boot = () => {
     const run = boot();
-    run.device.handover = {
+    run.device.tabStorage = {
       onLeaving: (name, collect) => void (tab.leave = () => tab.texts.set(name, collect())),
       read: (name) => tab.texts.get(name),
       clear: (name) => tab.texts.delete(name),

@@ -13,8 +13,11 @@ const UnfinishedWrite = z.object({
 export type UnfinishedWrite = z.infer<typeof UnfinishedWrite>;
 
 /** Makes the writes that were handed over under `name`, and returns the keys that changed. */
-export async function finishWrites({ storage, handover }: Device, name: string): Promise<string[]> {
-  const writes = z.array(UnfinishedWrite).safeParse(parseJson(handover?.read(name))).data;
+export async function finishWrites(
+  { storage, tabStorage }: Device,
+  name: string,
+): Promise<string[]> {
+  const writes = z.array(UnfinishedWrite).safeParse(parseJson(tabStorage?.read(name))).data;
   if (!writes) return [];
   const keysOf = (some: UnfinishedWrite[]) => some.map(({ key }) => key);
   const stored = await readKeys(storage, keysOf(writes));
@@ -22,6 +25,6 @@ export async function finishWrites({ storage, handover }: Device, name: string):
   const saved = due.flatMap(({ key, text }) => (text === null ? [] : [[key, text] as const]));
   await storage.setMany(Object.fromEntries(saved));
   await removeKeys(storage, keysOf(due.filter(({ text }) => text === null)));
-  handover?.clear(name);
+  tabStorage?.clear(name);
   return keysOf(due);
 }

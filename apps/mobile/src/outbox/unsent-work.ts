@@ -27,7 +27,7 @@ export type UnsentWork = Awaited<ReturnType<typeof openUnsentWork>>;
  * tabs share it: a job is changed under a lock, from its stored value, and shown once written.
  */
 export async function openUnsentWork(device: Device, prefix: string) {
-  const { storage, tabs, handover } = device;
+  const { storage, tabs, tabStorage } = device;
   const root = `${prefix}unsent/`;
   const jobKey = ({ kind, client_id }: JobRef) => `${root}${kind}/${client_id}`;
   const draftKey = (id: string) => `${root}draft/${id}`;
@@ -149,7 +149,7 @@ export async function openUnsentWork(device: Device, prefix: string) {
   }
 
   /** Carries out in memory all that storage has not taken yet, for a page that has no time left. */
-  function handOver(): string | null {
+  function serialiseUnwritten(): string | null {
     const writes = new Map<string, UnfinishedWrite>();
     function note({ texts, removedKeys, done }: ReturnType<typeof writeOf>) {
       for (const key of [...texts.keys(), ...removedKeys]) {
@@ -189,10 +189,10 @@ export async function openUnsentWork(device: Device, prefix: string) {
   const readAll = () => locked(async () => read(await allKeys()));
 
   // If storage is full, the account still opens and these wait for the next start.
-  if (handover?.read(root))
+  if (tabStorage?.read(root))
     await locked(() => finishWrites(device, root)).then(otherTabs.tell, () => undefined);
   await readAll();
-  const stopHandingOver = handover?.onLeaving(root, handOver);
+  const stopSavingOnLeave = tabStorage?.onLeaving(root, serialiseUnwritten);
   const stopListening = otherTabs.listen((keys) => {
     locked(() => read(keys)).catch(() => undefined);
   });
@@ -240,10 +240,10 @@ export async function openUnsentWork(device: Device, prefix: string) {
     async close() {
       stopListening();
       await locked(() => Promise.resolve((closed = true)));
-      stopHandingOver?.();
+      stopSavingOnLeave?.();
     },
     erase() {
-      handover?.clear(root);
+      tabStorage?.clear(root);
       return locked(async () => removeKeys(storage, await keysUnder(storage, root)));
     },
   };

@@ -207,7 +207,7 @@ export function createChat(
       return { stamp, messageId: last?.seq === stamp ? last.id : undefined };
     },
     /** The read marker, or null when nothing above it is unread. */
-    unreadAfter(): number | null {
+    unreadAfter: (): number | null => {
       const hasUnread =
         Boolean(summary?.unread_count) ||
         latest()?.messages.some((message) => isUnread(message, readSeq, me()));

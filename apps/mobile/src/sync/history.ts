@@ -81,10 +81,10 @@ export function createHistory(context: SyncContext, parts: HistoryParts) {
   const fetchPage = (query: { before?: number; after?: number }) =>
     api.call(endpoints.listMessages, { params, query });
 
-  async function unlessCleared<Answer>(request: Promise<Answer>, use: (answer: Answer) => void) {
+  async function unlessCleared<Answer>(request: Promise<Answer>, apply: (answer: Answer) => void) {
     const { generation } = state.getState();
     const answer = await request;
-    if (generation === state.getState().generation) use(answer);
+    if (generation === state.getState().generation) apply(answer);
   }
 
   /** Every update passes through the log, so no window stays behind an event that arrived. */

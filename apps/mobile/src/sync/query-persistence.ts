@@ -101,7 +101,7 @@ export function persistQueries(client: QueryClient, cache: Cache, outdated: Weak
   return {
     saveIndex,
     position: () => position,
-    savePosition(reached: LogPosition) {
+    savePosition: (reached: LogPosition) => {
       position = reached;
       saveIndex();
     },

@@ -56,14 +56,14 @@ class XMLHttpRequest {
 }
 
 /** Expo's `fetch`, which streams its answer. */
-function fetch(url, { signal, ...options } = {}) {
+function expoFetch(url, { signal, ...options } = {}) {
   const controller = new network.AbortController();
   signal?.addEventListener('abort', () => controller.abort());
   return network.fetch(url, { ...options, signal: controller.signal });
 }
 
 module.exports = {
-  fetch,
+  fetch: expoFetch,
   XMLHttpRequest,
   WebSocket: network.WebSocket,
   FormData: require('react-native/Libraries/Network/FormData').default,

@@ -8,7 +8,8 @@ const { AppState, Platform } = require('react-native');
 const { requests } = require('./background-modules');
 
 const { network } = globalThis.outside;
-const { setTimeout, setInterval, clearTimeout, WebSocket, XMLHttpRequest } = globalThis;
+const { XMLHttpRequest } = globalThis;
+const real = { setTimeout, setInterval, clearTimeout, WebSocket };
 const stateListeners = new Set();
 const sockets = new Set();
 /** What came due while the app was suspended, by its timer or request. */
@@ -26,7 +27,7 @@ function enforce() {
   if (isSuspended()) return sockets.forEach((socket) => socket.terminate());
   for (const [key, run] of overdue) if (overdue.delete(key)) run();
 }
-setInterval(enforce, 10).unref();
+real.setInterval(enforce, 10).unref();
 
 const whenRunning = (key, run) => (isSuspended() ? overdue.set(key, run) : run());
 
@@ -39,16 +40,16 @@ const stoppable =
 
 function clear(timer) {
   overdue.delete(timer);
-  clearTimeout(timer);
+  real.clearTimeout(timer);
 }
 
 Object.assign(globalThis, {
-  setTimeout: stoppable(setTimeout),
-  setInterval: stoppable(setInterval),
+  setTimeout: stoppable(real.setTimeout),
+  setInterval: stoppable(real.setInterval),
   clearTimeout: clear,
   clearInterval: clear,
   WebSocket: function (...args) {
-    const socket = new WebSocket(...args);
+    const socket = new real.WebSocket(...args);
     sockets.add(socket.on('close', () => sockets.delete(socket)).on('error', () => {}));
     if (system.link.refuses('socket')) socket.terminate();
     return socket;
@@ -89,7 +90,7 @@ notifee.cancelNotification.mockImplementation(async (id) => {
   system.scheduled.delete(id);
 });
 
-const pause = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
+const pause = (ms) => new Promise((resolve) => real.setTimeout(resolve, ms));
 
 /** Both systems give the app a moment to answer an event. */
 async function wakeFor(event) {

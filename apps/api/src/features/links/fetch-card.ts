@@ -5,7 +5,7 @@ import { fetchFirstImage, isWebPicture, toCardImage, type CardImage } from './ca
 import { toTitle } from './card-text';
 import { fetchResource, newAllowance, wasCutOff, type Resource } from './fetch-resource';
 import { isGate } from './gate-pages';
-import { judgeTitle } from './gate-wording';
+import { classifyTitle } from './gate-wording';
 import type { Visit } from './guarded-request';
 import { pdfName, renderFirstPage } from './linked-pdf';
 import { parsePage, type ParsedPage } from './parse-page';
@@ -33,7 +33,7 @@ const isPage = (resource: Resource) =>
 /** A real page sends those without scripts to an apology. A link shortener sends them onward. */
 function onwardUrl({ refreshUrl, noscriptUrl, title }: ParsedPage): URL | null {
   if (refreshUrl || !noscriptUrl) return refreshUrl;
-  return !title || /^https?:/.test(title) || judgeTitle(title) ? noscriptUrl : null;
+  return !title || /^https?:/.test(title) || classifyTitle(title) ? noscriptUrl : null;
 }
 
 /** The page or file that a browser would end up showing. */

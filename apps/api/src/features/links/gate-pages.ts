@@ -1,4 +1,4 @@
-import { couldBeSiteName, judgeTitle, makesDemand } from './gate-wording';
+import { couldBeSiteName, classifyTitle, makesDemand } from './gate-wording';
 import type { ParsedPage } from './parse-page';
 import { scanHtml } from './scan-html';
 
@@ -65,12 +65,12 @@ export async function isGate(asked: URL, page: ParsedPage): Promise<boolean> {
   if (page.isWork) return false;
 
   const title = page.title ?? '';
-  const verdict = judgeTitle(title);
+  const likelihood = classifyTitle(title);
   const isSuspectPlace = wasRedirected && SUSPECT_PLACE.test(placeOf(page.url));
-  if (verdict === 'certain') return true;
+  if (likelihood === 'certain') return true;
   const { hasSharingTags, description, html } = page;
   if (hasSharingTags && description && !makesDemand(description)) return false;
-  const isSuspect = verdict === 'likely' || isSuspectPlace;
+  const isSuspect = likelihood === 'likely' || isSuspectPlace;
   if (!isSuspect && (hasSharingTags || !couldBeSiteName(title))) return false;
 
   const { text, isArticle, hasFields } = await readBody(html);

@@ -83,7 +83,7 @@ export const couldBeSiteName = (text: string) => text.trim().split(' ').length <
 
 export const makesDemand = (text: string) => DEMAND.test(fold(text));
 
-function judgePhrase(phrase: string) {
+function classifyPhrase(phrase: string) {
   const clauses = phrase
     .replace(COURTESY, '')
     .split(/[,!?¿¡、。]|\.(?!\w)/)
@@ -96,10 +96,10 @@ function judgePhrase(phrase: string) {
 }
 
 /** Only a title that says nothing else counts, though a site's name may stand beside it. */
-export function judgeTitle(title: string): 'certain' | 'likely' | undefined {
+export function classifyTitle(title: string): 'certain' | 'likely' | undefined {
   const parts = fold(title).split(/ [-–—·•] | ?\| ?/);
   // "Shop: Robot check" is one. "Robot check: how it works" is about one.
-  const verdicts = parts.map((part) => judgePhrase(part.replace(/^\S+ ?: /, '')));
-  const saysMore = parts.some((part, index) => !verdicts[index] && !couldBeSiteName(part));
-  return saysMore ? undefined : verdicts.find(Boolean);
+  const likelihoods = parts.map((part) => classifyPhrase(part.replace(/^\S+ ?: /, '')));
+  const saysMore = parts.some((part, index) => !likelihoods[index] && !couldBeSiteName(part));
+  return saysMore ? undefined : likelihoods.find(Boolean);
 }

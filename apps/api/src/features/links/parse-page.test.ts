@@ -93,7 +93,7 @@ test.each([
   expect(refreshUrl?.href).toBe(path && `https://example.org${path}`);
 });
 
-async function judge(html, landed = 'https://example.org/a/b') {
+async function looksLikeGate(html, landed = 'https://example.org/a/b') {
   return isGate(new URL('https://example.org/a/b'), await parse(html, undefined, landed));
 }
 const titled = (title) => `<title>${title}</title>`;
@@ -134,7 +134,7 @@ test.each([
   described('Cookies are turned off', 'The best journal') + ESSAY,
   described('Security check', 'Confirm you are human to go on'),
 ])('%s stands in for a page', async (html) => {
-  expect(await judge(html)).toBe(true);
+  expect(await looksLikeGate(html)).toBe(true);
 });
 
 test.each([
@@ -157,12 +157,14 @@ test.each([
   `${titled('Bakery')}<p>Open daily.</p><p>We use cookies.</p>`,
   `${titled('Contact us')}<form><input name="name"><div class="g-recaptcha"></div></form>`,
 ])('real page %# keeps its card', async (html) => {
-  expect(await judge(html)).toBe(false);
+  expect(await looksLikeGate(html)).toBe(false);
 });
 
 test('a redirect to a check is one in any language, unless it leads to an article', async () => {
-  expect(await judge(titled('Hetkinen'), 'https://example.org/captcha?id=1')).toBe(true);
-  expect(await judge(titled('Hetkinen') + ESSAY, 'https://example.org/wiki/Captcha')).toBe(false);
+  expect(await looksLikeGate(titled('Hetkinen'), 'https://example.org/captcha?id=1')).toBe(true);
+  expect(await looksLikeGate(titled('Hetkinen') + ESSAY, 'https://example.org/wiki/Captcha')).toBe(
+    false,
+  );
 });
 
 test.each([

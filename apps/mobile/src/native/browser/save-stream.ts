@@ -7,7 +7,7 @@ const ANSWER_MS = 5 * SECOND;
 /** Firefox stops a service worker after 30 seconds without an event, even in mid-download. */
 const KEEP_ALIVE_MS = 5 * SECOND;
 /** No event says that the browser has taken a download over. */
-const HANDOVER_MS = MINUTE;
+const DOWNLOAD_START_MS = MINUTE;
 
 type Ending = 'saved' | 'cancelled';
 
@@ -74,7 +74,7 @@ function sendThrough(
     failUnlessEnded();
     stopListening();
     clearInterval(keepAlive);
-    setTimeout(() => frame.remove(), HANDOVER_MS);
+    setTimeout(() => frame.remove(), DOWNLOAD_START_MS);
   });
 }
 
@@ -93,6 +93,6 @@ export async function saveStream(
   const blob = await new Response(stream).blob();
   const uri = uriFor(blob);
   saveToDownloads({ uri, name, mime: blob.type });
-  setTimeout(() => releaseUri(uri), HANDOVER_MS);
+  setTimeout(() => releaseUri(uri), DOWNLOAD_START_MS);
   return 'saved';
 }

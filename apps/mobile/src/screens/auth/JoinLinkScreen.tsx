@@ -5,7 +5,7 @@ import { Button, isolate, Notice, toastError } from '../../components';
 import type { ScreenProps } from '../../navigation/params';
 import { waitingInvite } from '../../navigation/waiting-invite';
 import { useSession } from '../../store';
-import { Doorway } from './Doorway';
+import { LandingPage } from './LandingPage';
 import { OpenInApp } from './OpenInApp';
 import { usePublicCall } from './use-public-call';
 
@@ -23,7 +23,7 @@ export function JoinLinkScreen({ navigation, route }: ScreenProps<'JoinLink'>) {
   }, [serverUrl, code]);
 
   return (
-    <Doorway
+    <LandingPage
       title="You're invited"
       message={
         refusal
@@ -39,6 +39,6 @@ export function JoinLinkScreen({ navigation, route }: ScreenProps<'JoinLink'>) {
       }
     >
       {refusal ? <Notice tone="error">{refusal}</Notice> : null}
-    </Doorway>
+    </LandingPage>
   );
 }

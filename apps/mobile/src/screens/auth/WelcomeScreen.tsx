@@ -6,7 +6,7 @@ import { findAppLink, hostOf, serverOrigin } from '../../navigation/app-links';
 import type { ScreenProps } from '../../navigation/params';
 import { waitingInvite } from '../../navigation/waiting-invite';
 import { useClient, useSession } from '../../store';
-import { Doorway } from './Doorway';
+import { LandingPage } from './LandingPage';
 
 type Entrance = 'SignUp' | 'SignIn';
 
@@ -41,7 +41,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   }
 
   return (
-    <Doorway
+    <LandingPage
       title="Just your people"
       message="Chats, photos and plans for family and friends, on a server of your own."
       actions={
@@ -73,6 +73,6 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
           autoCorrect={false}
         />
       )}
-    </Doorway>
+    </LandingPage>
   );
 }

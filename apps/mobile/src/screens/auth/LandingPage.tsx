@@ -5,7 +5,7 @@ import { ActionScreen, Heading, Text } from '../../components';
 import { makeStyles, ThemeProvider } from '../../theme';
 import { Logo } from './Logo';
 
-interface DoorwayProps {
+interface LandingPageProps {
   title: string;
   message: string;
   actions: ReactNode;
@@ -13,7 +13,7 @@ interface DoorwayProps {
 }
 
 /** The plum page that greets someone who is not signed in. */
-export function Doorway({ title, message, actions, children }: DoorwayProps) {
+export function LandingPage({ title, message, actions, children }: LandingPageProps) {
   const styles = useStyles();
   return (
     <ThemeProvider scheme="plum">
