@@ -232,7 +232,7 @@ test('Shared finds a file by name, and jumps to its message', async () => {
   await pressInTurn(page, /^Jump to latest/, 'Shared');
   await choose(page, 'Files');
   await see(page, 'menu.pdf');
-  await field(page, 'Search by file name').fill('leas');
+  await field(page, 'Search names and contents').fill('leas');
   await expect.poll(() => page.getByRole('article').count()).toBe(1);
   await press(page, 'Show in chat');
   await expect.poll(() => isInView(message(page, 'Here is Lease.pdf'))).toBe(true);

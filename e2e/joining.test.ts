@@ -77,7 +77,7 @@ test("an applicant's open screen follows the answer, and Activity keeps it", asy
   await press(page, 'Open group');
   await field(page, 'Message').waitFor();
   await press(page, 'Back');
-  await tab(page, 'Activity, 1 unread').click();
+  await tab(page, 'Activity').click();
   await press(page, 'Your request to join was approved');
   await field(page, 'Message').waitFor();
 

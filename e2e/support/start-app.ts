@@ -1,8 +1,9 @@
 import { type BrowserContext, type BrowserContextOptions, type Page } from 'playwright-core';
 import { startSession } from '../../apps/api/src/features/accounts/sessions';
 import { getMe } from '../../apps/api/src/features/people/me';
+import { indexMessages } from '../../apps/api/src/features/search/index-messages';
 import { newChat } from '../../apps/api/test/chatting';
-import { startServer, type Env, type TestUser } from '../../apps/api/test/harness';
+import { oneOffJobs, startServer, type Env, type TestUser } from '../../apps/api/test/harness';
 import { chatPath } from './chat-steps';
 import { launchChromium } from './launch-chromium';
 import { see, tab } from './steps';
@@ -11,7 +12,7 @@ export type App = Awaited<ReturnType<typeof startApp>>;
 
 /** The real server, serving the browser build to Chromium. */
 export async function startApp(env: Env = {}) {
-  const server = await startServer(env);
+  const server = await startServer(env, { jobs: [...oneOffJobs, indexMessages] });
   const browser = await launchChromium();
   const faults: string[] = [];
   let timeHasMoved = false;

@@ -5,9 +5,12 @@ import { newPlace, type Env } from './place';
 
 const command = fileURLToPath(new URL('../dist/main.js', import.meta.url));
 
+// Tests run with it, and benchmarks without.
+const nodeOptions = process.execArgv.filter((option) => option === '--liftoff-only');
+
 /** The built `private-group-chat` command, with no settings but `env`. */
 export function runCommand(args: string[], env: Env = {}, input = '') {
-  const child = spawn(process.execPath, [command, ...args], {
+  const child = spawn(process.execPath, [...nodeOptions, command, ...args], {
     env: { PATH: process.env.PATH, ...env },
   });
   child.stdin.on('error', () => {}).end(input);

@@ -6,7 +6,7 @@ import { newPlace, type Env } from './place';
 
 export type TestServer = Awaited<ReturnType<typeof startServer>>;
 
-const oneOffJobs = jobs.filter((job) => !job.everyMs);
+export const oneOffJobs = jobs.filter((job) => !job.everyMs);
 
 /** The real server in this process. Recurring jobs run only through `runJob`. */
 export async function startServer(

@@ -10,7 +10,7 @@ export async function storeAppForOffline() {
   await document.fonts.ready;
   do {
     // A drop during the download fails the installation.
-    await navigator.serviceWorker.register('/sw.js').catch(console.warn);
+    await navigator.serviceWorker.register('/sw.js').catch(() => undefined);
     await pause(10 * SECOND);
   } while (!(await navigator.serviceWorker.getRegistration())?.active);
 }

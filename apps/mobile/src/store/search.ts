@@ -5,22 +5,16 @@ import { useStore } from 'zustand';
 import { searchDevice, type Hit } from '../client/search-device';
 import type { Change } from '../sync/changes';
 import { withoutItems, type Pages } from '../sync/pages';
-import { isFor, pagedQuery } from '../sync/query-options';
+import { isFor, isIndexing, pagedQuery } from '../sync/query-options';
 import { usePaged, type Paged } from './endpoints';
 import { useAccount } from './providers';
 import { useConnection, useMe } from './session';
 
-const WHILE_INDEXING_MS = 2 * SECOND;
 /** On a weak link, the device's own hits stand in after this long. */
 const SLOW_ANSWER_MS = 2 * SECOND;
 
 const isSearch = (query: Query) => isFor(query, endpoints.search);
 const isRevision = ({ body, seq = 0, stamp }: Change) => body !== undefined && stamp > seq;
-
-function isIndexing(list: Pages<SearchHit> | undefined): boolean {
-  const first = list?.pages[0];
-  return first !== undefined && 'indexing' in first && first.indexing === true;
-}
 
 function useServerSearch(q: string | undefined, conversationId: string | undefined) {
   const { lists, chats } = useAccount();
@@ -32,7 +26,6 @@ function useServerSearch(q: string | undefined, conversationId: string | undefin
     // Only hits on screen follow edits and deletions, so no others are kept.
     gcTime: 0,
     placeholderData: keepPreviousData,
-    refetchInterval: ({ state }) => isIndexing(state.data) && WHILE_INDEXING_MS,
   });
 
   useEffect(

@@ -1,4 +1,10 @@
-import type { Endpoint, EndpointInput, EndpointResponse, Page } from '@pgc/shared';
+import {
+  SECOND,
+  type Endpoint,
+  type EndpointInput,
+  type EndpointResponse,
+  type Page,
+} from '@pgc/shared';
 import { infiniteQueryOptions, queryOptions, type Query } from '@tanstack/react-query';
 import type { Api, RequestParts } from '../api/create-api';
 
@@ -30,6 +36,14 @@ export function endpointQuery<E extends Endpoint>(api: Api, endpoint: E, input?:
   });
 }
 
+const WHILE_INDEXING_MS = 2 * SECOND;
+
+/** Of a search's answer: it may be incomplete, and is asked for again. */
+export function isIndexing(list: { pages: object[] } | undefined): boolean {
+  const first = list?.pages[0];
+  return first !== undefined && 'indexing' in first && first.indexing === true;
+}
+
 export function pagedQuery<E extends Endpoint>(
   api: Api,
   endpoint: E,
@@ -44,5 +58,6 @@ export function pagedQuery<E extends Endpoint>(
       return (await api.call(endpoint, { ...parts, query } as EndpointInput<E>)) as Page<ItemOf<E>>;
     },
     getNextPageParam: (page: Page<ItemOf<E>>) => page.next_cursor,
+    refetchInterval: ({ state }) => isIndexing(state.data) && WHILE_INDEXING_MS,
   });
 }

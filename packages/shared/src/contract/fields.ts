@@ -89,6 +89,10 @@ export function pageOf<Item extends z.ZodType>(item: Item) {
   return z.object({ items: z.array(item), next_cursor: z.string().nullable() });
 }
 
+/** With `indexing`, some messages or documents have yet to be indexed, so more may be found later. */
+export const searchedPageOf = <Item extends z.ZodType>(item: Item) =>
+  pageOf(item).extend({ indexing: z.boolean().optional() });
+
 export interface Page<Item> {
   items: Item[];
   next_cursor: string | null;

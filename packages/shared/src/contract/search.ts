@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { limits } from '../limits';
 import type { Endpoints } from './endpoint';
-import { id, pageOf, pageQuery, requiredText } from './fields';
+import { id, pageQuery, requiredText, searchedPageOf } from './fields';
 import { Message } from './messages';
 
 /** The matching words of one part of a message, with some of the text around them. */
@@ -26,9 +26,6 @@ export const searchEndpoints = {
       q: requiredText('The search', limits.search),
       conversation_id: id.optional(),
     }),
-    response: pageOf(SearchHit).extend({
-      /** Some messages or documents of these chats have yet to be indexed. */
-      indexing: z.boolean(),
-    }),
+    response: searchedPageOf(SearchHit),
   },
 } as const satisfies Endpoints;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Endpoints } from './endpoint';
-import { byId, id, instant, pageOf, searchQuery } from './fields';
+import { byId, id, instant, searchedPageOf, searchQuery } from './fields';
 import { LinkPreview } from './links';
 import { Attachment, AttachmentKind } from './media';
 
@@ -23,7 +23,7 @@ export const sharedItemEndpoints = {
     summary: "A chat's photos or documents, newest first, searched by name, caption and text",
     params: byId,
     query: searchQuery.extend({ kind: AttachmentKind }),
-    response: pageOf(SharedFile),
+    response: searchedPageOf(SharedFile),
   },
   listSharedLinks: {
     method: 'GET',
@@ -31,6 +31,6 @@ export const sharedItemEndpoints = {
     summary: "A chat's links, newest first, searched by title and address",
     params: byId,
     query: searchQuery,
-    response: pageOf(SharedLink),
+    response: searchedPageOf(SharedLink),
   },
 } as const satisfies Endpoints;

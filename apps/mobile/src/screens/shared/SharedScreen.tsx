@@ -10,8 +10,8 @@ import { useSelection } from '../selection/use-selection';
 import { SharedFiles, SharedLinks, SharedPhotos } from './shared-lists';
 
 const sections = {
-  Photos: { List: SharedPhotos, searchLabel: 'Search by file name' },
-  Files: { List: SharedFiles, searchLabel: 'Search by file name' },
+  Photos: { List: SharedPhotos, searchLabel: 'Search names and captions' },
+  Files: { List: SharedFiles, searchLabel: 'Search names and contents' },
   Links: { List: SharedLinks, searchLabel: 'Search by title or site' },
 };
 type Section = keyof typeof sections;
