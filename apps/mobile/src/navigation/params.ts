@@ -109,9 +109,9 @@ export function useAppNavigation(): AppNavigation {
     }
     const guarded = { ...navigation };
     for (const move of MOVES) {
-      const perform = navigation[move].bind(navigation) as (...args: unknown[]) => void;
       guarded[move] = (...args: unknown[]) => {
-        if (navigation.isFocused() || isUnderViewer()) perform(...args);
+        if (navigation.isFocused() || isUnderViewer())
+          (navigation[move] as (...args: unknown[]) => void)(...args);
       };
     }
     return guarded;
