@@ -11,9 +11,14 @@ export function preparedOnce<Query>(prepare: (db: Db) => Query): (db: Db) => Que
   };
 }
 
-/** Unlike `inArray`, it reads the same for any number of ids, and so can be prepared. */
-export const isAmong = (column: Column, placeholder: string) =>
-  sql`${column} = any(${sql.placeholder(placeholder)}::uuid[])`;
+/**
+ * Unlike `inArray`, it reads the same for any number of values, and so can be prepared. The subquery
+ * hides how many there are, or PostgreSQL would plan a short list afresh each time.
+ */
+export function isAmong(column: Column, placeholder: string) {
+  const list = sql.raw(`${column.getSQLType()}[]`);
+  return sql`${column} = any((select ${sql.placeholder(placeholder)}::${list})::${list})`;
+}
 
 /** Drizzle sends a number as a parameter, and PostgreSQL keeps no plan with an unknown limit. */
 export const fixedLimit = (rows: number) => sql.raw(String(rows)) as unknown as number;

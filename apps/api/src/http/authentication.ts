@@ -37,8 +37,7 @@ export function guardRoutes(app: FastifyInstance, ctx: Context): void {
     if (config.public || request.is404) return ctx.limiter.take(bucket, networkOf(request.ip));
 
     const token = bearerToken(request.headers);
-    const caller =
-      token && (await request.inTurn('authentication', () => authenticate(ctx, token)));
+    const caller = token && (await authenticate(ctx, token));
     if (!caller) throw new ApiError(401, 'unauthorized', 'Sign in to continue');
     request.caller = { ...caller, acceptLanguage: request.headers['accept-language'] };
     await ctx.limiter.take(bucket, caller.userId);

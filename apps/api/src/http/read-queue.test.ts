@@ -7,7 +7,7 @@ import { temporary } from '../../test/temporary';
 
 const UPGRADE = { connection: 'upgrade', upgrade: 'websocket' };
 
-test('reads and handshakes whose callers gave up while waiting never reach the database', async () => {
+test('reads and handshakes whose callers gave up while waiting cost the database next to nothing', async () => {
   const server = await temporary(startServer({ DATABASE_URL: undefined }));
   const ann = await server.newUser('Ann');
   const pool = server.ctx.db.$client;

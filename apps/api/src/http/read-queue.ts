@@ -5,13 +5,10 @@ import { unavailable } from '../platform/errors';
 /** Few enough that a send never waits behind a crowd of reads for a database connection. */
 const READS_AT_ONCE = 8;
 
-/** A request that has been let in is finished before another is begun. */
-const priorities = { authentication: 0, handler: 1 };
-
 declare module 'fastify' {
   interface FastifyRequest {
-    /** Runs one step of the request: a write's at once, and a read's when its turn comes. */
-    inTurn<Result>(step: keyof typeof priorities, work: () => Promise<Result>): Promise<Result>;
+    /** Runs the request's handler: a write's at once, and a read's when its turn comes. */
+    inTurn<Result>(work: () => Promise<Result>): Promise<Result>;
   }
 }
 
@@ -27,13 +24,13 @@ export function queueReads(app: FastifyInstance): void {
   const queue = new PQueue({ concurrency: READS_AT_ONCE });
   app.decorateRequest('inTurn', function <
     Result,
-  >(this: FastifyRequest, step: keyof typeof priorities, work: () => Promise<Result>) {
+  >(this: FastifyRequest, work: () => Promise<Result>) {
     const isRead = ['read', 'connect'].includes(bucketOf(this));
     if (!isRead || this.routeOptions.config.public) return work();
     const { socket } = this;
     return queue.add(
       () => (socket.destroyed || socket.readableEnded ? Promise.reject(unavailable()) : work()),
-      { priority: priorities[step], throwOnTimeout: true },
+      { throwOnTimeout: true },
     );
   });
 }

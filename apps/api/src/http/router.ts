@@ -35,7 +35,7 @@ export function createRouter(app: FastifyInstance): Router {
         async handler(request, reply) {
           const { params, query, body, caller } = request;
           const input = { params, query, body, caller } as unknown as Parameters<typeof handler>[0];
-          const answer = await request.inTurn('handler', async () => handler(input));
+          const answer = await request.inTurn(async () => handler(input));
           return reply.code(status).send(endpoint.response ? answer : undefined);
         },
       });

@@ -1,8 +1,9 @@
 import { DAY, HOUR } from '@pgc/shared';
 import { and, eq, lte, ne, sql } from 'drizzle-orm';
 import type { Caller, Context } from '../../context';
+import { batchedLookup } from '../../db/batched-lookup';
 import type { Db } from '../../db/database';
-import { preparedOnce } from '../../db/prepared';
+import { isAmong, preparedOnce } from '../../db/prepared';
 import { accounts, sessions } from '../../db/schema';
 import { digest, newToken } from './secrets';
 
@@ -10,13 +11,18 @@ const UNUSED_LIFETIME_MS = 180 * DAY;
 /** Use is noted no more often than this, so that reading does not mean writing. */
 const USE_PRECISION_MS = HOUR;
 
-const sessionOfToken = preparedOnce((db) =>
+const sessionsOfTokens = preparedOnce((db) =>
   db
-    .select({ userId: sessions.userId, sessionId: sessions.id, lastUsedAt: sessions.lastUsedAt })
+    .select()
     .from(sessions)
-    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
-    .prepare('session_of_token'),
+    .where(isAmong(sessions.tokenHash, 'tokenHashes'))
+    .prepare('sessions_of_tokens'),
 );
+
+const findSession = batchedLookup(async (db, tokenHashes) => {
+  const found = await sessionsOfTokens(db).execute({ tokenHashes });
+  return new Map(found.map((session) => [session.tokenHash, session]));
+});
 
 const noteUse = preparedOnce((db) => {
   const now = sql`${sql.placeholder('now')}`;
@@ -36,11 +42,11 @@ const noteUse = preparedOnce((db) => {
 });
 
 export async function authenticate(ctx: Context, token: string): Promise<Caller | null> {
-  const [session] = await sessionOfToken(ctx.db).execute({ tokenHash: digest(token) });
+  const session = await findSession(ctx.db, digest(token));
   if (!session) return null;
-  const { lastUsedAt, ...caller } = session;
+  const caller = { userId: session.userId, sessionId: session.id };
   const now = ctx.clock.now();
-  const unusedMs = now.getTime() - lastUsedAt.getTime();
+  const unusedMs = now.getTime() - session.lastUsedAt.getTime();
   if (unusedMs >= UNUSED_LIFETIME_MS) return null;
   if (unusedMs >= USE_PRECISION_MS)
     await noteUse(ctx.db).execute({ ...caller, now: now.toISOString() });

@@ -1,8 +1,9 @@
 import type { Person, Profile } from '@pgc/shared';
-import { and, eq, inArray, or } from 'drizzle-orm';
+import { and, eq, inArray, or, sql } from 'drizzle-orm';
 import { isActive } from '../../access/groups';
 import { isKnownTo, sharesChatWith } from '../../access/people';
 import type { Context } from '../../context';
+import { isAmong, preparedOnce } from '../../db/prepared';
 import { blocks, groups, memberships, users } from '../../db/schema';
 import { notFound } from '../../platform/errors';
 import { blockOf } from './blocks';
@@ -40,14 +41,19 @@ export async function getProfile(
   };
 }
 
+const knownPeople = preparedOnce((db) =>
+  db
+    .select(personColumns)
+    .from(users)
+    .where(and(isAmong(users.id, 'ids'), isKnownTo(sql.placeholder('callerId'))))
+    .prepare('known_people'),
+);
+
 export async function lookUpPeople(
   ctx: Context,
   callerId: string,
   ids: string[],
 ): Promise<{ people: Person[] }> {
-  const rows = await ctx.db
-    .select(personColumns)
-    .from(users)
-    .where(and(inArray(users.id, ids), isKnownTo(callerId)));
+  const rows = await knownPeople(ctx.db).execute({ callerId, ids });
   return { people: rows.map(toPerson) };
 }
