@@ -6,6 +6,9 @@ import { unavailable } from '../platform/errors';
 const READS_AT_ONCE = 8;
 
 declare module 'fastify' {
+  interface FastifyContextConfig {
+    deferrable?: boolean;
+  }
   interface FastifyRequest {
     /** Runs the request's handler: a write's at once, and a read's when its turn comes. */
     inTurn<Result>(work: () => Promise<Result>): Promise<Result>;
@@ -25,12 +28,13 @@ export function queueReads(app: FastifyInstance): void {
   app.decorateRequest('inTurn', function <
     Result,
   >(this: FastifyRequest, work: () => Promise<Result>) {
+    const { config } = this.routeOptions;
     const isRead = ['read', 'connect'].includes(bucketOf(this));
-    if (!isRead || this.routeOptions.config.public) return work();
+    if (!isRead || config.public) return work();
     const { socket } = this;
     return queue.add(
       () => (socket.destroyed || socket.readableEnded ? Promise.reject(unavailable()) : work()),
-      { throwOnTimeout: true },
+      { priority: config.deferrable ? -1 : 0, throwOnTimeout: true },
     );
   });
 }

@@ -23,7 +23,7 @@ export function createRouter(app: FastifyInstance): Router {
       app.route({
         method: endpoint.method,
         url: endpoint.path,
-        config: { public: endpoint.public, rate: endpoint.rate },
+        config: { public: endpoint.public, rate: endpoint.rate, deferrable: endpoint.deferrable },
         compress: {},
         schema: {
           summary: endpoint.summary,

@@ -29,6 +29,8 @@ export interface Endpoint {
   public?: boolean;
   /** Defaults to `read` for GET and `write` otherwise. */
   rate?: RateClass;
+  /** A busy server answers every other read first. */
+  deferrable?: boolean;
   params?: z.ZodObject;
   query?: z.ZodObject;
   body?: z.ZodType;

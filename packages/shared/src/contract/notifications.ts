@@ -111,6 +111,7 @@ export const notificationEndpoints = {
     method: 'GET',
     path: '/notifications',
     summary: 'What the caller should be told of and has not read, newest first',
+    deferrable: true,
     response: z.object({
       items: z.array(NotificationPayload),
       /** How many messages and other things the items stand for. */
