@@ -2,7 +2,7 @@ import { cp } from 'node:fs/promises';
 import { expect, onTestFinished, test } from 'vitest';
 import { beginEpoch } from '../../../api/src/features/conversations/epochs';
 import { inChat } from '../../../api/test/chatting';
-import { newGroup } from '../../../api/test/harness';
+import { newGroup, runCommand } from '../../../api/test/harness';
 import { newFolder, removeFolder } from '../../../api/test/place';
 import { bodiesOf, scenesOnOneServer, until } from '../../test/test-app';
 
@@ -21,6 +21,18 @@ async function snapshot(server) {
     });
 }
 
+/** The same with the `backup` and `restore` commands. */
+async function backUp(server) {
+  const folder = await newFolder();
+  onTestFinished(() => removeFolder(folder));
+  async function run(command) {
+    const { ended } = runCommand([command, `${folder}/backup.tar.gz`], server.env);
+    expect(await ended).toMatchObject({ code: 0 });
+  }
+  await server.restart(() => run('backup'));
+  return () => server.restart(() => removeFolder(server.env.DATA_DIR).then(() => run('restore')));
+}
+
 function countRewinds({ account }) {
   const seen = { count: 0 };
   account.chats.events.serverRewound.subscribe(() => seen.count++);
@@ -28,12 +40,13 @@ function countRewinds({ account }) {
 }
 
 test.each([
-  ['in the run that the device last saw', false],
-  ['before a later start', true],
-])('a device ends up equal to a server put back to a copy made %s', async (_, restarts) => {
+  ['in the run that the device last saw', snapshot, false],
+  ['before a later start', snapshot, true],
+  ['as a backup', backUp, false],
+])('a device ends up equal to a server put back to a copy made %s', async (_, copy, restarts) => {
   const { app, server, ann, ben, chatId, stored } = await newScene();
   await ben.say('kept');
-  const goBack = await snapshot(server);
+  const goBack = await copy(server);
   if (restarts) await server.restart();
   const lostGroup = await newGroup(ann);
   const benBefore = await inChat(ben, chatId);
