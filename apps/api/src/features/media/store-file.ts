@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { stat, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { nameForType } from '@pgc/shared';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import type { Db } from '../../db/database';
 import { files } from '../../db/schema';
@@ -10,6 +10,7 @@ import type { FileRow } from './attachment';
 import { contentKey, insertWithBlobs, thumbnailKey } from './loose-blobs';
 import { withScratch } from './scratch';
 import type { Rendition } from './tasks';
+import { preparedOnce } from '../../db/prepared';
 
 export type FileOwner = Pick<FileRow, 'uploaderId' | 'uploadId'>;
 
@@ -18,12 +19,13 @@ interface NewFile extends FileOwner, Rendition, Pick<FileRow, 'kind' | 'name'> {
   originalPath?: string;
 }
 
+const fileOfUpload = preparedOnce((db) =>
+  db.select().from(files).where(and(eq(files.uploaderId, sql.placeholder('uploaderId')), eq(files.uploadId, sql.placeholder('uploadId')))).prepare('file_of_upload'),
+);
+
 export async function findUploaded(db: Db, { uploaderId, uploadId }: FileOwner) {
   if (!uploaderId || !uploadId) return undefined;
-  const [file] = await db
-    .select()
-    .from(files)
-    .where(and(eq(files.uploaderId, uploaderId), eq(files.uploadId, uploadId)));
+  const [file] = await fileOfUpload(db).execute({ uploaderId, uploadId });
   return file;
 }
 

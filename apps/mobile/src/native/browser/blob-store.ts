@@ -6,9 +6,11 @@ const transact = defineDatabase('private-group-chat-files', 'files');
 
 /**
  * Safari's private windows refuse Blobs, so a file is a header under its key and ArrayBuffers
- * under `[id, end offset]`. No more than one of these chunks is held while a file is written.
+ * under `[id, end offset]`.
  */
 const CHUNK_BYTES = MB;
+/** Held in memory while a file is written. Each write waits for the disk. */
+const WRITE_BYTES = 16 * MB;
 
 interface Header {
   id: string;
@@ -82,8 +84,12 @@ export const appendChunk = (
       if (file instanceof Blob || file.size < offset)
         throw new Error(`${key} does not end at ${offset}`);
       const size = offset + chunk.byteLength;
-      if (size > file.size) await store.put(chunk.slice(file.size - offset), [file.id, size]);
-      await store.put({ ...file, size: Math.max(size, file.size) }, key);
+      const writes = [store.put({ ...file, size: Math.max(size, file.size) }, key)];
+      for (let start = file.size; start < size; start += CHUNK_BYTES) {
+        const end = Math.min(start + CHUNK_BYTES, size);
+        writes.push(store.put(chunk.slice(start - offset, end - offset), [file.id, end]));
+      }
+      await Promise.all(writes);
     },
     { durability },
   );
@@ -108,8 +114,8 @@ export async function writeBlob(key: string, blob: Blob): Promise<void> {
   const unfinished = `${key}.${newId()}`;
   const options = { type: blob.type, durability: 'strict' } as const;
   try {
-    for (let offset = 0; offset === 0 || offset < blob.size; offset += CHUNK_BYTES) {
-      const chunk = await blob.slice(offset, offset + CHUNK_BYTES).arrayBuffer();
+    for (let offset = 0; offset === 0 || offset < blob.size; offset += WRITE_BYTES) {
+      const chunk = await blob.slice(offset, offset + WRITE_BYTES).arrayBuffer();
       await appendChunk(unfinished, offset, chunk, options);
     }
     await moveBlob(unfinished, key, options);
