@@ -5,12 +5,12 @@ import { nameForType } from '@pgc/shared';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import type { Db } from '../../db/database';
+import { preparedOnce } from '../../db/prepared';
 import { files } from '../../db/schema';
 import type { FileRow } from './attachment';
 import { contentKey, insertWithBlobs, thumbnailKey } from './loose-blobs';
 import { withScratch } from './scratch';
 import type { Rendition } from './tasks';
-import { preparedOnce } from '../../db/prepared';
 
 export type FileOwner = Pick<FileRow, 'uploaderId' | 'uploadId'>;
 
@@ -20,7 +20,16 @@ interface NewFile extends FileOwner, Rendition, Pick<FileRow, 'kind' | 'name'> {
 }
 
 const fileOfUpload = preparedOnce((db) =>
-  db.select().from(files).where(and(eq(files.uploaderId, sql.placeholder('uploaderId')), eq(files.uploadId, sql.placeholder('uploadId')))).prepare('file_of_upload'),
+  db
+    .select()
+    .from(files)
+    .where(
+      and(
+        eq(files.uploaderId, sql.placeholder('uploaderId')),
+        eq(files.uploadId, sql.placeholder('uploadId')),
+      ),
+    )
+    .prepare('file_of_upload'),
 );
 
 export async function findUploaded(db: Db, { uploaderId, uploadId }: FileOwner) {
