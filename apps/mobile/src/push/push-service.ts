@@ -74,8 +74,11 @@ export function createPushService(parts: PushParts): PushService {
       target.seq > (conversation(target.conversation_id)?.read_seq ?? 0));
 
   async function showLive(payload: NotificationPayload) {
-    const unread = conversation(noticeIdOf(payload))?.unread_count;
-    await tray.announce([{ ...payload, count: unread || undefined }], isNews);
+    const { target } = payload;
+    const chat = conversation(noticeIdOf(payload));
+    // A device that has missed part of the chat cannot count what is new, so it asks the server.
+    if (target.kind === 'message' && (chat?.stamp ?? 0) < target.seq) return catchingUp.run();
+    await tray.announce([{ ...payload, count: chat?.unread_count || undefined }], isNews);
     // A frozen tab's socket still answers the server's pings, so only this proves that it arrived.
     if (await isAllowed()) socket.send({ type: 'ping', notified_through: payload.created_at });
   }

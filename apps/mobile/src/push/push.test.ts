@@ -17,14 +17,26 @@ test('what a drop missed is shown once, gathered by chat, across restarts and ta
   const missed = ['Family (3 new) / Ben: Three', 'Family / Ben posted: News'];
   await expect.poll(() => showing(app).sort()).toEqual(missed);
 
+  // A kill between showing and noting it repeats a notification, which is better than losing it.
+  const catchUpBoth = () => Promise.all([app, second].map(({ account }) => account.push.catchUp()));
+  await catchUpBoth();
   await app.restart();
   await until(() => app.account.socket.isOnline() && second.account.socket.isOnline());
   await Promise.all([app, second].map(({ account }) => account.refresh()));
   await ben.say('Four');
   const live = 'Family (4 new) / Ben: Four';
   await expect.poll(() => showing(app).sort()).toEqual([live, missed[1]]);
-  await Promise.all([app, second].map(({ account }) => account.push.catchUp()));
+  await catchUpBoth();
   expect(lines(app.hardware.alerts).sort()).toEqual([...missed, live].sort());
+});
+
+test('a notification that overtakes the missed messages still counts them', async () => {
+  const { app, ben, proxy } = await newScene();
+  proxy.onFrame = ({ type, notification }) =>
+    (type === 'message.new' || (notification && notification.body !== 'Ben: Three')) && 'drop';
+  for (const text of ['One', 'Two', 'Three']) await ben.say(text);
+  await until(() => app.hardware.alerts.length > 0);
+  expect(lines(app.hardware.alerts)).toEqual(['Family (3 new) / Ben: Three']);
 });
 
 test.each(['online', 'away'])('reading elsewhere clears a device that is %s', async (state) => {
