@@ -1,46 +1,85 @@
 import { and, eq, gt, inArray, isNull, lte, or, sql, type SQLWrapper } from 'drizzle-orm';
 import type { JobStore } from '../platform/jobs/job-store';
 import type { Db } from './database';
+import { preparedOnce } from './prepared';
 import { jobs } from './schema';
 
 const RECURRING_KEY = '';
 
-const isDue = (now: Date) =>
-  and(lte(jobs.runAt, now), or(isNull(jobs.lockedUntil), lte(jobs.lockedUntil, now)));
+const { placeholder } = sql;
+const isDue = and(
+  lte(jobs.runAt, placeholder('now')),
+  or(isNull(jobs.lockedUntil), lte(jobs.lockedUntil, placeholder('now'))),
+);
+const isAsClaimed = gt(jobs.attempts, 0);
+const hasId = eq(jobs.id, placeholder('id'));
+
+const upsertJob = preparedOnce((db) =>
+  db
+    .insert(jobs)
+    .values({
+      name: placeholder('name'),
+      key: placeholder('key'),
+      payload: placeholder('payload'),
+      runAt: placeholder('runAt'),
+      createdAt: placeholder('createdAt'),
+    })
+    .onConflictDoUpdate({
+      target: [jobs.name, jobs.key],
+      set: {
+        payload: sql`excluded.payload`,
+        createdAt: sql`excluded.created_at`,
+        // The time of a job that is running has been used up.
+        runAt: sql`least(excluded.run_at, case when ${isNull(jobs.lockedUntil)} then ${jobs.runAt} end)`,
+        attempts: 0,
+      },
+    })
+    .prepare('upsert_job'),
+);
 
 /** A job with the name and key of one that waits replaces it, and runs at the earlier time. */
 export async function insertJob(db: Db, job: typeof jobs.$inferInsert): Promise<void> {
-  const { payload = null, createdAt } = job;
-  // The time of a job that is running has been used up.
-  const runAt = sql`least(excluded.run_at, case when ${isNull(jobs.lockedUntil)} then ${jobs.runAt} end)`;
-  await db
-    .insert(jobs)
-    .values(job)
-    .onConflictDoUpdate({
-      target: [jobs.name, jobs.key],
-      set: { payload, createdAt, runAt, attempts: 0 },
-    });
+  await upsertJob(db).execute({ key: null, payload: null, ...job });
 }
 
 /**
  * Makes sure that a job waits for each of the `keys`, a query of one column, with its key as its
- * payload. One that waits already keeps its time and is not written again.
+ * payload. One that waits already keeps its time and is not written again. The statement has the
+ * placeholders `runAt` and `createdAt`.
  */
-export async function insertMissingJobs(
-  db: Db,
-  keys: SQLWrapper,
-  { name, runAt, createdAt }: Pick<typeof jobs.$inferInsert, 'name' | 'runAt' | 'createdAt'>,
-): Promise<void> {
-  await db.execute(sql`
-    insert into ${jobs} (name, key, payload, run_at, created_at)
-    select ${name}, key, to_jsonb(key), ${runAt.toISOString()}, ${createdAt.toISOString()}
-    from (
-      select key::text from ${keys} as wanted(key)
-      except select key from ${jobs} where name = ${name} and locked_until is null) as missing
-    on conflict (name, key) do update
-    set run_at = least(excluded.run_at, case when jobs.attempts = 0 then jobs.run_at end),
-      created_at = excluded.created_at, attempts = 0`);
-}
+export const insertMissingJobs = (name: string, keys: SQLWrapper) => sql`
+  insert into ${jobs} (name, key, payload, run_at, created_at)
+  select ${name}, key, to_jsonb(key), ${placeholder('runAt')}, ${placeholder('createdAt')}
+  from (
+    select key::text from ${keys} as wanted(key)
+    except select key from ${jobs} where name = ${name} and locked_until is null) as missing
+  on conflict (name, key) do update
+  set run_at = least(excluded.run_at, case when jobs.attempts = 0 then jobs.run_at end),
+    created_at = excluded.created_at, attempts = 0`;
+
+const dueNames = preparedOnce((db) =>
+  db.selectDistinct({ name: jobs.name }).from(jobs).where(isDue).prepare('due_job_names'),
+);
+
+const claimJobs = preparedOnce((db) => {
+  const next = db
+    .select({ id: jobs.id })
+    .from(jobs)
+    .where(and(eq(jobs.name, placeholder('name')), isDue))
+    .orderBy(jobs.runAt)
+    .limit(placeholder('count'))
+    .for('update', { skipLocked: true });
+  return db
+    .update(jobs)
+    .set({ lockedUntil: sql`${placeholder('until')}`, attempts: sql`${jobs.attempts} + 1` })
+    .where(sql`${jobs.id} = any(array${next})`)
+    .returning()
+    .prepare('claim_jobs');
+});
+
+const deleteJob = preparedOnce((db) =>
+  db.delete(jobs).where(and(hasId, isAsClaimed)).prepare('delete_job'),
+);
 
 export const createJobStore = (db: Db): JobStore => ({
   async keepScheduled(name, now, latest) {
@@ -54,25 +93,9 @@ export const createJobStore = (db: Db): JobStore => ({
       });
   },
 
-  async dueNames(now) {
-    const due = await db.selectDistinct({ name: jobs.name }).from(jobs).where(isDue(now));
-    return due.map(({ name }) => name);
-  },
+  dueNames: async (now) => (await dueNames(db).execute({ now })).map(({ name }) => name),
 
-  claim(name, count, now, until) {
-    const next = db
-      .select({ id: jobs.id })
-      .from(jobs)
-      .where(and(eq(jobs.name, name), isDue(now)))
-      .orderBy(jobs.runAt)
-      .limit(count)
-      .for('update', { skipLocked: true });
-    return db
-      .update(jobs)
-      .set({ lockedUntil: until, attempts: sql`${jobs.attempts} + 1` })
-      .where(sql`${jobs.id} = any(array${next})`)
-      .returning();
-  },
+  claim: (name, count, now, until) => claimJobs(db).execute({ name, count, now, until }),
 
   async extendLocks(ids, until) {
     const isStillLocked = and(inArray(jobs.id, ids), lte(jobs.lockedUntil, until));
@@ -80,9 +103,8 @@ export const createJobStore = (db: Db): JobStore => ({
   },
 
   async finish(id, runAgainAt) {
-    const isAsClaimed = gt(jobs.attempts, 0);
     if (!runAgainAt) {
-      const { rowCount } = await db.delete(jobs).where(and(eq(jobs.id, id), isAsClaimed));
+      const { rowCount } = await deleteJob(db).execute({ id });
       if (rowCount) return;
     }
     const runAt =

@@ -1,4 +1,5 @@
-import { sql, type Column } from 'drizzle-orm';
+import { sql, type Column, type SQL } from 'drizzle-orm';
+import { PgDialect } from 'drizzle-orm/pg-core';
 import type { Db } from './database';
 
 /** For a query so frequent that writing and planning it would cost more than running it. */
@@ -9,6 +10,16 @@ export function preparedOnce<Query>(prepare: (db: Db) => Query): (db: Db) => Que
     made.set(db, query);
     return query;
   };
+}
+
+/** Drizzle's builders can be prepared, but they cannot express a chain of writes. */
+export function prepareSql<Row>(db: Db, name: string, statement: SQL) {
+  const prepared = db._.session.prepareQuery<{
+    execute: { rows: Row[] };
+    all: unknown;
+    values: unknown;
+  }>(new PgDialect().sqlToQuery(statement), undefined, name, false);
+  return async (values: Record<string, unknown>) => (await prepared.execute(values)).rows;
 }
 
 /**

@@ -1,7 +1,7 @@
 import type { NotificationPayload, ServerFrame } from '@pgc/shared';
 import { and, eq, gt, inArray, not, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
-import { fixedLimit, isAmong, preparedOnce } from '../../db/prepared';
+import { fixedLimit, isAmong, preparedOnce, prepareSql } from '../../db/prepared';
 import {
   activity,
   conversations,
@@ -15,7 +15,7 @@ import { batched } from '../batched';
 import { enqueue, type Job } from '../job';
 import { asOf } from './rule';
 import { describeEntry, unreadEntriesAmong } from './unread-entries';
-import { scheduleUnreadMail } from './unread-mail';
+import { unreadMailScheduler } from './unread-mail';
 import { asMention, describeMessages, undispatchedMessages } from './unread-messages';
 
 /** Bounds the job to a few runs a second, at any rate of messages. */
@@ -75,6 +75,27 @@ const chatsPastCursor = preparedOnce((db) =>
     .prepare('chats_to_notify'),
 );
 
+const advanceCursors = preparedOnce((db) =>
+  prepareSql(
+    db,
+    'advance_notification_cursors',
+    sql`
+      insert into ${cursors} (conversation_id, stamp)
+      select id, reached.stamp
+      from unnest(${sql.placeholder('chatIds')}::uuid[], ${sql.placeholder('stamps')}::bigint[])
+        as reached(id, stamp)
+      join ${conversations} using (id)
+      on conflict (conversation_id) do update set stamp = excluded.stamp`,
+  ),
+);
+
+const scheduleMailOfChats = unreadMailScheduler('schedule_mail_of_chats', (db) =>
+  db
+    .select({ id: participants.userId })
+    .from(participants)
+    .where(isAmong(participants.conversationId, 'ids')),
+);
+
 async function dispatchMessages(ctx: Context, chats: { id: string; stamp: number }[]) {
   const { db, clock } = ctx;
   const chatIds = chats.map(({ id }) => id);
@@ -90,19 +111,8 @@ async function dispatchMessages(ctx: Context, chats: { id: string; stamp: number
     })),
   );
 
-  await scheduleUnreadMail(
-    ctx,
-    db
-      .select({ id: participants.userId })
-      .from(participants)
-      .where(inArray(participants.conversationId, chatIds)),
-  );
-  await db.execute(sql`
-    insert into ${cursors} (conversation_id, stamp)
-    select id, reached.stamp
-    from unnest(${sql.param(chatIds)}::uuid[], ${sql.param(stamps)}::bigint[]) as reached(id, stamp)
-    join ${conversations} using (id)
-    on conflict (conversation_id) do update set stamp = excluded.stamp`);
+  await scheduleMailOfChats(ctx, chatIds);
+  await advanceCursors(db)({ chatIds, stamps });
 }
 
 const undispatchedEntries = preparedOnce((db) =>
@@ -113,6 +123,10 @@ const undispatchedEntries = preparedOnce((db) =>
     .orderBy(activity.createdAt)
     .limit(fixedLimit(ENTRIES_PER_QUERY))
     .prepare('undispatched_entries'),
+);
+
+const scheduleMailOfEntries = unreadMailScheduler('schedule_mail_of_entries', (db) =>
+  db.select({ id: activity.userId }).from(activity).where(isAmong(activity.id, 'ids')),
 );
 
 async function dispatchEntries(ctx: Context, ids: string[]) {
@@ -131,12 +145,8 @@ async function dispatchEntries(ctx: Context, ids: string[]) {
     }),
   );
 
-  const isAmongThem = inArray(activity.id, ids);
-  await scheduleUnreadMail(
-    ctx,
-    db.select({ id: activity.userId }).from(activity).where(isAmongThem),
-  );
-  await db.update(activity).set({ dispatched: true }).where(isAmongThem);
+  await scheduleMailOfEntries(ctx, ids);
+  await db.update(activity).set({ dispatched: true }).where(inArray(activity.id, ids));
 }
 
 /**

@@ -3,7 +3,7 @@ import { and, eq, isNull, sql, type SQLWrapper } from 'drizzle-orm';
 import type { Context } from '../../context';
 import type { Db } from '../../db/database';
 import { insertMissingJobs } from '../../db/job-store';
-import { preparedOnce } from '../../db/prepared';
+import { preparedOnce, prepareSql } from '../../db/prepared';
 import { accounts, notificationPrefs, unreadMailStates as states } from '../../db/schema';
 import { single } from '../../db/single';
 import type { Mail } from '../../platform/mail/mailer';
@@ -104,12 +104,20 @@ export const mailUnread: Job<string> = {
   },
 };
 
-/** `userIds` is a query of the people who may have something new to read. */
-export async function scheduleUnreadMail({ db, clock, settings }: Context, userIds: SQLWrapper) {
-  if (settings.unreadMailMs === 0) return;
-  const createdAt = clock.now();
-  const runAt = new Date(createdAt.getTime() + settings.unreadMailMs);
-  await insertMissingJobs(db, userIds, { name: mailUnread.name, runAt, createdAt });
+/**
+ * `selectPeople` finds those who may have something new to read, given the placeholder `ids`. The
+ * function that this returns has their mail checked after the wait.
+ */
+export function unreadMailScheduler(name: string, selectPeople: (db: Db) => SQLWrapper) {
+  const insert = preparedOnce((db) =>
+    prepareSql(db, name, insertMissingJobs(mailUnread.name, selectPeople(db))),
+  );
+  return async ({ db, clock, settings }: Context, ids: string[]) => {
+    if (settings.unreadMailMs === 0) return;
+    const createdAt = clock.now();
+    const runAt = new Date(createdAt.getTime() + settings.unreadMailMs);
+    await insert(db)({ ids, runAt, createdAt });
+  };
 }
 
 const recordReturns = batched<{ userId: string; at: Date }>(

@@ -87,7 +87,9 @@ export const unreadChatsOf = preparedOnce((db) =>
     .prepare('unread_chats_of'),
 );
 
-const stampOfChat = sql`(${sql.placeholder('stamps')}::bigint[])[
+// Given both ends of a range, PostgreSQL expects a row or two, and would sort the whole burst for
+// each reader. `+ 0` hides this end, so that it reads from the newest message and stops.
+const isWithinStamp = sql`${messages.seq} + 0 <= (${sql.placeholder('stamps')}::bigint[])[
   array_position(${sql.placeholder('chatIds')}::uuid[], ${conversations.id})]`;
 
 /**
@@ -101,7 +103,7 @@ export const undispatchedMessages = preparedOnce((db) =>
       sql`exists (select from ${devices} where ${devices.userId} = ${participants.userId})`,
     ),
     after: cursors.stamp,
-    which: and(lte(messages.seq, stampOfChat), not(mentionsRecipient)),
+    which: and(isWithinStamp, not(mentionsRecipient)),
     countLimit: 1,
   }).prepare('undispatched_messages'),
 );

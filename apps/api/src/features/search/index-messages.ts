@@ -1,9 +1,9 @@
 import { SECOND } from '@pgc/shared';
-import { eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { eq, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context';
 import type { Db } from '../../db/database';
 import { inSpareTime } from '../../db/in-spare-time';
-import { fixedLimit, isAmong, preparedOnce } from '../../db/prepared';
+import { fixedLimit, isAmong, preparedOnce, prepareSql } from '../../db/prepared';
 import { conversations, files, messageAttachments, messages, searchCursors } from '../../db/schema';
 import { groupBy } from '../../platform/group-by';
 import type { Job } from '../job';
@@ -39,6 +39,29 @@ const chatsBehind = preparedOnce((db) =>
 type Progress = Awaited<ReturnType<typeof selectProgress>>[number];
 type ChangedMessage = Omit<MessageEntry, 'keys' | 'has_documents'> & { body: string };
 
+const changedInChats = preparedOnce((db) =>
+  prepareSql<{ message: ChangedMessage }>(
+    db,
+    'messages_to_index',
+    sql`
+      select to_json(message) as message
+      from ${records(sql.placeholder('shares'))} as chat(chat_id uuid, indexed bigint, wanted int),
+        lateral (
+          select id, conversation_id, seq, stamp, sender_id, created_at, body from ${messages}
+          where conversation_id = chat_id and stamp > indexed order by stamp limit wanted) message
+      order by stamp - indexed`,
+  ),
+);
+
+const filesOfMessages = preparedOnce((db) =>
+  db
+    .select({ messageId: messageAttachments.messageId, name: files.name, kind: files.kind })
+    .from(messageAttachments)
+    .innerJoin(files, eq(files.id, messageAttachments.fileId))
+    .where(isAmong(messageAttachments.messageId, 'ids'))
+    .prepare('files_to_index'),
+);
+
 /** Whatever changes a message stamps it anew, so this also brings edits, deletions and link cards. */
 async function readChanged(db: Db, chats: Progress[]) {
   let room = MESSAGES_PER_STEP;
@@ -47,12 +70,7 @@ async function readChanged(db: Db, chats: Progress[]) {
     room -= wanted;
     return wanted > 0 ? { chat_id: chat.id, indexed: chat.stamp, wanted } : [];
   });
-  const { rows } = await db.execute<{ message: ChangedMessage }>(sql`
-    select to_json(message) as message
-    from ${records(shares)} as chat(chat_id uuid, indexed bigint, wanted int), lateral (
-      select id, conversation_id, seq, stamp, sender_id, created_at, body from ${messages}
-      where conversation_id = chat_id and stamp > indexed order by stamp limit wanted) message
-    order by stamp - indexed`);
+  const rows = await changedInChats(db)({ shares: JSON.stringify(shares) });
   return rows.map(({ message }) => message);
 }
 
@@ -62,11 +80,7 @@ async function indexSome(ctx: Context, chats: Progress[]): Promise<number> {
   const changed = chats.length > 0 ? await readChanged(db, chats) : [];
   if (changed.length === 0) return 0;
   const ids = changed.map(({ id }) => id);
-  const attached = await db
-    .select({ messageId: messageAttachments.messageId, name: files.name, kind: files.kind })
-    .from(messageAttachments)
-    .innerJoin(files, eq(files.id, messageAttachments.fileId))
-    .where(inArray(messageAttachments.messageId, ids));
+  const attached = await filesOfMessages(db).execute({ ids });
   const filesOf = groupBy(attached, ({ messageId }) => messageId);
   const linksOf = await loadLinks(db, ids);
 

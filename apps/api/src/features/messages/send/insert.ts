@@ -1,7 +1,7 @@
 import { limits } from '@pgc/shared';
 import { sql, type SQL } from 'drizzle-orm';
-import { PgDialect } from 'drizzle-orm/pg-core';
 import type { Db } from '../../../db/database';
+import { prepareSql } from '../../../db/prepared';
 import {
   accounts,
   cancelledSends,
@@ -126,14 +126,4 @@ export function prepareInsert(
     }
     return true;
   };
-}
-
-/** Drizzle's builders can be prepared, but they cannot express a chain of writes. */
-function prepareSql<Row>(db: Db, name: string, statement: SQL) {
-  const prepared = db._.session.prepareQuery<{
-    execute: { rows: Row[] };
-    all: unknown;
-    values: unknown;
-  }>(new PgDialect().sqlToQuery(statement), undefined, name, false);
-  return async (values: Record<string, unknown>) => (await prepared.execute(values)).rows;
 }
