@@ -238,6 +238,23 @@ test('Shared finds a file by name, and jumps to its message', async () => {
   await expect.poll(() => isInView(message(page, 'Here is Lease.pdf'))).toBe(true);
 });
 
+test("a sent document stays on its sender's device, once, until it is deleted", async () => {
+  const { annPhone: page, ann } = await app.openChatOnTwoPhones();
+  const storedPieces = async () => (await storedText(page)).split('[file]').length - 1;
+  await attach(page, { 'notes.txt': Buffer.from(`${'Packing list\n'.repeat(40)}Gate code`) });
+  await press(page, 'Send');
+  await expect.poll(ann.history).toHaveLength(1);
+  await expect.poll(() => storedText(page)).not.toContain('/outgoing/');
+  expect(await storedPieces()).toBe(1);
+
+  await page.route('**/media/*', (route) => route.abort());
+  await page.reload();
+  await press(page, /notes\.txt/);
+  await see(page, 'Gate code');
+  await ann.erase({ message_id: (await ann.history())[0].id });
+  await expect.poll(storedPieces).toBe(0);
+});
+
 test('Settings clears the downloaded files', async () => {
   const { benPhone: page, ann } = await app.openChatOnTwoPhones();
   await ann.say('', { attachment_ids: [(await ann.upload(await makePhoto(), 'lake.jpg')).id] });

@@ -38,6 +38,10 @@ export function nodeFiles(folder: string): { files: FileStorage; photos: PhotoRe
       await copyFile(source, await roomFor(key));
       return sizeOf(key);
     },
+    async copy(from, to) {
+      await files.keep(pathOf(from), `${from}.copy`);
+      await files.move(`${from}.copy`, to);
+    },
     async list(start) {
       const names = await readdir(pathOf(start), { recursive: true }).catch(() => []);
       const keys = names.map((name) => `${start}/${name}`);

@@ -1,17 +1,16 @@
 import { SECOND } from '@pgc/shared';
-
-const pause = (ms: number) => new Promise((resolve) => setTimeout(resolve, ms));
+import { delay } from '../src/ws/timings';
 
 /** The service worker downloads the whole app, so it waits until the first screen has its fonts. */
 export async function storeAppForOffline() {
   // Some private windows have no service workers; the app then needs a connection to start.
   if (!navigator.serviceWorker) return;
-  await pause(SECOND);
+  await delay(SECOND);
   await document.fonts.ready;
   do {
     // A drop during the download fails the installation.
     await navigator.serviceWorker.register('/sw.js').catch(() => undefined);
-    await pause(10 * SECOND);
+    await delay(10 * SECOND);
   } while (!(await navigator.serviceWorker.getRegistration())?.active);
 }
 
@@ -25,7 +24,7 @@ export async function reloadOnceReachable() {
       ({ ok }) => ok,
       () => false,
     );
-  do await pause(SECOND);
+  do await delay(SECOND);
   while (!(await isReachable()));
   location.reload();
 }

@@ -1,7 +1,7 @@
 import { and, eq, inArray, ne, not, sql, type SQLWrapper } from 'drizzle-orm';
 import { alias, QueryBuilder } from 'drizzle-orm/pg-core';
 import type { Db } from '../db/database';
-import { preparedOnce } from '../db/prepared';
+import { isAmong, preparedOnce } from '../db/prepared';
 import { accounts, conversations, memberships, participants, users } from '../db/schema';
 import { ApiError, forbidden, notFound } from '../platform/errors';
 import { requireAdmin } from './groups';
@@ -46,7 +46,7 @@ export interface Roster {
   closed: boolean;
 }
 
-export function loadRosters(db: Db, conversationIds: string[]): Promise<Roster[]> {
+const rostersOf = preparedOnce((db) => {
   const { id, groupId, rosterVersion, userA, userB } = conversations;
   const people = subquery
     .select({ id: participants.userId })
@@ -63,8 +63,12 @@ export function loadRosters(db: Db, conversationIds: string[]): Promise<Roster[]
         and (${eitherBlocks(userA, userB)} or ${livingAccounts} < 2)`,
     })
     .from(conversations)
-    .where(inArray(id, conversationIds));
-}
+    .where(isAmong(id, 'conversationIds'))
+    .prepare('rosters');
+});
+
+export const loadRosters = (db: Db, conversationIds: string[]): Promise<Roster[]> =>
+  rostersOf(db).execute({ conversationIds });
 
 /** Why `userId` may not send or react there, if they may not. */
 export function refusalToWrite(roster: Roster, userId: string): ApiError | null {

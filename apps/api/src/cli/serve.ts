@@ -1,6 +1,7 @@
 import { PRODUCT_NAME } from '@pgc/shared';
 import { warmUpCards } from '../features/links/warm-up';
 import { warmUpDecoders } from '../features/media/workers';
+import { warmUpUploads } from '../http/warm-up';
 import { jobs } from '../jobs';
 import type { Settings } from '../platform/settings/settings';
 import { reasonOf } from '../platform/settings/setup-error';
@@ -13,13 +14,12 @@ export async function serve(settings: Settings): Promise<void> {
   const stopRequested = new Promise((resolve) =>
     process.on('SIGTERM', resolve).on('SIGINT', resolve),
   );
-  const warmUps = [warmUpDecoders(), warmUpCards(settings)].map((warmUp) =>
-    warmUp.catch((error: unknown) => console.error(reasonOf(error))),
-  );
+  const report = (error: unknown) => console.error(reasonOf(error));
+  const warmUps = [warmUpDecoders().catch(report), warmUpCards(settings).catch(report)];
   const server = await buildServer({ settings, jobs });
-  await Promise.all(warmUps);
+  const { app, ctx } = server;
+  await Promise.all([...warmUps, warmUpUploads(app, ctx).catch(report)]);
   await server.listen();
-  const { ctx } = server;
   // Some file systems cannot hold a socket.
   const commands = await serveCommands(ctx.workDir, (request) => answerCommand(ctx, request)).catch(
     (error: unknown) =>

@@ -1,4 +1,4 @@
-import { and, eq, gt, inArray, isNull, lte, or, sql, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, gt, inArray, isNull, lte, or, sql, type SQL } from 'drizzle-orm';
 import type { JobStore } from '../platform/jobs/job-store';
 import type { Db } from './database';
 import { preparedOnce } from './prepared';
@@ -47,11 +47,11 @@ export async function insertJob(db: Db, job: typeof jobs.$inferInsert): Promise<
  * payload. One that waits already keeps its time and is not written again. The statement has the
  * placeholders `runAt` and `createdAt`.
  */
-export const insertMissingJobs = (name: string, keys: SQLWrapper) => sql`
+export const insertMissingJobs = (name: string, keys: SQL) => sql`
   insert into ${jobs} (name, key, payload, run_at, created_at)
   select ${name}, key, to_jsonb(key), ${placeholder('runAt')}, ${placeholder('createdAt')}
   from (
-    select key::text from ${keys} as wanted(key)
+    select key::text from (${keys}) as wanted(key)
     except select key from ${jobs} where name = ${name} and locked_until is null) as missing
   on conflict (name, key) do update
   set run_at = least(excluded.run_at, case when jobs.attempts = 0 then jobs.run_at end),

@@ -12,14 +12,17 @@ export function preparedOnce<Query>(prepare: (db: Db) => Query): (db: Db) => Que
   };
 }
 
-/** Drizzle's builders can be prepared, but they cannot express a chain of writes. */
-export function prepareSql<Row>(db: Db, name: string, statement: SQL) {
-  const prepared = db._.session.prepareQuery<{
-    execute: { rows: Row[] };
-    all: unknown;
-    values: unknown;
-  }>(new PgDialect().sqlToQuery(statement), undefined, name, false);
-  return async (values: Record<string, unknown>) => (await prepared.execute(values)).rows;
+const dialect = new PgDialect({ casing: 'snake_case' });
+
+/**
+ * For what Drizzle's builders cannot express, such as a chain of writes. Unlike theirs, its text is
+ * not written again for each transaction.
+ */
+export function prepareSql<Row>(name: string, statement: SQL) {
+  const query = dialect.sqlToQuery(statement);
+  type Config = { execute: { rows: Row[] }; all: unknown; values: unknown };
+  return async (db: Db, values: Record<string, unknown>) =>
+    (await db._.session.prepareQuery<Config>(query, undefined, name, false).execute(values)).rows;
 }
 
 /**

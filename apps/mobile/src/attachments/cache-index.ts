@@ -52,6 +52,7 @@ export function createCacheIndex(context: FileContext) {
   );
   const updates = new Set<Promise<unknown>>();
   let opening: Promise<void> | undefined;
+  let mayHoldOldFiles = true;
 
   const parse = (text: string | null | undefined) => CacheEntry.safeParse(parseJson(text)).data;
   const storedKeys = async () =>
@@ -70,8 +71,11 @@ export function createCacheIndex(context: FileContext) {
     for (const listener of listeners) listener(url);
   }
 
+  const eraseBytes = (key: string) =>
+    Promise.all([files.remove(key), files.remove(partialKeyOf(key))]);
+
   async function erase(key: string) {
-    await Promise.all([files.remove(key), files.remove(partialKeyOf(key))]);
+    await eraseBytes(key);
     await storage.removeMany([key]);
   }
 
@@ -87,6 +91,7 @@ export function createCacheIndex(context: FileContext) {
     for (const key of new Set([...keys, ...found])) {
       if (!known.has(key)) await eraseIfOrphan(key);
     }
+    mayHoldOldFiles = false;
   }
 
   async function readAll() {
@@ -111,8 +116,9 @@ export function createCacheIndex(context: FileContext) {
     return locked(key, async (stored) => {
       const changed = change(stored);
       const next = changed?.referrers.length ? changed : undefined;
-      // A new entry must not take over an orphan's bytes.
-      if (Boolean(next) !== Boolean(stored)) await erase(key);
+      if (stored && !next) await erase(key);
+      // A new entry must not take over the bytes that an earlier run left.
+      if (next && !stored && mayHoldOldFiles) await eraseBytes(key);
       if (next && next !== stored) await storage.setMany({ [key]: JSON.stringify(next) });
       if (next !== stored) channel.tell(url);
       remember(url, next);

@@ -60,11 +60,11 @@ export function createFileLoader(
       const key = index.keyOf(url);
       try {
         if (!index.get(url)) return failure('interrupted');
-        const isMissing = (await files.sizeOf(key)) === null;
-        if (isMissing && (await source(key, job)) === 'gone') return failure('gone');
-        const size = await files.sizeOf(key);
+        const heldSize = await files.sizeOf(key);
+        if (heldSize === null && (await source(key, job)) === 'gone') return failure('gone');
+        const size = heldSize ?? (await files.sizeOf(key));
         if (size !== index.get(url)?.size) await index.amend(url, () => ({ size }));
-        if (isMissing) onStored();
+        if (heldSize === null) onStored();
         return { status: 'stored' };
       } catch {
         return failure(online.current() ? 'interrupted' : 'offline');
@@ -157,14 +157,7 @@ export function createFileLoader(
     /** Fills the cache from a file that is on this device already. */
     async copy(localKey: string, file: RemoteFile) {
       await index.record(file).catch(console.warn);
-      const fromDevice: Source = async (key) => {
-        // Copying takes time, and half a file must never be found under `key`.
-        const copy = `${localKey}.copy`;
-        await files.keep(await files.uriOf(localKey), copy);
-        await files.move(copy, key);
-        return 'stored';
-      };
-      await obtain(file.url, fromDevice, {});
+      await obtain(file.url, (key) => files.copy(localKey, key).then(() => 'stored'), {});
     },
 
     stop(): Promise<void> {

@@ -2,7 +2,7 @@ import { Attachment, endpoints, UPLOAD_PATH, UploadStatus, type ByteRange } from
 import { createApi } from '../api/create-api';
 import { errorFromAnswer, RequestError } from '../api/request-error';
 import type { FilePiece, HttpAnswer } from '../native/ports';
-import type { Timings } from '../ws/timings';
+import { delay, type Timings } from '../ws/timings';
 import { authorised, type FileContext } from './file-context';
 import type { LocalFile } from './local-file';
 import { guardAgainstStall } from './stall-guard';
@@ -46,7 +46,7 @@ export function createUploadRequests(context: FileContext, timings: Timings) {
         const mayPass = wentUnanswered(error) && online.current() && performance.now() < giveUpAt;
         if (!mayPass || signal?.aborted) throw error;
       }
-      await new Promise<void>((resolve) => setTimeout(resolve, pauseMs));
+      await delay(pauseMs);
     }
   }
 

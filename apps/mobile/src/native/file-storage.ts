@@ -26,6 +26,11 @@ export const files: FileStorage = {
   async move(fromKey, toKey) {
     await fs.moveFile(pathOfKey(fromKey), await makeRoomFor(toKey));
   },
+  async copy(fromKey, toKey) {
+    const unfinished = `${fromKey}.copy`;
+    await fs.copyFile(pathOfKey(fromKey), await makeRoomFor(unfinished));
+    await files.move(unfinished, toKey);
+  },
   async sizeOf(key) {
     const path = pathOfKey(key);
     return (await fs.exists(path)) ? sizeAt(path) : null;

@@ -1,6 +1,7 @@
 import { MB } from '@pgc/shared';
 import {
   appendChunk,
+  copyBlob,
   deleteBlobs,
   listBlobs,
   moveBlob,
@@ -60,6 +61,10 @@ export const files: typeof Phone.files = {
   async move(fromKey, toKey) {
     await moveBlob(fromKey, toKey);
     [fromKey, toKey].forEach(forgetUri);
+  },
+  async copy(fromKey, toKey) {
+    await copyBlob(fromKey, toKey);
+    forgetUri(toKey);
   },
   sizeOf: sizeOfBlob,
   async readStart(key, length) {

@@ -65,6 +65,8 @@ export interface FileStorage {
   clearTemporary(before: number): Promise<void>;
   /** Renames a file, replacing what was under `toKey`. */
   move(fromKey: string, toKey: string): Promise<void>;
+  /** Copies a finished file. It appears under `toKey` whole, or not at all. */
+  copy(fromKey: string, toKey: string): Promise<void>;
   /** Null when there is no such file. */
   sizeOf(key: string): Promise<number | null>;
   readStart(key: string, length: number): Promise<Uint8Array>;

@@ -1,6 +1,7 @@
 import type { Attachment } from '@pgc/shared';
 import { noAnswerError } from '../api/request-error';
 import type { PickedFile } from '../native/ports';
+import { delay } from '../ws/timings';
 import type { OutboxContext } from './context';
 import { afterFailure, UNTRIED, waitUntil } from './retry-policy';
 
@@ -34,9 +35,7 @@ export async function uploadPicture(
       if (socket.isOffline()) throw noAnswerError();
       tries = afterFailure(tries, outcome, timings);
       if (tries.error) throw new Error(tries.error);
-      await new Promise<void>((resolve) =>
-        setTimeout(resolve, waitUntil(tries.not_before, timings)),
-      );
+      await delay(waitUntil(tries.not_before, timings));
     }
     return null;
   } finally {

@@ -31,3 +31,5 @@ export function retryDelay(failures: number, timings: Timings): number {
   const ceiling = Math.min(timings.firstRetryMs * 2 ** failures, timings.longestRetryMs);
   return (ceiling * (1 + Math.random())) / 2;
 }
+
+export const delay = (ms: number) => new Promise<void>((resolve) => setTimeout(resolve, ms));

@@ -15,9 +15,9 @@ const SOURCES = {
   image: ['og:image', 'og:image:secure_url', 'og:image:url', 'twitter:image', 'twitter:image:src'],
 } as const;
 
-/** Any tag that neither describes the page nor hides what it holds, with the text after it. */
+/** A run of tags that neither describe the page nor hide what they hold, with their text. */
 const PLAIN_MARKUP =
-  /<\/?(?!meta|title|base|svg|script|noscript|style|textarea)[a-z][^<>]*>(?:[^<>]*(?=<))?/gi;
+  /(?:<\/?(?!meta|title|base|svg|script|noscript|style|textarea)[a-z][^<>]*>(?:[^<>]*(?=<))?){1,200}/gi;
 const REFRESH = /^([\d.]+)[\s;,]+(?:url\s*=\s*)?(?:'([^']*)|"([^"]*)|(.*))/i;
 
 /** Some pages describe themselves in their body, and parsing all of one takes ten times as long. */

@@ -1,6 +1,7 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import type { Db } from '../../db/database';
+import { preparedOnce } from '../../db/prepared';
 import { accounts, messageLinks, messages } from '../../db/schema';
 import type { Job } from '../job';
 import { cardFor, isBlank, storeCardImage } from '../links/cards';
@@ -8,6 +9,17 @@ import { releaseFiles } from '../media/sweep';
 import { changeMessage } from './restamp';
 
 type Link = typeof messageLinks.$inferSelect;
+
+const pendingLinksOf = preparedOnce((db) =>
+  db
+    .select({ link: messageLinks, senderId: messages.senderId, allowed: accounts.linkPreviews })
+    .from(messageLinks)
+    .innerJoin(messages, eq(messages.id, messageLinks.messageId))
+    .leftJoin(accounts, eq(accounts.userId, messages.senderId))
+    .where(and(eq(messageLinks.messageId, sql.placeholder('messageId')), messageLinks.pending))
+    .orderBy(messageLinks.position)
+    .prepare('pending_links'),
+);
 
 /** Resolves to false if an edit has changed or moved the link meanwhile. */
 async function settle(db: Db, { messageId, position, url }: Link, found: Partial<Link> = {}) {
@@ -48,13 +60,7 @@ export const fetchLinkCards: Job<{ messageId: string; languages?: string }> = {
   name: 'link-cards',
   concurrency: 100,
   async run(ctx, { messageId, languages = '' }) {
-    const pending = await ctx.db
-      .select({ link: messageLinks, senderId: messages.senderId, allowed: accounts.linkPreviews })
-      .from(messageLinks)
-      .innerJoin(messages, eq(messages.id, messageLinks.messageId))
-      .leftJoin(accounts, eq(accounts.userId, messages.senderId))
-      .where(and(eq(messageLinks.messageId, messageId), messageLinks.pending))
-      .orderBy(messageLinks.position);
+    const pending = await pendingLinksOf(ctx.db).execute({ messageId });
     // One at a time, so that a message takes one of the server's fetches and no more.
     for (const { link, senderId, allowed } of pending)
       await (allowed ? attachCard(ctx, link, senderId, languages) : settle(ctx.db, link));

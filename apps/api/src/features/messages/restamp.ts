@@ -3,10 +3,10 @@ import { eq, sql } from 'drizzle-orm';
 import { loadRosters, type Roster } from '../../access/conversations';
 import type { Context } from '../../context';
 import type { Db } from '../../db/database';
-import { preparedOnce } from '../../db/prepared';
+import { preparedOnce, prepareSql } from '../../db/prepared';
 import { conversations, messages } from '../../db/schema';
 import { announce } from '../../platform/bus/announce';
-import { messageJson, toMessage } from './message-json';
+import { messageJson, toMessage, type MessageJson } from './message-json';
 
 export interface LockedMessage {
   message: Message;
@@ -21,26 +21,40 @@ interface Change {
   describe(changed: Message): ServerFrame;
 }
 
-const messageById = preparedOnce((db) =>
+const { placeholder } = sql;
+const isTheMessage = eq(messages.id, placeholder('messageId'));
+
+const messageById = prepareSql<{ json: MessageJson }>(
+  'message_by_id',
+  sql`select ${messageJson} as json from ${messages} where ${isTheMessage}`,
+);
+
+const lockConversationOf = preparedOnce((db) =>
   db
-    .select({ json: messageJson })
-    .from(messages)
-    .where(eq(messages.id, sql.placeholder('messageId')))
-    .prepare('message_by_id'),
+    .select({ id: conversations.id, stamp: conversations.stamp })
+    .from(conversations)
+    .innerJoin(messages, eq(messages.conversationId, conversations.id))
+    .where(isTheMessage)
+    .for('no key update', { of: conversations })
+    .prepare('lock_conversation_of_message'),
+);
+
+const setStamps = prepareSql(
+  'restamp_message',
+  sql`
+    with changed as (
+      update ${messages} set stamp = ${placeholder('stamp')} where ${isTheMessage}
+      returning conversation_id, stamp)
+    update ${conversations} set stamp = changed.stamp from changed where id = conversation_id`,
 );
 
 async function readMessage(db: Db, messageId: string) {
-  const [row] = await messageById(db).execute({ messageId });
+  const [row] = await messageById(db, { messageId });
   return row && toMessage(row.json);
 }
 
 async function lockMessage(tx: Db, messageId: string): Promise<LockedMessage | undefined> {
-  const [conversation] = await tx
-    .select({ id: conversations.id, stamp: conversations.stamp })
-    .from(conversations)
-    .innerJoin(messages, eq(messages.conversationId, conversations.id))
-    .where(eq(messages.id, messageId))
-    .for('no key update', { of: conversations });
+  const [conversation] = await lockConversationOf(tx).execute({ messageId });
   if (!conversation) return undefined;
   const [roster] = await loadRosters(tx, [conversation.id]);
   const message = await readMessage(tx, messageId);
@@ -53,11 +67,7 @@ export async function restamp(ctx: Context, messageId: string, change: Change) {
     const locked = await lockMessage(tx, messageId);
     if (!locked || !(await change.apply(tx, locked))) return { message: locked?.message };
     const { stamp, roster } = locked;
-    await tx
-      .update(conversations)
-      .set({ stamp })
-      .where(eq(conversations.id, roster.conversationId));
-    await tx.update(messages).set({ stamp }).where(eq(messages.id, messageId));
+    await setStamps(tx, { messageId, stamp });
     return { message: await readMessage(tx, messageId), recipientIds: roster.userIds };
   });
   if (outcome.message && outcome.recipientIds)

@@ -75,25 +75,20 @@ const chatsPastCursor = preparedOnce((db) =>
     .prepare('chats_to_notify'),
 );
 
-const advanceCursors = preparedOnce((db) =>
-  prepareSql(
-    db,
-    'advance_notification_cursors',
-    sql`
-      insert into ${cursors} (conversation_id, stamp)
-      select id, reached.stamp
-      from unnest(${sql.placeholder('chatIds')}::uuid[], ${sql.placeholder('stamps')}::bigint[])
-        as reached(id, stamp)
-      join ${conversations} using (id)
-      on conflict (conversation_id) do update set stamp = excluded.stamp`,
-  ),
+const advanceCursors = prepareSql(
+  'advance_notification_cursors',
+  sql`
+    insert into ${cursors} (conversation_id, stamp)
+    select id, reached.stamp
+    from unnest(${sql.placeholder('chatIds')}::uuid[], ${sql.placeholder('stamps')}::bigint[])
+      as reached(id, stamp)
+    join ${conversations} using (id)
+    on conflict (conversation_id) do update set stamp = excluded.stamp`,
 );
 
-const scheduleMailOfChats = unreadMailScheduler('schedule_mail_of_chats', (db) =>
-  db
-    .select({ id: participants.userId })
-    .from(participants)
-    .where(isAmong(participants.conversationId, 'ids')),
+const scheduleMailOfChats = unreadMailScheduler(
+  'schedule_mail_of_chats',
+  sql`select user_id from ${participants} where ${isAmong(participants.conversationId, 'ids')}`,
 );
 
 async function dispatchMessages(ctx: Context, chats: { id: string; stamp: number }[]) {
@@ -112,7 +107,7 @@ async function dispatchMessages(ctx: Context, chats: { id: string; stamp: number
   );
 
   await scheduleMailOfChats(ctx, chatIds);
-  await advanceCursors(db)({ chatIds, stamps });
+  await advanceCursors(db, { chatIds, stamps });
 }
 
 const undispatchedEntries = preparedOnce((db) =>
@@ -125,8 +120,9 @@ const undispatchedEntries = preparedOnce((db) =>
     .prepare('undispatched_entries'),
 );
 
-const scheduleMailOfEntries = unreadMailScheduler('schedule_mail_of_entries', (db) =>
-  db.select({ id: activity.userId }).from(activity).where(isAmong(activity.id, 'ids')),
+const scheduleMailOfEntries = unreadMailScheduler(
+  'schedule_mail_of_entries',
+  sql`select user_id from ${activity} where ${isAmong(activity.id, 'ids')}`,
 );
 
 async function dispatchEntries(ctx: Context, ids: string[]) {

@@ -68,6 +68,13 @@ test('one mail gives a count and a link, until the person comes back or a day pa
   expect(await mailCounts([...readers, ann])).toEqual([2, 2, 0]);
 });
 
+test('news outside the chat brings a mail too', async () => {
+  const { ann, readers, group } = await withReaders(1);
+  await ann.call('createPost', at(group, { kind: 'update', text: 'News' }));
+  await pass();
+  expect(await mailCounts([...readers, ann])).toEqual([1, 0]);
+});
+
 test('only a device that has had the notification spares its owner the mail', async () => {
   const { ann, readers } = await withReaders(6);
   const [live, fetching, reporting, frozen, dead, unregistered] = readers;

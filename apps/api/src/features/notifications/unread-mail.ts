@@ -1,5 +1,5 @@
 import { DAY, limits, PRODUCT_NAME, type NotificationPayload } from '@pgc/shared';
-import { and, eq, isNull, sql, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context';
 import type { Db } from '../../db/database';
 import { insertMissingJobs } from '../../db/job-store';
@@ -105,18 +105,16 @@ export const mailUnread: Job<string> = {
 };
 
 /**
- * `selectPeople` finds those who may have something new to read, given the placeholder `ids`. The
+ * `people` is a query of those who may have something new to read, given the placeholder `ids`. The
  * function that this returns has their mail checked after the wait.
  */
-export function unreadMailScheduler(name: string, selectPeople: (db: Db) => SQLWrapper) {
-  const insert = preparedOnce((db) =>
-    prepareSql(db, name, insertMissingJobs(mailUnread.name, selectPeople(db))),
-  );
+export function unreadMailScheduler(name: string, people: SQL) {
+  const insert = prepareSql(name, insertMissingJobs(mailUnread.name, people));
   return async ({ db, clock, settings }: Context, ids: string[]) => {
     if (settings.unreadMailMs === 0) return;
     const createdAt = clock.now();
     const runAt = new Date(createdAt.getTime() + settings.unreadMailMs);
-    await insert(db)({ ids, runAt, createdAt });
+    await insert(db, { ids, runAt, createdAt });
   };
 }
 

@@ -39,18 +39,15 @@ const chatsBehind = preparedOnce((db) =>
 type Progress = Awaited<ReturnType<typeof selectProgress>>[number];
 type ChangedMessage = Omit<MessageEntry, 'keys' | 'has_documents'> & { body: string };
 
-const changedInChats = preparedOnce((db) =>
-  prepareSql<{ message: ChangedMessage }>(
-    db,
-    'messages_to_index',
-    sql`
-      select to_json(message) as message
-      from ${records(sql.placeholder('shares'))} as chat(chat_id uuid, indexed bigint, wanted int),
-        lateral (
-          select id, conversation_id, seq, stamp, sender_id, created_at, body from ${messages}
-          where conversation_id = chat_id and stamp > indexed order by stamp limit wanted) message
-      order by stamp - indexed`,
-  ),
+const changedInChats = prepareSql<{ message: ChangedMessage }>(
+  'messages_to_index',
+  sql`
+    select to_json(message) as message
+    from ${records(sql.placeholder('shares'))} as chat(chat_id uuid, indexed bigint, wanted int),
+      lateral (
+        select id, conversation_id, seq, stamp, sender_id, created_at, body from ${messages}
+        where conversation_id = chat_id and stamp > indexed order by stamp limit wanted) message
+    order by stamp - indexed`,
 );
 
 const filesOfMessages = preparedOnce((db) =>
@@ -70,7 +67,7 @@ async function readChanged(db: Db, chats: Progress[]) {
     room -= wanted;
     return wanted > 0 ? { chat_id: chat.id, indexed: chat.stamp, wanted } : [];
   });
-  const rows = await changedInChats(db)({ shares: JSON.stringify(shares) });
+  const rows = await changedInChats(db, { shares: JSON.stringify(shares) });
   return rows.map(({ message }) => message);
 }
 

@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import type { Db } from '../../db/database';
-import { preparedOnce, prepareSql } from '../../db/prepared';
+import { prepareSql } from '../../db/prepared';
 import {
   conversations,
   jobs,
@@ -68,7 +68,7 @@ const statement = sql`
   on conflict on constraint search_entries_place do update set keys = excluded.keys
     where stored.keys <> excluded.keys`;
 
-const store = preparedOnce((db) => prepareSql(db, 'store_search_entries', statement));
+const store = prepareSql('store_search_entries', statement);
 
 /**
  * Takes the messages that directly follow their chats' cursors, and moves the cursors, in one
@@ -77,5 +77,5 @@ const store = preparedOnce((db) => prepareSql(db, 'store_search_entries', statem
  * A deleted message's entry is emptied, because deleting it could miss one that is being written.
  */
 export async function storeEntries(db: Db, entries: MessageEntry[], now: Date): Promise<void> {
-  await store(db)({ entries: JSON.stringify(entries), now });
+  await store(db, { entries: JSON.stringify(entries), now });
 }

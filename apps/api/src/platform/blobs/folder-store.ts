@@ -3,6 +3,9 @@ import { join } from 'node:path';
 import { moveFileDurably, nullIfMissing } from '../disk/disk';
 import { isBlobKey, type BlobStore } from './blob-store';
 
+/** Each read is a trip to the thread pool, and Node's usual 64 KB makes 400 of a large file. */
+const READ_BYTES = 256 * 1024;
+
 export async function openFolderStore(folder: string): Promise<BlobStore> {
   await mkdir(folder, { recursive: true });
 
@@ -15,10 +18,10 @@ export async function openFolderStore(folder: string): Promise<BlobStore> {
     put: async (key, scratchPath) => moveFileDurably(scratchPath, pathOf(key)),
     async read(key, range) {
       const file = await open(pathOf(key)).catch(nullIfMissing);
-      return file && file.createReadStream(range);
+      return file && file.createReadStream({ ...range, highWaterMark: READ_BYTES });
     },
     async remove(keys) {
-      for (const key of keys) await rm(pathOf(key), { force: true });
+      await Promise.all(keys.map((key) => rm(pathOf(key), { force: true })));
     },
     async *list() {
       for await (const { name } of await opendir(folder)) {

@@ -6,7 +6,7 @@ const transact = defineDatabase('private-group-chat-files', 'files');
 
 /**
  * Safari's private windows refuse Blobs, so a file is a header under its key and ArrayBuffers
- * under `[id, end offset]`.
+ * under `[id, end offset]`. Copies share those, and `[id]` counts the copies.
  */
 const CHUNK_BYTES = MB;
 /** Held in memory while a file is written. Each write waits for the disk. */
@@ -38,12 +38,18 @@ async function findAll(store: Store, range: IDBKeyRange) {
   return keys.map((key, index) => ({ key: key as string, file: found[index] as StoredFile }));
 }
 
+const copiesOf = async (store: Store, { id }: Header) =>
+  ((await store.get([id])) as number | undefined) ?? 0;
+
 async function deleteAll(store: Store<'readwrite'>, range: IDBKeyRange): Promise<string[]> {
   const found = await findAll(store, range);
-  const chunks = found.flatMap(({ file }) =>
-    file instanceof Blob ? [] : chunksEnding(file, 0, Infinity),
-  );
-  await Promise.all([range, ...chunks].map((doomed) => store.delete(doomed)));
+  for (const { file } of found) {
+    if (file instanceof Blob) continue;
+    const copies = await copiesOf(store, file);
+    if (copies > 0) await store.put(copies - 1, [file.id]);
+    else await store.delete(IDBKeyRange.bound([file.id], [file.id, Infinity]));
+  }
+  if (found.length > 0) await store.delete(range);
   return found.map(({ key }) => key);
 }
 
@@ -108,6 +114,14 @@ export const moveBlob = (
     },
     options,
   );
+
+export const copyBlob = (fromKey: string, toKey: string): Promise<void> =>
+  transact('readwrite', async (store) => {
+    await deleteAll(store, IDBKeyRange.only(toKey));
+    const file = await mustFind(store, fromKey);
+    if (!(file instanceof Blob)) await store.put((await copiesOf(store, file)) + 1, [file.id]);
+    await store.put(file, toKey);
+  });
 
 /** Resolves once the bytes are on disk. The file appears under `key` whole, or not at all. */
 export async function writeBlob(key: string, blob: Blob): Promise<void> {

@@ -26,9 +26,13 @@ function backdropOf({ data, info }: Pixels): string | undefined {
 }
 
 export async function makeThumbnail(pixels: Pixels, backdrop = '#ffffff') {
-  const small = await toPixels(
-    fromPixels(pixels).flatten({ background: backdrop }).resize(within(THUMBNAIL_EDGE)),
-  );
+  const { width, height, channels } = pixels.info;
+  const small =
+    channels === 3 && Math.max(width, height) <= THUMBNAIL_EDGE
+      ? pixels
+      : await toPixels(
+          fromPixels(pixels).flatten({ background: backdrop }).resize(within(THUMBNAIL_EDGE)),
+        );
   const [tiny, thumbnail] = await Promise.all([
     toPixels(fromPixels(small).resize(within(PLACEHOLDER_EDGE)).ensureAlpha()),
     fromPixels(small).jpeg({ quality: 78 }).toBuffer(),

@@ -4,7 +4,7 @@ import type { Context } from '../../../context';
 import { lockForSending } from '../../../db/conversation-locks';
 import type { Db } from '../../../db/database';
 import { ApiError } from '../../../platform/errors';
-import { prepareInsert } from './insert';
+import { insertMessages } from './insert';
 import { loadEarlierResults, sendKey } from './repeats';
 import type { Accepted, Send, SendResult } from './send';
 import { validate, loadReferences } from './validate';
@@ -21,15 +21,12 @@ export interface StoredBatch {
 
 /** Validates and commits sends, a batch at a time. */
 export class BatchStore {
-  private readonly insert;
   private readonly rosters = new LRUCache<string, Roster>({
     maxSize: REMEMBERED_PARTICIPANTS,
     sizeCalculation: ({ userIds }) => userIds.length + 1,
   });
 
-  constructor(private readonly ctx: Context) {
-    this.insert = prepareInsert(ctx.db, LOCK_TIMEOUT_MS);
-  }
+  constructor(private readonly ctx: Context) {}
 
   async store(sends: Send[]): Promise<StoredBatch> {
     // Whatever stopped the short way, a repeat most often, is found or met again the long way.
@@ -56,7 +53,7 @@ export class BatchStore {
       if (validated instanceof ApiError) return null;
       stored.push(validated);
     }
-    if (!(await this.insert(stored))) return null;
+    if (!(await insertMessages(this.ctx.db, stored, LOCK_TIMEOUT_MS))) return null;
     return { stored, results: stored.map(({ message }) => message) };
   }
 
@@ -88,7 +85,7 @@ export class BatchStore {
       earlier.set(key, validated.message);
       return validated.message;
     });
-    if (!(await prepareInsert(tx, 0)(stored)))
+    if (!(await insertMessages(tx, stored, 0)))
       throw new Error('A send changed while it was locked');
     return { results, stored };
   }

@@ -90,40 +90,35 @@ const toRow = ({ message, links, cardLanguages }: Accepted) => ({
   card_languages: cardLanguages,
 });
 
+const prepare = (name: string, writes: SQL) =>
+  prepareSql<{ conversation_id: string; start: string }>(name, sql`${writes} table advanced`);
+// An insert costs time even with no rows, and most batches are bare text.
+const textsOnly = prepare('store_texts', storeTexts);
+const withParts = prepare('store_texts_and_parts', sql`${storeTexts}, ${storeParts}`);
+
 /**
  * Stores and numbers all the messages in one statement. It stores none, and resolves to false, if
  * a roster they were validated by is out of date or one of them was cancelled. A repeat makes it throw,
  * and so does waiting longer than `lockTimeoutMs` for a lock, unless that is 0.
  */
-export function prepareInsert(
-  db: Db,
-  lockTimeoutMs: number,
-): (accepted: Accepted[]) => Promise<boolean> {
-  const prepare = (name: string, writes: SQL) =>
-    prepareSql<{ conversation_id: string; start: string }>(db, name, sql`${writes} table advanced`);
-  // An insert costs time even with no rows, and most batches are bare text.
-  const textsOnly = prepare('store_texts', storeTexts);
-  const withParts = prepare('store_texts_and_parts', sql`${storeTexts}, ${storeParts}`);
-
-  return async (accepted) => {
-    if (accepted.length === 0) return true;
-    const runs = [...groupBy(accepted, ({ roster }) => roster)];
-    runs.sort(([a], [b]) => (a.conversationId < b.conversationId ? -1 : 1));
-    for (const [, run] of runs) run.forEach(({ message }, index) => (message.seq = index + 1));
-    const advanced = await (accepted.some(hasParts) ? withParts : textsOnly)({
-      lockTimeoutMs,
-      chatIds: runs.map(([roster]) => roster.conversationId),
-      rosterVersions: runs.map(([roster]) => roster.version),
-      runLengths: runs.map(([, run]) => run.length),
-      sends: JSON.stringify(accepted.map(toRow)),
-      activity: JSON.stringify(accepted.flatMap(({ activity }) => activity)),
-    });
-    if (advanced.length === 0) return false;
-    const starts = new Map(advanced.map((row) => [row.conversation_id, row.start]));
-    for (const { message } of accepted) {
-      message.seq += Number(starts.get(message.conversation_id));
-      message.stamp = message.seq;
-    }
-    return true;
-  };
+export async function insertMessages(db: Db, accepted: Accepted[], lockTimeoutMs: number) {
+  if (accepted.length === 0) return true;
+  const runs = [...groupBy(accepted, ({ roster }) => roster)];
+  runs.sort(([a], [b]) => (a.conversationId < b.conversationId ? -1 : 1));
+  for (const [, run] of runs) run.forEach(({ message }, index) => (message.seq = index + 1));
+  const advanced = await (accepted.some(hasParts) ? withParts : textsOnly)(db, {
+    lockTimeoutMs,
+    chatIds: runs.map(([roster]) => roster.conversationId),
+    rosterVersions: runs.map(([roster]) => roster.version),
+    runLengths: runs.map(([, run]) => run.length),
+    sends: JSON.stringify(accepted.map(toRow)),
+    activity: JSON.stringify(accepted.flatMap(({ activity }) => activity)),
+  });
+  if (advanced.length === 0) return false;
+  const starts = new Map(advanced.map((row) => [row.conversation_id, row.start]));
+  for (const { message } of accepted) {
+    message.seq += Number(starts.get(message.conversation_id));
+    message.stamp = message.seq;
+  }
+  return true;
 }

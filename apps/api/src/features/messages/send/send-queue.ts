@@ -1,5 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
-import pLimit from 'p-limit';
+import PQueue from 'p-queue';
 import type { Context } from '../../../context';
 import { unavailable } from '../../../platform/errors';
 import { createAfterSend } from './after-send';
@@ -23,7 +23,7 @@ export class SendQueue {
   private readonly afterSend;
   private readonly waiting: Waiting[] = [];
   private readonly waitingForLock = new Map<string, Waiting[]>();
-  private readonly limitLockWaits = pLimit(LOCK_WAITS_AT_ONCE);
+  private readonly lockWaits = new PQueue({ concurrency: LOCK_WAITS_AT_ONCE });
   private draining = false;
 
   constructor(private readonly ctx: Context) {
@@ -64,7 +64,7 @@ export class SendQueue {
 
   private async drainLocked(chatId: string, queue: Waiting[]): Promise<void> {
     const store = (sends: Send[]) =>
-      this.limitLockWaits(() => this.batches.storeWhenUnlocked(sends));
+      this.lockWaits.add(() => this.batches.storeWhenUnlocked(sends), { throwOnTimeout: true });
     this.waitingForLock.set(chatId, queue);
     try {
       while (queue.length > 0) await this.commit(queue.splice(0, LARGEST_BATCH), store);
