@@ -43,21 +43,27 @@ export async function buildServer(options: ServerOptions) {
     throw error;
   }
   const { app, ctx } = await assemble(options, closers).catch(closeAndRethrow);
+  const handlers = options.jobs.map((job) => ({ ...job, run: job.run.bind(job, ctx) }));
+  const startJobs = () => closers.add(ctx.jobs.start(handlers));
 
   return {
     app,
     ctx,
-    async listen(): Promise<void> {
+    /** The jobs' first runs pass during `warmUp`, so that the first requests need not wait for them. */
+    async listen(warmUp?: () => Promise<unknown>): Promise<void> {
       await app.ready();
+      if (settings.port !== 0) startJobs();
+      await warmUp?.();
       await app
         .listen({ host: settings.host, port: settings.port })
         .catch(failSetup('HOST and PORT'))
         .catch(closeAndRethrow);
-      // With PORT=0 the system has only now chosen the port.
-      const { port } = app.server.address() as AddressInfo;
-      settings.publicUrl = settings.publicUrl.replace(/:0$/, `:${port}`);
-      const handlers = options.jobs.map((job) => ({ ...job, run: job.run.bind(job, ctx) }));
-      closers.add(ctx.jobs.start(handlers));
+      if (settings.port === 0) {
+        // The system has only now chosen the port, which the links in mail need.
+        const { port } = app.server.address() as AddressInfo;
+        settings.publicUrl = settings.publicUrl.replace(/:0$/, `:${port}`);
+        startJobs();
+      }
       if (await needsFirstInvite(ctx))
         print(`There is no account yet. Create the first at\n  ${await createSignUpLink(ctx)}`);
     },

@@ -32,7 +32,6 @@ async function newWorld() {
   await Promise.all([requester, applicant].map(join));
   await dan.call('updateMe', { body: { display_name: SECRET } });
 
-  const uploadId = randomUUID();
   const make = {
     post: () => dan.call('createPost', at(group, { kind: 'update', text: SECRET })),
     reply: async () => dan.call('createReply', at(await make.post(), { text: SECRET })),
@@ -44,7 +43,7 @@ async function newWorld() {
       await dan.call('addAlbumPhotos', at(album, { photo_ids: [(await uploadPhoto(dan)).id] }));
       return (await dan.call('listAlbumPhotos', at(album))).items[0];
     },
-    async message() {
+    async message(uploadId = randomUUID()) {
       const file = await dan.upload(Buffer.from(SECRET), `${SECRET}.txt`, { upload_id: uploadId });
       const author = await inChat(dan, chatId);
       await author.say(SECRET, {
@@ -56,7 +55,7 @@ async function newWorld() {
     },
   };
   const callers = [stranger, requester, removed, cat, ben, ann];
-  return { callers, group, chat: { id: chatId }, dan, applicant, code, seat, make, uploadId };
+  return { callers, group, chat: { id: chatId }, dan, applicant, code, seat, make };
 }
 
 const PLAN = { title: SECRET, starts_at: '2090-01-01T10:00:00Z' };
@@ -151,9 +150,13 @@ const table = {
   previewLink: [ANYONE, () => ({ body: { url: server.url } })],
   getUploadStatus: [
     ANYONE,
-    ({ make, uploadId }) => make.message().then(() => at({ id: uploadId })),
+    async ({ make }) => {
+      const id = randomUUID();
+      await make.message(id);
+      return at({ id });
+    },
   ],
-  discardUpload: [ANYONE, ({ uploadId }) => at({ id: uploadId })],
+  discardUpload: [ANYONE, () => at({ id: randomUUID() })],
 
   cancelPost: [ANYONE, () => ({ params: { client_id: randomUUID() } })],
   cancelReply: [ANYONE, () => ({ params: { client_id: randomUUID() } })],
@@ -269,8 +272,10 @@ test('the table holds every route and frame that needs a session', async () => {
   }
 });
 
-test.each(Object.entries(everything))('%s', async (_route, [expected, call]) => {
-  let world = await newWorld();
+let worldForReading;
+
+test.each(Object.entries(everything))('%s', async (route, [expected, call]) => {
+  let world = await (route.startsWith('GET') ? (worldForReading ??= newWorld()) : newWorld());
   expect((await call(world, world.dan, clientOf(server.url))).status).toBe(401);
 
   const outcomes = {};

@@ -18,8 +18,7 @@ export async function serve(settings: Settings): Promise<void> {
   const warmUps = [warmUpDecoders().catch(report), warmUpCards(settings).catch(report)];
   const server = await buildServer({ settings, jobs });
   const { app, ctx } = server;
-  await Promise.all([...warmUps, warmUpUploads(app, ctx).catch(report)]);
-  await server.listen();
+  await server.listen(() => Promise.all([...warmUps, warmUpUploads(app, ctx).catch(report)]));
   // Some file systems cannot hold a socket.
   const commands = await serveCommands(ctx.workDir, (request) => answerCommand(ctx, request)).catch(
     (error: unknown) =>
