@@ -18,4 +18,9 @@ function project(platform) {
   };
 }
 
-module.exports = { testTimeout: 180_000, projects: [project('ios'), project('android')] };
+module.exports = {
+  testTimeout: 180_000,
+  // One for each platform. On a cold cache, a third would only transform React Native once more.
+  maxWorkers: 2,
+  projects: [project('ios'), project('android')],
+};

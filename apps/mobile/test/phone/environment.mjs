@@ -6,6 +6,9 @@ import { join } from 'node:path';
 import { tsImport } from 'tsx/esm/api';
 
 const requireAsServer = createRequire(new URL('../../../api/package.json', import.meta.url));
+const helpers = [];
+for (const name of ['spawn-server.ts', 'fixtures/index.ts'])
+  helpers.push(await tsImport(`../../../api/test/${name}`, import.meta.url));
 
 /** Hands the tests, as `outside`, what cannot be loaded under React Native's module rules. */
 export default class PhoneEnvironment extends ReactNativeEnvironment {
@@ -22,12 +25,7 @@ export default class PhoneEnvironment extends ReactNativeEnvironment {
 
   async setup() {
     await super.setup();
-    for (const helpers of ['spawn-server.ts', 'fixtures/index.ts']) {
-      Object.assign(
-        this.global.outside,
-        await tsImport(`../../../api/test/${helpers}`, import.meta.url),
-      );
-    }
+    Object.assign(this.global.outside, ...helpers);
   }
 
   async teardown() {

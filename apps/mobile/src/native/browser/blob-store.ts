@@ -77,43 +77,36 @@ export const readBlob = (key: string, start = 0, end = Infinity): Promise<Blob> 
   });
 
 /** Two tabs may download one file at once, so bytes that are there already are skipped. */
-export const appendChunk = (
+async function append(
+  store: Store<'readwrite'>,
   key: string,
-  offset: number,
-  chunk: ArrayBuffer,
-  { type = '', durability = 'relaxed' }: { type?: string } & IDBTransactionOptions = {},
-): Promise<void> =>
-  transact(
-    'readwrite',
-    async (store) => {
-      const file = (await find(store, key)) ?? { id: newId(), size: 0, type };
-      if (file instanceof Blob || file.size < offset)
-        throw new Error(`${key} does not end at ${offset}`);
-      const size = offset + chunk.byteLength;
-      const writes = [store.put({ ...file, size: Math.max(size, file.size) }, key)];
-      for (let start = file.size; start < size; start += CHUNK_BYTES) {
-        const end = Math.min(start + CHUNK_BYTES, size);
-        writes.push(store.put(chunk.slice(start - offset, end - offset), [file.id, end]));
-      }
-      await Promise.all(writes);
-    },
-    { durability },
-  );
+  { offset, chunk, type = '' }: { offset: number; chunk: ArrayBuffer; type?: string },
+) {
+  const file = (await find(store, key)) ?? { id: newId(), size: 0, type };
+  if (file instanceof Blob || file.size < offset)
+    throw new Error(`${key} does not end at ${offset}`);
+  const size = offset + chunk.byteLength;
+  const writes = [store.put({ ...file, size: Math.max(size, file.size) }, key)];
+  for (let start = file.size; start < size; start += CHUNK_BYTES) {
+    const end = Math.min(start + CHUNK_BYTES, size);
+    writes.push(store.put(chunk.slice(start - offset, end - offset), [file.id, end]));
+  }
+  await Promise.all(writes);
+}
 
-export const moveBlob = (
-  fromKey: string,
-  toKey: string,
-  options?: IDBTransactionOptions,
-): Promise<void> =>
-  transact(
-    'readwrite',
-    async (store) => {
-      const file = await mustFind(store, fromKey);
-      await deleteAll(store, IDBKeyRange.only(toKey));
-      await Promise.all([store.put(file, toKey), store.delete(fromKey)]);
-    },
-    options,
-  );
+async function move(store: Store<'readwrite'>, fromKey: string, toKey: string) {
+  const file = await mustFind(store, fromKey);
+  await deleteAll(store, IDBKeyRange.only(toKey));
+  await Promise.all([store.put(file, toKey), store.delete(fromKey)]);
+}
+
+export const appendChunk = (key: string, offset: number, chunk: ArrayBuffer): Promise<void> =>
+  transact('readwrite', (store) => append(store, key, { offset, chunk }), {
+    durability: 'relaxed',
+  });
+
+export const moveBlob = (fromKey: string, toKey: string): Promise<void> =>
+  transact('readwrite', (store) => move(store, fromKey, toKey));
 
 export const copyBlob = (fromKey: string, toKey: string): Promise<void> =>
   transact('readwrite', async (store) => {
@@ -126,13 +119,16 @@ export const copyBlob = (fromKey: string, toKey: string): Promise<void> =>
 /** Resolves once the bytes are on disk. The file appears under `key` whole, or not at all. */
 export async function writeBlob(key: string, blob: Blob): Promise<void> {
   const unfinished = `${key}.${newId()}`;
-  const options = { type: blob.type, durability: 'strict' } as const;
+  const { size, type } = blob;
   try {
-    for (let offset = 0; offset === 0 || offset < blob.size; offset += WRITE_BYTES) {
+    for (let offset = 0; offset === 0 || offset < size; offset += WRITE_BYTES) {
       const chunk = await blob.slice(offset, offset + WRITE_BYTES).arrayBuffer();
-      await appendChunk(unfinished, offset, chunk, options);
+      const write = async (store: Store<'readwrite'>) => {
+        await append(store, unfinished, { offset, chunk, type });
+        if (offset + WRITE_BYTES >= size) await move(store, unfinished, key);
+      };
+      await transact('readwrite', write, { durability: 'strict' });
     }
-    await moveBlob(unfinished, key, options);
   } catch (error) {
     await deleteBlobs(unfinished);
     throw error;
