@@ -13,6 +13,9 @@ import { failSetup, SetupError } from './platform/settings/setup-error';
 import { unsafeSettings } from './platform/settings/unsafe-settings';
 import { routes } from './routes';
 
+/** After a restart every app connects at once. The system may allow fewer. */
+const WAITING_CONNECTIONS = 16_384;
+
 interface ServerOptions extends ContextOptions {
   jobs: readonly Job<unknown>[];
   browserBuildDir?: string;
@@ -55,7 +58,7 @@ export async function buildServer(options: ServerOptions) {
       if (settings.port !== 0) startJobs();
       await warmUp?.();
       await app
-        .listen({ host: settings.host, port: settings.port })
+        .listen({ host: settings.host, port: settings.port, backlog: WAITING_CONNECTIONS })
         .catch(failSetup('HOST and PORT'))
         .catch(closeAndRethrow);
       if (settings.port === 0) {

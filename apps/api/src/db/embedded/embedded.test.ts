@@ -120,6 +120,23 @@ test('the log and a much rewritten table stay bounded', async () => {
   expect(await ask(`pg_relation_size('churn')`)).toBeLessThan(70 * MB);
 });
 
+test('sockets get a turn between the answers to a run of queries', async () => {
+  const { ctx } = await temporary(startServer(embedded));
+  let hadTurn = true;
+  const turns = await Promise.all(
+    countTo(50).map(async () => {
+      await ctx.db.execute('select');
+      const before = hadTurn;
+      hadTurn = false;
+      setImmediate(() => (hadTurn = true));
+      // Keeps this thread busy while the next query is answered.
+      Atomics.wait(new Int32Array(new SharedArrayBuffer(4)), 0, 0, 10);
+      return before;
+    }),
+  );
+  expect(turns).not.toContain(false);
+});
+
 test("a slow query leaves the server's own thread free", async () => {
   const server = await temporary(startServer(embedded));
   const slow = server.ctx.db.execute('select pg_sleep(4)').then(() => 'query');

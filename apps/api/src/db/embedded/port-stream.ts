@@ -16,8 +16,10 @@ export function joinChunks(chunks: readonly Uint8Array[]): Uint8Array<ArrayBuffe
 export class PortStream extends Duplex {
   constructor(private readonly port: MessagePort) {
     super();
-    port.on('message', (bytes: Uint8Array) => this.push(bytes));
-    port.on('close', () => this.destroy());
+    // Node reads up to 1,000 messages from a port before it turns to any socket, and each answer
+    // leads to the next query. Handled at once, they would keep new connections waiting.
+    port.on('message', (bytes: Uint8Array) => setImmediate(() => this.push(bytes)));
+    port.on('close', () => setImmediate(() => this.destroy()));
   }
 
   connect(): void {
