@@ -25,14 +25,13 @@ export function prepareSql<Row>(name: string, statement: SQL) {
     (await db._.session.prepareQuery<Config>(query, undefined, name, false).execute(values)).rows;
 }
 
-/**
- * Unlike `inArray`, it reads the same for any number of values, and so can be prepared. The subquery
- * hides how many there are, or PostgreSQL would plan a short list afresh each time.
- */
-export function isAmong(column: Column, placeholder: string) {
-  const list = sql.raw(`${column.getSQLType()}[]`);
-  return sql`${column} = any((select ${sql.placeholder(placeholder)}::${list})::${list})`;
-}
+/** A placeholder whose value PostgreSQL cannot see while planning, so that it keeps one plan. */
+export const opaque = (placeholder: string, type: string) =>
+  sql`(select ${sql.placeholder(placeholder)}::${sql.raw(type)})::${sql.raw(type)}`;
+
+/** Unlike `inArray`, it reads the same for any number of values, and so can be prepared. */
+export const isAmong = (column: Column, placeholder: string) =>
+  sql`${column} = any(${opaque(placeholder, `${column.getSQLType()}[]`)})`;
 
 /** Drizzle sends a number as a parameter, and PostgreSQL keeps no plan with an unknown limit. */
 export const fixedLimit = (rows: number) => sql.raw(String(rows)) as unknown as number;

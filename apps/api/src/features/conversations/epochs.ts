@@ -1,7 +1,8 @@
-import { and, desc, eq, lte, max, ne, sql, type SQLWrapper } from 'drizzle-orm';
+import { and, desc, eq, lte, max, ne, or, sql, type SQLWrapper } from 'drizzle-orm';
 import { QueryBuilder } from 'drizzle-orm/pg-core';
+import { batchedLookup } from '../../db/batched-lookup';
 import type { Db } from '../../db/database';
-import { fixedLimit, preparedOnce } from '../../db/prepared';
+import { fixedLimit, isAmong, preparedOnce } from '../../db/prepared';
 import { conversations, epochs, epochStamps } from '../../db/schema';
 import { single } from '../../db/single';
 
@@ -39,20 +40,28 @@ export function beginEpoch(db: Db): Promise<void> {
   });
 }
 
-const currentAndGiven = preparedOnce((db) => {
-  const given = db
-    .select({ number: epochs.number })
+const currentAndGiven = preparedOnce((db) =>
+  db
+    .select()
     .from(epochs)
-    .where(eq(epochs.id, sql.placeholder('epochId')));
-  return db
-    .select({ currentId: epochs.id, number: sql<number | null>`${given}` })
-    .from(epochs)
+    .where(
+      or(
+        isAmong(epochs.id, 'epochIds'),
+        eq(epochs.number, sql`(select max(number) from ${epochs})`),
+      ),
+    )
     .orderBy(desc(epochs.number))
-    .limit(fixedLimit(1))
-    .prepare('current_and_given_epoch');
+    .prepare('current_and_given_epochs'),
+);
+
+const lookUpEpoch = batchedLookup(async (db, keys) => {
+  const found = await currentAndGiven(db).execute({ epochIds: keys.filter(Boolean) });
+  return new Map(keys.map((key) => [key, found]));
 });
 
 /** `number` is null for an epoch that this database never had. */
 export async function findEpoch(db: Db, epochId: string | null) {
-  return single(await currentAndGiven(db).execute({ epochId }));
+  const found = (await lookUpEpoch(db, epochId ?? '')) ?? [];
+  const given = found.find(({ id }) => id === epochId);
+  return { currentId: single(found).id, number: given?.number ?? null };
 }

@@ -3,7 +3,7 @@ import { and, asc, desc, eq, gt, lt, lte, sql, type Column, type SQL } from 'dri
 import { requireParticipant } from '../../access/conversations';
 import type { Context } from '../../context';
 import type { Db } from '../../db/database';
-import { fixedLimit, preparedOnce } from '../../db/prepared';
+import { fixedLimit, opaque, preparedOnce } from '../../db/prepared';
 import { messages } from '../../db/schema';
 import { invalid } from '../../platform/errors';
 import { messageJson, toMessage } from './message-json';
@@ -11,6 +11,8 @@ import { messageJson, toMessage } from './message-json';
 const CHANGES_PER_PAGE = 200;
 /** Revisions may be few and far between, and one request must not walk a whole history for them. */
 const STAMPS_PER_SEARCH = 10_000;
+
+const start = opaque('from', 'bigint');
 
 /** Gives a reader of the `size` messages that follow a given value of `counter`, up or down. */
 function pageReader(counter: Column, direction: 'asc' | 'desc', size: number, filter?: SQL) {
@@ -21,8 +23,8 @@ function pageReader(counter: Column, direction: 'asc' | 'desc', size: number, fi
       .from(messages)
       .where(
         and(
-          eq(messages.conversationId, sql.placeholder('conversationId')),
-          isBeyond(counter, sql.placeholder('from')),
+          eq(messages.conversationId, opaque('conversationId', 'uuid')),
+          isBeyond(counter, start),
           filter,
         ),
       )
@@ -46,10 +48,7 @@ const readRevised = pageReader(
   messages.stamp,
   'asc',
   CHANGES_PER_PAGE,
-  and(
-    gt(messages.stamp, messages.seq),
-    lte(messages.stamp, sql`${sql.placeholder('from')}::bigint + ${STAMPS_PER_SEARCH}`),
-  ),
+  and(gt(messages.stamp, messages.seq), lte(messages.stamp, sql`${start} + ${STAMPS_PER_SEARCH}`)),
 );
 
 /** Access was checked as of `stamp`; the caller may have been removed before anything later. */
