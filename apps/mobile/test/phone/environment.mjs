@@ -6,9 +6,9 @@ import { join } from 'node:path';
 import { tsImport } from 'tsx/esm/api';
 
 const requireAsServer = createRequire(new URL('../../../api/package.json', import.meta.url));
-const helpers = [];
-for (const name of ['spawn-server.ts', 'fixtures/index.ts'])
-  helpers.push(await tsImport(`../../../api/test/${name}`, import.meta.url));
+const importHelpers = (name) => tsImport(`../../../api/test/${name}`, import.meta.url);
+/** `tsImport` would load them anew for each test file. */
+let helpers;
 
 /** Hands the tests, as `outside`, what cannot be loaded under React Native's module rules. */
 export default class PhoneEnvironment extends ReactNativeEnvironment {
@@ -25,6 +25,7 @@ export default class PhoneEnvironment extends ReactNativeEnvironment {
 
   async setup() {
     await super.setup();
+    helpers ??= [await importHelpers('spawn-server.ts'), await importHelpers('fixtures/index.ts')];
     Object.assign(this.global.outside, ...helpers);
   }
 
