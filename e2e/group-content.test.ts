@@ -136,9 +136,11 @@ test('an album takes photos from the chat and the gallery, which their adder or 
   await field(annPhone, 'Title').fill('Summer');
   await press(annPhone, 'Create album');
   await see(annPhone, '1 photo');
+  // Ann's screen says that of a photo that is still in her Outbox too.
+  await tab(benPhone, 'Albums').click();
+  await button(benPhone, 'Summer, 1 photo').waitFor();
   await ann.erase(sent);
 
-  await tab(benPhone, 'Albums').click();
   await pressInTurn(benPhone, 'Summer, 1 photo', 'Add photos');
   await pick(benPhone, 'Gallery', { 'mine.jpg': photo });
   await press(benPhone, 'Photo mine.jpg');
