@@ -1,4 +1,9 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+// The app loads these on demand. Transforming them on a cold cache would use up a step's patience.
+import '../../src/client/account';
+import '../../src/components/bottom-sheet';
+import '../../src/screens/auth/form-screens';
+import '../../src/screens/registry';
 
 export const PATIENCE = { timeout: 30_000 };
 
