@@ -23,7 +23,7 @@ import {
   signIn,
   tab,
 } from './support';
-import { holdRequest } from './support/interfere';
+import { holdRequest, withoutWorker } from './support/interfere';
 
 const app = appForTests();
 const NEW_PASSWORD = 'Another-Long-Secret-7';
@@ -34,7 +34,7 @@ test('the fifth wrong password locks the account, and a reset lifts that though 
   const { email } = await app.server.newUser();
   for (let tries = 0; tries < 4; tries++)
     await app.server.attempt('signIn', { body: { email, password: 'wrong' } });
-  const page = await app.openPhone({ path: '/app/sign-in' });
+  const page = await app.openPhone({ ...withoutWorker, path: '/app/sign-in' });
   await signIn(page, { email, password: 'wrong' });
   expect(await page.getByRole('alert').innerText()).toMatch(/locked.*15 min/);
 
@@ -115,7 +115,7 @@ test('a new name, picture and bio reach the others', async () => {
 test('a new password signs the other devices out, and "all devices" this one too', async () => {
   const ann = await app.server.newUser();
   const [page, other] = await Promise.all(
-    [1, 2].map(() => app.openPhone({ user: ann, path: '/app/settings' })),
+    [1, 2].map(() => app.openPhone({ ...withoutWorker, user: ann, path: '/app/settings' })),
   );
   await press(page, 'Change password');
   await fillIn(page, { 'Current password': ann.password, 'New password': NEW_PASSWORD });

@@ -17,7 +17,7 @@ import {
   tab,
   text,
 } from './support';
-import { holdRequest } from './support/interfere';
+import { holdRequest, withoutWorker } from './support/interfere';
 
 const app = appForTests();
 const viewport = { width: 375, height: 667 };
@@ -73,7 +73,7 @@ test('on a small phone, Sign up shows the 18+ box that it is waiting for', async
 
 test('a create whose answer was lost makes one thing, changed meanwhile or not', async () => {
   const { cat } = await newFamily(app.server);
-  const page = await app.openPhone({ user: cat, path: '/app/new-group' });
+  const page = await app.openPhone({ ...withoutWorker, user: cat, path: '/app/new-group' });
   async function loseAnswerTo(label, path) {
     const request = await holdRequest(page, 'POST', path);
     await press(page, label);
@@ -109,7 +109,7 @@ test('a create whose answer was lost makes one thing, changed meanwhile or not',
 
 test('after Back on a slow link a failure keeps the work, and a success moves nobody', async () => {
   const { cat } = await newFamily(app.server);
-  const page = await app.openPhone({ user: cat });
+  const page = await app.openPhone({ ...withoutWorker, user: cat });
   const failing = await holdRequest(page, 'POST', /\/groups$/);
   await pressInTurn(page, 'Add a group', 'Create a group');
   await fillIn(page, { 'Group name': 'Choir', Description: 'Thursdays' });

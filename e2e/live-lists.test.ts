@@ -3,7 +3,7 @@ import { newChat } from '../apps/api/test/chatting';
 import { at } from '../apps/api/test/family';
 import { makePhoto } from '../apps/api/test/fixtures';
 import { appForTests, button, chatPath, choose, press, see, tab, text } from './support';
-import { holdRequest } from './support/interfere';
+import { holdRequest, withoutWorker } from './support/interfere';
 
 const app = appForTests();
 
@@ -23,7 +23,7 @@ test('choices show before the server answers, and a deleted thing says so', asyn
   await ben.call('addAlbumPhotos', at(album, { photo_ids: photos.map(({ id }) => id) }));
   await ben.react(await ben.say('Hello'), '👍');
 
-  const page = await app.openPhone({ user: ann, path: chatPath(group) });
+  const page = await app.openPhone({ ...withoutWorker, user: ann, path: chatPath(group) });
   const reaction = await holdRequest(page, 'PUT', /\/reactions\//);
   await press(page, '👍 1');
   await button(page, '👍 2, with yours').waitFor();

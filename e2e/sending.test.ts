@@ -25,15 +25,15 @@ import {
   tab,
   text,
 } from './support';
-import { holdRequest } from './support/interfere';
+import { holdRequest, withoutWorker } from './support/interfere';
 
 const app = appForTests();
 
-async function annAt(tabName: string) {
+async function annAt(tabName: string, options = {}) {
   const chat = await newChat(app.server);
   return {
     ...chat,
-    page: await app.openPhone({ user: chat.ann, path: chatPath(chat.group, tabName) }),
+    page: await app.openPhone({ ...options, user: chat.ann, path: chatPath(chat.group, tabName) }),
   };
 }
 
@@ -135,7 +135,7 @@ test("every kind of unsent work outlasts the page, in the browser's own storage"
 });
 
 test('a reply to a long post comes into sight, once, though its answer is lost', async () => {
-  const { page, ben, group } = await annAt('moments');
+  const { page, ben, group } = await annAt('moments', withoutWorker);
   const post = await ben.call(
     'createPost',
     at(group, { kind: 'update', text: 'Long\n'.repeat(90) }),

@@ -1,5 +1,8 @@
 import type { Page, Route } from 'playwright-core';
 
+/** For a phone whose requests are held. Playwright can miss those that pass a service worker. */
+export const withoutWorker = { serviceWorkers: 'block' } as const;
+
 /** Holds the page's next such request until the test lets it go on or fails it. */
 export async function holdRequest(page: Page, method: string, path: RegExp) {
   let caught: ((route: Route) => void) | undefined;
