@@ -26,7 +26,7 @@ import {
   sheet,
   shellIsCached,
 } from './support';
-import { holdRequest, withoutWorker } from './support/interfere';
+import { holdRequest } from './support/interfere';
 
 const app = appForTests();
 
@@ -71,7 +71,7 @@ test('all of a chat’s photos go into an album, to another chat and into one ZI
   await ben.call('block', { params: { id: cat.id } });
   const choir = await ben.call('createGroup', { body: { name: 'Choir', join_mode: 'invite' } });
 
-  const page = await app.openPhone({ ...withoutWorker, user: ben, path: `/app/shared/${chatId}` });
+  const page = await app.openPhone({ user: ben, path: `/app/shared/${chatId}` });
   await pressInTurn(page, 'Select', 'Select all');
   await see(page, '53 selected');
   await choose(page, 'doomed.jpg');
