@@ -80,8 +80,8 @@ export function followChats(context: OutboxContext, drafts: Drafts) {
       await drafts.discard(group ? [id, group.id] : [id]);
       await updateQuotes(id, erasedQuote);
     }),
-    // The server may have lost what it acknowledged. If it has not, it only repeats the ack.
-    chats.events.conversationReset.subscribe(({ id }) =>
+    // A server that still has the message only repeats the ack.
+    chats.events.acksInDoubt.subscribe(({ id }) =>
       updateMessages(
         (job) => isSent(job) && job.conversation_id === id && { ...job, ...UNTRIED, seq: null },
       ),

@@ -3,6 +3,7 @@ import { serverAnswered, toRequestError } from '../api/request-error';
 import type { Unsubscribe } from '../native/ports';
 import { changed, createChangeLog, isWhole, type Change } from './changes';
 import type { SyncContext } from './context';
+import { differsFromServer } from './divergence';
 import { createHistory, type StoredHistory } from './history';
 import { continuesFrom } from './message-window';
 import { createSyncTask } from './sync-task';
@@ -13,13 +14,6 @@ export interface StoredChat {
   readSeq: number;
   needsRefetch: boolean;
   history: StoredHistory;
-}
-
-/** How far the device has followed a conversation. */
-export interface Progress {
-  stamp: number;
-  /** The message that took that stamp as its place, if one did. */
-  messageId: string | undefined;
 }
 
 /** What a chat needs of the list that it is in. */
@@ -175,6 +169,16 @@ export function createChat(
     }
   }
 
+  async function hasDiverged(fresh: Conversation, intactStamp: number): Promise<boolean> {
+    await history.restore();
+    const held = history.windows();
+    if (summary?.last_message) {
+      const { last_message, stamp } = summary;
+      held.push({ messages: [last_message], stamp, hasOlder: true, hasNewer: false });
+    }
+    return differsFromServer(held, fresh, intactStamp, history.fetchAllChanges);
+  }
+
   function clear(keepsHistory: boolean) {
     summary = null;
     readSeq = 0;
@@ -201,11 +205,9 @@ export function createChat(
     serverReadTo,
     /** The summary as the server should have it now. Null when the device cannot tell. */
     expectedSummary: () => (needsRefetch() ? null : summary),
-    progress(): Progress {
-      const stamp = Math.max(log.newestStamp(), history.cachedStamp(), readSeq);
-      const last = summary?.last_message;
-      return { stamp, messageId: last?.seq === stamp ? last.id : undefined };
-    },
+    /** How far the device has followed the conversation. */
+    progress: () => Math.max(log.newestStamp(), history.cachedStamp(), readSeq),
+    hasDiverged,
     /** The read marker, or null when nothing above it is unread. */
     unreadAfter: (): number | null => {
       const hasUnread =

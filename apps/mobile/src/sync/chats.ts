@@ -11,7 +11,7 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 import { createStore } from 'zustand/vanilla';
 import { noAnswerError, toRequestError, type RequestError } from '../api/request-error';
 import { changeOf, type Change } from './changes';
-import { createChat, type Chat, type ChatOwner, type Progress, type StoredChat } from './chat';
+import { createChat, type Chat, type ChatOwner, type StoredChat } from './chat';
 import type { SyncContext } from './context';
 import { createEmitter } from './emitter';
 import { createSyncTask } from './sync-task';
@@ -50,6 +50,8 @@ export function createChats(context: SyncContext, me: () => Me) {
     messageChanged: createEmitter<Change>(),
     /** The chat stays cached until every listener has finished. */
     conversationLost: createEmitter<Conversation>(),
+    /** The server may have lost sends to this conversation that it acknowledged. */
+    acksInDoubt: createEmitter<Conversation>(),
     /** The server has lost part of this conversation, and the device's copy has been dropped. */
     conversationReset: createEmitter<Conversation>(),
     /** The server was put back in time, so anything cached may never have happened. */
@@ -70,8 +72,6 @@ export function createChats(context: SyncContext, me: () => Me) {
   };
   const chats = new Map<string, Chat>();
   let lastSync = cache.restore<LastSync>('chat-list').get('last-sync');
-  /** Taken as a connection opens, since its events may come from a later epoch. */
-  let progressAtConnect: Map<string, Progress> | null = null;
   let waiting: Chat[] = [];
   let isResuming = false;
 
@@ -92,7 +92,6 @@ export function createChats(context: SyncContext, me: () => Me) {
   const chat = (id: string) => chats.get(id) ?? add(id);
   const listed = () => Object.values(list.getState().byId);
   const expectedSummaries = () => listed().flatMap(({ id }) => chat(id).expectedSummary() ?? []);
-  const takeProgress = () => new Map(listed().map(({ id }) => [id, chat(id).progress()]));
 
   function show(fresh: Conversation) {
     const { byId } = list.getState();
@@ -108,38 +107,24 @@ export function createChats(context: SyncContext, me: () => Me) {
     list.setState({ byId });
   }
 
-  /**
-   * Where several servers run, one's start ends an epoch while the others carry on. So a copy that
-   * got further is still sound if the server has the message that it got to.
-   */
-  async function hasDiverged(
-    { id, last_message }: Conversation,
-    intactStamp: number,
-    progress?: Progress,
-  ) {
-    if (!progress || progress.stamp <= intactStamp) return false;
-    if (!progress.messageId) return true;
-    if (progress.messageId === last_message?.id) return false;
-    const query = { after: progress.stamp - 1 };
-    const { messages } = await api.call(endpoints.listMessages, { params: { id }, query });
-    return messages[0]?.id !== progress.messageId;
-  }
-
   async function syncWithServer() {
     const blocked = [...me().blocked_user_ids].sort().join();
     const keepsItsCount = ({ last_message, read_seq }: Conversation) =>
       blocked === lastSync?.blocked || read_seq >= (last_message?.seq ?? 0);
     const offered = expectedSummaries().filter(keepsItsCount);
     const takers = new Map(listed().map(({ id }) => [id, chat(id).expectSummary()]));
-    const progressAtRequest = takeProgress();
+    const progressAtRequest = new Map(listed().map(({ id }) => [id, chat(id).progress()]));
     const answer = await api.call(endpoints.syncConversations, {
       body: { epoch: owner.epoch(), checksums: offered.map(conversationChecksum) },
     });
 
-    const progress = progressAtConnect ?? progressAtRequest;
     const diverged: Conversation[] = [];
     for (const { conversation, intact_stamp } of answer.changed) {
-      if (await hasDiverged(conversation, intact_stamp, progress.get(conversation.id))) {
+      const { id, stamp } = conversation;
+      const progress = progressAtRequest.get(id) ?? 0;
+      if (progress <= intact_stamp) continue;
+      await events.acksInDoubt.emit(conversation);
+      if (progress > stamp || (await chat(id).hasDiverged(conversation, intact_stamp))) {
         diverged.push(conversation);
       }
     }
@@ -148,7 +133,6 @@ export function createChats(context: SyncContext, me: () => Me) {
     for (const { id } of diverged) chat(id).reset();
     lastSync = { epoch: answer.epoch, blocked };
     cache.save('chat-list', 'last-sync', () => lastSync);
-    if (progress === progressAtConnect) progressAtConnect = null;
     const changed = answer.changed.map(({ conversation }) => conversation);
     for (const fresh of changed) (takers.get(fresh.id) ?? chat(fresh.id).expectSummary())(fresh);
     list.setState({ loaded: true, error: null });
@@ -203,7 +187,6 @@ export function createChats(context: SyncContext, me: () => Me) {
     /** Call it as the socket opens, before any of its frames. */
     connected() {
       isResuming = false;
-      progressAtConnect = takeProgress();
       return sync.run();
     },
     /**

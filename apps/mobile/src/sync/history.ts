@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { toRequestError, type RequestError } from '../api/request-error';
 import type { Change, ChangeLog } from './changes';
 import type { SyncContext } from './context';
+import type { Changes } from './divergence';
 import { createHistoryPages, type PageIndex } from './history-pages';
 import {
   continuesFrom,
@@ -146,7 +147,7 @@ export function createHistory(context: SyncContext, parts: HistoryParts) {
   }
 
   /** Changes come in stamp order, so showing only some of them could leave a hole between places. */
-  async function fetchAllChanges(after: number): Promise<{ messages: Message[]; cursor: number }> {
+  async function fetchAllChanges(after: number): Promise<Changes> {
     const page = await api.call(endpoints.listChanges, { params, query: { after } });
     if (!page.has_more) return page;
     const rest = await fetchAllChanges(page.cursor);
@@ -244,6 +245,8 @@ export function createHistory(context: SyncContext, parts: HistoryParts) {
     restore,
     catchUp,
     isBehind,
+    windows,
+    fetchAllChanges,
     toStored: (): StoredHistory => ({ pages: pages.index(), publishedStamp }),
     cachedStamp: () => pages.index()?.stamp ?? 0,
     heldMessages: async () => (state.getState().latest ?? (await pages.read()))?.messages ?? [],

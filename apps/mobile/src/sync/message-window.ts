@@ -22,7 +22,7 @@ export function windowOf(page: MessagePage): MessageWindow {
   return { messages: page.messages, stamp: page.stamp, hasOlder: page.has_more, hasNewer: false };
 }
 
-function covers(
+export function covers(
   { messages, hasOlder, hasNewer }: Omit<MessageWindow, 'stamp'>,
   seq: number,
 ): boolean {

@@ -2,6 +2,7 @@ import { cp } from 'node:fs/promises';
 import { expect, onTestFinished, test } from 'vitest';
 import { beginEpoch } from '../../../api/src/features/conversations/epochs';
 import { inChat } from '../../../api/test/chatting';
+import { at } from '../../../api/test/family';
 import { newGroup, runCommand } from '../../../api/test/harness';
 import { newFolder, removeFolder } from '../../../api/test/place';
 import { bodiesOf, scenesOnOneServer, until } from '../../test/test-app';
@@ -108,4 +109,80 @@ test("neither a restart nor another server's start makes a device fetch again", 
 
   expect(rewinds.count).toBe(0);
   expect(proxy.requests.filter((line) => line.startsWith('GET /conversations'))).toEqual([]);
+});
+
+/** Lets the device follow its chats for a while before it can compare them with the server's. */
+async function followBeforeComparing(app, meanwhile) {
+  app.proxy.onRequest = (line) => line === 'POST /conversations/sync' && 502;
+  app.goOnline();
+  await until(app.account.socket.isOnline);
+  await meanwhile();
+  app.goOffline();
+  await until(() => !app.account.socket.isOnline());
+  app.proxy.heal();
+  app.goOnline();
+  await until(app.account.socket.isOnline);
+  await app.account.chats.refresh();
+}
+
+test.each([
+  ['a message', (ben) => ben.say('three')],
+  ['a reaction', (ben, first) => ben.react(first, '👍')],
+  [
+    'an edit',
+    (ben, first) => ben.call('editMessage', at({ id: first.message_id }, { body: 'One' })),
+  ],
+  ['a deletion', (ben, first) => ben.erase(first)],
+])('a restart drops nothing, though %s arrives before the device compares', async (_, change) => {
+  const { app, server, ben, chatId, stored } = await newScene();
+  const first = await ben.say('one');
+  await until(() => app.messages(chatId).length === 1);
+  app.goOffline();
+  await server.restart();
+  const rewinds = countRewinds(app);
+
+  await followBeforeComparing(app, async () => {
+    const benAfter = await inChat(ben, chatId);
+    await benAfter.say('two', { reply_to: first.message_id });
+    await change(benAfter, first);
+    await until(() => app.window(chatId).stamp === 3);
+  });
+  expect(rewinds.count).toBe(0);
+  expect(app.messages(chatId)).toEqual(await stored());
+});
+
+test('a lost message is noticed, though a later one arrives before the device compares', async () => {
+  const { app, server, ben, chatId, stored } = await newScene();
+  await ben.say('kept');
+  const goBack = await snapshot(server);
+  await ben.say('lost');
+  await until(() => app.messages(chatId).length === 2);
+  app.goOffline();
+  await goBack();
+  const benAfter = await inChat(ben, chatId);
+  await benAfter.say('new 1');
+
+  await followBeforeComparing(app, async () => {
+    await benAfter.say('new 2');
+    await until(() => app.messages(chatId).length === 3);
+  });
+  expect(bodiesOf(await stored())).toEqual(['kept', 'new 1', 'new 2']);
+  await expect.poll(() => app.messages(chatId)).toEqual(await stored());
+});
+
+test('a message that was acknowledged, then lost before the device had it, is sent again', async () => {
+  const { app, proxy, server, ben, chatId, stored } = await newScene();
+  const goBack = await snapshot(server);
+  proxy.onFrame = ({ type }) => type === 'message.new' && 'drop';
+  proxy.onRequest = () => 502;
+  await app.send(chatId, 'mine');
+  await until(app.account.chats.chat(chatId).isBehind);
+  app.goOffline();
+  await goBack();
+  await (await inChat(ben, chatId)).say('in its place');
+  proxy.heal();
+  app.goOnline();
+
+  await app.drained();
+  expect(bodiesOf(await stored())).toEqual(['in its place', 'mine']);
 });
