@@ -26,8 +26,12 @@ export async function startProxy(serverUrl: string) {
       return response.writeHead(fate, { 'content-type': 'text/html' }).end(`<h1>${fate}</h1>`);
     }
     if (request.socket.destroyed) return;
+    // Reads that were given up would pile up in a slow server. A write lands all the same.
+    const givenUp = new AbortController();
+    if (method === 'GET' || url === '/conversations/sync')
+      response.once('close', () => response.writableEnded || givenUp.abort());
     const answer = await new Promise<IncomingMessage>((resolve, reject) =>
-      httpRequest(serverUrl + url, { method, headers }, resolve)
+      httpRequest(serverUrl + url, { method, headers, signal: givenUp.signal }, resolve)
         .on('error', reject)
         .end(body),
     );
