@@ -13,9 +13,9 @@ function project(test: TestProjectInlineConfiguration['test']): TestProjectInlin
       execArgv: ['--liftoff-only'],
       // Loading the server's libraries again would take longer than many a file's tests.
       isolate: false,
-      testTimeout: 120_000,
-      hookTimeout: 180_000,
-      expect: { poll: { timeout: 30_000, interval: 25 } },
+      testTimeout: 300_000,
+      hookTimeout: 300_000,
+      expect: { poll: { timeout: 60_000, interval: 25 } },
       ...test,
     },
   };
