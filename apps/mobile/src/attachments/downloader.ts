@@ -60,12 +60,12 @@ function createWriter({ files }: FileContext['device'], key: string, start: numb
 
 /**
  * Fetches what is still missing of a file, which appears under `key` only once it is whole.
- * Rejects when cut off, and keeps what had arrived for the next try.
+ * Resolves to its size. Rejects when cut off, and keeps what had arrived for the next try.
  */
 export async function download(
   context: FileContext,
   { url, key, stallMs, signal: cancel, onProgress }: Download,
-): Promise<'stored' | 'gone'> {
+): Promise<number | 'gone'> {
   const { files } = context.device;
   const partial = partialKeyOf(key);
   const request = authorised(context, url);
@@ -107,7 +107,7 @@ export async function download(
     const received = response.ok && response.body ? await receive(response.body, start) : start;
     if (received !== (size ?? received)) throw new Error('The download was cut off');
     await files.move(partial, key);
-    return 'stored';
+    return received;
   } finally {
     connection.abort();
   }

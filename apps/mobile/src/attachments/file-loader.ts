@@ -31,7 +31,8 @@ const failure = (reason: LoadFailure['reason']): LoadFailure => ({
   message: failureMessages[reason],
 });
 
-type Source = (key: string, job: JobControls) => Promise<'stored' | 'gone'>;
+/** Stores a file under `key`, and resolves to its size. */
+type Source = (key: string, job: JobControls) => Promise<number | null | 'gone'>;
 
 interface LoaderOptions {
   timings: Timings;
@@ -61,8 +62,8 @@ export function createFileLoader(
       try {
         if (!index.get(url)) return failure('interrupted');
         const heldSize = await files.sizeOf(key);
-        if (heldSize === null && (await source(key, job)) === 'gone') return failure('gone');
-        const size = heldSize ?? (await files.sizeOf(key));
+        const size = heldSize ?? (await source(key, job));
+        if (size === 'gone') return failure('gone');
         if (size !== index.get(url)?.size) await index.amend(url, () => ({ size }));
         if (heldSize === null) onStored();
         return { status: 'stored' };
@@ -157,7 +158,7 @@ export function createFileLoader(
     /** Fills the cache from a file that is on this device already. */
     async copy(localKey: string, file: RemoteFile) {
       await index.record(file).catch(console.warn);
-      await obtain(file.url, (key) => files.copy(localKey, key).then(() => 'stored'), {});
+      await obtain(file.url, (key) => files.copy(localKey, key).then(() => files.sizeOf(key)), {});
     },
 
     stop(): Promise<void> {

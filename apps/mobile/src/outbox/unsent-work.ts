@@ -183,10 +183,13 @@ export async function openUnsentWork(device: Device, prefix: string) {
     };
   }
 
-  const allKeys = async () => [
-    ...new Set([...(await keysUnder(storage, root)), ...lastSeen.keys()]),
-  ];
-  const readAll = () => locked(async () => read(await allKeys()));
+  /** Takes the lock only for what has changed, so that it holds up no write. */
+  async function readAll() {
+    const keys = [...new Set([...(await keysUnder(storage, root)), ...lastSeen.keys()])];
+    const texts = await readKeys(storage, keys);
+    const changed = keys.filter((key) => (texts.get(key) ?? undefined) !== lastSeen.get(key));
+    if (changed.length > 0) await locked(() => read(changed));
+  }
 
   // If storage is full, the account still opens and these wait for the next start.
   if (tabStorage?.read(root))

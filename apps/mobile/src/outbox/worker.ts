@@ -106,12 +106,14 @@ export function startWorker(context: OutboxContext) {
       if (stopped || !isStillWanted(step, work)) controller.abort();
     }
     const steps = dueSteps();
+    // Taking the turn while a new job is being stored lets it go out as soon as it is.
+    const awaitsJob = !stopped && work.queue.getState().staged.length > 0;
     if (releaseLock) {
       for (const step of steps) if (!running.has(slotOf(step))) void run(step);
-    } else if (steps.length > 0 && !lockRequested) {
+    } else if ((steps.length > 0 || awaitsJob) && !lockRequested) {
       void takeTurn();
     }
-    if (running.size === 0) {
+    if (running.size === 0 && !awaitsJob) {
       releaseLock?.();
       releaseLock = undefined;
     }
