@@ -1,7 +1,6 @@
 import { PRODUCT_NAME } from '@pgc/shared';
-import { warmUpCards } from '../features/links/warm-up';
 import { warmUpDecoders } from '../features/media/workers';
-import { warmUpUploads } from '../http/warm-up';
+import { warmUpRoutes } from '../http/warm-up';
 import { jobs } from '../jobs';
 import type { Settings } from '../platform/settings/settings';
 import { reasonOf } from '../platform/settings/setup-error';
@@ -15,10 +14,12 @@ export async function serve(settings: Settings): Promise<void> {
     process.on('SIGTERM', resolve).on('SIGINT', resolve),
   );
   const report = (error: unknown) => console.error(reasonOf(error));
-  const warmUps = [warmUpDecoders().catch(report), warmUpCards(settings).catch(report)];
+  const samples = warmUpDecoders().catch(report);
   const server = await buildServer({ settings, jobs });
   const { app, ctx } = server;
-  await server.listen(() => Promise.all([...warmUps, warmUpUploads(app, ctx).catch(report)]));
+  await server.listen(() =>
+    samples.then((files) => files && warmUpRoutes(app, ctx, files)).catch(report),
+  );
   // Some file systems cannot hold a socket.
   const commands = await serveCommands(ctx.workDir, (request) => answerCommand(ctx, request)).catch(
     (error: unknown) =>

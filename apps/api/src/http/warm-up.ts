@@ -1,27 +1,35 @@
-import { UPLOAD_PATH } from '@pgc/shared';
-import type { FastifyInstance } from 'fastify';
+import { endpoints, UPLOAD_PATH } from '@pgc/shared';
+import type { FastifyInstance, InjectOptions } from 'fastify';
 import type { Context } from '../context';
 import { createProbeAccount, deleteProbeAccount } from '../features/accounts/probe-account';
+import { warmUpCards } from '../features/links/warm-up';
+import type { SampleFiles } from '../features/media/tasks';
 
-const FORM = [
-  '--edge',
-  'Content-Disposition: form-data; name="file"; filename="warm-up.txt"',
-  '',
-  'Warm up',
-  '--edge--',
-].join('\r\n');
+const MULTIPART = 'multipart/form-data; boundary=edge';
 
-/** Uploads a line of text and erases it, so that the first upload costs what later ones do. */
-export async function warmUpUploads(app: FastifyInstance, ctx: Context): Promise<void> {
+const formOf = (file: Uint8Array) =>
+  Buffer.concat([
+    Buffer.from('--edge\r\nContent-Disposition: form-data; name="file"; filename="a"\r\n\r\n'),
+    file,
+    Buffer.from('\r\n--edge--'),
+  ]);
+
+/** Takes a photo, a PDF and a link and erases them, so that the first cost what later ones do. */
+export async function warmUpRoutes(app: FastifyInstance, ctx: Context, samples: SampleFiles) {
   const { userId, token } = await createProbeAccount(ctx);
-  await app.inject({
-    method: 'POST',
-    url: UPLOAD_PATH,
-    headers: {
-      authorization: `Bearer ${token}`,
-      'content-type': 'multipart/form-data; boundary=edge',
-    },
-    payload: FORM,
-  });
+  const post = (url: string, type: string, payload: InjectOptions['payload']) =>
+    app.inject({
+      method: 'POST',
+      url,
+      headers: { authorization: `Bearer ${token}`, 'content-type': type },
+      payload,
+    });
+  // A full disk or a file store that is down is reported to those who try to use it.
+  await Promise.allSettled([
+    post(UPLOAD_PATH, MULTIPART, formOf(samples.photo)),
+    post(UPLOAD_PATH, MULTIPART, formOf(samples.pdf)),
+    post(endpoints.previewLink.path, 'application/json', { url: 'none' }),
+    warmUpCards(ctx, userId, samples.smallPhoto),
+  ]);
   await deleteProbeAccount(ctx, userId);
 }

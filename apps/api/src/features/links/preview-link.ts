@@ -8,7 +8,7 @@ import { toLinkPreview } from './to-preview';
 
 export async function previewLink(
   ctx: Context,
-  { userId, acceptLanguage }: Caller,
+  { userId, acceptLanguage }: Pick<Caller, 'userId' | 'acceptLanguage'>,
   written: string,
 ): Promise<LinkPreview> {
   const [found] = findLinks(written);

@@ -28,6 +28,8 @@ export interface DocumentFile {
   mime: string;
 }
 
+export type SampleFiles = Record<'photo' | 'smallPhoto' | 'pdf', Uint8Array>;
+
 /** Each task's input, and its result when it works. */
 interface Tasks {
   photo: [{ path: string; format: 'jpeg' | 'png' | 'webp' }, Rendition | Refused];
@@ -36,7 +38,7 @@ interface Tasks {
   'office-type': [DocumentFile & { format: 'zip' | 'compound' }, Rendition | Refused];
   preview: [DocumentFile, Preview];
   text: [DocumentFile, { text: string }];
-  'warm-up': [object, Preview];
+  'warm-up': [object, SampleFiles];
 }
 
 export type TaskType = keyof Tasks;

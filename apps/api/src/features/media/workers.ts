@@ -1,7 +1,7 @@
 import { MINUTE, SECOND } from '@pgc/shared';
 import { boundedQueue } from './bounded-queue';
 import { DecoderProcess, type Attempt } from './decoder-process';
-import type { Task, TaskResult, TaskType } from './tasks';
+import type { SampleFiles, Task, TaskResult, TaskType } from './tasks';
 
 const createLane = (concurrency: number, timeLimitMs: number) => ({
   inTurn: boundedQueue(concurrency),
@@ -56,8 +56,9 @@ export function runTask<Chosen extends Task>(task: Chosen): Promise<TaskResult<C
   });
 }
 
-/** Loads and exercises the decoders, so that the first files cost what later ones do. */
-export async function warmUpDecoders(): Promise<void> {
+/** Loads the decoders, and resolves to files with which to exercise the rest of the server. */
+export async function warmUpDecoders(): Promise<SampleFiles> {
   const result = await runTask({ type: 'warm-up' });
   if ('failure' in result) throw new Error(`The decoders do not work: ${result.failure}`);
+  return result;
 }

@@ -3,20 +3,10 @@ import { DOCUMENT_TEXT_LENGTH, SECOND } from '@pgc/shared';
 import type { Preview } from '../tasks';
 import { readWhole } from './memory';
 import { makeThumbnail, THUMBNAIL_EDGE } from './photo';
+import { SAMPLE_PDF } from './sample-pdf';
 
 const TEXT_PAGES = 300;
 const TEXT_TIME_MS = 20 * SECOND;
-
-/** PDFium rebuilds the index that this leaves out. */
-const WARM_UP_PDF = `%PDF-1.4
-1 0 obj <</Type/Catalog/Pages 2 0 R>> endobj
-2 0 obj <</Type/Pages/Count 1/Kids[3 0 R]>> endobj
-3 0 obj <</Type/Page/Parent 2 0 R/MediaBox[0 0 595 842]/Contents 4 0 R
-/Resources<</Font<</F<</Type/Font/Subtype/Type1/BaseFont/Helvetica>>>>>>>> endobj
-4 0 obj <</Length 40>> stream
-9 9 9 9 re f BT /F 30 Tf (Warm up) Tj ET
-endstream endobj
-trailer <</Root 1 0 R>>`;
 
 let library: PDFiumLibrary | undefined;
 
@@ -69,7 +59,7 @@ function readPages(document: PDFiumDocument): string {
 
 export const previewPdf = (path: string) => withPdf(readWhole(path), renderFirstPage);
 
-export const warmUpPdf = () => withPdf(Buffer.from(WARM_UP_PDF), renderFirstPage);
+export const warmUpPdf = () => withPdf(SAMPLE_PDF, renderFirstPage);
 
 /** The library cannot close a page that it has not drawn, so the next document gets a new one. */
 export const readPdfText = (path: string) =>

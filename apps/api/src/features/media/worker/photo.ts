@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import { limits, MB } from '@pgc/shared';
 import sharp from 'sharp';
 import { rgbaToThumbHash } from 'thumbhash';
@@ -85,8 +86,13 @@ export async function renderLinkImage(bytes: Uint8Array): Promise<Rendition | Re
   return { mime: 'image/jpeg', content: thumbnail, ...facts };
 }
 
-export async function warmUpPhotos(): Promise<void> {
-  const blank = sharp({ create: { width: 800, height: 200, channels: 4, background: '#0008' } });
-  for (const format of ['jpeg', 'png'] as const)
-    await renderPhoto(await blank.clone().toFormat(format).toBuffer(), format === 'png');
+export async function warmUpPhotos() {
+  // Enlarged noise makes a file of a real photo's size.
+  const info = { width: 400, height: 300, channels: 4 } as const;
+  const noise = fromPixels({ data: randomBytes(info.width * info.height * info.channels), info });
+  await renderPhoto(await noise.clone().png().toBuffer(), true);
+  return {
+    photo: await noise.clone().removeAlpha().resize(limits.photoEdge).jpeg().toBuffer(),
+    smallPhoto: await noise.jpeg().toBuffer(),
+  };
 }
