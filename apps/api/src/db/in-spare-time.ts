@@ -8,27 +8,35 @@ const BUSY_SHARE = 25;
 /** Shutdown waits for a turn to end. */
 const TURN_MS = 3 * SECOND;
 
-async function waitForQuiet(pool: Pool, until: number): Promise<void> {
+/** Resolves to whether the database fell quiet in time. */
+async function waitForQuiet(pool: Pool, until: number): Promise<boolean> {
   let wasUsed: boolean;
   const noteUse = () => (wasUsed = true);
   pool.on('release', noteUse);
   do {
     wasUsed = false;
     await sleep(QUIET_MS);
-  } while ((wasUsed || pool.idleCount < pool.totalCount) && performance.now() < until);
+    wasUsed ||= pool.idleCount < pool.totalCount;
+  } while (wasUsed && performance.now() < until);
   pool.off('release', noteUse);
+  return !wasUsed;
 }
 
 /**
  * Repeats a short `step` for a few seconds, or until it resolves to false, giving way to every other
  * use of the database. Resolves to whether work is left.
  */
-export async function inSpareTime(pool: Pool, step: () => Promise<boolean>): Promise<boolean> {
+export async function inSpareTime(
+  pool: Pool,
+  step: (isQuiet: boolean) => Promise<boolean>,
+): Promise<boolean> {
   const end = performance.now() + TURN_MS;
+  let isQuiet = await waitForQuiet(pool, 0);
   while (performance.now() < end) {
     const start = performance.now();
-    if (!(await step())) return false;
-    await waitForQuiet(pool, Math.min(end, start + (performance.now() - start) * BUSY_SHARE));
+    if (!(await step(isQuiet))) return false;
+    const nextShare = start + (performance.now() - start) * BUSY_SHARE;
+    isQuiet = await waitForQuiet(pool, Math.min(end, nextShare));
   }
   return true;
 }

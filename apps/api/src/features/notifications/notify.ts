@@ -21,6 +21,8 @@ import { asMention, describeMessages, undispatchedMessages } from './unread-mess
 /** Bounds the job to a few runs a second, at any rate of messages. */
 const PAUSE_MS = 250;
 const CHATS_PER_QUERY = 50;
+/** This query visits each reader, and on the embedded database every send waits for it. */
+const CHATS_PER_READERS_QUERY = 2;
 const ENTRIES_PER_QUERY = 200;
 
 interface Delivery {
@@ -95,7 +97,12 @@ async function dispatchMessages(ctx: Context, chats: { id: string; stamp: number
   const { db, clock } = ctx;
   const chatIds = chats.map(({ id }) => id);
   const stamps = chats.map(({ stamp }) => stamp);
-  const rows = await undispatchedMessages(db).execute({ chatIds, stamps, ...asOf(clock.now()) });
+  const rows = [];
+  for (let start = 0; start < chats.length; start += CHATS_PER_READERS_QUERY) {
+    const end = start + CHATS_PER_READERS_QUERY;
+    const some = { chatIds: chatIds.slice(start, end), stamps: stamps.slice(start, end) };
+    rows.push(...(await undispatchedMessages(db).execute({ ...some, ...asOf(clock.now()) })));
+  }
   const readers = groupBy(rows, ({ messageId }) => messageId);
   const described = await describeMessages(db, [...readers.keys()]);
   await deliver(

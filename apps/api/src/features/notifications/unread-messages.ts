@@ -1,7 +1,7 @@
 import { describeFiles, limits, type Attachment, type NotificationPayload } from '@pgc/shared';
 import { and, desc, eq, gt, lte, not, sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../../db/database';
-import { fixedLimit, isAmong, preparedOnce } from '../../db/prepared';
+import { fixedLimit, isAmong, opaque, preparedOnce } from '../../db/prepared';
 import {
   conversations,
   devices,
@@ -89,8 +89,8 @@ export const unreadChatsOf = preparedOnce((db) =>
 
 // Given both ends of a range, PostgreSQL expects a row or two, and would sort the whole burst for
 // each reader. `+ 0` hides this end, so that it reads from the newest message and stops.
-const isWithinStamp = sql`${messages.seq} + 0 <= (${sql.placeholder('stamps')}::bigint[])[
-  array_position(${sql.placeholder('chatIds')}::uuid[], ${conversations.id})]`;
+const isWithinStamp = sql`${messages.seq} + 0 <= (${opaque('stamps', 'bigint[]')})[
+  array_position(${opaque('chatIds', 'uuid[]')}, ${conversations.id})]`;
 
 /**
  * What lies between these chats' cursors and their `stamps`, for the people who have a device.

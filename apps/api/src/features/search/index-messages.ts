@@ -14,6 +14,8 @@ import { records } from './records';
 import { storeEntries, type MessageEntry } from './store-entries';
 
 const MESSAGES_PER_STEP = 50;
+/** Beside other work, so that no send waits long for a step. */
+const MESSAGES_PER_BUSY_STEP = 10;
 
 const indexedStamp = sql`coalesce(${searchCursors.stamp}, 0)`;
 const lag = sql`${conversations.stamp} - ${indexedStamp}`;
@@ -60,8 +62,8 @@ const filesOfMessages = preparedOnce((db) =>
 );
 
 /** Whatever changes a message stamps it anew, so this also brings edits, deletions and link cards. */
-async function readChanged(db: Db, chats: Progress[]) {
-  let room = MESSAGES_PER_STEP;
+async function readChanged(db: Db, chats: Progress[], most: number) {
+  let room = most;
   const shares = chats.flatMap((chat) => {
     const wanted = Math.min(chat.lag, room);
     room -= wanted;
@@ -72,9 +74,13 @@ async function readChanged(db: Db, chats: Progress[]) {
 }
 
 /** Resolves to how many messages it took. */
-async function indexSome(ctx: Context, chats: Progress[]): Promise<number> {
+async function indexSome(
+  ctx: Context,
+  chats: Progress[],
+  most = MESSAGES_PER_STEP,
+): Promise<number> {
   const { db } = ctx;
-  const changed = chats.length > 0 ? await readChanged(db, chats) : [];
+  const changed = chats.length > 0 ? await readChanged(db, chats, most) : [];
   if (changed.length === 0) return 0;
   const ids = changed.map(({ id }) => id);
   const attached = await filesOfMessages(db).execute({ ids });
@@ -103,9 +109,13 @@ export const indexMessages: Job = {
   everyMs: SECOND,
   unqueued: true,
   async run(ctx) {
-    await inSpareTime(ctx.db.$client, async () => {
+    await inSpareTime(ctx.db.$client, async (isQuiet) => {
       const behind = await chatsBehind(ctx.db).execute();
-      const taken = await indexSome(ctx, behind);
+      const taken = await indexSome(
+        ctx,
+        behind,
+        isQuiet ? MESSAGES_PER_STEP : MESSAGES_PER_BUSY_STEP,
+      );
       return taken > 0 && taken < behind.reduce((sum, chat) => sum + chat.lag, 0);
     });
   },
