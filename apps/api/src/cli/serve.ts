@@ -10,6 +10,8 @@ import { serveCommands } from './command-socket';
 import { answerCommand } from './operations';
 
 export async function serve(settings: Settings): Promise<void> {
+  // What a busy socket gets in one turn outgrows Node's 8 KB, and would be allocated each time.
+  Buffer.poolSize = 64 * 1024;
   const stopRequested = new Promise((resolve) =>
     process.on('SIGTERM', resolve).on('SIGINT', resolve),
   );

@@ -14,12 +14,21 @@ export function joinChunks(chunks: readonly Uint8Array[]): Uint8Array<ArrayBuffe
 
 /** Stands in for the socket of `pg`, which writes only whole protocol messages. */
 export class PortStream extends Duplex {
+  private answeredThisTurn = false;
+
   constructor(private readonly port: MessagePort) {
     super();
-    // Node reads up to 1,000 messages from a port before it turns to any socket, and each answer
-    // leads to the next query. Handled at once, they would keep new connections waiting.
-    port.on('message', (bytes: Uint8Array) => setImmediate(() => this.push(bytes)));
+    port.on('message', (bytes: Uint8Array) => this.answer(bytes));
     port.on('close', () => setImmediate(() => this.destroy()));
+  }
+
+  // Node reads up to 1,000 messages from a port before it turns to any socket, and each answer
+  // leads to the next query. Handled in one turn, they would keep new connections waiting.
+  private answer(bytes: Uint8Array): void {
+    if (this.answeredThisTurn) return void setImmediate(() => this.answer(bytes));
+    this.answeredThisTurn = true;
+    setImmediate(() => (this.answeredThisTurn = false));
+    this.push(bytes);
   }
 
   connect(): void {

@@ -91,12 +91,19 @@ export class SendQueue {
       }
       return lockedIds.size === 0;
     }
+    const locked = sends.filter((_, index) => batch?.results[index] === 'busy');
+    for (const send of locked) this.waitForLock(send);
+    this.ctx.inBackground(this.report(sends, batch));
+    return locked.length === 0;
+  }
+
+  private async report(sends: Waiting[], batch: StoredBatch | void): Promise<void> {
+    // The next batch goes first, so that the database works while this one is encoded.
+    await setImmediate();
     for (const [index, send] of sends.entries()) {
       const result = batch?.results[index] ?? unavailable();
-      if (result === 'busy') this.waitForLock(send);
-      else send.settle(result);
+      if (result !== 'busy') send.settle(result);
     }
     if (batch) this.afterSend(batch.stored);
-    return !batch?.results.includes('busy');
   }
 }
