@@ -1,6 +1,5 @@
 import { randomBytes } from 'node:crypto';
 import { limits, MB } from '@pgc/shared';
-import sharp from 'sharp';
 import { rgbaToThumbHash } from 'thumbhash';
 import type { Refused, Rendition } from '../tasks';
 import { decode, type Picture } from './decode';
