@@ -10,6 +10,9 @@ import { markSent, removeJobs } from './send-step';
 const messagesIn = (jobs: Job[]) => jobs.filter((job) => job.kind === 'message');
 const isSent = ({ state }: Job) => state === 'sent';
 
+/** A restored server may have lost what it acknowledged. If it has not, it only repeats the ack. */
+const toResend = (job: MessageJob) => isSent(job) && { ...job, ...UNTRIED, seq: null };
+
 /** Removes each sent message, and its files, once the stored cache can show it instead. */
 function removeSentOnceCached(context: OutboxContext) {
   const { work, chats, cache, timings } = context;
@@ -17,9 +20,13 @@ function removeSentOnceCached(context: OutboxContext) {
   let stopped = false;
 
   async function removeCached() {
-    const cached = messagesIn(work.jobs()).filter(
-      (job) => isSent(job) && chats.ensureCached(job.conversation_id, job.seq ?? 0),
-    );
+    const cached: Job[] = [];
+    for (const job of messagesIn(work.jobs()).filter(isSent)) {
+      const outcome = await chats.ensureCached(job.conversation_id, job.seq ?? 0, job.client_id);
+      if (outcome === 'done') cached.push(job);
+      if (outcome === 'lost')
+        await work.update(job, (now) => now.kind === 'message' && toResend(now));
+    }
     if (cached.length > 0 && (await cache.flush())) await removeJobs(context, cached, isSent);
   }
 
@@ -80,11 +87,8 @@ export function followChats(context: OutboxContext, drafts: Drafts) {
       await drafts.discard(group ? [id, group.id] : [id]);
       await updateQuotes(id, erasedQuote);
     }),
-    // A server that still has the message only repeats the ack.
-    chats.events.acksInDoubt.subscribe(({ id }) =>
-      updateMessages(
-        (job) => isSent(job) && job.conversation_id === id && { ...job, ...UNTRIED, seq: null },
-      ),
+    chats.events.conversationReset.subscribe(({ id }) =>
+      updateMessages((job) => job.conversation_id === id && toResend(job)),
     ),
   ];
   return () => stops.forEach((stop) => stop());

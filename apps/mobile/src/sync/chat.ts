@@ -204,7 +204,7 @@ export function createChat(
     shownSummary,
     serverReadTo,
     /** The summary as the server should have it now. Null when the device cannot tell. */
-    expectedSummary: () => (needsRefetch() ? null : summary),
+    expectedSummary: () => (summaryIsBehind() ? null : summary),
     /** How far the device has followed the conversation. */
     progress: () => Math.max(log.newestStamp(), history.cachedStamp(), readSeq),
     hasDiverged,

@@ -50,8 +50,6 @@ export function createChats(context: SyncContext, me: () => Me) {
     messageChanged: createEmitter<Change>(),
     /** The chat stays cached until every listener has finished. */
     conversationLost: createEmitter<Conversation>(),
-    /** The server may have lost sends to this conversation that it acknowledged. */
-    acksInDoubt: createEmitter<Conversation>(),
     /** The server has lost part of this conversation, and the device's copy has been dropped. */
     conversationReset: createEmitter<Conversation>(),
     /** The server was put back in time, so anything cached may never have happened. */
@@ -123,7 +121,6 @@ export function createChats(context: SyncContext, me: () => Me) {
       const { id, stamp } = conversation;
       const progress = progressAtRequest.get(id) ?? 0;
       if (progress <= intact_stamp) continue;
-      await events.acksInDoubt.emit(conversation);
       if (progress > stamp || (await chat(id).hasDiverged(conversation, intact_stamp))) {
         diverged.push(conversation);
       }
@@ -212,13 +209,17 @@ export function createChats(context: SyncContext, me: () => Me) {
     /** Takes a message that the server answered a request with. */
     receiveMessage: (message: Message) =>
       chat(message.conversation_id).receive(message.stamp, message),
-    /** Whether the cache has what the server stored at `seq`. If not, it is fetched. */
-    ensureCached(conversationId: string, seq: number): boolean {
+    /** Looks in the cache for a message that was acknowledged at `seq`, and fetches it if need be. */
+    async ensureCached(conversationId: string, seq: number, clientId: string) {
       const { byId, loaded } = list.getState();
-      if (!byId[conversationId]) return loaded;
-      if (chat(conversationId).cachedStamp() >= seq) return true;
-      chat(conversationId).receive(seq);
-      return false;
+      if (!byId[conversationId]) return loaded ? 'done' : 'awaited';
+      if (chat(conversationId).cachedStamp() < seq) {
+        chat(conversationId).receive(seq);
+        return 'awaited';
+      }
+      const held = await chat(conversationId).heldMessages();
+      const reachesIt = held.some((message) => message.seq <= seq);
+      return reachesIt && !held.some(({ client_id }) => client_id === clientId) ? 'lost' : 'done';
     },
     /** Every message that the device holds, a chat at a time, the most recent chat first. */
     async walkMessages(visit: (messages: Message[], conversation: Conversation) => void) {

@@ -170,7 +170,10 @@ test('a lost message is noticed, though a later one arrives before the device co
   await expect.poll(() => app.messages(chatId)).toEqual(await stored());
 });
 
-test('a message that was acknowledged, then lost before the device had it, is sent again', async () => {
+test.each([
+  ['nothing', []],
+  ['another', ['in its place']],
+])('an acknowledged message is sent again when the server has %s there', async (_, others) => {
   const { app, proxy, server, ben, chatId, stored } = await newScene();
   const goBack = await snapshot(server);
   proxy.onFrame = ({ type }) => type === 'message.new' && 'drop';
@@ -179,10 +182,11 @@ test('a message that was acknowledged, then lost before the device had it, is se
   await until(app.account.chats.chat(chatId).isBehind);
   app.goOffline();
   await goBack();
-  await (await inChat(ben, chatId)).say('in its place');
+  for (const body of others) await (await inChat(ben, chatId)).say(body);
   proxy.heal();
-  app.goOnline();
 
+  await followBeforeComparing(app, () => until(() => app.messages(chatId).length >= others.length));
   await app.drained();
-  expect(bodiesOf(await stored())).toEqual(['in its place', 'mine']);
+  expect(bodiesOf(await stored())).toEqual([...others, 'mine']);
+  await expect.poll(() => app.messages(chatId)).toEqual(await stored());
 });
