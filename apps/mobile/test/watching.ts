@@ -1,5 +1,5 @@
 import { endpoints } from '@pgc/shared';
-import { InfiniteQueryObserver, QueryObserver } from '@tanstack/react-query';
+import { InfiniteQueryObserver, notifyManager, QueryObserver } from '@tanstack/react-query';
 import { expect } from 'vitest';
 import { itemsOf } from '../src/sync/pages';
 import { endpointQuery, pagedQuery } from '../src/sync/query-options';
@@ -25,7 +25,8 @@ export async function watchList({ account }, name: string, input?) {
 export async function watchItem({ account }, name: string, { id }) {
   const options = endpointQuery(account.lists.api, endpoints[name], { params: { id } });
   const observer = new QueryObserver(account.queryClient, options);
-  const close = observer.subscribe(() => {});
+  let drawn;
+  const close = observer.subscribe(notifyManager.batchCalls(({ data }) => (drawn = data)));
   await settled(observer);
-  return { close, result: () => observer.getCurrentResult() };
+  return { close, result: () => observer.getCurrentResult(), drawn: () => drawn };
 }

@@ -43,6 +43,13 @@ test('five ticks show at once and travel together, and the last counts in any or
   expect(screen.result().data).toEqual(await ann.call('getPoll', at(poll)));
 });
 
+test('a tick stays on show until the screen has heard of the answer', async () => {
+  const { app, proxy, tickFirst, screen } = await pollScene();
+  proxy.onFrame = ({ change_stamp }) => change_stamp && 'drop';
+  await tickFirst(2);
+  expect(ticks(shown(app, screen.drawn()))).toEqual([true, true, false, false, false]);
+});
+
 test('a tick survives closing the app, and a lost answer', async () => {
   const { app, proxy, ann, poll, tickFirst } = await pollScene();
   proxy.onRequest = (line) => line.endsWith('/vote') && newGate().passed;

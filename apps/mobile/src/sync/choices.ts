@@ -1,4 +1,5 @@
 import { endpoints, type ItemChange, type Message } from '@pgc/shared';
+import { notifyManager } from '@tanstack/react-query';
 import { createStore } from 'zustand/vanilla';
 import { noAnswerError, toRequestError } from '../api/request-error';
 import { retryDelay } from '../ws/timings';
@@ -93,6 +94,8 @@ export function createChoices(context: SyncContext, { lists, onMessage }: Choice
   async function deliver(choice: PendingChoice, failures = 0): Promise<void> {
     try {
       await send(choice);
+      // The query cache tells screens a moment later. A tap until then would build on the old item.
+      await new Promise<void>((resolve) => notifyManager.schedule(resolve));
       if (isLatest(choice)) replace(subjectOf(choice));
     } catch (error) {
       if (!isLatest(choice)) return;
