@@ -1,5 +1,5 @@
 import { DAY } from '@pgc/shared';
-import { expect, onTestFinished, test } from 'vitest';
+import { describe, expect, onTestFinished, test } from 'vitest';
 import { createSignUpLink } from '../apps/api/src/features/accounts/sign-up-invites';
 import { newChat } from '../apps/api/test/chatting';
 import { at } from '../apps/api/test/family';
@@ -52,16 +52,51 @@ test('the fifth wrong password locks the account, and a reset lifts that though 
   await see(page, 'No groups yet');
 });
 
-test('a reset link opens on a device whose session ended while it was closed', async () => {
-  const ann = await app.server.newUser();
-  const page = await app.openPhone({ user: ann, path: '/health' });
-  await ann.call('signOutEverywhere');
-  await app.server.call('requestReset', { body: { email: ann.email } });
-  await page.goto(await mailedLink());
+/** The page learns that its session has ended once it shows `words`, or before any screen. */
+async function openAfterSessionEnded(user, link, words?) {
+  const page = await app.openPhone({ ...withoutWorker, user, path: '/health' });
+  const screens = await holdRequest(page, 'GET', /assets\/registry-/);
+  await page.goto(link, { waitUntil: 'commit' });
+  if (words) await screens.release().then(() => see(page, words));
+  await user.call('signOutEverywhere');
   await page.getByText('You were signed out').waitFor({ state: 'attached' });
+  return page;
+}
+
+describe.each([
+  ['before', false],
+  ['after', true],
+])('where the session turns out to have ended %s the screen has loaded', (_when, shown) => {
+  test('a reset link opens', async () => {
+    const ann = await app.server.newUser();
+    await app.server.call('requestReset', { body: { email: ann.email } });
+    const page = await openAfterSessionEnded(ann, await mailedLink(), shown && 'Set new password');
+    await field(page, 'New password').fill(NEW_PASSWORD);
+    await press(page, 'Set new password');
+    await see(page, 'Password changed');
+  });
+
+  test('an invite opens', async () => {
+    const { ann, group } = await newChat(app.server);
+    const { code } = await ann.call('createInvite', at(group, {}));
+    const link = `${app.server.url}/join?code=${code}`;
+    const page = await openAfterSessionEnded(await app.server.newUser(), link, shown && group.name);
+    await see(page, "You're invited");
+  });
+});
+
+test('a reset on a signed-in device leads to Sign in, not back to its spent link', async () => {
+  const ann = await app.server.newUser();
+  await app.server.call('requestReset', { body: { email: ann.email } });
+  const page = await app.openPhone({ ...withoutWorker, user: ann, path: await mailedLink() });
   await field(page, 'New password').fill(NEW_PASSWORD);
+  const request = await holdRequest(page, 'POST', /reset\/confirm/);
   await press(page, 'Set new password');
-  await see(page, 'Password changed');
+  // The socket tells of the session's end before the answer comes.
+  await (await request.arrived).fetch();
+  await see(page, 'You were signed out');
+  await signIn(page, { email: ann.email, password: NEW_PASSWORD });
+  await see(page, 'No groups yet');
 });
 
 test('an invite link fills in its code, and signing up again leads to Sign in, not to a lockout', async () => {

@@ -1,3 +1,4 @@
+import type { NavigationState } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { Linking, Platform } from 'react-native';
 import { create } from 'zustand';
@@ -11,6 +12,24 @@ const useIncoming = create<{ link: AppLink | null }>(() => ({ link: null }));
 
 export const receiveLink = (link: AppLink | null) => useIncoming.setState({ link });
 
+/** A link from earlier gives way to one that is waiting. */
+export const resumeLink = (link: AppLink | null) =>
+  receiveLink(useIncoming.getState().link ?? link);
+
+// That a session has ended can come out at any point while a link opens, and takes its screen away.
+let unfinished: AppLink | null = null;
+
+export const reopenUnfinishedLink = () => resumeLink(unfinished);
+
+export function finishLink() {
+  unfinished = null;
+}
+
+export function finishLinkIfLeft(state: NavigationState | undefined) {
+  const secrets = state?.routes.flatMap(({ params = {} }): unknown[] => Object.values(params));
+  if (!secrets?.includes(unfinished?.secret)) finishLink();
+}
+
 const receiveUrl = (url?: string | null) => url && receiveLink(findAppLink(url));
 
 // An app that was started for background work gets its link before anything is rendered.
@@ -19,7 +38,10 @@ if (Platform.OS !== 'web') Linking.addEventListener('url', ({ url }) => receiveU
 /** Takes the link that opened the app. In a browser the address bar leads to the same screens. */
 export function useIncomingLinks() {
   useEffect(() => {
-    if (Platform.OS !== 'web') Linking.getInitialURL().then(receiveUrl, toastError);
+    Linking.getInitialURL().then((url) => {
+      if (Platform.OS === 'web') unfinished = findAppLink(url ?? '');
+      else receiveUrl(url);
+    }, toastError);
   }, []);
 }
 
@@ -51,6 +73,7 @@ export function useFollowLinks() {
       return;
     }
     drop();
+    unfinished = link;
     const { kind, secret } = link;
     // Without `pop`, a screen that is open further down would be moved to the top.
     const options = { pop: true };
@@ -60,15 +83,4 @@ export function useFollowLinks() {
       navigation.navigate(account ? 'JoinGroup' : 'JoinLink', { code: secret }, options);
     else if (!account) navigation.navigate('SignUp', { code: secret }, options);
   }, [link, serverUrl, account, navigation]);
-}
-
-/** A session that ended while the app was closed shows only after the link's screen has opened. */
-export function useReopenAfterSignOut(kind: AppLink['kind'], secret: string | undefined) {
-  const client = useClient();
-  useEffect(() => {
-    if (!secret) return;
-    return client.session.subscribe(({ expired, serverUrl: server }, before) => {
-      if (expired && before.account) receiveLink({ kind, secret, server });
-    });
-  }, [client, kind, secret]);
 }

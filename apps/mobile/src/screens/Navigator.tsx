@@ -8,7 +8,12 @@ import { useSheetIsOpen } from '../components/Sheet';
 import { dismissQuestion, QuestionHost } from '../components/confirm';
 import { SavingFrame } from '../components/media/SavingFrame';
 import { addresses } from '../navigation/addresses';
-import { useFollowLinks } from '../navigation/incoming-links';
+import {
+  finishLinkIfLeft,
+  reopenUnfinishedLink,
+  resumeLink,
+  useFollowLinks,
+} from '../navigation/incoming-links';
 import { useAppNavigation } from '../navigation/params';
 import { useOpenNotification } from '../navigation/use-open-target';
 import { waitingInvite } from '../navigation/waiting-invite';
@@ -55,7 +60,10 @@ export function Navigator({ signedIn, screens }: { signedIn: boolean; screens: S
       theme={theme}
       documentTitle={documentTitle}
       onReady={() => setReady(true)}
-      onStateChange={dismissQuestion}
+      onStateChange={(state) => {
+        dismissQuestion();
+        finishLinkIfLeft(state);
+      }}
     >
       <PortalProvider>
         <BehindSheets>
@@ -114,7 +122,6 @@ function BehindSheets({ children }: { children: ReactNode }) {
 
 function SignedInArrivals() {
   const { push, serverUrl } = useAccount();
-  const navigation = useAppNavigation();
   const open = useOpenNotification();
   useFollowLinks();
   useOfferShares({ signedIn: true });
@@ -122,8 +129,11 @@ function SignedInArrivals() {
   useEffect(() => {
     waitingInvite
       .read(serverUrl)
-      .then((code) => code && navigation.navigate('JoinGroup', { code }), toastError);
-  }, [navigation, serverUrl]);
+      .then(
+        (secret) => secret && resumeLink({ kind: 'join', secret, server: serverUrl }),
+        toastError,
+      );
+  }, [serverUrl]);
   return null;
 }
 
@@ -131,7 +141,9 @@ function SignedOutArrivals() {
   const { expired } = useSession();
   const navigation = useAppNavigation();
   useEffect(() => {
-    if (expired) navigation.reset({ index: 1, routes: [{ name: 'Welcome' }, { name: 'SignIn' }] });
+    if (!expired) return;
+    reopenUnfinishedLink();
+    navigation.reset({ index: 1, routes: [{ name: 'Welcome' }, { name: 'SignIn' }] });
   }, [expired, navigation]);
   useFollowLinks();
   useOfferShares({ signedIn: false });

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { endpoints, passwordProblem } from '@pgc/shared';
-import { useForm, useFormState, useWatch } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import {
   ActionScreen,
   Button,
@@ -11,7 +11,7 @@ import {
   Text,
   toast,
 } from '../../components';
-import { useReopenAfterSignOut } from '../../navigation/incoming-links';
+import { finishLink } from '../../navigation/incoming-links';
 import type { ScreenProps } from '../../navigation/params';
 import { useClient, useSession } from '../../store';
 import { OpenInApp } from './OpenInApp';
@@ -36,9 +36,6 @@ export function ResetLinkScreen({ route }: ScreenProps<'ResetLink'>) {
   const form = useForm({ resolver: zodResolver(NewPassword), defaultValues: { password: '' } });
   const password = useWatch({ control: form.control, name: 'password' });
   const changePassword = usePasswordChange();
-  // The reset itself ends this device's session too.
-  const { isSubmitting, isSubmitted } = useFormState({ control: form.control });
-  useReopenAfterSignOut('reset', isSubmitting || isSubmitted ? undefined : token);
 
   if (error?.status === 400) {
     return (
@@ -71,6 +68,8 @@ export function ResetLinkScreen({ route }: ScreenProps<'ResetLink'>) {
       submitLabel="Set new password"
       submitDisabled={passwordProblem(password, data.email) !== null}
       onSubmit={async (values) => {
+        // The reset itself ends this device's session too.
+        finishLink();
         await changePassword({ ...values, email: data.email }, () =>
           client.publicApi().call(endpoints.confirmReset, { body: { ...values, token } }),
         );

@@ -1,5 +1,6 @@
 import { endpoints } from '@pgc/shared';
 import { ActionScreen, Button, EmptyState, Pending, toastError } from '../../components';
+import { finishLink } from '../../navigation/incoming-links';
 import type { ScreenProps } from '../../navigation/params';
 import { useSession } from '../../store';
 import { OpenInApp } from './OpenInApp';
@@ -18,7 +19,10 @@ export function VerifyLinkScreen({ route }: ScreenProps<'VerifyLink'>) {
     data: verified,
     error,
     retry,
-  } = usePublicCall((api) => api.call(endpoints.verifyEmail, { body: { token } }).then(() => true));
+  } = usePublicCall((api) => {
+    finishLink();
+    return api.call(endpoints.verifyEmail, { body: { token } }).then(() => true);
+  });
   const spent = error?.status === 400;
 
   async function proceed() {

@@ -5,7 +5,7 @@ import { useForm } from 'react-hook-form';
 import { Field, FormScreen, toastError, useSubmit } from '../../components';
 import { canChooseServer } from '../../native/server-address';
 import { findAppLink, hostOf } from '../../navigation/app-links';
-import { receiveLink, useReopenAfterSignOut } from '../../navigation/incoming-links';
+import { receiveLink } from '../../navigation/incoming-links';
 import type { ScreenProps } from '../../navigation/params';
 import { waitingInvite } from '../../navigation/waiting-invite';
 import { useAccount } from '../../store';
@@ -18,7 +18,6 @@ export function JoinGroupScreen({ route }: ScreenProps<'JoinGroup'>) {
   const { api, serverUrl } = useAccount();
   const { type } = useTheme();
   const linkedCode = route.params?.code ?? '';
-  useReopenAfterSignOut('join', linkedCode);
   const [found, setFound] = useState<FoundInvite>();
   const form = useForm({
     resolver: zodResolver(endpoints.previewInvite.body),
