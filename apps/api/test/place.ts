@@ -1,4 +1,6 @@
 import { createHash, randomInt, randomUUID } from 'node:crypto';
+import { createSocket } from 'node:dgram';
+import { once } from 'node:events';
 import { existsSync, readFileSync, readdirSync } from 'node:fs';
 import { cp, mkdir, mkdtemp, rename, rm } from 'node:fs/promises';
 import { createServer } from 'node:net';
@@ -19,19 +21,23 @@ export const newFolder = () => mkdtemp(join(tmpdir(), 'pgc-test-'));
 export const removeFolder = (path: string) =>
   rm(path, { recursive: true, force: true, maxRetries: 3 });
 
-const triedPorts = new Set<number>();
-
-/** Below the range given to outgoing connections, so that it is still free after a restart. */
+/**
+ * Below the range given to outgoing connections, so that it is still free after a restart. Its UDP
+ * namesake is held until this process ends, which keeps other test processes from choosing it.
+ */
 export async function freePort(): Promise<number> {
   const port = randomInt(11_000, 32_000);
-  if (triedPorts.has(port)) return freePort();
-  triedPorts.add(port);
+  const reservation = createSocket('udp4').unref();
   const probe = createServer();
-  const isFree = await new Promise((resolve) => {
-    probe.once('error', () => resolve(false));
-    probe.listen(port, '127.0.0.1', () => probe.close(() => resolve(true)));
-  });
-  return isFree ? port : freePort();
+  try {
+    await once(reservation.bind(port, '127.0.0.1'), 'listening');
+    await once(probe.listen(port, '127.0.0.1'), 'listening');
+  } catch {
+    reservation.close();
+    return freePort();
+  }
+  await once(probe.close(), 'close');
+  return port;
 }
 
 /** Migrating an embedded database takes seconds, and copying one does not. */
