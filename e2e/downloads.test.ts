@@ -19,6 +19,7 @@ import {
   see,
   shellIsCached,
 } from './support';
+import { withoutWorker } from './support/interfere';
 
 const app = appForTests();
 
@@ -98,7 +99,7 @@ test('a PDF that was never opened can be found, read, zoomed and saved with no c
 });
 
 test('a download can be cancelled, resumes after a reload, and opens only for someone who waits', async () => {
-  const { page, receive } = await openChat({ serviceWorkers: 'block' });
+  const { page, receive } = await openChat(withoutWorker);
   const pdf = makePdf({ size: 4 * MB });
   await receive('scan.pdf', pdf);
   const ranges = [];
@@ -138,7 +139,7 @@ test('a download can be cancelled, resumes after a reload, and opens only for so
 });
 
 test('an album loads tiles, and after a long scroll only those on screen come first', async () => {
-  const { page, ann, group } = await openChat({ serviceWorkers: 'block' });
+  const { page, ann, group } = await openChat(withoutWorker);
   const album = await ann.call('createAlbum', {
     params: { id: group.id },
     body: { title: 'Lake' },

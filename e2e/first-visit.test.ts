@@ -2,6 +2,7 @@ import { PRODUCT_NAME } from '@pgc/shared';
 import { expect, onTestFinished, test } from 'vitest';
 import { startShapedLink } from '../apps/mobile/test/shaped-link';
 import { appForTests, button, press, screenshot, see, signIn, tab } from './support';
+import { withoutWorker } from './support/interfere';
 
 const app = appForTests();
 
@@ -16,7 +17,7 @@ test('the page alone shows our name, and Welcome needs under 300 KB with its fon
 
   const link = await startShapedLink(app.server.url);
   onTestFinished(link.stop);
-  const page = await app.openPhone({ baseURL: link.url, serviceWorkers: 'block' });
+  const page = await app.openPhone({ baseURL: link.url, ...withoutWorker });
   await button(page, 'Create an account').waitFor();
   const loadedFonts = await page.evaluate(async () =>
     [...(await document.fonts.ready)].filter(({ status }) => status === 'loaded'),
@@ -27,7 +28,7 @@ test('the page alone shows our name, and Welcome needs under 300 KB with its fon
 });
 
 test('signing in goes on by itself after the rest of the app was cut off', async () => {
-  const page = await app.openPhone({ serviceWorkers: 'block' });
+  const page = await app.openPhone(withoutWorker);
   for (const part of ['account', 'registry'])
     await page.route(`**/assets/${part}-*.js`, (route) => route.abort(), { times: 1 });
   await press(page, 'Sign in');

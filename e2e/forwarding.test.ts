@@ -28,7 +28,7 @@ import {
   tab,
   type Files,
 } from './support';
-import { holdRequest } from './support/interfere';
+import { holdRequest, withoutWorker } from './support/interfere';
 
 const app = appForTests();
 
@@ -136,7 +136,7 @@ test('a message, or one file of it, is forwarded once, offline too, with no uplo
 });
 
 test('an edit spares the draft, outlasts a reload and a refusal, and reaches the quote', async () => {
-  const { ann, annPhone, benPhone } = await app.openChatOnTwoPhones({ serviceWorkers: 'block' });
+  const { ann, annPhone, benPhone } = await app.openChatOnTwoPhones(withoutWorker);
   const { id } = await ann.upload(await makePhoto(), 'lake.jpg');
   const original = await ann.say('The lak', { attachment_ids: [id] });
 
@@ -195,9 +195,9 @@ test('what another app shares waits through sign-in, and lands unsent in a draft
   const { ann } = await newChat(app.server);
   const link = { title: 'Walks', text: 'Walks https://lodz.example/walks' };
 
-  const withoutWorker = await app.openPhone({ serviceWorkers: 'block' });
-  await shareInto(withoutWorker, link, { 'ticket.pdf': makePdf() });
-  await see(withoutWorker, "didn't reach the app");
+  const unreached = await app.openPhone(withoutWorker);
+  await shareInto(unreached, link, { 'ticket.pdf': makePdf() });
+  await see(unreached, "didn't reach the app");
 
   const page = await app.openPhone();
   await expect

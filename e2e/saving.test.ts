@@ -26,7 +26,7 @@ import {
   sheet,
   shellIsCached,
 } from './support';
-import { holdRequest } from './support/interfere';
+import { holdRequest, withoutWorker } from './support/interfere';
 
 const app = appForTests();
 
@@ -141,7 +141,7 @@ test('photos fall under months, and the viewer says whose they are and fills a d
   await send(ann, '', tickets);
 
   const path = `/app/shared/${chatId}`;
-  const page = await app.openPhone({ user: ben, path, serviceWorkers: 'block' });
+  const page = await app.openPhone({ user: ben, path, ...withoutWorker });
   const wall = page.getByRole('heading', { level: 2 }).or(button(page, /^Photo /));
   await expect
     .poll(() => wall.evaluateAll((all) => all.map((one) => one.ariaLabel ?? one.textContent)))
