@@ -1,3 +1,4 @@
+export * from './batches';
 export * from './contract/accounts';
 export * from './contract/albums';
 export * from './contract/changes';

@@ -1,4 +1,4 @@
-import { Attachment } from '@pgc/shared';
+import { Attachment, inBatches } from '@pgc/shared';
 import { z } from 'zod';
 import { parseJson } from '../storage/json';
 import { tabChannel } from '../storage/tab-channel';
@@ -96,8 +96,8 @@ export function createCacheIndex(context: FileContext) {
 
   async function readAll() {
     const keys = await storedKeys();
-    for (let start = 0; start < keys.length; start += KEYS_PER_READ) {
-      const texts = await storage.getMany(keys.slice(start, start + KEYS_PER_READ));
+    for (const batch of inBatches(keys, KEYS_PER_READ)) {
+      const texts = await storage.getMany(batch);
       for (const entry of Object.values(texts).map(parse)) if (entry) remember(entry.url, entry);
     }
     eraseOrphans(keys).catch(console.warn);

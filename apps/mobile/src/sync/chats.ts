@@ -181,7 +181,6 @@ export function createChats(context: SyncContext, me: () => Me) {
       if (found) await chat(found.id).refetch();
       else if ('group_id' in subject) await sync.run();
     },
-    /** Call it as the socket opens, before any of its frames. */
     connected() {
       isResuming = false;
       return sync.run();

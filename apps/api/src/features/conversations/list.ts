@@ -1,4 +1,10 @@
-import { limits, type Conversation, type ConversationState, type Page } from '@pgc/shared';
+import {
+  inBatches,
+  limits,
+  type Conversation,
+  type ConversationState,
+  type Page,
+} from '@pgc/shared';
 import { and, desc, eq, gt, ne, not, sql, type SQL } from 'drizzle-orm';
 import { hasNotBlocked } from '../../access/people';
 import type { Context } from '../../context';
@@ -149,10 +155,8 @@ const conversationsByIds = preparedOnce((db) => {
 /** A page at a time, so that no query is long. */
 export async function readConversations(db: Db, userId: string, conversationIds: string[]) {
   const found: Conversation[] = [];
-  for (let start = 0; start < conversationIds.length; start += limits.pageSize) {
-    const ids = conversationIds.slice(start, start + limits.pageSize);
+  for (const ids of inBatches(conversationIds, limits.pageSize))
     found.push(...(await conversationsByIds(db).execute({ userId, ids })).map(toConversation));
-  }
   return found;
 }
 

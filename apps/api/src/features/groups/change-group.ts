@@ -1,4 +1,11 @@
-import { limits, type ItemChange, type ItemKind, type ServerFrame, type Topic } from '@pgc/shared';
+import {
+  inBatches,
+  limits,
+  type ItemChange,
+  type ItemKind,
+  type ServerFrame,
+  type Topic,
+} from '@pgc/shared';
 import { and, eq } from 'drizzle-orm';
 import { isActive } from '../../access/groups';
 import type { Context } from '../../context';
@@ -73,8 +80,8 @@ export async function changeGroup<Result>(
 
   const itemsChanged: GroupChange['itemsChanged'] = (place, items) => {
     const { kind, parentId = groupId, deleted = false } = place;
-    for (let start = 0; start < items.length; start += limits.pageSize) {
-      const ids = items.slice(start, start + limits.pageSize).map(({ id }) => id);
+    for (const batch of inBatches(items, limits.pageSize)) {
+      const ids = batch.map(({ id }) => id);
       publish(changeOfItems({ kind, ids, parent_id: parentId, deleted }));
     }
   };

@@ -1,4 +1,4 @@
-import { DAY, HOUR } from '@pgc/shared';
+import { DAY, HOUR, inBatches } from '@pgc/shared';
 import { and, inArray, lt, max } from 'drizzle-orm';
 import { isUnreferenced } from '../../access/files';
 import type { Context } from '../../context';
@@ -38,8 +38,8 @@ async function deleteUnreferenced(tx: Db, fileIds: string[]): Promise<string[]> 
 /** Erases those of the files that nothing refers to. Call it after the references' commit. */
 export async function releaseFiles(ctx: Context, fileIds: readonly (string | null)[]) {
   const ids = fileIds.filter((id) => id !== null);
-  for (let start = 0; start < ids.length; start += BATCH)
-    await deleteWithBlobs(ctx, (tx) => deleteUnreferenced(tx, ids.slice(start, start + BATCH)));
+  for (const batch of inBatches(ids, BATCH))
+    await deleteWithBlobs(ctx, (tx) => deleteUnreferenced(tx, batch));
 }
 
 export const sweepFiles: Job = {

@@ -1,4 +1,4 @@
-import type { NotificationPayload, ServerFrame } from '@pgc/shared';
+import { inBatches, type NotificationPayload, type ServerFrame } from '@pgc/shared';
 import { and, eq, gt, inArray, not, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { fixedLimit, isAmong, preparedOnce, prepareSql } from '../../db/prepared';
@@ -93,16 +93,19 @@ const scheduleMailOfChats = unreadMailScheduler(
   sql`select user_id from ${participants} where ${isAmong(participants.conversationId, 'ids')}`,
 );
 
-async function dispatchMessages(ctx: Context, chats: { id: string; stamp: number }[]) {
+type StampedChats = { id: string; stamp: number }[];
+
+const columnsOf = (chats: StampedChats) => ({
+  chatIds: chats.map(({ id }) => id),
+  stamps: chats.map(({ stamp }) => stamp),
+});
+
+async function dispatchMessages(ctx: Context, chats: StampedChats) {
   const { db, clock } = ctx;
-  const chatIds = chats.map(({ id }) => id);
-  const stamps = chats.map(({ stamp }) => stamp);
+  const { chatIds, stamps } = columnsOf(chats);
   const rows = [];
-  for (let start = 0; start < chats.length; start += CHATS_PER_READERS_QUERY) {
-    const end = start + CHATS_PER_READERS_QUERY;
-    const some = { chatIds: chatIds.slice(start, end), stamps: stamps.slice(start, end) };
+  for (const some of inBatches(chats, CHATS_PER_READERS_QUERY).map(columnsOf))
     rows.push(...(await undispatchedMessages(db).execute({ ...some, ...asOf(clock.now()) })));
-  }
   const readers = groupBy(rows, ({ messageId }) => messageId);
   const described = await describeMessages(db, [...readers.keys()]);
   await deliver(
