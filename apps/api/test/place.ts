@@ -21,16 +21,18 @@ export const newFolder = () => mkdtemp(join(tmpdir(), 'pgc-test-'));
 export const removeFolder = (path: string) =>
   rm(path, { recursive: true, force: true, maxRetries: 3 });
 
+const [FIRST_PORT, PORTS] = [21_000, 11_000];
+
 /**
- * Below the range given to outgoing connections, so that it is still free after a restart. Its UDP
- * namesake is held until this process ends, which keeps other test processes from choosing it.
+ * Below the range given to outgoing connections, so that it is still free after a restart. Each has
+ * a UDP port further down, held until this process ends, so that no other test process chooses it.
  */
 export async function freePort(): Promise<number> {
-  const port = randomInt(11_000, 32_000);
+  const port = FIRST_PORT + randomInt(PORTS);
   const reservation = createSocket('udp4').unref();
   const probe = createServer();
   try {
-    await once(reservation.bind(port, '127.0.0.1'), 'listening');
+    await once(reservation.bind(port - PORTS, '127.0.0.1'), 'listening');
     await once(probe.listen(port, '127.0.0.1'), 'listening');
   } catch {
     reservation.close();
