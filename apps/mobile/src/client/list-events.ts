@@ -68,10 +68,11 @@ function dropReplacedPictures({ lists, people, chats, fileCache }: Parts): Unsub
 function connectChats({ lists, people, chats }: Parts): Unsubscribe[] {
   const peers = () => Object.values(chats.list.getState().byId).flatMap(({ peer }) => peer ?? []);
   return [
+    people.state.subscribe(({ me }, before) => {
+      if (me.blocked_user_ids.join() !== before.me.blocked_user_ids.join()) chats.recount();
+    }),
     lists.events.topicsChanged.subscribe(async ({ topics, groupId }) => {
       if (!topics.includes('conversations')) return;
-      // Unread counts depend on who is blocked, so the profile comes before the chats.
-      if (topics.includes('blocks')) await people.meSettled();
       await (groupId ? chats.refreshOne({ group_id: groupId }) : chats.refresh());
     }),
     lists.events.itemsChanged.subscribe((changes) => {

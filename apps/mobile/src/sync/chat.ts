@@ -228,6 +228,11 @@ export function createChat(
       const asked = refetchesAsked;
       return (fresh: Conversation) => takeSummary(fresh, asked);
     },
+    /** Has the next comparison bring the summary. */
+    invalidate() {
+      refetchesAsked++;
+      cache.save('chat', id, toStored);
+    },
     refetch() {
       refetchesAsked++;
       return catchUp.run();

@@ -31,8 +31,6 @@ interface ChatList {
 /** What held when the list was last compared with the server's. */
 interface LastSync {
   epoch: string;
-  /** Who was left out of the unread counts. */
-  blocked: string;
 }
 
 const lastActivity = (chat: Conversation) =>
@@ -106,10 +104,7 @@ export function createChats(context: SyncContext, me: () => Me) {
   }
 
   async function syncWithServer() {
-    const blocked = [...me().blocked_user_ids].sort().join();
-    const keepsItsCount = ({ last_message, read_seq }: Conversation) =>
-      blocked === lastSync?.blocked || read_seq >= (last_message?.seq ?? 0);
-    const offered = expectedSummaries().filter(keepsItsCount);
+    const offered = expectedSummaries();
     const takers = new Map(listed().map(({ id }) => [id, chat(id).expectSummary()]));
     const progressAtRequest = new Map(listed().map(({ id }) => [id, chat(id).progress()]));
     const answer = await api.call(endpoints.syncConversations, {
@@ -128,7 +123,7 @@ export function createChats(context: SyncContext, me: () => Me) {
 
     // With no wait in between, so that the epoch is stored in one batch with what it vouches for.
     for (const { id } of diverged) chat(id).reset();
-    lastSync = { epoch: answer.epoch, blocked };
+    lastSync = { epoch: answer.epoch };
     cache.save('chat-list', 'last-sync', () => lastSync);
     const changed = answer.changed.map(({ conversation }) => conversation);
     for (const fresh of changed) (takers.get(fresh.id) ?? chat(fresh.id).expectSummary())(fresh);
@@ -180,6 +175,11 @@ export function createChats(context: SyncContext, me: () => Me) {
       );
       if (found) await chat(found.id).refetch();
       else if ('group_id' in subject) await sync.run();
+    },
+    /** Call it when `me` has blocked other people, since the device counts new messages by that. */
+    recount() {
+      for (const { id } of listed()) chat(id).invalidate();
+      sync.runSoon();
     },
     connected() {
       isResuming = false;

@@ -62,8 +62,6 @@ export async function openPeople({ queries, api, events }: Lists, meAtSignIn: Me
   return {
     state,
     me: () => state.getState().me,
-    /** Resolves once an announced change to the account's own profile has arrived. */
-    meSettled: () => queries.settled(isMe),
     refresh: () => queries.invalidate(isPeople),
     need(id: string) {
       if (asked.has(id) || state.getState().byId[id]) return;

@@ -165,15 +165,11 @@ export function createQueryCache({ cache, socket, timings }: SyncContext, staysF
       if (queries.length > 0) storage.saveIndex();
     },
     /** Resolves when the invalidated queries on screen have been answered, or have failed. */
-    async settled(matches: Matcher = () => true) {
+    async settled() {
       const isRefreshing: Matcher = (one) => outdated.has(one) && one.state.fetchStatus !== 'idle';
       // A request that was under way is followed by one that began after the invalidation.
       for (let round = 0; round < 2; round++)
-        await Promise.allSettled(
-          find(matches)
-            .filter(isRefreshing)
-            .map((one) => one.fetch()),
-        );
+        await Promise.allSettled(find(isRefreshing).map((one) => one.fetch()));
     },
     stop() {
       for (const unsubscribe of subscriptions) unsubscribe();

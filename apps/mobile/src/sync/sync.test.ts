@@ -1,6 +1,7 @@
 import { toQuote } from '@pgc/shared';
 import { describe, expect, test } from 'vitest';
 import { countTo } from '../../../api/test/chatting';
+import { at } from '../../../api/test/family';
 import { makePdf } from '../../../api/test/fixtures';
 import { forever } from '../../test/node-device';
 import { bodiesOf, newGate, scenesOnOneServer, signedInApp, until } from '../../test/test-app';
@@ -143,6 +144,24 @@ describe('the unread count', () => {
     await ben.say('unheard');
     await expect.poll(() => app.summary(chatId).last_message.body).toBe('unheard');
     expect(unread()).toBe(0);
+  });
+
+  test.each([
+    ['was undone before the device heard of it', ({ ann, ben }) => ann.call('unblock', at(ben)), 3],
+    ['the device heard of only after counting a message', ({ ben }) => ben.say('unheard'), 0],
+  ])('is right after a block that %s', async (_when, meanwhile, expected) => {
+    const { app, proxy, ann, ben, chatId } = await newScene();
+    const hasCaughtUp = async () => app.summary(chatId).stamp === (await ann.summary()).stamp;
+    app.goOffline();
+    await sayMany(ben, 3);
+    await ann.call('block', at(ben));
+    proxy.onRequest = (line) => !line.includes('/conversations') && 503;
+    app.goOnline();
+    await expect.poll(hasCaughtUp).toBe(true);
+    await meanwhile({ ann, ben });
+    await expect.poll(hasCaughtUp).toBe(true);
+    proxy.heal();
+    await expect.poll(() => app.summary(chatId).unread_count).toBe(expected);
   });
 
   test('falls offline, stays down through a restart, and then falls on other devices', async () => {

@@ -18,6 +18,8 @@ export const Conversation = z.object({
   read_seq: z.int(),
   /** Undeleted messages above `read_seq` from others who are not blocked, up to 100. */
   unread_count: z.int(),
+  /** Stands for whom the caller had blocked when that was counted. */
+  blocks_checksum: z.int(),
   last_message: Message.nullable(),
   created_at: instant,
 });
@@ -30,16 +32,17 @@ export function checksum(text: string): number {
   return hash >>> 0;
 }
 
-/** The rest of a conversation follows from these, and from whom its reader has blocked. */
+/** The rest of a conversation follows from these. */
 export type ConversationState = Pick<
   Conversation,
-  'id' | 'stamp' | 'read_seq' | 'group' | 'peer' | 'peer_erased'
+  'id' | 'stamp' | 'read_seq' | 'blocks_checksum' | 'group' | 'peer' | 'peer_erased'
 >;
 
 export function conversationChecksum({
   id,
   stamp,
   read_seq,
+  blocks_checksum,
   group,
   peer,
   peer_erased,
@@ -47,7 +50,7 @@ export function conversationChecksum({
   const label = group
     ? [group.name, group.photo_url, group.role]
     : [peer?.display_name, peer?.avatar_url, peer_erased];
-  return checksum([stamp, read_seq, ...label, id].join('\n'));
+  return checksum([stamp, read_seq, blocks_checksum, ...label, id].join('\n'));
 }
 
 /** The same in whatever order the conversations come. */

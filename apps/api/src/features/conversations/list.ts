@@ -13,6 +13,7 @@ import { keyset } from '../../db/paging';
 import { fixedLimit, isAmong, preparedOnce } from '../../db/prepared';
 import {
   accounts,
+  blocks,
   conversations,
   groups,
   memberships,
@@ -35,6 +36,9 @@ const isListed = sql`not exists (
   where thread.id = ${participants.conversationId} and thread.hidden_from = ${reader} and thread.stamp = 0)`;
 const peerErased = sql<boolean>`${users.id} is not null
   and not exists (select from ${accounts} account where account.user_id = ${users.id})`;
+const blocksChecksum = sql`(
+  select coalesce(sum(hashtext(block.blocked_id::text)), 0)
+  from ${blocks} block where block.blocker_id = ${reader})`.mapWith(Number);
 
 const mineAmong = (db: Db, which?: SQL) =>
   db
@@ -56,6 +60,7 @@ function selectStates<Detail>(db: Db, ids: ReturnType<typeof mineAmong>, detail:
       peer: personColumns,
       peerErased,
       readSeq: readSeq.mapWith(Number),
+      blocksChecksum,
       detail,
     })
     .from(mine)
@@ -109,6 +114,7 @@ function toState({
     peer_erased: row.peerErased,
     stamp: row.stamp,
     read_seq: row.readSeq,
+    blocks_checksum: row.blocksChecksum,
   };
 }
 
