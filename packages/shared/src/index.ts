@@ -1,4 +1,4 @@
-export * from './batches';
+export * from './chunks';
 export * from './contract/accounts';
 export * from './contract/albums';
 export * from './contract/changes';

@@ -1,4 +1,4 @@
-import { Attachment, inBatches } from '@pgc/shared';
+import { Attachment, inChunks } from '@pgc/shared';
 import { z } from 'zod';
 import { parseJson } from '../storage/json';
 import { tabChannel } from '../storage/tab-channel';
@@ -96,7 +96,7 @@ export function createCacheIndex(context: FileContext) {
 
   async function readAll() {
     const keys = await storedKeys();
-    for (const batch of inBatches(keys, KEYS_PER_READ)) {
+    for (const batch of inChunks(keys, KEYS_PER_READ)) {
       const texts = await storage.getMany(batch);
       for (const entry of Object.values(texts).map(parse)) if (entry) remember(entry.url, entry);
     }

@@ -1,10 +1,9 @@
-import { limits, type Album, type Message } from '@pgc/shared';
+import { inChunks, limits, type Album, type Message } from '@pgc/shared';
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 import { noAnswerError } from '../api/request-error';
 import type { LocalFile } from '../attachments/local-file';
 import type { PickedFile } from '../native/ports';
-import { inChunks } from '../sync/pages';
 import { cancelJobs, moveToDraft } from './cancel';
 import { followChats } from './chat-events';
 import type { OutboxContext, OutboxParts } from './context';

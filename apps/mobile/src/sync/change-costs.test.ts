@@ -1,3 +1,4 @@
+import { inChunks } from '@pgc/shared';
 import { randomUUID } from 'node:crypto';
 import type { Socket } from 'node:net';
 import { eq } from 'drizzle-orm';
@@ -8,7 +9,6 @@ import { at, quickUser, uploadPhoto } from '../../../api/test/family';
 import { newGroup, startServer } from '../../../api/test/harness';
 import { signedInApp, until } from '../../test/test-app';
 import { watchItem, watchList } from '../../test/watching';
-import { inChunks } from './pages';
 
 const KB = 1024;
 

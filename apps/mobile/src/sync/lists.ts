@@ -1,6 +1,7 @@
 import {
   changeLimits,
   endpoints,
+  inChunks,
   type Activity,
   type Endpoint,
   type ItemChange,
@@ -13,7 +14,7 @@ import type { Change } from './changes';
 import type { SyncContext } from './context';
 import { createEmitter } from './emitter';
 import { mayShow, showsItems, withChanges } from './item-views';
-import { inChunks, itemsOf, withoutItems, type Pages } from './pages';
+import { itemsOf, withoutItems, type Pages } from './pages';
 import { createQueryCache } from './query-cache';
 import { identityOf, isFor, subjectOf } from './query-options';
 import { followMessage } from './shared-lists';

@@ -1,4 +1,4 @@
-import { fromCursor, limits, toCursor, type Page, type SortKey } from '@pgc/shared';
+import { fromCursor, inChunks, limits, toCursor, type Page, type SortKey } from '@pgc/shared';
 import type { InfiniteData } from '@tanstack/react-query';
 
 /** The part of a list that has been loaded, always from its start. */
@@ -17,12 +17,6 @@ export const asList = <Item>(pages: Page<Item>[]): Pages<Item> => ({
   pages,
   pageParams: pages.map((_, index) => pages[index - 1]?.next_cursor ?? null),
 });
-
-export function inChunks<Item>(items: Item[], size: number): Item[][] {
-  return Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
-    items.slice(index * size, (index + 1) * size),
-  );
-}
 
 export const withoutItems = <Item>({ pages }: Pages<Item>, isGone: (item: Item) => boolean) =>
   asList(pages.map((page) => ({ ...page, items: page.items.filter((item) => !isGone(item)) })));

@@ -1,8 +1,8 @@
-import { endpoints, limits, type Me, type Person } from '@pgc/shared';
+import { endpoints, inChunks, limits, type Me, type Person } from '@pgc/shared';
 import { QueryObserver, type Query } from '@tanstack/react-query';
 import { createStore } from 'zustand/vanilla';
 import type { Lists } from './lists';
-import { asList, inChunks, itemsOf, type Pages } from './pages';
+import { asList, itemsOf, type Pages } from './pages';
 import { endpointQuery, isFor, keyOf } from './query-options';
 
 const PEOPLE_PER_PAGE = 500;

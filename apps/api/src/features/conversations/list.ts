@@ -1,5 +1,5 @@
 import {
-  inBatches,
+  inChunks,
   limits,
   type Conversation,
   type ConversationState,
@@ -161,7 +161,7 @@ const conversationsByIds = preparedOnce((db) => {
 /** A page at a time, so that no query is long. */
 export async function readConversations(db: Db, userId: string, conversationIds: string[]) {
   const found: Conversation[] = [];
-  for (const ids of inBatches(conversationIds, limits.pageSize))
+  for (const ids of inChunks(conversationIds, limits.pageSize))
     found.push(...(await conversationsByIds(db).execute({ userId, ids })).map(toConversation));
   return found;
 }

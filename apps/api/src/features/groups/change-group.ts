@@ -1,5 +1,5 @@
 import {
-  inBatches,
+  inChunks,
   limits,
   type ItemChange,
   type ItemKind,
@@ -80,7 +80,7 @@ export async function changeGroup<Result>(
 
   const itemsChanged: GroupChange['itemsChanged'] = (place, items) => {
     const { kind, parentId = groupId, deleted = false } = place;
-    for (const batch of inBatches(items, limits.pageSize)) {
+    for (const batch of inChunks(items, limits.pageSize)) {
       const ids = batch.map(({ id }) => id);
       publish(changeOfItems({ kind, ids, parent_id: parentId, deleted }));
     }

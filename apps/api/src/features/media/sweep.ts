@@ -1,4 +1,4 @@
-import { DAY, HOUR, inBatches } from '@pgc/shared';
+import { DAY, HOUR, inChunks } from '@pgc/shared';
 import { and, inArray, lt, max } from 'drizzle-orm';
 import { isUnreferenced } from '../../access/files';
 import type { Context } from '../../context';
@@ -38,7 +38,7 @@ async function deleteUnreferenced(tx: Db, fileIds: string[]): Promise<string[]> 
 /** Erases those of the files that nothing refers to. Call it after the references' commit. */
 export async function releaseFiles(ctx: Context, fileIds: readonly (string | null)[]) {
   const ids = fileIds.filter((id) => id !== null);
-  for (const batch of inBatches(ids, BATCH))
+  for (const batch of inChunks(ids, BATCH))
     await deleteWithBlobs(ctx, (tx) => deleteUnreferenced(tx, batch));
 }
 

@@ -1,4 +1,4 @@
-import { inBatches, type NotificationPayload, type ServerFrame } from '@pgc/shared';
+import { inChunks, type NotificationPayload, type ServerFrame } from '@pgc/shared';
 import { and, eq, gt, inArray, not, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { fixedLimit, isAmong, preparedOnce, prepareSql } from '../../db/prepared';
@@ -104,7 +104,7 @@ async function dispatchMessages(ctx: Context, chats: StampedChats) {
   const { db, clock } = ctx;
   const { chatIds, stamps } = columnsOf(chats);
   const rows = [];
-  for (const some of inBatches(chats, CHATS_PER_READERS_QUERY).map(columnsOf))
+  for (const some of inChunks(chats, CHATS_PER_READERS_QUERY).map(columnsOf))
     rows.push(...(await undispatchedMessages(db).execute({ ...some, ...asOf(clock.now()) })));
   const readers = groupBy(rows, ({ messageId }) => messageId);
   const described = await describeMessages(db, [...readers.keys()]);

@@ -1,4 +1,4 @@
-import { endpoints, type SharedLink } from '@pgc/shared';
+import { endpoints, inChunks, type SharedLink } from '@pgc/shared';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import {
@@ -19,7 +19,6 @@ import { LinkCard } from '../../components/media/LinkCard';
 import { PhotoTile, TILES_ACROSS } from '../../components/media/PhotoTile';
 import { monthAndYear } from '../../components/times';
 import { usePagedEndpoint, usePerson } from '../../store';
-import { inChunks } from '../../sync/pages';
 import { makeStyles } from '../../theme';
 import { SelectionBar } from '../selection/SelectionBar';
 import { useWallViewer } from '../viewer/use-wall-viewer';

@@ -1,4 +1,4 @@
-export const inBatches = <Item>(items: readonly Item[], size: number): Item[][] =>
+export const inChunks = <Item>(items: readonly Item[], size: number): Item[][] =>
   Array.from({ length: Math.ceil(items.length / size) }, (_, n) =>
     items.slice(n * size, (n + 1) * size),
   );
