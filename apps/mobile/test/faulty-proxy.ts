@@ -21,6 +21,8 @@ export async function startProxy(serverUrl: string) {
     if (silenced.has(request.socket)) return;
     const line = `${method} ${url}`;
     proxy.requests.push(line);
+    if (/^POST \/conversations\/.*\/messages$/.test(line))
+      proxy.sends.push(JSON.parse(String(body)));
     const fate = await proxy.onRequest(line, body);
     if (typeof fate === 'number') {
       return response.writeHead(fate, { 'content-type': 'text/html' }).end(`<h1>${fate}</h1>`);
@@ -91,6 +93,7 @@ export async function startProxy(serverUrl: string) {
     down: false,
     refusesSockets: false,
     requests: [] as string[],
+    /** Each transmission of a message. Only those on the socket have a `type`. */
     sends: [],
     onRequest: (_line: string, _body: Buffer): RequestFate | Promise<RequestFate> => undefined,
     /** Sees the frames of both directions. It may wait, reply to the sender, or return 'drop'. */
