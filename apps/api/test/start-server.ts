@@ -2,6 +2,7 @@ import { jobs } from '../src/jobs';
 import { readSettings } from '../src/platform/settings/settings';
 import { buildServer } from '../src/server';
 import { visitorOf } from './client';
+import { addJitter } from './jitter';
 import { newPlace, type Env } from './place';
 
 export type TestServer = Awaited<ReturnType<typeof startServer>>;
@@ -24,6 +25,7 @@ export async function startServer(
     // Tests that move the clock on would otherwise find unread mail among the mail they expect.
     const settings = readSettings({ UNREAD_MAIL_SECONDS: '0', ...place.env });
     const built = await buildServer({ settings, clock, jobs: oneOffJobs, print() {}, ...options });
+    if (process.env.JITTER_MS) addJitter(built.app, Number(process.env.JITTER_MS));
     await built.listen();
     return built;
   }
