@@ -1,3 +1,4 @@
+import { inChunks } from '@pgc/shared';
 import type { KeyValueStorage } from '../native/ports';
 
 /** Everything stored for one account on one server has a key that starts with this. */
@@ -12,17 +13,13 @@ export async function keysUnder(storage: KeyValueStorage, prefix: string): Promi
 /** The SQLite of older Android versions takes at most 999 values in one statement. */
 const KEYS_PER_CALL = 500;
 
-function inChunks(keys: string[]): string[][] {
-  return Array.from({ length: Math.ceil(keys.length / KEYS_PER_CALL) }, (_, batch) =>
-    keys.slice(batch * KEYS_PER_CALL, (batch + 1) * KEYS_PER_CALL),
-  );
-}
-
 export async function readKeys(storage: KeyValueStorage, keys: string[]) {
-  const batches = await Promise.all(inChunks(keys).map((batch) => storage.getMany(batch)));
+  const batches = await Promise.all(
+    inChunks(keys, KEYS_PER_CALL).map((batch) => storage.getMany(batch)),
+  );
   return new Map(batches.flatMap((values) => Object.entries(values)));
 }
 
 export async function removeKeys(storage: KeyValueStorage, keys: string[]): Promise<void> {
-  for (const batch of inChunks(keys)) await storage.removeMany(batch);
+  for (const batch of inChunks(keys, KEYS_PER_CALL)) await storage.removeMany(batch);
 }
