@@ -163,6 +163,28 @@ test('like, unlike, like notifies once', async () => {
   await expectTold(cat, ['Dan liked your moment']);
 });
 
+test('a like that is withdrawn just as it is being told is told when it returns', async () => {
+  const { cat, dan, params } = await withDevices();
+  const post = await cat.call('createPost', { params, body: { kind: 'update', text: 'News' } });
+  const like = (liked) => dan.call('likePost', at(post, { liked }));
+  await expectTold(cat, []);
+
+  const pool = server.ctx.db.$client;
+  const query = pool.query.bind(pool);
+  const spy = vi.spyOn(pool, 'query').mockImplementation(async (statement, values) => {
+    const result = await query(statement, values);
+    if (statement.name === 'undispatched_entries' && result.rowCount > 0) {
+      spy.mockRestore();
+      await like(false);
+    }
+    return result;
+  });
+  await like(true);
+  await expectTold(cat, []);
+  await like(true);
+  await expectTold(cat, ['Dan liked your moment']);
+});
+
 test('what was missed follows reading, deletion and settings as they are now', async () => {
   const family = await withDevices();
   const { ann, ben, cat, dan, group, chatId } = family;

@@ -135,9 +135,19 @@ const scheduleMailOfEntries = unreadMailScheduler(
   sql`select user_id from ${activity} where ${isAmong(activity.id, 'ids')}`,
 );
 
-async function dispatchEntries(ctx: Context, ids: string[]) {
-  const { db, clock } = ctx;
-  const rows = await unreadEntriesAmong(db).execute({ ids, ...asOf(clock.now()) });
+/** In one snapshot, or a like that is withdrawn between the two reads would count as told. */
+const readEntries = ({ db, clock }: Context) =>
+  db.transaction(
+    async (tx) => {
+      const ids = (await undispatchedEntries(tx).execute()).map(({ id }) => id);
+      return { ids, rows: await unreadEntriesAmong(tx).execute({ ids, ...asOf(clock.now()) }) };
+    },
+    { isolationLevel: 'repeatable read' },
+  );
+
+async function dispatchEntries(ctx: Context) {
+  const { db } = ctx;
+  const { ids, rows } = await readEntries(ctx);
   const mentions = await describeMessages(
     db,
     rows.flatMap(({ entry }) => entry.messageId ?? []),
@@ -153,6 +163,7 @@ async function dispatchEntries(ctx: Context, ids: string[]) {
 
   await scheduleMailOfEntries(ctx, ids);
   await db.update(activity).set({ dispatched: true }).where(inArray(activity.id, ids));
+  if (ids.length === ENTRIES_PER_QUERY) await queueNotify(ctx);
 }
 
 /**
@@ -163,14 +174,9 @@ export const notify: Job = {
   name: 'notify',
   async run(ctx) {
     const chats = await chatsPastCursor(ctx.db).execute();
-    const entries = await undispatchedEntries(ctx.db).execute();
-    if (entries.length > 0)
-      await dispatchEntries(
-        ctx,
-        entries.map(({ id }) => id),
-      );
+    // Most runs find no entry, and are spared the transaction.
+    if ((await undispatchedEntries(ctx.db).execute()).length > 0) await dispatchEntries(ctx);
     while (chats.length > 0) await dispatchMessages(ctx, chats.splice(0, CHATS_PER_QUERY));
-    if (entries.length === ENTRIES_PER_QUERY) await queueNotify(ctx);
   },
 };
 
