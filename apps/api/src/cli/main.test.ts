@@ -49,6 +49,7 @@ test('start prints the address and makes the data private; a taken port is expla
   await chmod(server.dataDir, 0o755);
   await server.start();
   expect(server.output()).toContain(server.url);
+  expect(server.output()).not.toContain('"err"');
   expect((await stat(server.dataDir)).mode & 0o777).toBe(0o700);
   await expect(spawnServer({ PORT: server.env.PORT })).rejects.toThrow(
     /HOST and PORT.*already in use/,

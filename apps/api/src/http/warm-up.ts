@@ -7,14 +7,16 @@ import type { SampleFiles } from '../features/media/tasks';
 
 const MULTIPART = 'multipart/form-data; boundary=edge';
 
+/** Its offset has the upload refused once it has been received, so that nothing is stored. */
 const formOf = (file: Uint8Array) =>
   Buffer.concat([
+    Buffer.from('--edge\r\nContent-Disposition: form-data; name="offset"\r\n\r\nnone\r\n'),
     Buffer.from('--edge\r\nContent-Disposition: form-data; name="file"; filename="a"\r\n\r\n'),
     file,
     Buffer.from('\r\n--edge--'),
   ]);
 
-/** Takes a photo, a PDF and a link and erases them, so that the first cost what later ones do. */
+/** Receives two files and makes a card, so that the first real ones cost what later ones do. */
 export async function warmUpRoutes(app: FastifyInstance, ctx: Context, samples: SampleFiles) {
   const { userId, token } = await createProbeAccount(ctx);
   const post = (url: string, type: string, payload: InjectOptions['payload']) =>

@@ -78,13 +78,15 @@ export async function receiveUpload(
     throw error;
   }
 
-  // From here the client waits for us, perhaps behind other photos, so its silence is no stall.
-  request.raw.setTimeout(DECODING_WAIT_MS);
-
   const [partName] = partNames;
   if (partName === undefined) throw invalid('Choose a file to upload', 'file');
   const { data, error } = UploadFields.safeParse(Object.fromEntries(fields));
-  if (data) return { ...data, name: data.name || partName, file };
-  const field = String(error.issues[0]?.path[0]);
-  throw invalid(`The ${field} of this upload is not valid`, field);
+  if (error) {
+    const field = String(error.issues[0]?.path[0]);
+    throw invalid(`The ${field} of this upload is not valid`, field);
+  }
+
+  // From here the client waits for us, perhaps behind other photos, so its silence is no stall.
+  request.raw.setTimeout(DECODING_WAIT_MS);
+  return { ...data, name: data.name || partName, file };
 }
