@@ -4,20 +4,7 @@ import { expect } from 'vitest';
 import { temporaryFolder } from '../../apps/api/test/temporary';
 import type { Files } from '../support/chat-steps';
 import type { Driver } from './driver';
-
-/** The middle of the control with that name or line of text, if it is enabled and uncovered. */
-function findControl(name: string) {
-  for (const control of document.querySelectorAll('button, [role=button], input, textarea')) {
-    const lines = [...control.querySelectorAll('[dir]')].map((line) => line.textContent);
-    if (![control.getAttribute('aria-label'), ...lines].includes(name)) continue;
-    if (control.matches('[aria-disabled=true]')) continue;
-    control.scrollIntoView({ block: 'nearest' });
-    const { left, top, width, height } = control.getBoundingClientRect();
-    const [x, y] = [left + width / 2, top + height / 2].map(Math.round);
-    if (control.contains(document.elementFromPoint(x, y))) return [x, y];
-  }
-  return null;
-}
+import { pressControl } from './press';
 
 /** What a person does and sees in the app at `origin`. */
 export function stepsFor(driver: Driver, origin: string, engine: string) {
@@ -26,17 +13,7 @@ export function stepsFor(driver: Driver, origin: string, engine: string) {
     run((scope) => document.querySelector<HTMLElement>(scope).innerText.toLowerCase(), selector);
   const seeIn = (selector: string) => (words: string) =>
     expect.poll(textOf(selector)).toContain(words.toLowerCase());
-
-  async function press(name: string) {
-    let place = null;
-    async function isAtRest() {
-      const before = place;
-      place = await run(findControl, name);
-      return place !== null && String(place) === String(before);
-    }
-    await expect.poll(isAtRest, { message: `Nothing called "${name}" to press` }).toBe(true);
-    await driver.click(place[0], place[1]);
-  }
+  const press = (name: string) => pressControl(driver, name);
 
   async function write(label: string, words: string) {
     await press(label);
