@@ -210,6 +210,22 @@ test('the open chat is silent, and a tap on a notification opens what it is abou
   await see(page, 'Email me when I miss something');
 });
 
+test('no notification is forgotten because another tab lists them while it is shown', async () => {
+  const page = await app.openPhone({
+    user: await app.server.newUser(),
+    path: '/app/settings',
+    permissions: ['notifications'],
+  });
+  await page.evaluate(async () => {
+    const worker = await navigator.serviceWorker.ready;
+    const keepListing = () =>
+      navigator.locks.request('notifications', () => worker.getNotifications()).then(keepListing);
+    void keepListing();
+  });
+  await pressInTurn(page, ...Array(5).fill('Send a test notification'));
+  await expect.poll(() => shownNotifications(page)).toHaveLength(5);
+});
+
 test('Settings says when the system has notifications off, or the browser has none', async () => {
   const page = await app.openPhone({
     user: await app.server.newUser(),

@@ -55,9 +55,11 @@ export async function settled(page: Page) {
 
 export const clipboardText = (page: Page) => page.evaluate(() => navigator.clipboard.readText());
 
+/** Lists them under the app's lock, as another of its tabs would. */
 export const shownNotifications = (page: Page) =>
   page.evaluate(async () => {
-    const shown = await (await navigator.serviceWorker.ready).getNotifications();
+    const worker = await navigator.serviceWorker.ready;
+    const shown = await navigator.locks.request('notifications', () => worker.getNotifications());
     return shown.map(({ title, body }) => `${title} / ${body}`);
   });
 

@@ -1,5 +1,6 @@
 import { PRODUCT_NAME } from '@pgc/shared';
 import type * as Phone from './notifications';
+import { tabs } from './tabs';
 import { createTapRelay, parseTarget } from './tap-relay';
 
 // Safari on an iPhone has notifications only once the app is on the Home Screen.
@@ -19,6 +20,12 @@ if (tappedAtLaunch) {
   tapped(tappedAtLaunch);
 }
 
+/**
+ * Chromium drops its record of a notification if they are listed while it is being shown. It can
+ * then no longer be withdrawn.
+ */
+const inTurn = <Result>(work: () => Promise<Result>) => tabs.exclusively('notifications', work);
+
 export const notifier: typeof Phone.notifier = {
   platform: 'web',
   appKind: isInstalled ? 'home-screen' : tabKind,
@@ -34,16 +41,13 @@ export const notifier: typeof Phone.notifier = {
     const worker = await navigator.serviceWorker.ready;
     // Without `renotify`, a notification that replaces another makes no sound.
     const replacing = { tag: id, renotify: true };
-    await worker.showNotification(title, {
-      ...replacing,
-      body,
-      icon: '/icon-192.png',
-      data: JSON.stringify(target),
-    });
+    const options = { ...replacing, body, icon: '/icon-192.png', data: JSON.stringify(target) };
+    await inTurn(() => worker.showNotification(title, options));
   },
   async dismiss(matches) {
     const worker = supported ? await navigator.serviceWorker.getRegistration() : undefined;
-    for (const notification of (await worker?.getNotifications()) ?? []) {
+    if (!worker) return;
+    for (const notification of await inTurn(() => worker.getNotifications())) {
       const target = parseTarget(notification.data);
       if (!matches || (target && matches(target, notification.tag))) notification.close();
     }
