@@ -1,3 +1,4 @@
+import { inChunks } from '@pgc/shared';
 import type { LocalFile } from '../attachments/local-file';
 import type { OutboxContext } from './context';
 import { isPending, isUploaded, toJobFile, type ContentOf, type JobFile } from './job';
@@ -8,13 +9,13 @@ import { UNTRIED } from './retry-policy';
 export function splitToFit({ device, work }: OutboxContext, job: Job): Job[] {
   const capacity = handlerOf(job).capacity(job);
   if (job.files.length <= capacity) return [job];
-  const length = Math.ceil(job.files.length / capacity);
+  const chunks = inChunks(job.files, capacity);
   const next = work.jobs().find(({ position }) => position > job.position);
-  const step = next ? (next.position - job.position) / length : 1;
-  return Array.from({ length }, (_, index) => ({
+  const step = next ? (next.position - job.position) / chunks.length : 1;
+  return chunks.map((files, index) => ({
     ...(index === 0 ? job : { ...withoutText(job), client_id: device.newId() }),
     position: job.position + index * step,
-    files: job.files.slice(index * capacity, (index + 1) * capacity),
+    files,
   }));
 }
 
