@@ -16,7 +16,7 @@ const formOf = (file: Uint8Array) =>
     Buffer.from('\r\n--edge--'),
   ]);
 
-/** Receives two files and makes a card, so that the first real ones cost what later ones do. */
+/** Receives a file and makes a card, so that the first real ones cost what later ones do. */
 export async function warmUpRoutes(app: FastifyInstance, ctx: Context, samples: SampleFiles) {
   const { userId, token } = await createProbeAccount(ctx);
   const post = (url: string, type: string, payload: InjectOptions['payload']) =>
@@ -29,7 +29,6 @@ export async function warmUpRoutes(app: FastifyInstance, ctx: Context, samples: 
   // A full disk or a file store that is down is reported to those who try to use it.
   await Promise.allSettled([
     post(UPLOAD_PATH, MULTIPART, formOf(samples.photo)),
-    post(UPLOAD_PATH, MULTIPART, formOf(samples.pdf)),
     post(endpoints.previewLink.path, 'application/json', { url: 'none' }),
     warmUpCards(ctx, userId, samples.smallPhoto),
   ]);

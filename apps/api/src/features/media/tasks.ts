@@ -28,7 +28,7 @@ export interface DocumentFile {
   mime: string;
 }
 
-export type SampleFiles = Record<'photo' | 'smallPhoto' | 'pdf', Uint8Array>;
+export type SampleFiles = Record<'photo' | 'smallPhoto', Uint8Array>;
 
 /** Each task's input, and its result when it works. */
 interface Tasks {

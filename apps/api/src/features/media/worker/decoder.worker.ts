@@ -15,7 +15,6 @@ import {
 import type { BlockingTask } from './decoder-thread.worker';
 import { collectIfHalfFull } from './memory';
 import { renderLinkImage, renderPhoto, warmUpPhotos } from './photo';
-import { SAMPLE_PDF } from './sample-pdf';
 
 const MEMORY_CHECK_MS = 8;
 
@@ -50,7 +49,7 @@ async function perform(task: Task): Promise<TaskResult> {
     case 'text':
       return text.run(task);
     case 'warm-up':
-      return { pdf: SAMPLE_PDF, ...(await Promise.all([warmUpPhotos(), documents.run(task)]))[0] };
+      return (await Promise.all([warmUpPhotos(), documents.run(task)]))[0];
     default:
       return documents.run(task);
   }
