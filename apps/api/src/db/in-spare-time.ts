@@ -1,3 +1,4 @@
+import { performance } from 'node:perf_hooks';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND } from '@pgc/shared';
 import type { Pool } from 'pg';
@@ -5,6 +6,8 @@ import type { Pool } from 'pg';
 const QUIET_MS = 20;
 /** Beside other work, steps get at most one part of the time in this many. */
 const BUSY_SHARE = 25;
+/** With its event loop busier than this, the server takes only one step a turn. */
+const FULL_LOAD = 0.75;
 /** Shutdown waits for a turn to end. */
 const TURN_MS = 3 * SECOND;
 
@@ -36,7 +39,10 @@ export async function inSpareTime(
     const start = performance.now();
     if (!(await step(isQuiet))) return false;
     const nextShare = start + (performance.now() - start) * BUSY_SHARE;
+    const before = performance.eventLoopUtilization();
     isQuiet = await waitForQuiet(pool, Math.min(end, nextShare));
+    if (performance.eventLoopUtilization(before).utilization > FULL_LOAD)
+      isQuiet ||= await waitForQuiet(pool, end);
   }
   return true;
 }

@@ -22,7 +22,7 @@ import { asMention, describeMessages, undispatchedMessages } from './unread-mess
 const PAUSE_MS = 250;
 const CHATS_PER_QUERY = 50;
 /** This query visits each reader, and on the embedded database every send waits for it. */
-const CHATS_PER_READERS_QUERY = 2;
+const EMBEDDED_CHATS_PER_READERS_QUERY = 2;
 const ENTRIES_PER_QUERY = 200;
 
 interface Delivery {
@@ -101,10 +101,11 @@ const columnsOf = (chats: StampedChats) => ({
 });
 
 async function dispatchMessages(ctx: Context, chats: StampedChats) {
-  const { db, clock } = ctx;
+  const { db, clock, settings } = ctx;
   const { chatIds, stamps } = columnsOf(chats);
+  const atOnce = settings.databaseUrl ? CHATS_PER_QUERY : EMBEDDED_CHATS_PER_READERS_QUERY;
   const rows = [];
-  for (const some of inChunks(chats, CHATS_PER_READERS_QUERY).map(columnsOf))
+  for (const some of inChunks(chats, atOnce).map(columnsOf))
     rows.push(...(await undispatchedMessages(db).execute({ ...some, ...asOf(clock.now()) })));
   const readers = groupBy(rows, ({ messageId }) => messageId);
   const described = await describeMessages(db, [...readers.keys()]);
