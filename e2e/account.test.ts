@@ -19,6 +19,7 @@ import {
   screenshot,
   see,
   sheet,
+  shellIsCached,
   shownNotifications,
   signIn,
   tab,
@@ -186,6 +187,30 @@ test('thirty days after asking for deletion, messages show "Deleted user"', asyn
   ).toBe(401);
 });
 
+/** Only a real tap may bring a window to the front, so that last step fails here. */
+const tapNotification = (page) =>
+  page.context().serviceWorkers()[0].evaluate(`navigator.locks
+    .request('notifications', () => registration.getNotifications())
+    .then(([notification]) => openTarget(notification.data).catch(() => {}))`);
+
+test("a tap reaches a tab that loaded past the service worker, and not the server's own pages", async () => {
+  const { ann, ben, group } = await newChat(app.server);
+  const page = await app.openPhone({ user: ben, permissions: ['notifications'] });
+  await shellIsCached(page);
+  const session = await page.context().newCDPSession(page);
+  await Promise.all([
+    page.waitForEvent('load'),
+    session.send('Page.reload', { ignoreCache: true }),
+  ]);
+  await (await page.context().newPage()).goto('/health');
+  await ann.call('createPoll', at(group, { question: 'Where to?', options: ['Lake', 'Sea'] }));
+  await expect.poll(() => shownNotifications(page)).toHaveLength(1);
+
+  await tapNotification(page);
+  await choice(page, 'Lake').waitFor();
+  await expect.poll(() => page.evaluate(() => !!navigator.serviceWorker.controller)).toBe(true);
+});
+
 test('the open chat is silent, and a tap on a notification opens what it is about', async () => {
   const { ann, ben, group } = await newChat(app.server);
   const page = await app.openPhone({ user: ben, permissions: ['notifications'] });
@@ -196,9 +221,7 @@ test('the open chat is silent, and a tap on a notification opens what it is abou
   await ann.call('createPoll', at(group, { question: 'Where to?', options: ['Lake', 'Sea'] }));
   await expect.poll(() => shownNotifications(page)).toEqual([expect.stringContaining('Where to?')]);
 
-  await page.context().serviceWorkers()[0]
-    .evaluate(`registration.getNotifications().then(([notification]) =>
-    openTarget(notification.data).catch(() => {}))`);
+  await tapNotification(page);
   await choice(page, 'Lake').waitFor();
 
   for (const text of ['One', 'Two']) await ann.say(text);

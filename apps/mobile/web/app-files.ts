@@ -1,10 +1,17 @@
 import { SECOND } from '@pgc/shared';
 import { delay } from '../src/ws/timings';
 
+/** A page that loads while the worker starts, or by a forced reload, is left without it. */
+async function askToBeClaimed() {
+  const { active } = await navigator.serviceWorker.ready;
+  if (!navigator.serviceWorker.controller) active?.postMessage('claim');
+}
+
 /** The service worker downloads the whole app, so it waits until the first screen has its fonts. */
 export async function storeAppForOffline() {
   // Some private windows have no service workers; the app then needs a connection to start.
   if (!navigator.serviceWorker) return;
+  void askToBeClaimed();
   await delay(SECOND);
   await document.fonts.ready;
   do {

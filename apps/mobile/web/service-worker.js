@@ -50,8 +50,11 @@ async function keepShare(request) {
   }
 }
 
+const showsApp = ({ url }) => /^\/(app\/|$)/.test(new URL(url).pathname);
+
 async function openTarget(target) {
-  const [tab] = await self.clients.matchAll({ type: 'window' });
+  const windows = await self.clients.matchAll({ type: 'window', includeUncontrolled: true });
+  const tab = windows.find(showsApp);
   if (!tab) return self.clients.openWindow(`/?tapped=${encodeURIComponent(target)}`);
   tab.postMessage({ tapped: target });
   return tab.focus();
@@ -103,6 +106,10 @@ self.addEventListener('message', ({ data, ports: [answer, port] }) => {
   if (!data?.download) return;
   if (port) downloads.set(data.download, { name: data.name, port });
   answer.postMessage(downloads.has(data.download));
+});
+
+self.addEventListener('message', (event) => {
+  if (event.data === 'claim') event.waitUntil(self.clients.claim());
 });
 
 self.addEventListener('install', (event) => event.waitUntil(storeShell()));
