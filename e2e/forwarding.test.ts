@@ -151,7 +151,7 @@ test('an edit spares the draft, outlasts a reload and a refusal, and reaches the
 
   await field(annPhone, 'Message').fill('Half a thought');
   const own = messages(annPhone).first();
-  await own.getByText('The lak').first().click({ delay: 700 });
+  await longPress(annPhone, 'The lak');
   await press(annPhone, 'Edit');
   const editor = field(annPhone, 'Edit message');
   await editor.and(annPhone.locator(':focus')).waitFor();
@@ -178,7 +178,7 @@ test('an edit spares the draft, outlasts a reload and a refusal, and reaches the
   await see(messages(benPhone).first(), 'edited');
   await see(message(benPhone, 'Lovely'), 'The lake at dawn');
 
-  await own.getByText('The lake at dawn').first().click({ delay: 700 });
+  await longPress(annPhone, 'The lake at dawn');
   await press(annPhone, 'Edit');
   await editor.fill('Second thoughts');
   await pressInTurn(annPhone, 'Cancel editing', 'Keep editing');

@@ -65,7 +65,7 @@ test('the app starts cold with no connection, and shows what it has seen', async
     await tab(page, 'Albums').click();
     await button(page, 'Try again').waitFor();
   });
-  await press(page, 'Try again').catch(() => {});
+  await page.evaluate(() => dispatchEvent(new Event('online')));
   await see(page, 'No albums yet');
 });
 

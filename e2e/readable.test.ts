@@ -7,6 +7,7 @@ import {
   chatPath,
   choose,
   field,
+  holdUntil,
   isInView,
   message,
   messages,
@@ -15,6 +16,7 @@ import {
   see,
   settled,
   sheet,
+  storedText,
   text,
 } from './support';
 import { drawLandscape } from './support/lived-in';
@@ -88,7 +90,7 @@ test('a finger finds who reacted and who wrote, and nothing beside a bubble', as
   await Promise.all([ann.react(sent, '👍'), ben.react(sent, '❤️')]);
   const row = message(page, 'Hello');
   await button(page, '👍 1, with yours').waitFor();
-  await button(page, '❤️ 1').click({ delay: 700 });
+  await holdUntil(button(page, '❤️ 1'), sheet(page));
   await see(sheet(page).getByRole('group', { name: '❤️' }), 'Ben');
   await see(sheet(page).getByRole('group', { name: '👍' }), 'Ann');
   await press(page, 'Close');
@@ -124,7 +126,7 @@ test("text follows the browser's size, until Settings gives it one", async () =>
   await page.goto('/app/settings');
   await choose(page, '200%');
   await expect.poll(() => sizeOf(text(page, 'Link previews'))).toBe(30);
-  await settled(page);
+  await expect.poll(() => storedText(page)).toMatch(/textScale\W+2/);
   await page.goto(chatPath(group));
   expect(await sizeOf(words)).toBe(30);
   expect(await sizeOf(field(page, 'Message'))).toBe(32);

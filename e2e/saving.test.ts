@@ -12,6 +12,7 @@ import {
   download,
   goOffline,
   goOnline,
+  holdUntil,
   isInView,
   layoutFaults,
   message,
@@ -25,6 +26,7 @@ import {
   settled,
   sheet,
   shellIsCached,
+  text,
 } from './support';
 import { holdRequest, withoutWorker } from './support/interfere';
 
@@ -87,8 +89,7 @@ test('all of a chat’s photos go into an album, to another chat and into one ZI
   await page.getByLabel('Title', { exact: true }).fill('Summer');
   await press(page, 'Create album');
   await see(page, /^52 photos$/);
-  await button(page, 'Photo img.jpg').first().click({ delay: 700 });
-  await see(page, '1 selected');
+  await holdUntil(button(page, 'Photo img.jpg').first(), text(page, '1 selected'));
   expect((await download(page, button(page, 'Save'))).name).toBe('img.jpg');
 
   await shellIsCached(page);

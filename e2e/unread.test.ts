@@ -83,7 +83,9 @@ test('the reader lands on the first unread message, however the messages were mi
   const seen = await readSeq();
   await scrollBy(page, 400);
   await expect.poll(readSeq).toBeGreaterThan(seen);
-  await button(page, `Jump to latest, ${380 - (await readSeq())} unread`).waitFor();
+  await expect
+    .poll(async () => button(page, `Jump to latest, ${380 - (await readSeq())} unread`).isVisible())
+    .toBe(true);
   await jumpToEnd(380);
 
   await setHidden(page, true);

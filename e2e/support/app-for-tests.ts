@@ -11,7 +11,11 @@ export function appForTests(env?: Env): App {
     if (task.result?.state === 'fail') {
       const pages = app.browser.contexts().flatMap((context) => context.pages());
       const name = `failed-${task.name.replace(/\W+/g, '-').slice(0, 40)}`;
-      await Promise.allSettled(pages.map((page, index) => screenshot(page, `${name}-${index}`)));
+      const shown = pages.map(async (page, index) => {
+        console.error(page.url(), await page.locator('body').ariaSnapshot());
+        await screenshot(page, `${name}-${index}`);
+      });
+      await Promise.allSettled(shown);
     }
     await app.closePhones();
   });

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import type { Locator, Page } from 'playwright-core';
-import { button, field, press } from './steps';
+import { button, field, holdUntil, press, sheet } from './steps';
 
 export type Files = Record<string, Uint8Array>;
 
@@ -34,7 +34,7 @@ export async function attach(page: Page, files: Files, source = 'Document') {
 }
 
 export const longPress = (page: Page, words: string) =>
-  message(page, words).getByText(words, { exact: true }).first().click({ delay: 700 });
+  holdUntil(message(page, words).getByText(words, { exact: true }).first(), sheet(page));
 
 /** The pixel sizes of the finished pictures inside `scope`. Placeholders are left out. */
 export const pictureSizes = (scope: Locator) =>

@@ -50,6 +50,10 @@ export async function settled(page: Page) {
     .waitFor({ state: 'hidden' });
   for (let before = '', now; (now = await page.content()) !== before; before = now) {
     await page.waitForTimeout(150);
+    // On a busy machine that time can pass without a frame.
+    await page.evaluate(async () => {
+      for (let frame = 0; frame < 2; frame++) await new Promise(requestAnimationFrame);
+    });
   }
 }
 

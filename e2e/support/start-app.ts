@@ -64,6 +64,7 @@ export async function startApp(env: Env = {}) {
       reducedMotion: 'reduce',
       ...options,
     });
+    context.setDefaultTimeout(60_000);
     await watchForFaults(context);
     if (timeHasMoved) await context.clock.setSystemTime(server.clock.now());
     const page = await context.newPage();

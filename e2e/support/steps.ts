@@ -11,6 +11,16 @@ export function button(scope: Scope, name: Name) {
     .or(scope.getByRole('button').filter({ has: line }));
 }
 export const press = (scope: Scope, name: Name) => button(scope, name).click();
+
+/** Keeps `target` pressed until `result` shows, since a busy page can take a timed press for a tap. */
+export async function holdUntil(target: Locator, result: Locator) {
+  const { mouse } = target.page();
+  await target.hover();
+  await mouse.down();
+  await result.waitFor();
+  await mouse.up();
+}
+
 export const tab = (page: Page, name: string) => page.getByRole('tab', { name });
 export const sheet = (page: Page) => page.getByRole('dialog');
 

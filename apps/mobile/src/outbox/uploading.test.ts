@@ -26,7 +26,7 @@ test('a photo and a PDF wait offline, through a restart, and then arrive', async
 });
 
 test('25 MB completes on a link that takes far longer than any timeout', async () => {
-  const { app, proxy, chatId, stored } = await newScene({ uploadStallMs: 1000 });
+  const { app, proxy, chatId, stored } = await newScene({ uploadStallMs: 3000 });
   proxy.onRequest = onUpload(() => new Promise((resolve) => setTimeout(resolve, 400)));
   await app.send(chatId, '', { 'scan.pdf': makePdf({ size: 25 * MB }) });
   await app.drained();

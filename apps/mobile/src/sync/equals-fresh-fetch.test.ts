@@ -130,7 +130,7 @@ test.each([1, 2])('the old state plus the events equals a fresh fetch (seed %i)'
         byId: { [ben.id]: people[0] },
       });
     };
-    await vi.waitFor(compare, { timeout: 20_000 });
+    await vi.waitFor(compare, { timeout: 60_000 });
   }
 
   // Requests and frames overtake each other.

@@ -294,5 +294,7 @@ test("an erased account's files and name leave the device", async () => {
   await server.runJob('erase-accounts');
   app.goOnline();
   await expect.poll(app.storedFiles).toEqual([]);
-  expect(polls.items()[0].author).toMatchObject({ display_name: 'Deleted user', avatar_url: null });
+  await expect
+    .poll(() => polls.items()[0].author)
+    .toMatchObject({ display_name: 'Deleted user', avatar_url: null });
 });
