@@ -109,6 +109,8 @@ test('at the end of 5,000 photos, one more or a reconnect takes at most 3 reques
     app.goOffline();
     await action();
     app.goOnline();
+    // A reconnect's last request must not count toward the next action.
+    await until(() => app.proxy.count('GET /notifications'));
   };
 
   expect(await requestsFor(addPhoto, 5001)).toHaveLength(1);
