@@ -89,6 +89,7 @@ test('all of a chat’s photos go into an album, to another chat and into one ZI
   await page.getByLabel('Title', { exact: true }).fill('Summer');
   await press(page, 'Create album');
   await see(page, /^52 photos$/);
+  await seeNo(page, 'to go');
   await holdUntil(button(page, 'Photo img.jpg').first(), text(page, '1 selected'));
   expect((await download(page, button(page, 'Save'))).name).toBe('img.jpg');
 

@@ -1,4 +1,5 @@
 import type { Locator, Page } from 'playwright-core';
+import { settled } from './inspect';
 
 type Scope = Page | Locator;
 type Name = string | RegExp;
@@ -15,6 +16,8 @@ export const press = (scope: Scope, name: Name) => button(scope, name).click();
 /** Keeps `target` pressed until `result` shows, since a busy page can take a timed press for a tap. */
 export async function holdUntil(target: Locator, result: Locator) {
   const { mouse } = target.page();
+  await target.waitFor();
+  await settled(target.page());
   await target.hover();
   await mouse.down();
   await result.waitFor();

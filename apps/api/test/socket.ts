@@ -13,16 +13,15 @@ export async function connectSocket(url: string, token: string, options = {}) {
   });
   const frames = [];
   const unread = [];
-  const waiting = new Set<() => void>();
-  const wake = () => waiting.forEach((look) => look());
+  const waiting = new Set<{ matches: (frame) => boolean; settle: (frame?) => void }>();
   ws.on('message', (data) => {
     const frame = JSON.parse(String(data));
     frames.push(frame);
+    for (const { matches, settle } of waiting) if (matches(frame)) return settle(frame);
     unread.push(frame);
-    wake();
   });
   const closed = new Promise<number>((resolve) => ws.on('close', resolve));
-  ws.on('close', wake).on('error', wake);
+  ws.on('close', () => waiting.forEach(({ settle }) => settle())).on('error', () => {});
   await once(ws, 'open');
 
   return {
@@ -37,17 +36,18 @@ export async function connectSocket(url: string, token: string, options = {}) {
       const matches = typeof wanted === 'string' ? (frame) => frame.type === wanted : wanted;
       const missing = new Error(`No frame matched ${wanted}`);
       return new Promise((resolve, reject) => {
-        const timer = setTimeout(() => look(true), FRAME_TIMEOUT_MS);
-        function look(isLate = false) {
-          const index = unread.findIndex(matches);
-          if (index < 0 && !isLate && ws.readyState !== ws.CLOSED) return;
+        const index = unread.findIndex(matches);
+        if (index >= 0) return resolve(unread.splice(index, 1)[0]);
+        if (ws.readyState === ws.CLOSED) return reject(missing);
+        const waiter = { matches, settle };
+        const timer = setTimeout(settle, FRAME_TIMEOUT_MS);
+        function settle(frame?) {
           clearTimeout(timer);
-          waiting.delete(look);
-          if (index < 0) reject(missing);
-          else resolve(unread.splice(index, 1)[0]);
+          waiting.delete(waiter);
+          if (frame) resolve(frame);
+          else reject(missing);
         }
-        waiting.add(look);
-        look();
+        waiting.add(waiter);
       });
     },
     close() {
